@@ -1,0 +1,13 @@
+/** A request that the rules turn down. The message is fit to show to the person who made it. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    /** The stored record, when the refusal is a conflict with it. */
+    readonly current?: unknown,
+  ) {
+    super(message);
+    this.name = 'Refusal';
+  }
+}

@@ -1,0 +1,95 @@
+import { densityCell, type Cell } from '../geometry/grid';
+import type { Point } from '../geometry/types';
+import type { Area, Species } from '../schemas/content';
+import type { ServiceSettings } from '../schemas/guide';
+import type { Sighting } from '../schemas/records';
+import type { Byline } from '../schemas/review';
+import { localDate } from '../time';
+import type { Group } from '../vocabulary';
+import { pointOf } from './sightings';
+
+/** One line of the student page. A sensitive species has a month, and no place or observer. */
+export interface PublicLine {
+  species: string;
+  group: Group | null;
+  count: number;
+  /** `YYYY-MM-DD`, or `YYYY-MM`. */
+  date: string;
+  place: string | null;
+  firstName: string | null;
+  className: string | null;
+}
+
+export interface PublicSighting {
+  /** Null without the student's consent. The area and the cell name nobody, so they need none. */
+  line: PublicLine | null;
+  /** The area that may list this species as seen there. */
+  areaId: string | null;
+  cell: Cell;
+}
+
+export interface PublicSightingSources {
+  sighting: Pick<
+    Sighting,
+    'state' | 'withdrawnAt' | 'publicConsent' | 'count' | 'observedAt' | 'lat' | 'lng'
+  >;
+  species: Pick<Species, 'commonName' | 'group' | 'published' | 'sensitiveLocation'> | null;
+  area: Pick<Area, 'id' | 'name' | 'published'> | null;
+  byline: Byline;
+  settings: Pick<ServiceSettings, 'serviceBox' | 'timeZone'>;
+}
+
+export function isSensitive(species: Pick<Species, 'published' | 'sensitiveLocation'>): boolean {
+  return species.sensitiveLocation || !species.published;
+}
+
+/** Only the first word, in case a child typed a full name. */
+export function firstNameOf(displayName: string): string {
+  return displayName.trim().split(/\s+/)[0] ?? '';
+}
+
+function roundedPlace({ lat, lng }: Point): string {
+  const spell = (degrees: number, side: string) => `${Math.abs(degrees).toFixed(2)}° ${side}`;
+  return `${spell(lat, lat < 0 ? 'S' : 'N')}, ${spell(lng, lng < 0 ? 'W' : 'E')}`;
+}
+
+/** All that anyone outside the class and the department may learn of a sighting. */
+export function toPublicSighting(sources: PublicSightingSources): PublicSighting | null {
+  const { sighting, species, byline, settings } = sources;
+  const point = pointOf(sighting);
+  if (sighting.state !== 'approved' || sighting.withdrawnAt || !point) return null;
+
+  const sensitive = species !== null && isSensitive(species);
+  const area = !sensitive && sources.area?.published ? sources.area : null;
+  const date = localDate(sighting.observedAt, settings.timeZone);
+  const particulars = sensitive
+    ? { date: date.slice(0, 'YYYY-MM'.length), place: null, firstName: null, className: null }
+    : {
+        date,
+        place: area?.name ?? roundedPlace(point),
+        firstName: byline.firstName || null,
+        className: byline.className,
+      };
+  const line = {
+    species: species?.commonName ?? 'Unknown',
+    group: species?.group ?? null,
+    count: sighting.count,
+    ...particulars,
+  };
+  return {
+    line: sighting.publicConsent ? line : null,
+    areaId: area?.id ?? null,
+    cell: densityCell(point, sensitive, settings.serviceBox),
+  };
+}
+
+/** The line that approving would publish. */
+export function previewPublicLine(sources: PublicSightingSources): PublicLine | null {
+  const sighting = { ...sources.sighting, state: 'approved' as const, withdrawnAt: null };
+  return toPublicSighting({ ...sources, sighting })?.line ?? null;
+}
+
+/** A name beside a place outside every area may tell strangers where a child lives. */
+export function mayRevealHome(sources: PublicSightingSources): boolean {
+  return Boolean(previewPublicLine(sources)?.firstName) && !sources.area?.published;
+}

@@ -1,0 +1,111 @@
+import type { Box } from '../geometry/types';
+import { Refusal } from '../refusal';
+import type { User } from '../schemas/people';
+import type { AnyRecord, RecordFields, RecordKind, RecordOf } from '../schemas/records';
+import { areaAt, type AreaShape } from './areas';
+import { placeProblem, pointOf, timeProblem } from './sightings';
+
+/** What the rules need to know of the world. The server, its stand-in and the device each supply it. */
+export interface WriteContext {
+  author: User;
+  now: Date;
+  serviceBox: Box;
+  areas: () => AreaShape[];
+  hasSpecies: (speciesId: string) => boolean;
+  /** Whether the author teaches the class, is in it, or ever was. */
+  belongedTo: (classId: string) => boolean;
+  teaches: (classId: string) => boolean;
+  newJoinCode: () => string | null;
+}
+
+type Bookkeeping = Pick<AnyRecord, 'id' | 'edits' | 'createdAt' | 'updatedAt'>;
+
+type Settle<Kind extends RecordKind> = (
+  sent: RecordFields<Kind> & Bookkeeping,
+  stored: RecordOf<Kind> | undefined,
+  context: WriteContext,
+) => RecordOf<Kind>;
+
+/** A record keeps the class in which it was made. */
+function classOf(
+  sent: { classId?: string | null },
+  stored: { classId: string | null } | undefined,
+  context: WriteContext,
+): string | null {
+  if (stored) return stored.classId;
+  const classId = sent.classId === undefined ? context.author.classId : sent.classId;
+  return classId && context.belongedTo(classId) ? classId : null;
+}
+
+const settleSighting: Settle<'sightings'> = (sent, stored, context) => {
+  if (sent.state === 'approved') {
+    throw new Refusal(403, 'forbidden', 'Only a reviewer can approve a sighting.');
+  }
+  const staysDraft = sent.state === 'draft' && (!stored || stored.state === 'draft');
+  if (!staysDraft) {
+    const problem =
+      timeProblem(sent.observedAt, context.now) ?? placeProblem(sent, context.serviceBox);
+    if (problem) throw new Refusal(400, 'invalid', problem);
+  }
+  if (sent.speciesId && !context.hasSpecies(sent.speciesId)) {
+    const message = 'That species is no longer in the guide. Choose another, or Unknown.';
+    throw new Refusal(400, 'species_missing', message);
+  }
+  return {
+    ...sent,
+    observedAt: new Date(sent.observedAt).toISOString(),
+    userId: context.author.id,
+    classId: classOf(sent, stored, context),
+    areaId: areaAt(context.areas(), pointOf(sent))?.id ?? null,
+    state: staysDraft ? 'draft' : 'submitted',
+    rejectReason: null,
+    reviewedBy: null,
+    withdrawnAt: null,
+  };
+};
+
+const SETTLE: { [Kind in RecordKind]: Settle<Kind> } = {
+  sightings: settleSighting,
+  counts: (sent, stored, context) => ({
+    ...sent,
+    userId: context.author.id,
+    classId: classOf(sent, stored, context),
+  }),
+  'journal-entries': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),
+  'scavenger-lists': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),
+  'quiz-results': (sent, _stored, { author }) => {
+    if (sent.score > sent.total) {
+      throw new Refusal(400, 'invalid', 'The score cannot be more than the total.');
+    }
+    return { ...sent, userId: author.id };
+  },
+  classes: (sent, stored, { author, newJoinCode }) => {
+    if (author.role !== 'teacher') {
+      throw new Refusal(403, 'forbidden', 'Only a teacher can make or change a class.');
+    }
+    return { ...sent, teacherId: author.id, joinCode: stored?.joinCode ?? newJoinCode() };
+  },
+  trips: (sent, stored, { author, teaches }) => {
+    const classId = stored?.classId ?? sent.classId;
+    if (!teaches(classId)) {
+      throw new Refusal(403, 'forbidden', "Only the class's teacher can plan its trips.");
+    }
+    return { ...sent, classId, userId: author.id };
+  },
+};
+
+/** The record that a save produces, with the fields that its author may not set. Throws a Refusal. */
+export function settleRecord<Kind extends RecordKind>(
+  kind: Kind,
+  write: { id: string; edits: string[]; fields: RecordFields<Kind> },
+  stored: RecordOf<Kind> | undefined,
+  context: WriteContext,
+): RecordOf<Kind> {
+  const { id, edits, fields } = write;
+  const updatedAt = context.now.toISOString();
+  const madeAt =
+    'createdAt' in fields && fields.createdAt ? new Date(fields.createdAt) : context.now;
+  const createdAt = stored?.createdAt ?? madeAt.toISOString();
+  const settle: Settle<Kind> = SETTLE[kind];
+  return settle({ ...fields, id, edits, createdAt, updatedAt }, stored, context);
+}

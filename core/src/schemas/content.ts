@@ -1,0 +1,145 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  ACTIVITY_KINDS,
+  CLIMATE_LEVELS,
+  CONSERVATION_STATUSES,
+  GROUPS,
+  LAYER_KINDS,
+  MEDIA_KINDS,
+  NATIONS,
+} from '../vocabulary';
+import {
+  choice,
+  decimal,
+  editsSchema,
+  flag,
+  id,
+  mediaUrl,
+  optionalId,
+  optionalText,
+  requiredText,
+  storedFields,
+  text,
+  wholeNumber,
+} from './fields';
+import { geometrySchema, polygonalSchema } from './geometry';
+
+// What reviewers write. A `…Fields` schema is what a form or a sheet holds; a PUT adds `edits`.
+
+const { nameLength, shortTextLength, longTextLength } = LIMITS;
+const stored = { ...storedFields, edits: editsSchema };
+
+export const speciesFields = z.object({
+  group: choice('Group', GROUPS),
+  commonName: requiredText('Common name', nameLength),
+  scientificName: requiredText('Scientific name', nameLength),
+  nameSalish: optionalText('Salish name', nameLength),
+  nameKootenai: optionalText('Kootenai name', nameLength),
+  aliases: z
+    .array(requiredText('Each other name', nameLength), 'Other names must be a list.')
+    .max(30, 'A species can have at most 30 other names.')
+    .default([]),
+  description: optionalText('Description', longTextLength),
+  conservationStatus: choice('Conservation status', CONSERVATION_STATUSES),
+  localStatusNote: text('Local status', shortTextLength).trim().nullable().default(null),
+  climateSensitivity: choice('Climate sensitivity', CLIMATE_LEVELS),
+  climateNote: optionalText('Climate reason', shortTextLength),
+  climateSource: optionalText('Climate source', shortTextLength),
+  rangePolygon: polygonalSchema('The range', LIMITS.rangeVertices).nullable().default(null),
+  rangeNote: optionalText('Range source', shortTextLength),
+  gbifTaxonKey: z
+    .union([z.int().min(0), z.string().regex(/^[A-Za-z0-9]{1,40}$/)], {
+      error: 'The GBIF key must be digits or letters, with no spaces.',
+    })
+    .nullable()
+    .default(null),
+  /** When left out, it follows the conservation status. */
+  sensitiveLocation: flag('Sensitive location').optional(),
+  unchecked: flag('Unchecked').default(false),
+  published: flag('Published').default(false),
+});
+export const speciesSchema = speciesFields.extend({ ...stored, sensitiveLocation: z.boolean() });
+
+export const mediaAssetFields = z.object({
+  speciesId: optionalId('The species'),
+  areaId: optionalId('The area'),
+  kind: choice('Kind', MEDIA_KINDS),
+  url: mediaUrl('The file'),
+  caption: optionalText('Caption', shortTextLength),
+  credit: optionalText('Credit', shortTextLength),
+  position: wholeNumber('Position', 0, 9999).default(0),
+  durationSec: decimal('Duration', 0, 86_400).nullable().default(null),
+  trackSizeMm: decimal('Track size in mm', 1, 1000).nullable().default(null),
+  gaitNote: optionalText('Gait', shortTextLength),
+});
+export const mediaAssetSchema = mediaAssetFields.extend(stored);
+
+export const culturalNoteFields = z.object({
+  speciesId: id('The species'),
+  nation: choice('Nation', NATIONS),
+  body: requiredText('The note', longTextLength),
+  approvedBy: requiredText('Who approved the note', nameLength),
+});
+export const culturalNoteSchema = culturalNoteFields.extend(stored);
+
+export const areaFields = z.object({
+  name: requiredText('Name', nameLength),
+  nameSalish: optionalText('Salish place name', nameLength),
+  translation: optionalText('Translation', shortTextLength),
+  acres: decimal('Acres', 0, 10_000_000),
+  polygon: polygonalSchema("The area's shape", LIMITS.areaVertices),
+  description: optionalText('Description', longTextLength),
+  published: flag('Published').default(false),
+});
+export const areaSchema = areaFields.extend(stored);
+
+export const activityFields = z.object({
+  kind: choice('Kind', ACTIVITY_KINDS),
+  title: requiredText('Title', nameLength),
+  instructions: optionalText('Instructions', longTextLength),
+  gradeBand: optionalText('Grade band', 40),
+  /** The things to find, for the scavenger list. */
+  items: z
+    .array(requiredText('Each thing to find', nameLength), 'Things to find must be a list.')
+    .max(100, 'A scavenger list can have at most 100 things.')
+    .default([]),
+});
+export const activitySchema = activityFields.extend(stored);
+
+export const mapLayerFields = z.object({
+  name: requiredText('Name', nameLength),
+  kind: choice('Kind', LAYER_KINDS),
+  geometry: geometrySchema("The layer's shape", LIMITS.layerVertices),
+  /** For a layer of places: the name of each point, in the points' order. */
+  labels: z
+    .array(text('Each label', nameLength), 'Labels must be a list.')
+    .max(5000, 'A layer can have at most 5000 labels.')
+    .default([]),
+  credit: optionalText('Credit', shortTextLength),
+});
+export const mapLayerSchema = mapLayerFields.extend(stored);
+
+export type Species = z.infer<typeof speciesSchema>;
+export type MediaAsset = z.infer<typeof mediaAssetSchema>;
+export type CulturalNote = z.infer<typeof culturalNoteSchema>;
+export type Area = z.infer<typeof areaSchema>;
+export type Activity = z.infer<typeof activitySchema>;
+export type MapLayer = z.infer<typeof mapLayerSchema>;
+
+/** Each kind of guide content, by the path of its REST resource. */
+export const CONTENT = {
+  species: { fields: speciesFields, record: speciesSchema },
+  areas: { fields: areaFields, record: areaSchema },
+  'media-assets': { fields: mediaAssetFields, record: mediaAssetSchema },
+  'cultural-notes': { fields: culturalNoteFields, record: culturalNoteSchema },
+  activities: { fields: activityFields, record: activitySchema },
+  'map-layers': { fields: mapLayerFields, record: mapLayerSchema },
+} as const;
+
+export type ContentKind = keyof typeof CONTENT;
+export type ContentOf<Kind extends ContentKind> = z.infer<(typeof CONTENT)[Kind]['record']>;
+export type ContentInput<Kind extends ContentKind> = z.input<(typeof CONTENT)[Kind]['fields']>;
+export type ContentFields<Kind extends ContentKind> = z.infer<(typeof CONTENT)[Kind]['fields']>;
+export const CONTENT_KINDS = Object.keys(CONTENT) as ContentKind[];

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+
+import {
+  activitySchema,
+  areaSchema,
+  culturalNoteSchema,
+  mapLayerSchema,
+  mediaAssetSchema,
+  speciesSchema,
+  type ContentKind,
+} from './content';
+import { fileRefSchema, id } from './fields';
+
+// The guide as a device holds it. Large shapes are files, read only when a map is drawn.
+
+const bookkeeping = { edits: true, createdAt: true, updatedAt: true } as const;
+
+export const guideSpeciesSchema = speciesSchema
+  .omit({ ...bookkeeping, rangePolygon: true })
+  .extend({
+    /** JSON of a `Polygonal`. */
+    rangeFile: fileRefSchema.nullable(),
+    /** JSON of a `DensityGrid`; null when there are no records. */
+    densityFile: fileRefSchema.nullable(),
+  });
+
+export const guideMediaSchema = mediaAssetSchema.omit({ ...bookkeeping, url: true }).extend({
+  file: fileRefSchema,
+  /** Null for audio. */
+  thumbnail: fileRefSchema.nullable(),
+});
+
+export const guideAreaSchema = areaSchema.omit(bookkeeping).extend({ speciesSeen: z.array(id()) });
+
+export const guideLayerSchema = mapLayerSchema
+  .omit({ ...bookkeeping, geometry: true, labels: true })
+  .extend({
+    /** JSON of `{geometry, labels}`. */
+    shapeFile: fileRefSchema,
+  });
+
+export const guideNoteSchema = culturalNoteSchema.omit(bookkeeping);
+export const guideActivitySchema = activitySchema.omit(bookkeeping);
+
+const guideContentSchema = z.object({
+  species: z.array(guideSpeciesSchema),
+  areas: z.array(guideAreaSchema),
+  'media-assets': z.array(guideMediaSchema),
+  'cultural-notes': z.array(guideNoteSchema),
+  activities: z.array(guideActivitySchema),
+  'map-layers': z.array(guideLayerSchema),
+} satisfies Record<ContentKind, z.ZodType>);
+
+export const serviceSettingsSchema = z.object({
+  serviceBox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  timeZone: z.string(),
+  /** A pretend position, offered by the demo alone. */
+  demoPosition: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+});
+
+/**
+ * `GET /guide?after=VERSION`: published content only, whoever asks; 304 when nothing changed.
+ * `GET /guide?drafts=true` gives a reviewer all of it, for the editors.
+ */
+export const guideUpdateSchema = z.object({
+  version: z.string(),
+  /** True when `changed` is the whole guide and replaces the device's copy. */
+  full: z.boolean(),
+  settings: serviceSettingsSchema,
+  changed: guideContentSchema,
+  /** Ids, of any kind, that were deleted or unpublished. */
+  removed: z.array(id()),
+});
+
+export type GuideSpecies = z.infer<typeof guideSpeciesSchema>;
+export type GuideMedia = z.infer<typeof guideMediaSchema>;
+export type GuideArea = z.infer<typeof guideAreaSchema>;
+export type GuideLayer = z.infer<typeof guideLayerSchema>;
+export type GuideNote = z.infer<typeof guideNoteSchema>;
+export type GuideActivity = z.infer<typeof guideActivitySchema>;
+export type GuideContent = z.infer<typeof guideContentSchema>;
+export type GuideUpdate = z.infer<typeof guideUpdateSchema>;
+export type ServiceSettings = z.infer<typeof serviceSettingsSchema>;
+
+export const DEFAULT_SETTINGS: ServiceSettings = {
+  serviceBox: [-115.0, 46.9, -113.5, 48.1],
+  timeZone: 'America/Denver',
+  demoPosition: null,
+};

@@ -1,0 +1,151 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { QUIZ_KINDS, SIGHTING_STATES } from '../vocabulary';
+import {
+  calendarDate,
+  choice,
+  decimal,
+  editsSchema,
+  flag,
+  id,
+  instant,
+  mediaUrl,
+  optionalId,
+  requiredText,
+  storedFields,
+  text,
+  wholeNumber,
+} from './fields';
+
+// What students and teachers write, all through the device's queue.
+// A `…Fields` schema is what a form holds; a PUT adds `edits`.
+
+const stored = { ...storedFields, edits: editsSchema };
+const owned = { ...stored, userId: id() };
+/** Left out, it means the author's present class. */
+const stampedClass = id('The class').nullable().optional();
+/** When the device first saved it, which may be days before the server hears of it. */
+const madeAt = instant('createdAt').optional();
+
+export const sightingFields = z.object({
+  classId: stampedClass,
+  speciesId: optionalId('The species'),
+  count: wholeNumber('Count', LIMITS.countMin, LIMITS.countMax),
+  observedAt: instant('The time'),
+  lat: decimal('Latitude', -90, 90).nullable().default(null),
+  lng: decimal('Longitude', -180, 180).nullable().default(null),
+  /** Null for a pin placed by hand. */
+  accuracyM: decimal('Accuracy', 0, 40_000_000).nullable().default(null),
+  note: text('The habitat note', LIMITS.noteLength).default(''),
+  photoUrls: z
+    .array(mediaUrl('Each photo'), 'photoUrls must be a list.')
+    .max(
+      LIMITS.photosPerSighting,
+      `A sighting can have at most ${LIMITS.photosPerSighting} photos.`,
+    )
+    .default([]),
+  publicConsent: flag('Show on student page').default(false),
+  state: choice('State', SIGHTING_STATES).default('submitted'),
+});
+export const sightingSchema = sightingFields.extend({
+  ...owned,
+  classId: id().nullable(),
+  areaId: id().nullable(),
+  rejectReason: z.string().nullable(),
+  reviewedBy: id().nullable(),
+  /** Set when a reviewer has taken an approved sighting out of public view. */
+  withdrawnAt: z.string().nullable(),
+});
+
+export const speciesCountFields = z.object({
+  classId: stampedClass,
+  areaId: optionalId('The area'),
+  tripDate: calendarDate('The trip date'),
+  tallies: z
+    .record(id('Each tallied species'), wholeNumber('Each tally', 0, 9999), {
+      error: 'tallies must give a number for each species id.',
+    })
+    .refine((tallies) => Object.keys(tallies).length <= 1000, 'Tally at most 1000 species.'),
+});
+export const speciesCountSchema = speciesCountFields.extend({ ...owned, classId: id().nullable() });
+
+export const journalEntryFields = z.object({
+  title: requiredText('Title', LIMITS.journalTitleLength),
+  body: text('The entry', LIMITS.journalBodyLength).default(''),
+  photoUrl: mediaUrl('The photo').nullable().default(null),
+  speciesIds: z
+    .array(id('Each species'), 'speciesIds must be a list.')
+    .max(50, 'An entry can link to at most 50 species.')
+    .default([]),
+  areaId: optionalId('The area'),
+  createdAt: madeAt,
+});
+export const journalEntrySchema = journalEntryFields.extend(owned);
+
+export const quizResultFields = z.object({
+  kind: choice('Kind', QUIZ_KINDS),
+  score: wholeNumber('Score', 0, 1000),
+  total: wholeNumber('Total', 1, 1000),
+  at: instant('The time'),
+});
+export const quizResultSchema = quizResultFields.extend(owned);
+
+export const scavengerListFields = z.object({
+  activityId: id('The activity'),
+  found: z
+    .array(requiredText('Each thing found', LIMITS.nameLength), 'found must be a list.')
+    .max(100, 'A scavenger list can have at most 100 things.'),
+});
+export const scavengerListSchema = scavengerListFields.extend(owned);
+
+export const classFields = z.object({
+  name: requiredText('Class name', LIMITS.classNameLength),
+  adoptedAreaId: optionalId('The adopted area'),
+  /** Null turns every activity on. */
+  activityIds: z
+    .array(id('Each activity'), 'activityIds must be a list.')
+    .max(100, 'A class can have at most 100 activities.')
+    .nullable()
+    .default(null),
+});
+export const classSchema = classFields.extend({
+  ...stored,
+  teacherId: id(),
+  /** Null for all but the class's teacher. */
+  joinCode: z.string().nullable(),
+});
+
+export const tripFields = z.object({
+  classId: id('The class'),
+  areaId: optionalId('The area'),
+  date: calendarDate('The trip date'),
+  endedAt: instant('The end').nullable().default(null),
+});
+export const tripSchema = tripFields.extend(owned);
+
+export type Sighting = z.infer<typeof sightingSchema>;
+export type SpeciesCount = z.infer<typeof speciesCountSchema>;
+export type JournalEntry = z.infer<typeof journalEntrySchema>;
+export type QuizResult = z.infer<typeof quizResultSchema>;
+export type ScavengerList = z.infer<typeof scavengerListSchema>;
+export type SchoolClass = z.infer<typeof classSchema>;
+export type Trip = z.infer<typeof tripSchema>;
+
+/** Each kind of record, by the path of its REST resource. A kind follows those that it names. */
+export const RECORDS = {
+  classes: { fields: classFields, record: classSchema },
+  trips: { fields: tripFields, record: tripSchema },
+  sightings: { fields: sightingFields, record: sightingSchema },
+  counts: { fields: speciesCountFields, record: speciesCountSchema },
+  'journal-entries': { fields: journalEntryFields, record: journalEntrySchema },
+  'quiz-results': { fields: quizResultFields, record: quizResultSchema },
+  'scavenger-lists': { fields: scavengerListFields, record: scavengerListSchema },
+} as const;
+
+export type RecordKind = keyof typeof RECORDS;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORDS)[Kind]['record']>;
+export type RecordInput<Kind extends RecordKind> = z.input<(typeof RECORDS)[Kind]['fields']>;
+export type RecordFields<Kind extends RecordKind> = z.infer<(typeof RECORDS)[Kind]['fields']>;
+export type AnyRecord = RecordOf<RecordKind>;
+export const RECORD_KINDS = Object.keys(RECORDS) as RecordKind[];

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { GROUPS, SIGHTING_STATES } from '../vocabulary';
+import { choice, id, text } from './fields';
+import { sightingSchema } from './records';
+
+/** Who a public line credits. It is stored at approval, so a later rename does not change it. */
+export const bylineSchema = z.object({ firstName: z.string(), className: z.string().nullable() });
+export type Byline = z.infer<typeof bylineSchema>;
+
+export const rejectReasonSchema = text('The reason', LIMITS.reasonLength)
+  .trim()
+  .min(LIMITS.reasonMin, `Give a reason of at least ${LIMITS.reasonMin} characters.`);
+
+/** `POST /sightings/{id}/review` */
+export const reviewRequestSchema = z.object({
+  decision: choice('Decision', ['approve', 'reject', 'withdraw']),
+  /** The newest edit of the version that the reviewer saw. A take-down needs none. */
+  lastEdit: id('lastEdit').optional(),
+  reason: text('The reason', LIMITS.reasonLength).optional(),
+  speciesId: id('The species').nullable().optional(),
+  /** The byline that the reviewer saw; approval is refused if it has changed since. */
+  byline: bylineSchema.optional(),
+});
+export type ReviewRequest = z.infer<typeof reviewRequestSchema>;
+
+/** The filters of `GET /sightings`. Submitted ones come oldest first, all others newest first. */
+export const sightingFiltersSchema = z.object({
+  state: choice('State', SIGHTING_STATES).optional(),
+  group: choice('Group', GROUPS).optional(),
+  speciesId: id('The species').optional(),
+  areaId: id('The area').optional(),
+  classId: id('The class').optional(),
+});
+export type SightingFilters = z.infer<typeof sightingFiltersSchema>;
+
+/** An item of `GET /sightings`. */
+export const creditedSightingSchema = sightingSchema.extend({ byline: bylineSchema });
+export type CreditedSighting = z.infer<typeof creditedSightingSchema>;

@@ -1,0 +1,30 @@
+export const ROLES = ['student', 'teacher', 'reviewer'] as const;
+export const GROUPS = ['fish', 'reptile', 'amphibian', 'mammal', 'bird'] as const;
+export const CONSERVATION_STATUSES = ['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE'] as const;
+export const CLIMATE_LEVELS = ['low', 'moderate', 'high'] as const;
+export const NATIONS = ['salish', 'kootenai'] as const;
+export const SIGHTING_STATES = ['draft', 'submitted', 'approved', 'rejected'] as const;
+export const ACTIVITY_KINDS = ['count', 'tracks', 'adopt', 'names', 'journal', 'fun'] as const;
+export const QUIZ_KINDS = ['tracks', 'names'] as const;
+export const LAYER_KINDS = ['boundary', 'water', 'road', 'place'] as const;
+export const MEDIA_KINDS = [
+  'photo',
+  'track',
+  'sound',
+  'song',
+  'call',
+  'nameSalish',
+  'nameKootenai',
+  'placeName',
+] as const;
+
+export type Role = (typeof ROLES)[number];
+export type Group = (typeof GROUPS)[number];
+export type ConservationStatus = (typeof CONSERVATION_STATUSES)[number];
+export type ClimateLevel = (typeof CLIMATE_LEVELS)[number];
+export type Nation = (typeof NATIONS)[number];
+export type SightingState = (typeof SIGHTING_STATES)[number];
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+export type QuizKind = (typeof QUIZ_KINDS)[number];
+export type LayerKind = (typeof LAYER_KINDS)[number];
+export type MediaKind = (typeof MEDIA_KINDS)[number];

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '~': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
+  test: {
+    include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts', 'e2e/sync/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
