@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const NAME = 'Wildlife Field Guide';
+const APP_ID = process.env.APP_ID ?? 'org.example.fieldguide';
+const TEAL = '#008284';
+const PAPER = '#F5EBD9';
+const DARK_PAPER = '#1F1814';
+
+const config: ExpoConfig = {
+  name: NAME,
+  slug: 'wildlife-field-guide',
+  version,
+  scheme: 'fieldguide',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: TEAL },
+    // A backup would copy children's sign-ins and journals to whoever owns the tablet's account.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // On the web each route is its own download, so students never wait for the staff tools.
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: PAPER,
+        dark: { backgroundColor: DARK_PAPER },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'The guide uses your location to mark where you saw an animal and to show where you are on the map.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The guide uses the camera so you can take a photo of what you saw.',
+        photosPermission: 'The guide opens your photos so you can pick one of what you saw.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    'expo-background-task',
+    'expo-font',
+    '@react-native-community/datetimepicker',
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: process.env.WEB_BASE_PATH },
+};
+
+export default config;

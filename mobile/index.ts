@@ -1,0 +1,3 @@
+import 'expo-router/entry';
+// The system may start the background task with no screen mounted, so it is defined here.
+import './src/lib/platform/backgroundSync';

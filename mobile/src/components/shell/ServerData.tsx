@@ -1,0 +1,17 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+/** Wraps the tools that need a connection. What they fetched goes when they close. */
+export function ServerData({ children }: { children: ReactNode }) {
+  const [client] = useState(
+    () =>
+      // With no connection these tools say so at once; they never wait or send later.
+      new QueryClient({
+        defaultOptions: {
+          queries: { networkMode: 'always', retry: false, gcTime: 0 },
+          mutations: { networkMode: 'always', gcTime: 0 },
+        },
+      }),
+  );
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

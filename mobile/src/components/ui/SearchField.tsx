@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { useTheme } from '~/theme/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-h-11 rounded-full bg-sunken px-11 py-2 text-base text-ink"
+      />
+      <View className="pointer-events-none absolute left-4">
+        <Icon name="search" size={18} />
+      </View>
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          color="muted"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+          className="absolute right-0"
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clearToast, useToastStore } from '~/stores/toasts';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const GLANCE_MS = 3500;
+const READING_MS = 8000;
+const BELOW_HEADER = 60;
+
+export function ToastBanner() {
+  const toast = useToastStore((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(clearToast, toast.failed || toast.action ? READING_MS : GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  // Touches pass through to the screen, unless the toast has an action to take them.
+  const touches = toast?.action ? 'pointer-events-auto' : 'pointer-events-none';
+  return (
+    <View
+      role="status"
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ top: top + BELOW_HEADER, pointerEvents: toast?.action ? 'box-none' : 'none' }}
+    >
+      {toast && (
+        <View
+          className={`max-w-md flex-row items-center gap-2 rounded-xl px-4 shadow-lg ${touches} ${toast.failed ? 'bg-bad' : 'bg-toast'}`}
+        >
+          {toast.failed && <Icon name="alert-circle-outline" color="on-fill" />}
+          <Text size="sm" color="on-fill" className="shrink py-3">
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Pressable
+              role="button"
+              className="min-h-11 min-w-11 justify-center pl-2 active:opacity-70"
+              onPress={() => {
+                clearToast();
+                toast.action?.onPress();
+              }}
+            >
+              <Text size="sm" color="on-fill" className="font-semibold underline">
+                {toast.action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

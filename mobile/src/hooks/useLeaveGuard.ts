@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { ask } from '~/stores/questions';
+
+/** Asks before unsaved typing is left behind. Call the result to leave freely after a save. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const leave =
+      allowed.current ||
+      (await ask({
+        title: t('common.discardTitle'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        destructive: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const warn = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [unsaved]);
+
+  return () => {
+    allowed.current = true;
+  };
+}

@@ -1,0 +1,50 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import accounts from './en/accounts';
+import activities from './en/activities';
+import areas from './en/areas';
+import classes from './en/classes';
+import common from './en/common';
+import imports from './en/imports';
+import journal from './en/journal';
+import map from './en/map';
+import review from './en/review';
+import settings from './en/settings';
+import sightings from './en/sightings';
+import species from './en/species';
+import staff from './en/staff';
+import sync from './en/sync';
+
+const english = {
+  accounts,
+  activities,
+  areas,
+  classes,
+  common,
+  imports,
+  journal,
+  map,
+  review,
+  settings,
+  sightings,
+  species,
+  staff,
+  sync,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+// eslint-disable-next-line import/no-named-as-default-member -- `use` must be called on the instance
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React escapes what it shows, and users' text must never be read as a template.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});

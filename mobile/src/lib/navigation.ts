@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** A page opened by a link or a reload has nothing behind it, so Back leads home. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
