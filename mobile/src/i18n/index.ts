@@ -39,7 +39,6 @@ declare module 'i18next' {
   }
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- `use` must be called on the instance
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: english } },

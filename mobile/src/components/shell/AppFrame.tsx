@@ -9,6 +9,7 @@ import { Messages } from '~/components/ui/Messages';
 import { useStartup } from '~/hooks/device';
 
 import { Routes } from './Routes';
+import { UpdateBar } from './UpdateBar';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,6 +30,7 @@ export function AppFrame() {
       className="flex-1 bg-surface"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
+      <UpdateBar />
       {problem ? (
         <EmptyState icon="alert-circle-outline" title={t('common.notLoaded')} hint={problem} />
       ) : (

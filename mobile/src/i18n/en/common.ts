@@ -23,6 +23,7 @@ export default {
     hint: 'Everything you saved is still on this device.',
   },
   notFound: { title: 'Nothing here', hint: 'This page has moved or was removed.' },
+  update: { ready: 'A new version is ready. Your saved work is kept.', start: 'Update' },
   goHome: 'Go to the guide',
   tabs: {
     species: 'Species',

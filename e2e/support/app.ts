@@ -1,0 +1,54 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { Server } from './server';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Covered screens stay in the page, so only what shows counts. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+export const field = (page: Page, name: string | RegExp) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const syncBadge = (page: Page) => page.getByRole('button', { name: /^Sync: / });
+
+/** Goes through the Sign-in screen, which must be open. */
+export async function signIn(page: Page, server: Server, person) {
+  await field(page, 'E-mail address').fill(person.email);
+  await button(page, 'Send me a code').click();
+  await field(page, 'Six-digit code').fill(await server.codeFor(person.email));
+  await page.getByRole('radio', { name: new RegExp(person.role, 'i') }).click();
+  if (person.joinCode) await field(page, 'Class code').fill(person.joinCode);
+  await button(page, 'Sign in').click();
+
+  const name = field(page, 'Your first name');
+  await expect(name.or(syncBadge(page))).toBeVisible();
+  if (await name.isVisible()) {
+    await name.fill(person.displayName);
+    await button(page, 'Start').click();
+  }
+  await expect(syncBadge(page)).toHaveText(/Synced/);
+}
+
+/** Waits until the service worker holds the app, so that it can start with no network. */
+export const appIsCached = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+/** Fails on any WCAG 2.2 AA fault that axe-core can find. */
+export async function checkAccess(page: Page) {
+  // Contrast cannot be judged halfway through a fade.
+  await page.waitForFunction(() =>
+    document.getAnimations().every((each) => each.effect?.getTiming().iterations === Infinity),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .setLegacyMode()
+    .analyze();
+  const faults = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  expect(faults, `accessibility of ${page.url()}`).toEqual([]);
+}

@@ -1,0 +1,54 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const ROOT = path.join(import.meta.dirname, '../..');
+const COMMAND = ['--import', 'tsx', path.join(ROOT, 'backend/src/cli/main.ts')];
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
+
+/** Runs the real command on a free port and a new data folder, and reads what its terminal says. */
+export async function startServer(command: 'serve' | 'demo', settings = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'field-guide-'));
+  const child = spawn(process.execPath, [...COMMAND, command], {
+    cwd: ROOT,
+    env: {
+      ...process.env,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      DATA_DIR: dataDir,
+      SMTP_URL: '',
+      ...settings,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const unread: string[] = [];
+  const terminal = createInterface({ input: child.stdout }).on('line', (line) => unread.push(line));
+  terminal.setMaxListeners(0);
+
+  /** Waits for a line that matches, uses it up, and gives its first group. */
+  async function read(pattern: RegExp): Promise<string> {
+    for (;;) {
+      const index = unread.findIndex((line) => pattern.test(line));
+      if (index >= 0) return pattern.exec(unread.splice(index, 1)[0])![1];
+      if (child.exitCode !== null) throw new Error(`The server stopped:\n${unread.join('\n')}`);
+      await Promise.race([once(terminal, 'line'), exited]);
+    }
+  }
+
+  return {
+    url: await read(/(http:\/\/127\.0\.0\.1:\d+)/),
+    dataDir,
+    codeFor: (email: string) => read(new RegExp(`Sign-in code for ${email}: (\\d{6})`)),
+    reviewerLink: () => read(/(http\S+invite=\S+)/),
+    async stop() {
+      child.kill('SIGTERM');
+      await exited;
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const forbid = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data/', 'mobile/{ios,android}/']),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    // The compiler checks imports, and these rules would parse every library again to do the same.
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-duplicates': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
+    },
+  },
+  {
+    files: ['{core,backend,mobile}/{src,app}/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  { ignores: ['mobile/{app,src}/**', 'core/src/**'], languageOptions: { globals: globals.node } },
+  {
+    ignores: ['mobile/**'],
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
+  },
+  {
+    files: ['mobile/test/**/*.{js,ts,tsx}'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['mobile/test/**/*.{ts,tsx}'],
+    // A jest.mock factory can only load its double with require.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  forbid(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*'], 'core has no React or I/O.'),
+  forbid(['backend/src/**'], ['**/mobile/**', '~/*'], 'The server never imports the app.'),
+  forbid(
+    ['mobile/{app,src}/**'],
+    ['**/backend/**', '**/test/**'],
+    'The app never ships the server or the stand-in.',
+  ),
+]);

@@ -1,0 +1,2 @@
+// Metro compiles the style sheet; Jest has no use for it.
+export {};
