@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AccountRows } from '~/components/settings/AccountRows';
+import { Appearance } from '~/components/settings/Appearance';
+import { Leaving } from '~/components/settings/Leaving';
+import { Row } from '~/components/ui/Row';
+import { Screen } from '~/components/ui/Screen';
+import { useUser } from '~/hooks/device';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  return (
+    <Screen title={t('settings.title')}>
+      {user && <AccountRows user={user} />}
+      <Appearance />
+      <Row
+        icon="ribbon-outline"
+        title={t('settings.credits.title')}
+        onPress={() => router.push('/credits')}
+      />
+      <Leaving />
+    </Screen>
+  );
+}

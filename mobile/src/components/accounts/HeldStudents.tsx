@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { OneFieldSheet } from '~/components/forms/OneFieldForm';
+import { IconButton } from '~/components/ui/IconButton';
+import { Row } from '~/components/ui/Row';
+import { ListHeading } from '~/components/ui/Section';
+import { useAccounts, useDevice, type HeldStudent } from '~/hooks/device';
+import { ask } from '~/stores/questions';
+import { toastError } from '~/stores/toasts';
+
+import { PIN_INPUT } from './fields';
+
+/** The students who share this device, each of whom can take a turn with no signal. */
+export function HeldStudents() {
+  const { t } = useTranslation();
+  const { accounts } = useDevice();
+  const { held } = useAccounts();
+  const [chosen, setChosen] = useState<HeldStudent | null>(null);
+  if (held.length === 0) return null;
+
+  async function release({ key, displayName: name }: HeldStudent) {
+    const sure = await ask({
+      title: t('accounts.held.remove', { name }),
+      message: t('accounts.held.removeMessage', { name }),
+      confirmLabel: t('accounts.held.removeConfirm'),
+      destructive: true,
+    });
+    if (sure) await accounts.release(key).catch(toastError);
+  }
+
+  return (
+    <>
+      <ListHeading title={t('accounts.held.title')} />
+      {held.map((student) => (
+        <Row
+          key={student.key}
+          icon="person-circle-outline"
+          title={student.displayName}
+          detail={student.pending ? t('accounts.held.pending', { count: student.pending }) : ''}
+          onPress={() => setChosen(student)}
+          actions={
+            <IconButton
+              icon="log-out-outline"
+              color="muted"
+              label={t('accounts.held.remove', { name: student.displayName })}
+              onPress={() => release(student)}
+            />
+          }
+        />
+      ))}
+      {chosen && (
+        <OneFieldSheet
+          title={chosen.displayName}
+          label={t('accounts.pin.label')}
+          hint={t('accounts.pin.forgot')}
+          schema={z.string()}
+          submitLabel={t('accounts.pin.unlock')}
+          onSubmit={(pin) => accounts.unlock(chosen.key, pin)}
+          onClose={() => setChosen(null)}
+          {...PIN_INPUT}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { TextInputProps } from 'react-native';
+
+// The keypads of fields that more than one screen asks for.
+
+export const EMAIL_INPUT: TextInputProps = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  // On a shared device the browser would offer each child the others' addresses.
+  autoComplete: 'off',
+};
+
+export const JOIN_CODE_INPUT: TextInputProps = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+};
+
+export const PIN_INPUT: TextInputProps = {
+  inputMode: 'numeric',
+  autoComplete: 'off',
+  secureTextEntry: true,
+  maxLength: 4,
+};

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+
+import { messageOf } from '~/lib/messageOf';
+
+/** Runs work that may fail, and keeps whether it is under way and why it failed. */
+export function useAttempt() {
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function attempt(work: () => Promise<unknown>) {
+    setBusy(true);
+    setProblem(undefined);
+    await work().catch((error: unknown) => setProblem(messageOf(error)));
+    setBusy(false);
+  }
+
+  return { attempt, busy, problem };
+}
