@@ -1,0 +1,111 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { LIMITS, Refusal } from '@field-guide/core';
+import Fastify, { type RouteOptions } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { authRoutes } from './api/auth';
+import { classRoutes } from './api/classes';
+import { addDocs } from './api/docs';
+import { answerBrokenRequest, errorHandler, unknownRoute } from './api/errors';
+import { guideRoutes } from './api/guide';
+import { healthRoutes } from './api/health';
+import { accountRoutes } from './api/me';
+import { mediaRoutes } from './api/media';
+import { contentRoutes, recordRoutes } from './api/resources';
+import { authenticate, reviewersOnly, type App, type Routes } from './api/routing';
+import { sightingRoutes } from './api/sightings';
+import { syncRoutes } from './api/sync';
+import { userRoutes } from './api/users';
+import type { Context } from './context';
+import { startHousekeeping } from './services/housekeeping';
+import { followSettings } from './services/sightings/followGuide';
+
+const OPEN_ROUTES: Routes[] = [healthRoutes, authRoutes];
+const SIGNED_IN_ROUTES: Routes[] = [
+  accountRoutes,
+  guideRoutes,
+  syncRoutes,
+  mediaRoutes,
+  contentRoutes,
+  recordRoutes,
+  sightingRoutes,
+  classRoutes,
+];
+const REVIEWER_ROUTES: Routes[] = [userRoutes];
+
+/** A DELETE carries all of a record's edits in its URL, each a UUID and an escaped comma. */
+const HEADER_BYTES = LIMITS.editsPerRecord * 39 + 16_384;
+
+function createServer(context: Context): App {
+  const handleError = errorHandler(context);
+  const app = Fastify({
+    trustProxy: context.settings.trustProxy,
+    http: { maxHeaderSize: HEADER_BYTES },
+    // Long enough for the largest import on a slow link.
+    requestTimeout: 30 * 60_000,
+    // Requests that arrive during a stop are answered, as Fastify's own 503 is not in our form.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: answerBrokenRequest,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(unknownRoute);
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas are for the docs and the types. Parsing each answer again would double its cost.
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+
+  // Some clients label every request as JSON, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body as string, done),
+  );
+  return app;
+}
+
+function needToken(scope: App, context: Context): void {
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ token: [] }] };
+  });
+  scope.addHook('onRequest', async (request, reply) => {
+    // Classes share devices, so nothing of one student's may stay in the browser's cache.
+    reply.header('cache-control', 'no-store');
+    authenticate(context, request);
+  });
+}
+
+export interface AppOptions {
+  /** Called with each route as it is added. */
+  onRoute?: (route: RouteOptions) => void;
+}
+
+/** The whole server, not yet listening. Closing it leaves the context open. */
+export async function buildApp(context: Context, { onRoute }: AppOptions = {}): Promise<App> {
+  followSettings(context);
+  const app = createServer(context);
+  if (onRoute) app.addHook('onRoute', onRoute);
+
+  await app.register(helmet, {
+    // A school may try the server over plain HTTP on its own network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal(429, 'too_many_requests', `That is too many at once. Try again in ${after}.`),
+  });
+  await addDocs(app);
+
+  for (const routes of [...OPEN_ROUTES, ...SIGNED_IN_ROUTES, ...REVIEWER_ROUTES]) {
+    await app.register(async (scope: App) => {
+      if (!OPEN_ROUTES.includes(routes)) needToken(scope, context);
+      if (REVIEWER_ROUTES.includes(routes)) scope.addHook('onRequest', reviewersOnly);
+      await routes(scope, context);
+    });
+  }
+
+  app.addHook('onClose', startHousekeeping(context));
+  return app;
+}

@@ -1,0 +1,51 @@
+import type { Role } from '@field-guide/core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const users = sqliteTable(
+  'users',
+  {
+    id: text().primaryKey(),
+    email: text().notNull().unique(),
+    displayName: text().notNull(),
+    role: text().$type<Role>().notNull(),
+    classId: text(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('users_by_class').on(table.classId)],
+);
+
+const userId = () =>
+  text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** Every class that a student was ever in. */
+export const memberships = sqliteTable(
+  'memberships',
+  { userId: userId(), classId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.classId] })],
+);
+
+export const tokens = sqliteTable(
+  'tokens',
+  { hash: text().primaryKey(), userId: userId(), lastUsedAt: integer().notNull() },
+  (table) => [index('tokens_by_user').on(table.userId)],
+);
+
+export const signInCodes = sqliteTable('sign_in_codes', {
+  email: text().primaryKey(),
+  hash: text().notNull(),
+  expiresAt: integer().notNull(),
+  wrongTries: integer().notNull(),
+});
+
+/** What counts against an address's limits. It is stored so that a restart resets nothing. */
+export const attempts = sqliteTable(
+  'attempts',
+  {
+    email: text().notNull(),
+    kind: text().$type<'codeSent' | 'wrongGuess'>().notNull(),
+    at: integer().notNull(),
+  },
+  (table) => [index('attempts_by_address').on(table.email, table.kind, table.at)],
+);

@@ -1,0 +1,42 @@
+import type { FileRef } from '@field-guide/core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** A stored photo or recording. The last part of a URL is the file's name in the media folder. */
+export const media = sqliteTable(
+  'media',
+  {
+    url: text().primaryKey(),
+    /** Null for the guide's files that no present user uploaded. */
+    ownerId: text(),
+    sha256: text().notNull(),
+    bytes: integer().notNull(),
+    /** Null for an image. */
+    durationSec: real(),
+    thumbnail: text({ mode: 'json' }).$type<FileRef | null>(),
+    uploadedAt: integer().notNull(),
+    /** Something stopped naming it, so it goes unless something else does. */
+    released: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [
+    index('media_by_owner').on(table.ownerId),
+    index('media_released')
+      .on(table.url)
+      .where(sql`released = 1`),
+  ],
+);
+
+/** Which record or media asset names which file. */
+export const mediaUses = sqliteTable(
+  'media_uses',
+  {
+    url: text()
+      .notNull()
+      .references(() => media.url),
+    usedBy: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.url, table.usedBy] }),
+    index('media_uses_by_user').on(table.usedBy),
+  ],
+);

@@ -1,0 +1,34 @@
+import type { AnyRecord, Deletion, RecordKind } from '@field-guide/core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** What students and teachers write, of every kind. */
+export const records = sqliteTable(
+  'records',
+  {
+    id: text().primaryKey(),
+    kind: text().$type<RecordKind>().notNull(),
+    ownerId: text().notNull(),
+    /** The class that it was made in; for a class, its own id. */
+    classId: text(),
+    /** Rises with every change on the server, so that a sync can start where the last one ended. */
+    seq: integer().notNull(),
+    deleted: integer({ mode: 'boolean' }).notNull(),
+    body: text({ mode: 'json' }).$type<AnyRecord | Deletion>().notNull(),
+  },
+  (table) => [
+    index('records_by_owner').on(table.ownerId, table.seq),
+    index('records_by_class').on(table.classId, table.kind, table.seq),
+  ],
+);
+
+/** The live classes in `records`, by what they are looked up by. */
+export const classes = sqliteTable(
+  'classes',
+  {
+    id: text().primaryKey(),
+    teacherId: text().notNull(),
+    name: text().notNull(),
+    joinCode: text().notNull().unique(),
+  },
+  (table) => [index('classes_by_teacher').on(table.teacherId)],
+);

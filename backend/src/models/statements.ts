@@ -1,0 +1,45 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Db } from './database';
+
+/** Makes something once for each database. Preparing a query costs far more than running it. */
+export function perDatabase<Made>(make: (db: Db) => Made): (db: Db) => Made {
+  const made = new WeakMap<Db, Made>();
+  return (db) => {
+    if (!made.has(db)) made.set(db, make(db));
+    return made.get(db)!;
+  };
+}
+
+/** A prepared look-up of one row by a unique column. */
+export function rowFinder<Table extends SQLiteTable>(table: Table, key: SQLiteColumn) {
+  const statement = perDatabase((db) =>
+    db
+      .select()
+      .from(table)
+      .where(eq(key, sql.placeholder('value')))
+      .prepare(),
+  );
+  return (db: Db, value: string) =>
+    statement(db).get({ value }) as Table['$inferSelect'] | undefined;
+}
+
+/** A prepared insert of a whole row, which replaces the row that has the same key. */
+export function rowWriter<Table extends SQLiteTable>(table: Table, key: SQLiteColumn[]) {
+  const statement = perDatabase((db) => {
+    const values: Record<string, unknown> = {};
+    const set: Record<string, SQL> = {};
+    for (const [name, column] of Object.entries(getTableColumns(table))) {
+      values[name] = sql.placeholder(name);
+      const stored = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+      if (!key.includes(column)) set[name] = sql`excluded.${sql.identifier(stored)}`;
+    }
+    return db
+      .insert(table)
+      .values(values as SQLiteInsertValue<Table>)
+      .onConflictDoUpdate({ target: key, set: set as object })
+      .prepare();
+  });
+  return (db: Db, row: Table['$inferSelect']) => void statement(db).run(row);
+}

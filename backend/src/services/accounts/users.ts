@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import { Refusal, type Page, type Role, type User } from '@field-guide/core';
+import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { memberships, signInCodes, users } from '../../models/accounts';
+import type { Db } from '../../models/database';
+import { media } from '../../models/media';
+import { records } from '../../models/records';
+import { rowFinder } from '../../models/statements';
+import { PAGE_SIZE, toPage } from '../paging';
+import { eraseRecord } from '../records/store';
+import { notFound } from '../refusals';
+import { writeState } from '../serverState';
+import { transact } from '../transaction';
+
+export const findUser = rowFinder(users, users.id);
+export const findUserByEmail = rowFinder(users, users.email);
+
+export function requireUser(db: Db, id: string): User {
+  const user = findUser(db, id);
+  if (!user) throw notFound('That person');
+  return user;
+}
+
+export function createUser(
+  { db, now }: Context,
+  { email, role, displayName = '' }: { email: string; role: Role; displayName?: string },
+): User {
+  const user = { id: randomUUID(), email, displayName, role, createdAt: now().toISOString() };
+  return db.insert(users).values(user).returning().get();
+}
+
+export function updateUser(db: Db, id: string, changes: Partial<User>): User {
+  requireUser(db, id);
+  return db.update(users).set(changes).where(eq(users.id, id)).returning().get();
+}
+
+export function placeInClass(context: Context, userId: string, classId: string): User {
+  return transact(context, () => {
+    const user = updateUser(context.db, userId, { classId });
+    context.db.insert(memberships).values({ userId, classId }).onConflictDoNothing().run();
+    return user;
+  });
+}
+
+export function hasReviewer(db: Db, besidesId = ''): boolean {
+  const isReviewer = and(eq(users.role, 'reviewer'), ne(users.id, besidesId));
+  return db.select().from(users).where(isReviewer).get() !== undefined;
+}
+
+function keepLastReviewer(db: Db, user: User): void {
+  if (user.role === 'reviewer' && !hasReviewer(db, user.id)) {
+    throw new Refusal(
+      409,
+      'last_reviewer',
+      'This is the only reviewer. Appoint another one first.',
+    );
+  }
+}
+
+export function changeRole(context: Context, id: string, role: Role): User {
+  const { db } = context;
+  return transact(context, () => {
+    const user = requireUser(db, id);
+    if (role === 'reviewer') writeState(db, 'inviteHash', '');
+    else keepLastReviewer(db, user);
+    return updateUser(db, id, { role, classId: role === 'student' ? user.classId : null });
+  });
+}
+
+/** `email` has been through `emailSchema`. The person need not have signed in yet. */
+export function appointReviewer(context: Context, email: string): User {
+  return transact(context, () => {
+    const user =
+      findUserByEmail(context.db, email) ?? createUser(context, { email, role: 'reviewer' });
+    return changeRole(context, user.id, 'reviewer');
+  });
+}
+
+/** Their records and photos go too. What they added to the guide stays. */
+export function deleteUser(context: Context, id: string): void {
+  const { db } = context;
+  transact(context, () => {
+    const user = requireUser(db, id);
+    keepLastReviewer(db, user);
+    for (const row of db.select().from(records).where(eq(records.ownerId, id)).all()) {
+      eraseRecord(context, row);
+    }
+    db.update(media).set({ ownerId: null, released: true }).where(eq(media.ownerId, id)).run();
+    db.delete(signInCodes).where(eq(signInCodes.email, user.email)).run();
+    db.delete(users).where(eq(users.id, id)).run();
+  });
+}
+
+export function listUsers(
+  db: Db,
+  { q = '', after = '' }: { q?: string; after?: string },
+): Page<User> {
+  const matches = [users.email, users.displayName].map(
+    (column) => sql`instr(lower(${column}), lower(${q.trim()}))`,
+  );
+  // The cursor is an id, which keeps addresses out of URLs and so out of a proxy's log.
+  const lastEmail = findUser(db, after)?.email ?? '';
+  const rows = db
+    .select()
+    .from(users)
+    .where(and(or(...matches), gt(users.email, lastEmail)))
+    .orderBy(users.email)
+    .limit(PAGE_SIZE + 1)
+    .all();
+  return toPage(rows, (user) => user.id);
+}

@@ -1,0 +1,54 @@
+import { rmSync } from 'node:fs';
+import { opendir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { media, mediaUses } from '../../models/media';
+import { perDatabase } from '../../models/statements';
+import { mediaPath, mediaUrlOf, thumbnailUrlOf } from './files';
+import { findMedia } from './uses';
+
+const DAY_MS = 86_400_000;
+const UNCLAIMED_DAYS = 30;
+
+const isReleased = sql`${media.released} = 1`;
+const firstReleased = perDatabase((db) =>
+  db.select({ url: media.url }).from(media).where(isReleased).limit(1).prepare(),
+);
+
+function removeUnused(context: Context, condition: SQL): void {
+  const { db } = context;
+  const uses = db.select().from(mediaUses).where(eq(mediaUses.url, media.url));
+  const removed = db
+    .delete(media)
+    .where(and(condition, notExists(uses)))
+    .returning({ url: media.url })
+    .all();
+  for (const { url } of removed) {
+    rmSync(mediaPath(context, url), { force: true });
+    rmSync(mediaPath(context, thumbnailUrlOf(url)), { force: true });
+  }
+}
+
+export function removeReleasedMedia(context: Context): void {
+  if (!firstReleased(context.db).get()) return;
+  removeUnused(context, isReleased);
+  context.db.update(media).set({ released: false }).where(isReleased).run();
+}
+
+/** Removes uploads that no record claimed, and files that a crash or a failed import left. */
+export async function sweepMedia(context: Context): Promise<void> {
+  const now = context.now().getTime();
+  removeReleasedMedia(context);
+  removeUnused(context, lt(media.uploadedAt, now - UNCLAIMED_DAYS * DAY_MS));
+
+  for await (const { name } of await opendir(context.mediaDir)) {
+    if (findMedia(context.db, mediaUrlOf(name))) continue;
+    const path = join(context.mediaDir, name);
+    const written = await stat(path).catch(() => null);
+    // A newer one may be part of an upload or an import that is still running.
+    if (written?.isFile() && written.mtimeMs < now - DAY_MS) await rm(path, { force: true });
+  }
+}

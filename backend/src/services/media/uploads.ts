@@ -1,0 +1,113 @@
+import { existsSync } from 'node:fs';
+
+import { LIMITS, Refusal, type FileRef } from '@field-guide/core';
+import { fileTypeFromBuffer } from 'file-type';
+import { parseBuffer } from 'music-metadata';
+
+import type { Context } from '../../context';
+import { media } from '../../models/media';
+import { rowWriter } from '../../models/statements';
+import { sha256 } from '../hash';
+import { MEDIA_PREFIX, mediaPath, thumbnailUrlOf, writeDurably } from './files';
+import { cleanImage, makeThumbnail } from './images';
+import { findMedia } from './uses';
+
+const IMAGE_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif'];
+const AUDIO_EXTENSIONS: Record<string, string> = { mp3: 'mp3', wav: 'wav', m4a: 'm4a', mp4: 'm4a' };
+
+export interface Uploader {
+  /** Null for an import. */
+  ownerId: string | null;
+  /** The guide takes recordings and drawings too, and its images get thumbnails. */
+  forGuide: boolean;
+}
+
+/** A file that is safely on disk. Nothing can name it until it is registered. */
+export interface PreparedMedia extends FileRef {
+  ownerId: string | null;
+  durationSec: number | null;
+  thumbnail: FileRef | null;
+}
+
+export const tooLarge = () =>
+  new Refusal(413, 'too_large', `A file can be at most ${LIMITS.uploadBytes / 1_000_000} MB.`);
+
+const unsupported = (message: string) => new Refusal(415, 'media_unsupported', message);
+
+const isSvg = (bytes: Buffer) => /<svg[\s>]/.test(bytes.toString('utf8', 0, 4096));
+
+async function durationOf(bytes: Buffer): Promise<number> {
+  const found = await parseBuffer(bytes, undefined, { duration: true, skipCovers: true }).catch(
+    () => null,
+  );
+  if (found?.format.hasVideo) throw unsupported('This is a video. Save its sound as MP3 or M4A.');
+  const duration = found?.format.duration;
+  if (!duration || !Number.isFinite(duration)) {
+    throw new Refusal(
+      400,
+      'media_damaged',
+      'This recording is empty or damaged. Try another copy.',
+    );
+  }
+  return Number(duration.toFixed(2));
+}
+
+/** Judges the file by its bytes, whatever it is called. */
+async function convert(bytes: Buffer, forGuide: boolean) {
+  if (bytes.length === 0) throw new Refusal(400, 'media_damaged', 'This file is empty.');
+  if (bytes.length > LIMITS.uploadBytes) throw tooLarge();
+  const type = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.ext ?? '';
+  if (type === 'heic') {
+    throw unsupported('This photo is in HEIC format. Save it as JPEG and try again.');
+  }
+  if (IMAGE_TYPES.includes(type) || (forGuide && isSvg(bytes))) {
+    const image = await cleanImage(bytes, forGuide);
+    return { ...image, durationSec: null, thumbnail: forGuide ? await makeThumbnail(image) : null };
+  }
+  if (!forGuide) throw unsupported('This file is not a photo. Choose a JPEG, PNG or WebP image.');
+  const extension = AUDIO_EXTENSIONS[type];
+  if (!extension) {
+    throw unsupported('Choose a JPEG, PNG, WebP or SVG image, or an MP3, M4A or WAV recording.');
+  }
+  return { bytes, extension, durationSec: await durationOf(bytes), thumbnail: null };
+}
+
+/** Checks, converts and writes a file. It touches no table, so it runs outside any transaction. */
+export async function prepareMedia(
+  context: Context,
+  bytes: Buffer,
+  { ownerId, forGuide }: Uploader,
+): Promise<PreparedMedia> {
+  const converted = await convert(bytes, forGuide);
+  const hash = sha256(converted.bytes);
+  // With the owner in the name, nobody can learn that someone else has the same picture.
+  const name = sha256(`${ownerId}:${hash}`).slice(0, 32);
+  const url = `${MEDIA_PREFIX}${name}.${converted.extension}`;
+  await writeDurably(context, url, converted.bytes);
+
+  let thumbnail: FileRef | null = null;
+  if (converted.thumbnail) {
+    const small = converted.thumbnail;
+    thumbnail = { url: thumbnailUrlOf(url), sha256: sha256(small), bytes: small.length };
+    await writeDurably(context, thumbnail.url, small);
+  }
+  const { durationSec } = converted;
+  return { url, sha256: hash, bytes: converted.bytes.length, ownerId, durationSec, thumbnail };
+}
+
+const writeMedia = rowWriter(media, [media.url]);
+
+/** Makes a prepared file available to records, and gives its URL. */
+export function registerMedia(context: Context, prepared: PreparedMedia): string {
+  // The last record that named an earlier copy may have been deleted since this one was written.
+  if (!existsSync(mediaPath(context, prepared.url))) {
+    throw new Refusal(503, 'busy', 'The file could not be kept just now. Send it again.');
+  }
+  writeMedia(context.db, {
+    ...prepared,
+    thumbnail: prepared.thumbnail ?? findMedia(context.db, prepared.url)?.thumbnail ?? null,
+    uploadedAt: context.now().getTime(),
+    released: false,
+  });
+  return prepared.url;
+}

@@ -1,0 +1,89 @@
+import {
+  isDeletion,
+  photosOf,
+  settleRecord,
+  shouldApply,
+  type Deletion,
+  type RecordFields,
+  type RecordKind,
+  type RecordOf,
+  type User,
+  type WriteContext,
+} from '@field-guide/core';
+
+import type { Context } from '../../context';
+import type { Db } from '../../models/database';
+import { allAreas, findContentRow, findSpeciesFacts } from '../content/read';
+import { findMedia, mediaMissing } from '../media/uses';
+import { forbidden, idTaken, invalid } from '../refusals';
+import { transact } from '../transaction';
+import { newJoinCode, viewerOf, wasEverIn } from './classes';
+import { findRecordRow, storeDeletion, storeRecord } from './store';
+
+function writeContextOf(context: Context, author: User): WriteContext {
+  const { db } = context;
+  const { teaches } = viewerOf(db, author);
+  return {
+    author,
+    now: context.now(),
+    serviceBox: context.settings.serviceBox,
+    areas: () => allAreas(db),
+    hasSpecies: (speciesId) => findSpeciesFacts(db, speciesId) !== null,
+    belongedTo: (classId) => wasEverIn(db, author.id, classId) || teaches(classId),
+    teaches,
+    newJoinCode: () => newJoinCode(db),
+  };
+}
+
+function findOwnRow(db: Db, kind: RecordKind, id: string, author: User) {
+  const row = findRecordRow(db, id);
+  if (row && !row.deleted && row.ownerId !== author.id) {
+    throw forbidden('Only the person who made this can change it.');
+  }
+  if (row ? row.kind !== kind : findContentRow(db, id)) throw idTaken();
+  return row;
+}
+
+function checkPhotos(db: Db, urls: string[], author: User): void {
+  for (const url of urls) {
+    const file = findMedia(db, url);
+    if (file?.ownerId !== author.id) throw mediaMissing();
+    if (file.durationSec !== null) throw invalid('A recording cannot be used as a photo.');
+  }
+}
+
+/** Creates or replaces one of the author's records. `fields` has been through its kind's schema. */
+export function saveRecord<Kind extends RecordKind>(
+  context: Context,
+  kind: Kind,
+  author: User,
+  write: { id: string; edits: string[]; fields: RecordFields<Kind> },
+): RecordOf<Kind> {
+  return transact(context, () => {
+    const found = findOwnRow(context.db, kind, write.id, author)?.body;
+    const applies = shouldApply('put', write.edits, found);
+    const stored = found as RecordOf<Kind> | undefined;
+    if (!applies) return stored!;
+
+    const record = settleRecord(kind, write, stored, writeContextOf(context, author));
+    checkPhotos(context.db, photosOf(record), author);
+    storeRecord(context, kind, record);
+    return record;
+  });
+}
+
+export function deleteRecord<Kind extends RecordKind>(
+  context: Context,
+  kind: Kind,
+  author: User,
+  { id, edits }: { id: string; edits: string[] },
+): RecordOf<Kind> | Deletion {
+  return transact(context, () => {
+    const row = findOwnRow(context.db, kind, id, author);
+    const deletion: Deletion = { id, edits, deleted: true };
+    if (row && isDeletion(row.body) && row.ownerId !== author.id) return deletion;
+    if (!shouldApply('delete', edits, row?.body)) return row!.body as RecordOf<Kind> | Deletion;
+    storeDeletion(context, row ?? { kind, ownerId: author.id, classId: null }, deletion);
+    return deletion;
+  });
+}

@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+
+import sharp from 'sharp';
+
+/** Inside the service box and inside the area of `areaFields`. */
+export const IN_AREA = { lat: 47.351, lng: -114.311 };
+export const OUTSIDE_AREAS = { lat: 47.701, lng: -114.101 };
+
+export function square(west: number, south: number, size: number) {
+  const [east, north] = [west + size, south + size];
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: 'Polygon' as const, coordinates: [ring] };
+}
+
+export const speciesFields = (changes = {}) => ({
+  group: 'mammal',
+  commonName: 'American beaver',
+  scientificName: 'Castor canadensis',
+  conservationStatus: 'LC',
+  climateSensitivity: 'low',
+  published: true,
+  ...changes,
+});
+
+export const areaFields = (changes = {}) => ({
+  name: 'Example bend',
+  acres: 120,
+  polygon: square(-114.35, 47.3, 0.1),
+  published: true,
+  ...changes,
+});
+
+export const sightingFields = (changes = {}) => ({
+  count: 1,
+  observedAt: new Date().toISOString(),
+  ...IN_AREA,
+  publicConsent: true,
+  ...changes,
+});
+
+/** Random pixels, so that no two are the same file. */
+export function noise(width: number, height: number) {
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });
+}
+
+export const makePhoto = (width = 64, height = 48) => noise(width, height).jpeg().toBuffer();
+
+/** A WAV file of noise. */
+export function makeRecording(seconds = 0.5): Buffer {
+  const rate = 8000;
+  const samples = randomBytes(rate * seconds);
+  const header = Buffer.alloc(44);
+  header.write('RIFF');
+  header.writeUInt32LE(36 + samples.length, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16);
+  header.writeUInt16LE(1, 20);
+  header.writeUInt16LE(1, 22);
+  header.writeUInt32LE(rate, 24);
+  header.writeUInt32LE(rate, 28);
+  header.writeUInt16LE(1, 32);
+  header.writeUInt16LE(8, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.length, 40);
+  return Buffer.concat([header, samples]);
+}
