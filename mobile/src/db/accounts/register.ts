@@ -1,0 +1,144 @@
+import { Refusal, type User } from '@field-guide/core';
+import { createStore } from 'zustand/vanilla';
+
+import { isUnauthorized } from '~/lib/api/ApiError';
+import type { Send } from '~/lib/api/types';
+
+import type { Connection } from '../connection';
+import type { Context } from '../context';
+import type { Ledgers } from '../records/ledgers';
+import { ignore } from '../tasks';
+import type { Pin } from './pin';
+
+export interface Account {
+  /** Made from the server and the e-mail address, which outlast a user id across a restore. */
+  key: string;
+  server: string;
+  user: User;
+  /** Null once signed out. The account stays, and so does its unsent work. */
+  token: string | null;
+  pin: Pin | null;
+}
+
+export type SignedInAccount = Account & { token: string };
+
+export interface RegisterState {
+  accounts: Account[];
+  activeKey: string | null;
+  refusedEmail: string | null;
+  /** Tokens that were signed out here, and that their server has yet to hear of. */
+  toRevoke: { server: string; token: string }[];
+}
+
+const KEY = 'accounts';
+const EMPTY: RegisterState = { accounts: [], activeKey: null, refusedEmail: null, toRevoke: [] };
+
+export function withAccount(state: RegisterState, key: string, changes: Partial<Account>) {
+  const accounts = state.accounts.map((old) => (old.key === key ? { ...old, ...changes } : old));
+  return { ...state, accounts };
+}
+
+export function withSignedOut(state: RegisterState, key: string): RegisterState {
+  const { server, token } = state.accounts.find((account) => account.key === key) ?? {};
+  return {
+    ...withAccount(state, key, { token: null, pin: null }),
+    activeKey: state.activeKey === key ? null : state.activeKey,
+    toRevoke: server && token ? [...state.toRevoke, { server, token }] : state.toRevoke,
+  };
+}
+
+/** Only a student with a PIN stays signed in while someone else has the device. */
+function withOnlyStudentsHeld(state: RegisterState): RegisterState {
+  return state.accounts
+    .filter(({ key, token }) => token && key !== state.activeKey)
+    .filter(({ user, pin }) => user.role !== 'student' || !pin)
+    .reduce((result, { key }) => withSignedOut(result, key), state);
+}
+
+/** Everyone who has signed in on this device, and who is using it now. */
+export function createRegister(context: Context, connection: Connection, ledgers: Ledgers) {
+  const store = createStore<RegisterState>(() => EMPTY);
+
+  /** The user's records are loaded first, so that no screen sees one without the other. */
+  async function publish(state: RegisterState) {
+    if (state.activeKey) await ledgers.of(state.activeKey).refresh();
+    store.setState(state, true);
+  }
+
+  const section = context.sections.define(KEY, async () => {
+    const stored = await context.storage.read<RegisterState>(
+      KEY,
+      ({ accounts, toRevoke }) => accounts?.every(({ user }) => user.id) && Array.isArray(toRevoke),
+    );
+    await publish(stored ?? EMPTY);
+  });
+
+  function update(edit: (state: RegisterState) => RegisterState | Promise<RegisterState>) {
+    return section.change(async () => {
+      const state = withOnlyStudentsHeld(await edit(store.getState()));
+      await context.storage.write(KEY, state);
+      await publish(state);
+    });
+  }
+
+  const onThisServer = () =>
+    store.getState().accounts.filter(({ server }) => server === connection.server.getState().url);
+
+  const signedIn = () =>
+    onThisServer().filter((account): account is SignedInAccount => account.token !== null);
+
+  const active = () => signedIn().find(({ key }) => key === store.getState().activeKey);
+
+  function requireActive(): SignedInAccount {
+    const account = active();
+    if (!account) throw new Refusal(401, 'signed_out', 'Sign in first.');
+    return account;
+  }
+
+  /** An answer to an old token says nothing about a newer sign-in. */
+  function updateIfCurrent(account: Account, edit: (state: RegisterState) => RegisterState) {
+    const isCurrent = ({ key, token }: Account) => key === account.key && token === account.token;
+    return update((state) => (state.accounts.some(isCurrent) ? edit(state) : state));
+  }
+
+  function dropToken(account: Account) {
+    return updateIfCurrent(account, (state) => {
+      const dropped = withAccount(state, account.key, { token: null });
+      if (state.activeKey !== account.key) return dropped;
+      return { ...dropped, activeKey: null, refusedEmail: account.user.email };
+    });
+  }
+
+  function senderFor(account: SignedInAccount): Send {
+    return async (request) => {
+      if (account.server !== connection.server.getState().url) {
+        throw new Refusal(401, 'signed_out', 'Sign in first.');
+      }
+      try {
+        return await connection.send(request, account.token);
+      } catch (error) {
+        if (isUnauthorized(error)) await dropToken(account).catch(ignore);
+        throw error;
+      }
+    };
+  }
+
+  async function noteUser(account: Account, user: User) {
+    if (JSON.stringify(user) === JSON.stringify(account.user)) return;
+    await updateIfCurrent(account, (state) => withAccount(state, account.key, { user }));
+  }
+
+  return {
+    store,
+    refresh: section.refresh,
+    update,
+    onThisServer,
+    signedIn,
+    active,
+    requireActive,
+    senderFor,
+    noteUser,
+  };
+}
+
+export type Register = ReturnType<typeof createRegister>;

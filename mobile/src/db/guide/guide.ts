@@ -1,0 +1,106 @@
+import { CONTENT_KINDS, guideUpdateSchema } from '@field-guide/core';
+import { createStore } from 'zustand/vanilla';
+
+import { expectShape } from '~/lib/api/answers';
+import { noConnection } from '~/lib/api/ApiError';
+import type { Send } from '~/lib/api/types';
+
+import type { Register } from '../accounts/register';
+import type { Connection } from '../connection';
+import type { Context } from '../context';
+import type { PreferenceStore } from '../preferences';
+import { isStorageFull } from '../storage/storage';
+import { applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
+import { createDownload, NO_ROOM_FOR_GUIDE } from './download';
+import { createGuideFiles } from './guideFiles';
+
+const TEXT_FILE = 'guide/text.json';
+const TEXT_TIMEOUT_MS = 120_000;
+
+interface Parts {
+  connection: Connection;
+  register: Register;
+  preferences: PreferenceStore;
+}
+
+/** The one copy of the guide that everyone on this device shares. */
+export function createGuide(context: Context, { connection, register, preferences }: Parts) {
+  const store = createStore<Guide>(() => indexGuide(null));
+  const serverUrl = () => connection.server.getState().url;
+  const reader = () => register.active() ?? register.signedIn()[0];
+  let text: GuideText | null = null;
+  let isStarted = false;
+
+  const send: Send = async (request) => {
+    const account = reader();
+    if (!account) throw noConnection();
+    return register.senderFor(account)(request);
+  };
+  const guide = store.getState;
+  const guideFiles = createGuideFiles(context, guide, send);
+  const canFetch = () => isStarted && connection.link.getState().hasNetwork && Boolean(reader());
+  const download = createDownload(context, { guide, guideFiles, preferences, canFetch });
+
+  function show(next: GuideText | null) {
+    text = next?.server === serverUrl() ? next : null;
+    store.setState(indexGuide(text), true);
+    if (isStarted) void download.run();
+  }
+
+  const section = context.sections.define('guide', async () => {
+    const stored = await context.storage.readFile<GuideText>(
+      TEXT_FILE,
+      ({ content, settings }) =>
+        settings && CONTENT_KINDS.every((kind) => content?.[kind].length !== undefined),
+    );
+    show(stored);
+  });
+
+  async function fetchText() {
+    await section.refresh();
+    const server = serverUrl()!;
+    const after = text?.version;
+    const request = { method: 'GET', path: '/guide', timeoutMs: TEXT_TIMEOUT_MS } as const;
+    const answer = await send({ ...request, query: { after } });
+    if (answer === undefined) return;
+    const update = expectShape(guideUpdateSchema, answer);
+
+    await section.change(async () => {
+      // Another tab has been quicker, and this update may be the older one.
+      if (text?.version !== after) return;
+      const isSame = text && JSON.stringify(text.settings) === JSON.stringify(update.settings);
+      const settings = isSame ? text!.settings : update.settings;
+      const content = applyUpdate(text?.content, update);
+      const next = { server, version: update.version, settings, content };
+      await context.storage.writeFile(TEXT_FILE, next);
+      show(next);
+    });
+  }
+
+  /** Resolves when the text is up to date. The files follow. */
+  async function update() {
+    if (!reader()) return;
+    try {
+      await fetchText();
+    } catch (error) {
+      if (!isStorageFull(error)) throw error;
+      download.store.setState({ state: 'failed', problem: NO_ROOM_FOR_GUIDE });
+    }
+    if (download.store.getState().state === 'waiting') void download.run();
+  }
+
+  /** Gives the function that stops it. */
+  function start() {
+    isStarted = true;
+    void download.run();
+    const stopWatching = connection.server.subscribe(({ url }, before) => {
+      if (url !== before.url) show(text);
+    });
+    return () => {
+      isStarted = false;
+      stopWatching();
+    };
+  }
+
+  return { store, load: section.refresh, start, update, download, guideFiles };
+}

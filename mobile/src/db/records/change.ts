@@ -1,0 +1,44 @@
+import { RECORDS, type AnyRecord, type RecordKind } from '@field-guide/core';
+
+export interface Problem {
+  code: string;
+  message: string;
+}
+
+/** What this device has done to one record, and the server has not yet confirmed. */
+export interface Change {
+  kind: RecordKind;
+  /** The version to send, or the last one before a deletion. Photos are named as they are here. */
+  record: AnyRecord | null;
+  id: string;
+  deleting: boolean;
+  edits: string[];
+  /** How many of the edits may have reached the server. The one after them can still be rewritten. */
+  sentEdits: number;
+  /** New at each save, which tells a sync that what it is sending has been replaced. */
+  stamp: string;
+  /** Refused by the server, so it waits for its author. */
+  failed: boolean;
+  problem: Problem | null;
+  tries: number;
+  nextTryAt: number | null;
+}
+
+export const UNTRIED = { failed: false, problem: null, tries: 0, nextTryAt: null } as const;
+
+export const recordKey = (kind: RecordKind, id: string) => `${kind}/${id}`;
+
+/** Whether the server holds another version, which this change was not built on. */
+export function isOverruled({ failed, problem }: Change): boolean {
+  return failed && (problem?.code === 'conflict' || problem?.code === 'approved');
+}
+
+/** The part of a record that its author writes. */
+export function fieldsOf(kind: RecordKind, record: AnyRecord): Record<string, unknown> {
+  const all: Record<string, unknown> = record;
+  const names = Object.keys(RECORDS[kind].fields.shape);
+  const fields = Object.fromEntries(names.map((name) => [name, all[name]]));
+  // A review is not the author's to send, even to a server that has lost it.
+  if (fields.state === 'approved' || fields.state === 'rejected') fields.state = 'submitted';
+  return fields;
+}

@@ -1,0 +1,177 @@
+import {
+  canDeleteSighting,
+  compareEdits,
+  photosOf,
+  RECORDS,
+  Refusal,
+  settleRecord,
+  shouldApply,
+  type AnyRecord,
+  type RecordFields,
+  type RecordInput,
+  type RecordKind,
+  type RecordOf,
+  type User,
+} from '@field-guide/core';
+
+import type { Register } from '../accounts/register';
+import type { Context } from '../context';
+import type { Guide } from '../guide/contents';
+import { ignore } from '../tasks';
+import { validate } from '../validate';
+import { fieldsOf, isOverruled, recordKey, UNTRIED, type Change } from './change';
+import type { LedgerState, LedgerWriter } from './ledger';
+import type { Ledgers } from './ledgers';
+import { sweepPhotos, withHeldPhotos } from './photoFiles';
+import { liveRecordOf, viewOf } from './views';
+
+interface Parts {
+  register: Register;
+  ledgers: Ledgers;
+  guide: () => Guide;
+  onWrite: (kind: RecordKind) => void;
+}
+
+interface Turn {
+  writer: LedgerWriter;
+  state: LedgerState;
+  author: User;
+  key: string;
+  change: Change | undefined;
+  /** The version that the user sees. */
+  shown: AnyRecord | undefined;
+}
+
+/** Every write of a student or a teacher: decided by the rules at once, and queued. */
+export function createRecords(context: Context, { register, ledgers, guide, onWrite }: Parts) {
+  async function act<Result>(kind: RecordKind, id: string, task: (turn: Turn) => Promise<Result>) {
+    const account = register.requireActive();
+    const ledger = ledgers.of(account.key);
+    const key = recordKey(kind, id);
+    let released: string[] = [];
+    const result = await ledger.write(async (writer, state) => {
+      const change = state.changes.get(key);
+      const shown = viewOf(state, key)?.record;
+      const outcome = await task({ writer, state, author: account.user, key, change, shown });
+      if (!ledger.store.getState().changes.has(key)) released = photosOf(change?.record ?? {});
+      return outcome;
+    });
+    if (released.length > 0) await sweepPhotos(context, ledger, released).catch(ignore);
+    onWrite(kind);
+    return result;
+  }
+
+  /** The edits of the next change. An edit that never left the device is rewritten, not added to. */
+  function nextEdits({ state, key, change }: Turn, basedOn?: string[]) {
+    if (change && !isOverruled(change)) {
+      const { edits, sentEdits } = change;
+      return { edits: sentEdits < edits.length ? edits : [...edits, context.newId()], sentEdits };
+    }
+    const latest = state.confirmed.items[key]?.record.edits ?? [];
+    // Building on what the form saw lets the server notice a change made elsewhere since.
+    const base = basedOn && compareEdits(basedOn, latest) !== 'known' ? basedOn : latest;
+    return { edits: [...base, context.newId()], sentEdits: base.length };
+  }
+
+  function settle(turn: Turn, kind: RecordKind, id: string, edits: string[], input: unknown) {
+    const { state, author, shown } = turn;
+    const fields = validate(RECORDS[kind].fields, input) as RecordFields<RecordKind>;
+    const record = settleRecord(kind, { id, edits, fields }, shown, {
+      author,
+      now: new Date(context.clock.now()),
+      serviceBox: guide().settings.serviceBox,
+      areas: () => guide().areas,
+      // The device knows neither unpublished species nor past classes, so the server judges these.
+      hasSpecies: () => true,
+      belongedTo: () => true,
+      teaches: (classId) =>
+        author.role === 'teacher' && viewOf(state, recordKey('classes', classId)) !== null,
+      newJoinCode: () => null,
+    });
+    return withHeldPhotos(state.confirmed, record);
+  }
+
+  /** A second tap on Submit, for one. */
+  function changesNothing({ state, change, shown }: Turn, kind: RecordKind, record: AnyRecord) {
+    if (!shown || change?.failed || change?.deleting) return false;
+    if ('state' in shown && shown.state === 'rejected') return false;
+    const before = fieldsOf(kind, withHeldPhotos(state.confirmed, shown));
+    return JSON.stringify(before) === JSON.stringify(fieldsOf(kind, record));
+  }
+
+  async function put(turn: Turn, kind: RecordKind, id: string, input: unknown, basedOn?: string[]) {
+    const { edits, sentEdits } = nextEdits(turn, basedOn);
+    const { shown } = turn;
+    if (shown && 'state' in shown && shown.state === 'approved') shouldApply('put', edits, shown);
+    const record = settle(turn, kind, id, edits, input);
+    if (changesNothing(turn, kind, record)) return shown!;
+    const stamp = context.newId();
+    const change = { kind, id, record, deleting: false, edits, sentEdits, stamp, ...UNTRIED };
+    await turn.writer.queue(change);
+    return record;
+  }
+
+  async function erase(turn: Turn, kind: RecordKind, id: string) {
+    const { writer, state, key, change, shown } = turn;
+    if (!shown) return;
+    if ('state' in shown && !canDeleteSighting(shown.state)) {
+      const message = `This sighting has been ${shown.state}, so it can no longer be deleted.`;
+      throw new Refusal(409, shown.state, message);
+    }
+    const item = state.confirmed.items[key];
+    const serverHasNone = item ? !liveRecordOf(item) : change?.sentEdits === 0;
+    if (serverHasNone) return writer.dequeue(key);
+    const deletion = { kind, id, record: shown, deleting: true, stamp: context.newId() };
+    await writer.queue({ ...deletion, ...nextEdits(turn), ...UNTRIED });
+  }
+
+  return {
+    /** Resolves once it is stored. `basedOn` is the record's `edits` when its form was opened. */
+    save: <Kind extends RecordKind>(
+      kind: Kind,
+      id: string,
+      input: RecordInput<Kind>,
+      { basedOn }: { basedOn?: string[] } = {},
+    ) => act(kind, id, (turn) => put(turn, kind, id, input, basedOn)) as Promise<RecordOf<Kind>>,
+
+    remove: (kind: RecordKind, id: string) => act(kind, id, (turn) => erase(turn, kind, id)),
+
+    retry: (kind: RecordKind, id: string) =>
+      act(kind, id, async ({ writer, change }) => {
+        if (change) await writer.queue({ ...change, ...UNTRIED });
+      }),
+
+    /** Gives up a failed change, which leaves the server's version, if it has one. */
+    discard: (kind: RecordKind, id: string) =>
+      act(kind, id, async ({ writer, key, change }) => {
+        if (change?.failed) await writer.dequeue(key);
+      }),
+
+    /** Settles a conflict by putting this device's version on top of the server's. */
+    keepMine: (kind: RecordKind, id: string) =>
+      act(kind, id, async (turn) => {
+        const { change } = turn;
+        if (!change?.failed) return;
+        if (change.deleting) await erase(turn, kind, id);
+        else await put(turn, kind, id, fieldsOf(kind, change.record!));
+      }),
+
+    /** Rescues a failed change as a record of its own, and gives the new id. */
+    saveAsNew: (kind: RecordKind, id: string) =>
+      act(kind, id, async (turn) => {
+        const { change, writer, key } = turn;
+        if (!change?.failed || change.deleting) {
+          throw new Refusal(404, 'not_found', 'There is no unsent version to save.');
+        }
+        // The stamp as the id makes this safe to repeat if the app is killed before the dequeue.
+        const newId = change.stamp;
+        const newKey = recordKey(kind, newId);
+        if (!viewOf(turn.state, newKey)) {
+          const fresh = { ...turn, key: newKey, change: undefined, shown: undefined };
+          await put(fresh, kind, newId, fieldsOf(kind, change.record!));
+        }
+        await writer.dequeue(key);
+        return newId;
+      }),
+  };
+}

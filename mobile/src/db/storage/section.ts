@@ -1,0 +1,49 @@
+import type { Ports } from '../ports';
+import { ignore } from '../tasks';
+import { storing } from './storage';
+
+export interface Section {
+  /** Loads it, if it was never loaded or another tab has changed it. */
+  refresh(): Promise<void>;
+  /** Runs a task that writes, alone and on what is stored now. */
+  change<Result>(task: () => Promise<Result>): Promise<Result>;
+}
+
+/** Parts of the storage that are mirrored in memory, and kept true across browser tabs. */
+export function createSections({ values, lock, peers, newId }: Ports) {
+  const sections = new Map<string, Section>();
+
+  function define(name: string, load: () => Promise<void>): Section {
+    const revisionKey = `revision/${name}`;
+    let loadedRevision: string | null | undefined;
+
+    async function catchUp() {
+      const revision = peers && (await values.get(revisionKey));
+      if (revision === loadedRevision) return;
+      await load();
+      loadedRevision = revision;
+    }
+
+    const section: Section = {
+      refresh: () => lock(name, catchUp),
+      change: (task) =>
+        lock(name, async () => {
+          await catchUp();
+          if (!peers) return task();
+          // Written first, so that a tab closed halfway through still makes the others reload.
+          loadedRevision = newId();
+          await storing(values.set(revisionKey, loadedRevision));
+          return task().finally(() => peers.announce(name));
+        }),
+    };
+    sections.set(name, section);
+    return section;
+  }
+
+  const followPeers = () =>
+    peers?.listen((name) => void sections.get(name)?.refresh().catch(ignore)) ?? ignore;
+
+  return { define, followPeers };
+}
+
+export type Sections = ReturnType<typeof createSections>;

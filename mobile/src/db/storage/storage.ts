@@ -1,0 +1,77 @@
+import { Refusal } from '@field-guide/core';
+
+import type { Ports } from '../ports';
+
+const SET_ASIDE_FOLDER = 'set-aside';
+
+/** Tells a stored value from a damaged one. It runs at every start, so it has to be cheap. */
+export type Check<Value> = (value: Partial<Value>) => unknown;
+
+export const isStorageFull = (error: unknown) =>
+  error instanceof Refusal && error.code === 'storage_full';
+
+/** Platforms report a full disk in many ways, and it is by far the likeliest cause. */
+export async function storing<Result>(write: Promise<Result>): Promise<Result> {
+  try {
+    return await write;
+  } catch (cause) {
+    const message =
+      "This could not be saved, because the device's storage is full. Free some space and try again.";
+    throw Object.assign(new Refusal(507, 'storage_full', message), { cause });
+  }
+}
+
+/** JSON over the platform's values and files. What cannot be read is set aside, never overwritten. */
+export function createStorage({ values, files, newId }: Ports) {
+  async function parse<Value>(
+    name: string,
+    text: string | null,
+    check: Check<Value>,
+    remove: (name: string) => Promise<void>,
+  ): Promise<Value | null> {
+    if (text === null) return null;
+    try {
+      const value = JSON.parse(text) as Value;
+      if (check(value)) return value;
+    } catch {
+      // Handled below, like a value of the wrong shape.
+    }
+    await storing(files.write(`${SET_ASIDE_FOLDER}/${newId()}.txt`, `${name}\n${text}`));
+    await remove(name);
+    return null;
+  }
+
+  return {
+    async read<Value>(key: string, check: Check<Value>) {
+      return parse(key, await values.get(key), check, values.remove);
+    },
+
+    /** By the rest of their keys. */
+    async readAll<Value>(keyPrefix: string, check: Check<Value>) {
+      const found = new Map<string, Value>();
+      for (const [key, text] of await values.getAll(keyPrefix)) {
+        const value = await parse(key, text, check, values.remove);
+        if (value !== null) found.set(key.slice(keyPrefix.length), value);
+      }
+      return found;
+    },
+
+    write: (key: string, value: unknown) => storing(values.set(key, JSON.stringify(value))),
+
+    async readFile<Value>(name: string, check: Check<Value>) {
+      return parse(name, await files.readText(name), check, files.remove);
+    },
+
+    writeFile: (name: string, value: unknown) => storing(files.write(name, JSON.stringify(value))),
+
+    /** Each text starts with the key or the file name that it had. */
+    async readSetAside() {
+      const names = await files.list(SET_ASIDE_FOLDER);
+      return Promise.all(
+        names.map(async (name) => ({ name, text: (await files.readText(name)) ?? '' })),
+      );
+    },
+  };
+}
+
+export type Storage = ReturnType<typeof createStorage>;

@@ -1,0 +1,116 @@
+import { editsSchema, photosOf, Refusal, renamePhotos, type SyncItem } from '@field-guide/core';
+import * as z from 'zod';
+
+import { expectShape } from '~/lib/api/answers';
+import { isNoConnection, isRefused, isUnauthorized } from '~/lib/api/ApiError';
+import type { Send } from '~/lib/api/types';
+
+import type { Context } from '../context';
+import { fieldsOf, recordKey, type Change, type Problem } from '../records/change';
+import type { Ledger, LedgerState, LedgerWriter } from '../records/ledger';
+import { forEachInParallel } from '../tasks';
+import { isDue, retryDelay } from './retries';
+import { uploadPhotos } from './uploadPhotos';
+
+const RECORDS_AT_ONCE = 4;
+
+const answerSchema = z.object({ id: z.string(), edits: editsSchema });
+
+const isMediaMissing = (error: unknown) => isRefused(error) && error.code === 'media_missing';
+
+function problemOf(error: unknown): Problem {
+  if (error instanceof Refusal) return { code: error.code, message: error.message };
+  return { code: 'unexpected', message: 'This could not be sent. It will be tried again.' };
+}
+
+/** The server would refuse a trip of a class that it has not heard of. */
+function waitsForItsClass({ record }: Change, { confirmed, changes }: LedgerState): boolean {
+  if (!record || !('classId' in record) || !record.classId) return false;
+  const key = recordKey('classes', record.classId);
+  return !confirmed.items[key] && changes.get(key)?.failed === false;
+}
+
+async function pushChange(context: Context, ledger: Ledger, send: Send, change: Change) {
+  const { kind, id, edits, record } = change;
+  const key = recordKey(kind, id);
+  const path = `/${kind}/${id}`;
+
+  /** The change as it is stored now, unless its author has replaced or dropped it since. */
+  const stillQueued = ({ changes }: LedgerState) =>
+    changes.get(key)?.stamp === change.stamp ? changes.get(key) : undefined;
+
+  const confirm = (writer: LedgerWriter, { confirmed }: LedgerState, answer: unknown) => {
+    const item = { kind, record: answer } as SyncItem;
+    return writer.confirm({ items: { ...confirmed.items, [key]: item } });
+  };
+
+  /** Stored before the request leaves: from here on, a save has to add an edit of its own. */
+  const markSent = () =>
+    ledger.write(async (writer, state) => {
+      const queued = stillQueued(state);
+      if (queued && queued.sentEdits < edits.length) {
+        await writer.queue({ ...queued, sentEdits: edits.length });
+      }
+      return queued !== undefined;
+    });
+
+  async function deliver(distrustPhotos: boolean) {
+    const photos = change.deleting ? [] : photosOf(record!);
+    const urls = await uploadPhotos(context, ledger, send, photos, distrustPhotos);
+    if (!(await markSent())) return;
+    const fields = record && renamePhotos(fieldsOf(kind, record), (name) => urls.get(name) ?? null);
+    const answer = await send(
+      change.deleting
+        ? { method: 'DELETE', path, query: { edits: edits.join(',') } }
+        : { method: 'PUT', path, body: { ...fields, edits } },
+    );
+    expectShape(answerSchema, answer);
+    await ledger.write(async (writer, state) => {
+      await confirm(writer, state, answer);
+      if (stillQueued(state)) await writer.dequeue(key);
+    });
+  }
+
+  const noteFailure = (error: unknown) =>
+    ledger.write(async (writer, state) => {
+      const failed = isRefused(error) && !isMediaMissing(error);
+      if (failed && answerSchema.safeParse(error.current).success) {
+        await confirm(writer, state, error.current);
+      }
+      const queued = stillQueued(state);
+      if (!queued) return;
+      const tries = queued.tries + 1;
+      const nextTryAt = failed ? null : context.clock.now() + retryDelay(tries);
+      await writer.queue({ ...queued, failed, problem: problemOf(error), tries, nextTryAt });
+    });
+
+  if (!stillQueued(ledger.store.getState())) return;
+  try {
+    await deliver(false).catch((error: unknown) => {
+      if (!isMediaMissing(error)) throw error;
+      return deliver(true);
+    });
+  } catch (error) {
+    if (isUnauthorized(error)) throw error;
+    await noteFailure(error);
+    if (isNoConnection(error)) throw error;
+  }
+}
+
+/** Sends the changes that are due, or all that have not failed. Tells whether there were any. */
+export async function push(context: Context, ledger: Ledger, send: Send, ignoreTimers: boolean) {
+  const now = context.clock.now();
+  const due = [...ledger.store.getState().changes.values()].filter(
+    (change) => !change.failed && (ignoreTimers || isDue(change, now)),
+  );
+  const sendAll = (changes: Change[]) =>
+    forEachInParallel(changes, RECORDS_AT_ONCE, (change) =>
+      pushChange(context, ledger, send, change),
+    );
+
+  const isNewsOfClass = ({ kind, deleting }: Change) => kind === 'classes' && !deleting;
+  await sendAll(due.filter(isNewsOfClass));
+  const state = ledger.store.getState();
+  await sendAll(due.filter((change) => !isNewsOfClass(change) && !waitsForItsClass(change, state)));
+  return due.length > 0;
+}

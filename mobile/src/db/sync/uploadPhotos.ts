@@ -1,0 +1,59 @@
+import { uploadSchema } from '@field-guide/core';
+
+import { expectShape } from '~/lib/api/answers';
+import { isRefused } from '~/lib/api/ApiError';
+import type { Send } from '~/lib/api/types';
+
+import type { Context } from '../context';
+import type { Ledger } from '../records/ledger';
+import { heldNameOf, isLocalPhoto, photoFile } from '../records/photoFiles';
+
+const PHOTO_TIMEOUT_MS = 120_000;
+
+/**
+ * Gives the server's URL for each photo, uploading those that it has not been sent. A photo that is
+ * gone from both sides gets none. With `distrust`, earlier uploads are not counted on.
+ */
+export async function uploadPhotos(
+  { files }: Context,
+  ledger: Ledger,
+  send: Send,
+  names: string[],
+  distrust: boolean,
+): Promise<Map<string, string>> {
+  async function serverHas(url: string): Promise<boolean> {
+    try {
+      await send({ method: 'GET', path: url, wantsBytes: true, timeoutMs: PHOTO_TIMEOUT_MS });
+      return true;
+    } catch (error) {
+      if (isRefused(error)) return false;
+      throw error;
+    }
+  }
+
+  async function urlOf(name: string): Promise<string | undefined> {
+    const { confirmed } = ledger.store.getState();
+    const known = isLocalPhoto(name) ? confirmed.photoUrls[name] : name;
+    if (known && !distrust) return known;
+
+    const held = heldNameOf(confirmed, name);
+    const upload = isLocalPhoto(held) && (await files.asUpload(photoFile(ledger, held)));
+    if (!upload) return known && (await serverHas(known)) ? known : undefined;
+
+    const request = { method: 'POST', path: '/media', timeoutMs: PHOTO_TIMEOUT_MS } as const;
+    const { url } = expectShape(uploadSchema, await send({ ...request, upload }));
+    await ledger.write((writer, state) =>
+      writer.confirm({ photoUrls: { ...state.confirmed.photoUrls, [held]: url } }),
+    );
+    return url;
+  }
+
+  // Each photo gets its try even when another fails, so that only the failed one is sent again.
+  const results = await Promise.allSettled(names.map(urlOf));
+  const urls = new Map<string, string>();
+  results.forEach((result, index) => {
+    if (result.status === 'rejected') throw result.reason;
+    if (result.value) urls.set(names[index]!, result.value);
+  });
+  return urls;
+}

@@ -1,0 +1,11 @@
+export type { Device } from '~/db/device';
+export type { Guide } from '~/db/guide/contents';
+export type { GuideDownload } from '~/db/guide/download';
+export type { Preferences } from '~/db/preferences';
+export type { RecordView } from '~/db/records/views';
+export type { HeldStudent } from '~/db/session';
+export type { PickedFile, Query } from '~/lib/api/types';
+
+export * from './DeviceProvider';
+export * from './files';
+export * from './state';

@@ -1,0 +1,66 @@
+import type { RecordKind } from '@field-guide/core';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Guide } from '~/db/guide/contents';
+import type { RecordView } from '~/db/records/views';
+import type { Session } from '~/db/session';
+
+import { useDevice } from './DeviceProvider';
+
+function useSession<Slice>(selector: (session: Session) => Slice): Slice {
+  return useStore(useDevice().session, selector);
+}
+
+export const useStartup = () => useStore(useDevice().startup);
+
+export const useServer = () => useStore(useDevice().server.store);
+
+export const usePreferences = () => useStore(useDevice().preferences.store);
+
+export const useUser = () => useSession(({ user }) => user);
+
+export function useAccounts() {
+  return useSession(
+    useShallow(({ held, hasPin, refusedEmail }: Session) => ({ held, hasPin, refusedEmail })),
+  );
+}
+
+/** Newest first. */
+export function useRecords<Kind extends RecordKind>(kind: Kind): RecordView<Kind>[] {
+  return useSession(({ records }) => records[kind]);
+}
+
+export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null | undefined) {
+  return useSession(({ records }): RecordView<Kind> | undefined =>
+    records[kind].find(({ record }) => record.id === id),
+  );
+}
+
+export function useKept<Value>(key: string): Value | undefined {
+  return useSession(({ kept }) => kept.get(key) as Value | undefined);
+}
+
+export function useOnline(): boolean {
+  return useStore(useDevice().server.link, (link) => link.hasNetwork && link.serverAnswers);
+}
+
+export function useSyncStatus() {
+  const online = useOnline();
+  const { syncing, nextTryAt } = useStore(useDevice().sync.store);
+  const queue = useSession(
+    useShallow(({ pending, failed, waiting, othersPending }: Session) => ({
+      pending,
+      failed,
+      waiting,
+      othersPending,
+    })),
+  );
+  return { online, syncing, nextTryAt, ...queue };
+}
+
+export function useGuide<Slice>(selector: (guide: Guide) => Slice): Slice {
+  return useStore(useDevice().guide.store, selector);
+}
+
+export const useGuideDownload = () => useStore(useDevice().guide.download);

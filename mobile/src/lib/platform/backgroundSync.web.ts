@@ -1,0 +1,2 @@
+// A browser has no background task. The queue is sent while a tab is open.
+export {};

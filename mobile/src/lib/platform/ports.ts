@@ -1,0 +1,20 @@
+import type { Clock, Ports } from '~/db/ports';
+import { httpClient } from '~/lib/api/httpClient';
+
+import { files } from './files';
+import { system } from './system';
+import { values } from './values';
+
+const clock: Clock = {
+  now: () => Date.now(),
+  after(delayMs, task) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+export function platformPorts(): Ports {
+  const { defaultServer, ...rest } = system;
+  const fixedServer = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || defaultServer;
+  return { ...rest, fixedServer, api: httpClient, values, files, clock };
+}
