@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, Refusal } from '@field-guide/core';
@@ -7,22 +8,34 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 
 import { authRoutes } from './api/auth';
 import { classRoutes } from './api/classes';
+import { demoRoutes } from './api/demo';
 import { addDocs } from './api/docs';
 import { answerBrokenRequest, errorHandler, unknownRoute } from './api/errors';
+import { exportRoutes } from './api/exports';
 import { guideRoutes } from './api/guide';
 import { healthRoutes } from './api/health';
+import { importRoutes } from './api/imports';
 import { accountRoutes } from './api/me';
 import { mediaRoutes } from './api/media';
+import { publishingRoutes } from './api/publishing';
 import { contentRoutes, recordRoutes } from './api/resources';
 import { authenticate, reviewersOnly, type App, type Routes } from './api/routing';
 import { sightingRoutes } from './api/sightings';
+import { pausingRoutes, studentPageRoutes } from './api/studentPage';
 import { syncRoutes } from './api/sync';
 import { userRoutes } from './api/users';
+import { webAppRoutes } from './api/webApp';
 import type { Context } from './context';
 import { startHousekeeping } from './services/housekeeping';
 import { followSettings } from './services/sightings/followGuide';
 
-const OPEN_ROUTES: Routes[] = [healthRoutes, authRoutes];
+const OPEN_ROUTES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  demoRoutes,
+  studentPageRoutes,
+  webAppRoutes,
+];
 const SIGNED_IN_ROUTES: Routes[] = [
   accountRoutes,
   guideRoutes,
@@ -33,7 +46,13 @@ const SIGNED_IN_ROUTES: Routes[] = [
   sightingRoutes,
   classRoutes,
 ];
-const REVIEWER_ROUTES: Routes[] = [userRoutes];
+const REVIEWER_ROUTES: Routes[] = [
+  userRoutes,
+  publishingRoutes,
+  importRoutes,
+  exportRoutes,
+  pausingRoutes,
+];
 
 /** A DELETE carries all of a record's edits in its URL, each a UUID and an escaped comma. */
 const HEADER_BYTES = LIMITS.editsPerRecord * 39 + 16_384;
@@ -90,6 +109,8 @@ export async function buildApp(context: Context, { onRoute }: AppOptions = {}): 
     // A school may try the server over plain HTTP on its own network.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  const origin = context.settings.devOrigin;
+  if (origin) await app.register(cors, { origin, methods: '*' });
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await app.register(rateLimit, {
     global: false,

@@ -3,13 +3,12 @@ import { join } from 'node:path';
 
 import type { Point } from '@field-guide/core';
 
-import { openDatabase, type BeforeMigration, type Db } from './models/database';
+import { DATABASE_FILE, MEDIA_FOLDER } from './installation';
+import { openDatabase, type Db } from './models/database';
 import { createCodeSender, type SendCode } from './services/accounts/mail';
+import { backUpAutomatically } from './services/backup/automatic';
 import { addDefaultActivities } from './services/content/defaultActivities';
 import { SetupError, type Settings } from './settings';
-
-export const DATABASE_FILE = 'field-guide.sqlite';
-export const MEDIA_FOLDER = 'media';
 
 /** All that a service needs of the world. */
 export interface Context {
@@ -25,13 +24,9 @@ export interface Context {
   close: () => void;
 }
 
-export interface StoreOptions extends Partial<
-  Pick<Context, 'now' | 'sendCode' | 'print' | 'demo'>
-> {
-  beforeMigration?: BeforeMigration;
-}
+export type StoreOptions = Partial<Pick<Context, 'now' | 'sendCode' | 'print' | 'demo'>>;
 
-function prepareFolder(folder: string): void {
+export function prepareFolder(folder: string): void {
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     accessSync(folder, constants.W_OK);
@@ -46,7 +41,9 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
   const { now = () => new Date(), print = console.log, demo = null } = options;
   const mediaDir = join(settings.dataDir, MEDIA_FOLDER);
   prepareFolder(settings.dataDir);
-  const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), options.beforeMigration);
+  const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), (client) =>
+    backUpAutomatically(client, settings.dataDir, 'migration'),
+  );
   prepareFolder(mediaDir);
   const sendCode = options.sendCode ?? createCodeSender(settings.mail, print);
   const close = () => void db.$client.close();

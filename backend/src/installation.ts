@@ -2,6 +2,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+export const DATABASE_FILE = 'field-guide.sqlite';
+export const MEDIA_FOLDER = 'media';
+
 const MIGRATIONS = join('backend', 'migrations');
 
 /** This code runs from the source tree and from a bundle, which lie at different depths. */

@@ -1,8 +1,10 @@
 import { isIP } from 'node:net';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { DEFAULT_SETTINGS, type Box } from '@field-guide/core';
 import * as z from 'zod';
+
+import { PACKAGE_ROOT } from './installation';
 
 /** A fault in how the server was set up. Its message is the one line that the operator sees. */
 export class SetupError extends Error {
@@ -13,6 +15,10 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** The built web app. */
+  webDir: string;
+  /** Expo's dev server, whose pages may call the API. */
+  devOrigin: string | null;
   mail: { smtpUrl: string; from: string } | null;
   serviceBox: Box;
   timeZone: string;
@@ -53,6 +59,8 @@ const environmentSchema = z.object({
     .default(8470),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
+  WEB_DIR: z.string().default(join(PACKAGE_ROOT, 'dist', 'web')),
+  DEV_ORIGIN: z.url('must be an address such as http://localhost:8081').optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@mail.example.org' })
     .optional(),
@@ -90,6 +98,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     port: values.PORT,
     host: values.HOST,
     dataDir: resolve(values.DATA_DIR),
+    webDir: resolve(values.WEB_DIR),
+    devOrigin: values.DEV_ORIGIN ?? null,
     mail: SMTP_URL && MAIL_FROM ? { smtpUrl: SMTP_URL, from: MAIL_FROM } : null,
     serviceBox: values.SERVICE_BOX as Box,
     timeZone: values.TIME_ZONE,

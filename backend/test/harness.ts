@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,9 +9,10 @@ import type { InjectOptions, RouteOptions } from 'fastify';
 import type { App } from '../src/api/routing';
 import { buildApp } from '../src/app';
 import { openStore, type Context, type StoreOptions } from '../src/context';
+import { DATABASE_FILE } from '../src/installation';
 import { appointReviewer } from '../src/services/accounts/users';
 import { readSettings } from '../src/settings';
-import { areaFields, makePhoto, sightingFields, speciesFields } from './samples';
+import { areaFields, formWith, makePhoto, sightingFields, speciesFields } from './samples';
 
 export * from './samples';
 
@@ -60,10 +61,14 @@ export class Client {
   patch = (url: string, body?: any) => this.send('PATCH', url, body);
   delete = (url: string) => this.send('DELETE', url);
 
+  /** Every item of a list, across its pages. */
+  async listAll(url: string, after = ''): Promise<any[]> {
+    const page = expectOk(await this.get(`${url}${url.includes('?') ? '&' : '?'}after=${after}`));
+    return page.next ? [...page.items, ...(await this.listAll(url, page.next))] : page.items;
+  }
+
   upload(bytes: Uint8Array, name = 'photo.jpg', url = '/media') {
-    const form = new FormData();
-    form.append('file', new Blob([bytes as Uint8Array<ArrayBuffer>]), name);
-    return this.post(url, form);
+    return this.post(url, formWith(bytes, name));
   }
 
   /** PUTs new fields, or a stored record with changes, with one more edit. */
@@ -150,6 +155,11 @@ export class TestServer {
     await this.stop();
     if (!this.options.env?.DATA_DIR) rmSync(this.dataDir, { recursive: true, force: true });
   }
+
+  mediaFiles = () => readdirSync(this.context.mediaDir);
+
+  /** Looks in the file itself, free pages included. Restart first, so that it holds every write. */
+  databaseHolds = (text: string) => readFileSync(join(this.dataDir, DATABASE_FILE)).includes(text);
 
   /** The newest sign-in code that was printed for an address. */
   codeFor(email: string): string {

@@ -70,3 +70,9 @@ export function makeRecording(seconds = 0.5): Buffer {
   header.writeUInt32LE(samples.length, 40);
   return Buffer.concat([header, samples]);
 }
+
+export function formWith(bytes: Uint8Array | string, name: string): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([bytes as string]), name);
+  return form;
+}

@@ -7,7 +7,7 @@ import { startServer, type Server } from './server';
 export { expect };
 export * from './api';
 export * from './app';
-export { tone } from './tone';
+export { tone } from '../../backend/src/services/demo/tone';
 
 interface Fixtures {
   /** A new, empty server. */

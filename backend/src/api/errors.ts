@@ -25,6 +25,8 @@ function explain(error: FastifyError, request: FastifyRequest): Refusal | null {
     }
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
       return new Refusal(415, 'invalid', 'The body has a Content-Type that this call cannot read.');
+    case 'FST_ERR_MAX_PARAM_LENGTH':
+      return new Refusal(414, 'too_large', 'The id or name in the address is too long.');
     case 'FST_ERR_BAD_URL':
       return invalid('The address is not a valid URL.');
   }

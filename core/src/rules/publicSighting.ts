@@ -93,3 +93,7 @@ export function previewPublicLine(sources: PublicSightingSources): PublicLine | 
 export function mayRevealHome(sources: PublicSightingSources): boolean {
   return Boolean(previewPublicLine(sources)?.firstName) && !sources.area?.published;
 }
+
+export function spellObserver(line: Pick<PublicLine, 'firstName' | 'className'>): string {
+  return [line.firstName, line.className].filter(Boolean).join(', ');
+}

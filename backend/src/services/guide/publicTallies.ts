@@ -1,9 +1,16 @@
-import { CELL_DEGREES, toPublicSighting, type Area, type DensityGrid } from '@field-guide/core';
+import {
+  CELL_DEGREES,
+  isSensitive,
+  toPublicSighting,
+  type Area,
+  type DensityGrid,
+} from '@field-guide/core';
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sightingTallies } from '../../models/sightings';
 import { findSpeciesFacts, type SpeciesFacts } from '../content/read';
+import { importedCells } from '../imports/occurrences/grids';
 import { NO_BYLINE } from '../sightings/indexing';
 
 type Tally = typeof sightingTallies.$inferSelect;
@@ -42,6 +49,7 @@ export function densityOf(context: Context, species: SpeciesFacts): DensityGrid 
     add(west, south, size, tally.sightings);
   }
 
+  for (const cell of importedCells(context, species.id, isSensitive(species))) add(...cell);
   // Sorted, so that the order tells nothing of the finer cells or the areas behind the counts.
   const sorted = [...cells.values()].sort((a, b) => b[2] - a[2] || a[1] - b[1] || a[0] - b[0]);
   return sorted.length > 0 ? { cells: sorted } : null;

@@ -56,7 +56,11 @@ async function durationOf(bytes: Buffer): Promise<number> {
 async function convert(bytes: Buffer, forGuide: boolean) {
   if (bytes.length === 0) throw new Refusal(400, 'media_damaged', 'This file is empty.');
   if (bytes.length > LIMITS.uploadBytes) throw tooLarge();
-  const type = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.ext ?? '';
+  // Editors leave padding or a second tag before an MP3's first frame.
+  const found = await fileTypeFromBuffer(bytes, { mpegOffsetTolerance: 4096 }).catch(
+    () => undefined,
+  );
+  const type = found?.ext ?? '';
   if (type === 'heic') {
     throw unsupported('This photo is in HEIC format. Save it as JPEG and try again.');
   }

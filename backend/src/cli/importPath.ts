@@ -1,0 +1,75 @@
+import { stat } from 'node:fs/promises';
+
+import {
+  placeOfFault,
+  type GuidePlan,
+  type OccurrenceReport,
+  type SkipReason,
+} from '@field-guide/core/imports';
+
+import type { Context } from '../context';
+import { diskFile, extensionOf } from '../services/imports/files/sourceFile';
+import { folderOnDisk, withFolderOf, type GuideFolder } from '../services/imports/guide/folder';
+import { importGuide } from '../services/imports/guide/importGuide';
+import { holdsOccurrences } from '../services/imports/occurrences/read';
+import { importOccurrences } from '../services/imports/occurrences/store';
+import { isShapeFile } from '../services/imports/shapes/formats';
+import { SetupError } from '../settings';
+
+const SKIPS: Record<SkipReason, string> = {
+  unknownSpecies: 'species not in the guide',
+  absent: 'looked for and not found',
+  fossil: 'fossils',
+  captive: 'captive animals',
+  noCoordinates: 'no coordinates',
+  badCoordinates: 'coordinates that cannot be read',
+  tooVague: 'location too vague for the map',
+  alreadyImported: 'already counted',
+};
+
+function printReport(report: OccurrenceReport): void {
+  const { rows, withCoordinates, inServiceBox, used } = report;
+  console.log(
+    `${rows} rows, ${withCoordinates} with coordinates, ${inServiceBox} in the service box.`,
+  );
+  console.log(`Used ${used}.`);
+  for (const { name, count } of report.species) console.log(`  ${name}: ${count}`);
+  for (const { reason, count } of report.skipped)
+    console.log(`Skipped ${count}: ${SKIPS[reason]}.`);
+  for (const { name, count } of report.unknownNames)
+    console.log(`Not in the guide: ${name} (${count})`);
+}
+
+function printPlan({ changes, ignored, faultCount }: GuidePlan): void {
+  for (const name of ignored) console.log(`Not read: ${name}`);
+  if (faultCount > 0) return;
+  for (const { action, kind, name, fields } of changes) {
+    console.log(`${action} ${kind}: ${name}${fields.length > 0 ? ` (${fields.join(', ')})` : ''}`);
+  }
+}
+
+async function importFolder(context: Context, folder: GuideFolder, publish: boolean) {
+  const plan = await importGuide(context, folder, { publish, onPlanned: printPlan });
+  for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
+  if (plan.faultCount > 0)
+    throw new SetupError(`Nothing was imported. Problems: ${plan.faultCount}.`);
+  const added = plan.changes.filter(({ action }) => action === 'add').length;
+  console.log(
+    `Added ${added}, changed ${plan.changes.length - added}, left ${plan.unchanged} as they were.`,
+  );
+}
+
+/** Imports a guide folder, any one part of it, or a table of occurrences. */
+export async function importPath(context: Context, path: string, publish: boolean): Promise<void> {
+  const found = await stat(path).catch(() => null);
+  if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
+  const file = found.isFile() ? await diskFile(path) : null;
+
+  if (file && !isShapeFile(file.name) && (await holdsOccurrences(file))) {
+    printReport((await importOccurrences(context, file)).report);
+  } else if (file && extensionOf(file.name) === 'zip') {
+    await withFolderOf([file], (folder) => importFolder(context, folder, publish));
+  } else {
+    await importFolder(context, await folderOnDisk(path), publish);
+  }
+}

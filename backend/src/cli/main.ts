@@ -1,0 +1,82 @@
+import { emailSchema, Refusal } from '@field-guide/core';
+import { Command } from 'commander';
+
+import { openStore, type Context } from '../context';
+import { VERSION } from '../installation';
+import { appointReviewer } from '../services/accounts/users';
+import { exportGuide } from '../services/imports/guide/exportGuide';
+import { readSettings, SetupError } from '../settings';
+import { backup, restore } from './backups';
+import { importPath } from './importPath';
+import { demo, serve } from './serve';
+
+const SETTINGS_HELP = `
+Settings, read from the environment:
+  PORT, HOST           where to listen (8470, 127.0.0.1)
+  DATA_DIR             the folder that holds all data (./data)
+  SMTP_URL, MAIL_FROM  how to send sign-in codes (without them, codes are shown here)
+  SERVICE_BOX          west,south,east,north (-115.0,46.9,-113.5,48.1)
+  TIME_ZONE            for every date shown or exported (America/Denver)
+  TRUST_PROXY          the address of the HTTPS proxy in front, if there is one`;
+
+async function withStore(work: (context: Context) => unknown): Promise<void> {
+  const context = await openStore(readSettings(process.env));
+  try {
+    await work(context);
+  } finally {
+    context.close();
+  }
+}
+
+async function addReviewer(address: string): Promise<void> {
+  const { data: email, error } = emailSchema.safeParse(address);
+  if (error) throw new SetupError(error.issues[0]!.message);
+  await withStore((context) => appointReviewer(context, email));
+  console.log(`${email} is a reviewer, and can sign in now.`);
+}
+
+const program = new Command('field-guide')
+  .description("The Wildlife Field Guide's server and its tools.")
+  .version(VERSION)
+  .addHelpText('after', SETTINGS_HELP);
+
+program.command('serve').description('run the API, the web app and the student page').action(serve);
+program
+  .command('demo')
+  .description('run with made-up data in a throwaway folder, on this computer only')
+  .action(demo);
+program
+  .command('add-reviewer <email>')
+  .description('make this address a reviewer')
+  .action(addReviewer);
+program
+  .command('import <file-or-folder>')
+  .description('import a guide folder or zip, one of its sheets or shapes, or occurrence records')
+  .option('--publish', 'publish the imported species and areas', false)
+  .action((path: string, { publish }: { publish: boolean }) =>
+    withStore((context) => importPath(context, path, publish)),
+  );
+program
+  .command('export-guide <dir>')
+  .description('write the whole guide as a folder that import reads')
+  .action((folder: string) =>
+    withStore(async (context) => {
+      console.log(`Wrote ${await exportGuide(context, folder)} files to ${folder}`);
+    }),
+  );
+program
+  .command('backup <file>')
+  .description('write the database and media to one zip; safe while the server runs')
+  .action(backup);
+program
+  .command('restore <file>')
+  .description('check a backup and put it in DATA_DIR; stop the server first')
+  .option('--replace', 'replace the data that is there, which is moved aside')
+  .action(restore);
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // These are the operator's to mend, so a line is enough. Anything else is a bug, with its stack.
+  if (!(error instanceof SetupError || error instanceof Refusal || error.syscall)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { basename } from 'node:path';
+
+import type { FileRef } from '@field-guide/core';
+import type Database from 'better-sqlite3';
+import * as z from 'zod';
+
+export const MANIFEST_FILE = 'backup.json';
+
+export const manifestSchema = z.object({
+  format: z.literal(1),
+  createdAt: z.string(),
+  databaseSha256: z.string(),
+  /** Media files that were already gone from the server's disk. */
+  missing: z.array(z.string()),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+/** In plain SQL, as it must also read the databases of earlier releases. */
+export function filesNamedBy(client: Database.Database): { name: string; sha256: string }[] {
+  const rows = client
+    .prepare<[], FileRef & { thumbnail: string | null }>('select url, sha256, thumbnail from media')
+    .all();
+  return rows
+    .flatMap((row) => [row, JSON.parse(row.thumbnail ?? 'null') as FileRef | null])
+    .flatMap((file) => (file ? { name: basename(file.url), sha256: file.sha256 } : []));
+}
+
+export async function hashOfFile(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk);
+  return hash.digest('hex');
+}

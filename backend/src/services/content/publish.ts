@@ -1,0 +1,22 @@
+import { isDeletion } from '@field-guide/core';
+
+import type { Context } from '../../context';
+import { notFound } from '../refusals';
+import { transact } from '../transaction';
+import { readContent } from './read';
+import { saveContent } from './write';
+
+/** All or nothing. Tells how many species changed. */
+export function publishSpecies(context: Context, ids: string[], published: boolean): number {
+  return transact(context, () => {
+    let changed = 0;
+    for (const id of ids) {
+      const species = readContent(context.db, 'species', id);
+      if (!species || isDeletion(species)) throw notFound('One of those species');
+      if (species.published === published) continue;
+      saveContent(context, 'species', { id, fields: { ...species, published } });
+      changed++;
+    }
+    return changed;
+  });
+}

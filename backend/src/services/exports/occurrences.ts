@@ -1,0 +1,95 @@
+import { localDate, wallClock, type Sighting } from '@field-guide/core';
+import type { ExportRequest } from '@field-guide/core/schemas/exports';
+
+import type { Context } from '../../context';
+import type { SightingRow } from '../../models/sightings';
+import { findArea, findSpeciesFacts } from '../content/read';
+import { sha256 } from '../hash';
+import { publicFormOf } from '../public/feed';
+import { findRecordRow } from '../records/store';
+
+/** Darwin Core terms, in the order of the columns. None of them names a person. */
+export const TERMS = [
+  'occurrenceID',
+  'basisOfRecord',
+  'occurrenceStatus',
+  'scientificName',
+  'vernacularName',
+  'individualCount',
+  'eventDate',
+  'eventTime',
+  'decimalLatitude',
+  'decimalLongitude',
+  'geodeticDatum',
+  'coordinateUncertaintyInMeters',
+  'locality',
+  'habitat',
+  'dataGeneralizations',
+] as const;
+
+export type Occurrence = Partial<Record<(typeof TERMS)[number], string | number | null>>;
+type Particulars = Occurrence & { eventDate: string; areaId: string | null };
+
+/** From a square's centre to its corner, for each degree of its side, at the equator. */
+const HALF_DIAGONAL_M = 78_700;
+
+function exact({ db, settings }: Context, row: SightingRow): Particulars {
+  const { accuracyM, note } = findRecordRow(db, row.id)!.body as Sighting;
+  const clock = wallClock(row.observedAt, settings.timeZone);
+  const offset = Math.round(clock.diff(row.observedAt, 'minute', true));
+  return {
+    occurrenceID: `urn:uuid:${row.id}`,
+    eventDate: localDate(row.observedAt, settings.timeZone),
+    eventTime: clock.format('HH:mm:ss') + clock.utcOffset(offset).format('Z'),
+    decimalLatitude: row.lat,
+    decimalLongitude: row.lng,
+    coordinateUncertaintyInMeters: accuracyM && Math.ceil(accuracyM),
+    habitat: note,
+    areaId: row.areaId,
+  };
+}
+
+/** No finer than the range maps show it. Null for a sighting that was taken down. */
+function generalised(context: Context, row: SightingRow): Particulars | null {
+  // The line is wanted only for its date, which names nobody and so needs no consent.
+  const shown = publicFormOf(context, { ...row, publicConsent: true });
+  if (!shown?.line) return null;
+  const { west, south, size } = shown.cell;
+  const centre = (edge: number) => Number((edge + size / 2).toFixed(2));
+  return {
+    occurrenceID: `field-guide:${sha256(row.id).slice(0, 32)}`,
+    eventDate: shown.line.date,
+    decimalLatitude: centre(south),
+    decimalLongitude: centre(west),
+    coordinateUncertaintyInMeters: Math.round(size * HALF_DIAGONAL_M),
+    dataGeneralizations: `Centre of a ${size} degree square`,
+    areaId: shown.areaId,
+  };
+}
+
+/** Null when the filters leave it out. They see only what is exported, so they reveal no more. */
+export function toOccurrence(
+  context: Context,
+  row: SightingRow,
+  request: ExportRequest,
+): Occurrence | null {
+  const found = (request.precision === 'exact' ? exact : generalised)(context, row);
+  if (!found) return null;
+  const { areaId, ...particulars } = found;
+  const { eventDate } = particulars;
+  const [from, to] = [request.from, request.to].map((date) => date?.slice(0, eventDate.length));
+  if ((from && eventDate < from) || (to && eventDate > to)) return null;
+  if (request.areaId && areaId !== request.areaId) return null;
+
+  const species = findSpeciesFacts(context.db, row.speciesId);
+  return {
+    basisOfRecord: 'HumanObservation',
+    occurrenceStatus: 'present',
+    scientificName: species?.scientificName ?? 'Animalia',
+    vernacularName: species?.commonName ?? 'Unknown',
+    individualCount: row.count,
+    geodeticDatum: 'WGS84',
+    locality: findArea(context.db, areaId)?.name,
+    ...particulars,
+  };
+}

@@ -1,0 +1,64 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import type { ExportRequest } from '@field-guide/core/schemas/exports';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { sightings, type SightingRow } from '../../models/sightings';
+import { BYTE_ORDER_MARK, csvRows } from './csv';
+import { TERMS, toOccurrence, type Occurrence } from './occurrences';
+
+const BATCH_SIZE = 500;
+
+function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, last?: SightingRow) {
+  const { id, observedAt, state } = sightings;
+  // In order of time, a sensitive sighting's neighbours would give away its day and place.
+  const inTimeOrder = precision === 'exact';
+  const isNext = inTimeOrder
+    ? sql`${state} = 'approved' and (${observedAt}, ${id}) > (${last?.observedAt ?? ''}, ${last?.id ?? ''})`
+    : sql`+${state} = 'approved' and ${id} > ${last?.id ?? ''}`;
+  const speciesColumn = inTimeOrder ? sql`${sightings.speciesId}` : sql`+${sightings.speciesId}`;
+  return db
+    .select()
+    .from(sightings)
+    .where(and(isNext, speciesId ? eq(speciesColumn, speciesId) : undefined))
+    .orderBy(...(inTimeOrder ? [observedAt, id] : [id]))
+    .limit(BATCH_SIZE)
+    .all();
+}
+
+async function* batches(context: Context, request: ExportRequest): AsyncGenerator<Occurrence[]> {
+  let rows = readBatch(context, request);
+  while (rows.length > 0) {
+    const found = rows.flatMap((row) => toOccurrence(context, row, request) ?? []);
+    if (found.length > 0) yield found;
+    await letOthersRun();
+    rows = readBatch(context, request, rows.at(-1));
+  }
+}
+
+function featureOf({ decimalLongitude, decimalLatitude, ...properties }: Occurrence): string {
+  const geometry = { type: 'Point', coordinates: [decimalLongitude, decimalLatitude] };
+  return JSON.stringify({ type: 'Feature', geometry, properties });
+}
+
+/** The approved sightings as the pieces of a file, so that any number fit in memory. */
+export async function* exportSightings(
+  context: Context,
+  request: ExportRequest,
+): AsyncGenerator<string> {
+  if (request.format === 'csv') {
+    yield BYTE_ORDER_MARK + csvRows([[...TERMS]]);
+    for await (const batch of batches(context, request)) {
+      yield csvRows(batch.map((occurrence) => TERMS.map((term) => occurrence[term])));
+    }
+    return;
+  }
+  let separator = '\n';
+  yield '{"type":"FeatureCollection","features":[';
+  for await (const batch of batches(context, request)) {
+    yield separator + batch.map(featureOf).join(',\n');
+    separator = ',\n';
+  }
+  yield '\n]}\n';
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+
+import { CONTENT_KINDS, type ContentKind, type Species } from '@field-guide/core';
+import * as z from 'zod';
+
+import type { Db } from '../../../models/database';
+import { allContent, findContentRow } from '../../content/read';
+import { findMedia } from '../../media/uses';
+import { unreadable } from '../files/refusals';
+import { keyOf } from '../files/text';
+import { SpeciesIndex } from '../speciesIndex';
+
+export type Values = Record<string, unknown>;
+export type Entry = Values & { id: string };
+
+/** What makes two rows with no id the same thing. A file is known by its content. */
+function identityOf(kind: ContentKind, values: Values, sha256?: string): string {
+  const parts = {
+    species: [keyOf(String(values.scientificName))],
+    areas: [keyOf(String(values.name))],
+    'map-layers': [keyOf(String(values.name))],
+    activities: [values.kind],
+    'media-assets': [values.speciesId ?? values.areaId, values.kind, sha256],
+    'cultural-notes': [values.speciesId, values.nation, values.body],
+  };
+  return JSON.stringify([kind, ...parts[kind]]);
+}
+
+/** The guide as it is stored, plus what the import's earlier rows have added to it. */
+export class Catalogue {
+  private readonly byId = new Map<string, { kind: ContentKind; entry: Entry }>();
+  private readonly byIdentity = new Map<string, Entry>();
+  /** A sheet from another server knows a species by an id that is not the one here. */
+  private readonly localIds = new Map<string, string>();
+  species!: SpeciesIndex<Species>;
+
+  constructor(private readonly db: Db) {
+    for (const kind of CONTENT_KINDS) {
+      for (const entry of allContent(db, kind)) {
+        this.remember(kind, entry, 'url' in entry ? findMedia(db, entry.url)?.sha256 : undefined);
+      }
+    }
+    this.indexSpecies();
+  }
+
+  editCounts(): Map<string, number> {
+    return new Map([...this.byId].map(([id, { entry }]) => [id, (entry.edits as string[]).length]));
+  }
+
+  indexSpecies(): void {
+    const all = [...this.byId.values()].filter(({ kind }) => kind === 'species');
+    this.species = new SpeciesIndex(all.map(({ entry }) => entry as Species));
+  }
+
+  remember(kind: ContentKind, entry: Entry, sha256?: string, sheetId?: string): void {
+    this.byId.set(entry.id, { kind, entry });
+    this.byIdentity.set(identityOf(kind, entry, sha256), entry);
+    if (sheetId) this.localIds.set(sheetId, entry.id);
+  }
+
+  withId(kind: ContentKind, id = ''): Entry | undefined {
+    const found = this.byId.get(this.localIds.get(id) ?? id);
+    return found?.kind === kind ? found.entry : undefined;
+  }
+
+  like(kind: ContentKind, values: Values, sha256?: string): Entry | undefined {
+    const same = this.byIdentity.get(identityOf(kind, values, sha256));
+    if (same || kind !== 'species') return same;
+    const name = String(values.scientificName ?? '');
+    return this.only(name, this.species.byScientificName(name));
+  }
+
+  private only(name: string, found: Species[]): Species | undefined {
+    if (found.length <= 1) return found[0];
+    const names = found.map(({ commonName }) => commonName).join(' or ');
+    throw unreadable(`${name} could be ${names}. Give the id too.`);
+  }
+
+  speciesNamed(name: string): Species {
+    if (!name) throw unreadable('Name the species that this belongs to.');
+    const species = this.only(name, this.species.byAnyName(name));
+    if (!species) throw unreadable(`${name} is not in the guide or in the species sheet.`);
+    return species;
+  }
+
+  areaNamed(name: string): Entry {
+    const area = this.like('areas', { name });
+    if (!area) throw unreadable(`${name} is not in the guide or in the areas sheet.`);
+    return area;
+  }
+
+  /** The sheet's own id where it is free, so that a round trip keeps it. */
+  freeId(wanted = ''): string {
+    const isFree = z.guid().safeParse(wanted).success && !findContentRow(this.db, wanted);
+    return isFree ? wanted : randomUUID();
+  }
+
+  nextPosition(ownerId: unknown): number {
+    let next = 0;
+    for (const { kind, entry } of this.byId.values()) {
+      if (kind !== 'media-assets' || (entry.speciesId ?? entry.areaId) !== ownerId) continue;
+      next = Math.max(next, Number(entry.position) + 1);
+    }
+    return next;
+  }
+}

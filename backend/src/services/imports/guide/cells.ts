@@ -1,0 +1,41 @@
+import { keyOf, parseDecimal, parseFlag } from '../files/text';
+
+/** Turns a cell that is not blank into a field's value. What it cannot read, the schema refuses. */
+export type CellReader = (cell: string, sheet: { delimiter: string }) => unknown;
+
+export const text: CellReader = (cell) => cell;
+
+export const flag: CellReader = (cell) => parseFlag(cell) ?? cell;
+
+export const number: CellReader = (cell, { delimiter }) => {
+  const digits = cell.replace(/\s|mm$|acres?$|ac$/gi, '');
+  // Where semicolons part the cells, 1,234 may as well be a decimal.
+  if (delimiter === ';' && /^[1-9]\d{0,2},\d{3}$/.test(digits)) return cell;
+  const isGrouped = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(digits);
+  return parseDecimal(isGrouped ? digits.replaceAll(',', '') : digits);
+};
+
+export const taxonKey: CellReader = (cell, sheet) => {
+  const value = /^[\d.,\s]+$/.test(cell) ? number(cell, sheet) : cell;
+  return Number.isSafeInteger(value) ? value : cell;
+};
+
+export const list: CellReader = (cell) =>
+  (cell.match(/(?:\\.|[^|])+/gs) ?? [])
+    .map((item) => item.replace(/\\([\\|])/g, '$1').trim())
+    .filter(Boolean);
+
+export const joinList = (items: string[]) =>
+  items.map((item) => item.replace(/[\\|]/g, '\\$&')).join('|');
+
+/** One of `values` in any letter case, in the plural, spelled out, or as "Spelled out (CODE)". */
+export function oneOf(values: readonly string[], spelledOut: Record<string, string> = {}) {
+  const byKey = new Map<string, string>();
+  for (const value of values) byKey.set(keyOf(value), value).set(`${keyOf(value)}s`, value);
+  for (const [words, value] of Object.entries(spelledOut)) {
+    for (const form of [words, `${words} ${value}`, `${value} ${words}`]) {
+      byKey.set(keyOf(form), value);
+    }
+  }
+  return (cell: string) => byKey.get(keyOf(cell)) ?? cell;
+}

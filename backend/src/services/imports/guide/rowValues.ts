@@ -1,0 +1,105 @@
+import { LIMITS, type ContentKind } from '@field-guide/core';
+import type { ShapePurpose } from '@field-guide/core/imports';
+
+import type { Context } from '../../../context';
+import { prepareMedia, type PreparedMedia } from '../../media/uploads';
+import { unreadable } from '../files/refusals';
+import { readWhole } from '../files/sourceFile';
+import type { Catalogue, Values } from './catalogue';
+import type { GuideFolder } from './folder';
+import { SHEETS } from './layout';
+import type { Report } from './report';
+import { readShapeCell } from './shapeCells';
+import type { Sheet, SheetRow } from './sheets';
+
+export interface Reading {
+  context: Context;
+  folder: GuideFolder;
+  catalogue: Catalogue;
+  report: Report;
+}
+
+export interface RowValues {
+  /** A column that the sheet lacks is absent; a blank cell is undefined, which clears the field. */
+  values: Values;
+  media?: PreparedMedia;
+}
+
+export const SHAPE_COLUMNS: Partial<Record<ContentKind, [column: string, ShapePurpose]>> = {
+  species: ['rangePolygon', 'range'],
+  areas: ['polygon', 'area'],
+  'map-layers': ['geometry', 'layer'],
+};
+
+/** Leaving one of these blank must not expose a nest, unpublish a species or reorder photos. */
+const KEPT_WHEN_BLANK = ['published', 'sensitiveLocation', 'unchecked', 'position'];
+const NATIVE_TEXT = ['nameSalish', 'nameKootenai'];
+
+function plainValue(sheet: Sheet, column: string, cell: string): unknown {
+  if (!sheet.isUnicode && NATIVE_TEXT.includes(column) && cell.includes('?')) {
+    throw unreadable('Saving has turned some letters into "?". Save as .xlsx or CSV UTF-8.');
+  }
+  return cell === '' ? undefined : SHEETS[sheet.kind].columns[column]!(cell, sheet);
+}
+
+function ownerOf({ cells }: SheetRow, catalogue: Catalogue): Values {
+  const { scientificName = '', area = '' } = cells;
+  // The name wins, as whoever moves a row to another species changes that and not the id.
+  const byId = catalogue.withId('species', cells.speciesId);
+  const isUnmoved = !scientificName || scientificName === byId?.scientificName;
+  if (byId && isUnmoved) return { speciesId: byId.id };
+  const areaById = catalogue.withId('areas', cells.areaId);
+  if (areaById && (!area || area === areaById.name)) return { areaId: areaById.id };
+  if (area) return { areaId: catalogue.areaNamed(area).id };
+  return { speciesId: catalogue.speciesNamed(scientificName).id };
+}
+
+/** A row's cells as fields, with its files read. Undefined when a cell is at fault. */
+export async function readRow(
+  { context, folder, catalogue, report }: Reading,
+  sheet: Sheet,
+  row: SheetRow,
+): Promise<RowValues | undefined> {
+  const { cells } = row;
+  const result: RowValues = { values: {} };
+  const steps: Record<string, () => Promise<Values> | Values> = {};
+
+  for (const [column, cell] of Object.entries(cells)) {
+    if (!SHEETS[sheet.kind].columns[column] || (!cell && KEPT_WHEN_BLANK.includes(column)))
+      continue;
+    steps[column] = () => ({ [column]: plainValue(sheet, column, cell) });
+  }
+  const [shapeColumn = '', purpose] = SHAPE_COLUMNS[sheet.kind] ?? [];
+  if (purpose && shapeColumn in cells) {
+    steps[shapeColumn] = async () => {
+      const cell = cells[shapeColumn];
+      const shape = cell ? await readShapeCell(cell, purpose, folder) : undefined;
+      return { [shapeColumn]: shape?.geometry, labels: shape?.labels };
+    };
+  }
+  const isAttached = sheet.kind === 'media-assets' || sheet.kind === 'cultural-notes';
+  const namesOwner = cells.scientificName || cells.area || cells.speciesId || cells.areaId;
+  if (isAttached && (namesOwner || !cells.id)) {
+    steps[cells.area ? 'area' : 'scientificName'] = () => ({
+      speciesId: null,
+      areaId: null,
+      ...ownerOf(row, catalogue),
+    });
+  }
+  if (cells.file) {
+    steps.file = async () => {
+      const bytes = await readWhole(await folder.find(cells.file!), LIMITS.uploadBytes);
+      result.media = await prepareMedia(context, bytes, { ownerId: null, forGuide: true });
+      return { url: result.media.url };
+    };
+  }
+
+  let isSound = true;
+  for (const [column, step] of Object.entries(steps)) {
+    const place = { file: sheet.file, row: row.number, column };
+    const values = await report.catching(place, async () => step());
+    if (values) Object.assign(result.values, values);
+    else isSound = false;
+  }
+  return isSound ? result : undefined;
+}

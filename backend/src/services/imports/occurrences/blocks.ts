@@ -1,0 +1,48 @@
+import { CELL_DEGREES, cellAt, type Cell, type Point } from '@field-guide/core';
+
+export const SHARDS = 32;
+
+/** All that is kept of a record: no name, date, or place finer than the finest cell. */
+export interface StoredRecord {
+  key: number;
+  /** The centre of its finest cell. Every coarser cell is made of whole fine ones. */
+  point: Point;
+  uncertaintyM: number;
+}
+
+// A record is a float64 key, an int16 column and row, and a float32 uncertainty, little-endian.
+const RECORD_BYTES = 16;
+const { fine } = CELL_DEGREES;
+const METRES_PER_DEGREE = 111_195;
+
+export const shardOf = (key: number) => Math.abs(key) % SHARDS;
+
+export function packRecords(records: StoredRecord[]): Buffer {
+  const block = Buffer.alloc(records.length * RECORD_BYTES);
+  records.forEach(({ key, point, uncertaintyM }, index) => {
+    const offset = index * RECORD_BYTES;
+    const { west, south } = cellAt(point, fine);
+    block.writeDoubleLE(key, offset);
+    block.writeInt16LE(Math.round(west / fine), offset + 8);
+    block.writeInt16LE(Math.round(south / fine), offset + 10);
+    block.writeFloatLE(uncertaintyM, offset + 12);
+  });
+  return block;
+}
+
+export function* unpackRecords(block: Buffer): Generator<StoredRecord> {
+  for (let offset = 0; offset < block.length; offset += RECORD_BYTES) {
+    const lng = (block.readInt16LE(offset + 8) + 0.5) * fine;
+    const lat = (block.readInt16LE(offset + 10) + 0.5) * fine;
+    yield {
+      key: block.readDoubleLE(offset),
+      point: { lat, lng },
+      uncertaintyM: block.readFloatLE(offset + 12),
+    };
+  }
+}
+
+/** A point that may be more than a cell away says nothing about that cell. */
+export function isTooVague(uncertaintyM: number, cell: Cell): boolean {
+  return uncertaintyM > cell.size * METRES_PER_DEGREE;
+}

@@ -1,0 +1,83 @@
+import { densityCell, type Box, type DensityGrid } from '@field-guide/core';
+import { and, eq } from 'drizzle-orm';
+
+import type { Context } from '../../../context';
+import type { Db } from '../../../models/database';
+import { occurrenceBlocks, occurrenceGrids } from '../../../models/occurrences';
+import { rowFinder, rowWriter } from '../../../models/statements';
+import { isTooVague, SHARDS, unpackRecords, type StoredRecord } from './blocks';
+
+export type GridRow = typeof occurrenceGrids.$inferSelect;
+
+const findGrid = rowFinder(occurrenceGrids, occurrenceGrids.speciesId);
+export const writeGrid = rowWriter(occurrenceGrids, [occurrenceGrids.speciesId]);
+
+/** One block for each import that has records in this shard. */
+export function blocksOf(db: Db, speciesId: string, shard: number) {
+  return db
+    .select()
+    .from(occurrenceBlocks)
+    .where(and(eq(occurrenceBlocks.speciesId, speciesId), eq(occurrenceBlocks.shard, shard)))
+    .orderBy(occurrenceBlocks.id)
+    .all();
+}
+
+/**
+ * The records of several imports, each counted once. Rows with no id of their own may repeat
+ * within a table, so such a record counts as often as the table that has most of it.
+ */
+export function distinctRecords(blocks: Buffer[]): StoredRecord[] {
+  const counted = new Map<number, number>();
+  const distinct: StoredRecord[] = [];
+  for (const block of blocks) {
+    const inBlock = new Map<number, number>();
+    for (const record of unpackRecords(block)) {
+      const nth = record.key < 0 ? (inBlock.get(record.key) ?? 0) + 1 : 1;
+      inBlock.set(record.key, nth);
+      if (nth <= (counted.get(record.key) ?? 0)) continue;
+      counted.set(record.key, nth);
+      distinct.push(record);
+    }
+  }
+  return distinct;
+}
+
+/** Counts a species' records into cells, a shard at a time. */
+export function gridCounter(speciesId: string, serviceBox: Box) {
+  const grids = [false, true].map((sensitive) => ({
+    sensitive,
+    cells: new Map<string, DensityGrid['cells'][number]>(),
+  }));
+  return {
+    add(records: StoredRecord[]) {
+      for (const { sensitive, cells } of grids) {
+        for (const { point, uncertaintyM } of records) {
+          const cell = densityCell(point, sensitive, serviceBox);
+          if (isTooVague(uncertaintyM, cell)) continue;
+          const key = `${cell.west},${cell.south},${cell.size}`;
+          const known = cells.get(key);
+          if (known) known[3]++;
+          else cells.set(key, [cell.west, cell.south, cell.size, 1]);
+        }
+      }
+    },
+    row(): GridRow {
+      const [ordinary = [], sensitive = []] = grids.map(({ cells }) => [...cells.values()]);
+      return { speciesId, serviceBox: String(serviceBox), ordinary, sensitive };
+    },
+  };
+}
+
+/** A species' imported records as density cells. */
+export function importedCells({ db, settings }: Context, speciesId: string, sensitive: boolean) {
+  let grid = findGrid(db, speciesId);
+  if (grid && grid.serviceBox !== String(settings.serviceBox)) {
+    const counter = gridCounter(speciesId, settings.serviceBox);
+    for (let shard = 0; shard < SHARDS; shard++) {
+      counter.add(distinctRecords(blocksOf(db, speciesId, shard).map(({ records }) => records)));
+    }
+    grid = counter.row();
+    writeGrid(db, grid);
+  }
+  return grid?.[sensitive ? 'sensitive' : 'ordinary'] ?? [];
+}

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import {
+  SKIP_REASONS,
+  type OccurrenceImport,
+  type OccurrenceReport,
+} from '@field-guide/core/imports';
+import { desc, eq } from 'drizzle-orm';
+
+import type { Context } from '../../../context';
+import { occurrenceBlocks, occurrenceImports } from '../../../models/occurrences';
+import { perDatabase } from '../../../models/statements';
+import { backUpAutomatically } from '../../backup/automatic';
+import { markStale } from '../../guide/stale';
+import { notFound } from '../../refusals';
+import { transact } from '../../transaction';
+import type { SourceFile } from '../files/sourceFile';
+import { SHARDS } from './blocks';
+import { blocksOf, distinctRecords, gridCounter, writeGrid, type GridRow } from './grids';
+import { readOccurrences, type Findings } from './read';
+
+const turns = perDatabase(() => ({ last: Promise.resolve() as Promise<unknown> }));
+
+/** Grids are counted between other requests, so two imports must not count at once. */
+function inTurn<Result>({ db }: Context, work: () => Promise<Result>): Promise<Result> {
+  const result = turns(db).last.then(work);
+  turns(db).last = result.catch(() => undefined);
+  return result;
+}
+
+function saveGrids({ db }: Context, grids: GridRow[]): void {
+  for (const grid of grids) writeGrid(db, grid);
+  markStale(
+    db,
+    grids.map(({ speciesId }) => speciesId),
+  );
+}
+
+/** Joins the findings to what is stored, in memory, and tells how many of them are new. */
+async function combine({ db, settings }: Context, findings: Findings, importId: string) {
+  const blocks: (typeof occurrenceBlocks.$inferInsert)[] = [];
+  const grids: GridRow[] = [];
+  const species: OccurrenceReport['species'] = [];
+  let repeats = 0;
+  for (const [{ id: speciesId, commonName }, piles] of findings.piles) {
+    const counter = gridCounter(speciesId, settings.serviceBox);
+    let count = 0;
+    for (const [shard, pile] of piles.entries()) {
+      const stored = blocksOf(db, speciesId, shard).map(({ records }) => records);
+      const records = pile.block();
+      const all = distinctRecords([...stored, records]);
+      const added = all.length - distinctRecords(stored).length;
+      count += added;
+      repeats += pile.size - added;
+      counter.add(all);
+      // Repeats are kept too, so that undoing the import that brought them first leaves them.
+      if (pile.size > 0) blocks.push({ importId, speciesId, shard, records });
+      await letOthersRun();
+    }
+    grids.push(counter.row());
+    if (count > 0) species.push({ id: speciesId, name: commonName, count });
+  }
+  return { blocks, grids, repeats, species: species.sort((a, b) => b.count - a.count) };
+}
+
+export function importOccurrences(context: Context, file: SourceFile): Promise<OccurrenceImport> {
+  return inTurn(context, async () => {
+    const id = randomUUID();
+    const findings = await readOccurrences(context, file);
+    const { blocks, grids, repeats, species } = await combine(context, findings, id);
+    if (repeats > 0) findings.skipped.set('alreadyImported', { count: repeats, firstRow: null });
+
+    const report: OccurrenceReport = {
+      rows: findings.rows,
+      withCoordinates: findings.withCoordinates,
+      inServiceBox: findings.inServiceBox,
+      used: species.reduce((sum, { count }) => sum + count, 0),
+      skipped: SKIP_REASONS.flatMap((reason) => {
+        const skip = findings.skipped.get(reason);
+        return skip ? { reason, ...skip } : [];
+      }),
+      species,
+      unknownNames: findings.unknownNames(),
+    };
+    const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
+    if (report.used === 0) return { ...summary, id: null };
+
+    await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
+    transact(context, () => {
+      context.db.insert(occurrenceImports).values(summary).run();
+      for (const block of blocks) context.db.insert(occurrenceBlocks).values(block).run();
+      saveGrids(context, grids);
+    });
+    return summary;
+  });
+}
+
+export function listOccurrenceImports({ db }: Context): OccurrenceImport[] {
+  return db.select().from(occurrenceImports).orderBy(desc(occurrenceImports.importedAt)).all();
+}
+
+export function undoOccurrenceImport(context: Context, id: string): Promise<void> {
+  const { db, settings } = context;
+  return inTurn(context, async () => {
+    const isItsBlock = eq(occurrenceBlocks.importId, id);
+    const touched = db
+      .selectDistinct({ speciesId: occurrenceBlocks.speciesId })
+      .from(occurrenceBlocks)
+      .where(isItsBlock)
+      .all();
+    if (touched.length === 0) throw notFound('That import');
+
+    const grids: GridRow[] = [];
+    for (const { speciesId } of touched) {
+      const counter = gridCounter(speciesId, settings.serviceBox);
+      for (let shard = 0; shard < SHARDS; shard++) {
+        const others = blocksOf(db, speciesId, shard).filter(({ importId }) => importId !== id);
+        counter.add(distinctRecords(others.map(({ records }) => records)));
+        await letOthersRun();
+      }
+      grids.push(counter.row());
+    }
+    transact(context, () => {
+      db.delete(occurrenceBlocks).where(isItsBlock).run();
+      db.delete(occurrenceImports).where(eq(occurrenceImports.id, id)).run();
+      saveGrids(context, grids);
+    });
+  });
+}

@@ -1,0 +1,93 @@
+import { IMPORT_LIMITS } from '@field-guide/core/imports';
+import { kmlWithFolders, type Folder, type Root } from '@tmcw/togeojson';
+import type { Feature, FeatureCollection, GeoJSON, Geometry } from 'geojson';
+import proj4 from 'proj4';
+import readShapefile from 'shpjs';
+
+import { parseAs, unreadable } from '../files/refusals';
+import { extensionOf, readWhole, stemOf, type SourceFile } from '../files/sourceFile';
+import { decodeText } from '../files/text';
+import { parseXml } from '../files/xml';
+import { isZip, withZip } from '../files/zip';
+
+export interface RawLayer {
+  name: string;
+  features: Feature<Geometry | null>[];
+  /** Turns a position into degrees, when the file names another projection. */
+  toDegrees?: (position: number[]) => number[];
+}
+
+const { shapeBytes } = IMPORT_LIMITS;
+const FORMATS = 'GeoJSON, KML, KMZ or a zipped shapefile';
+
+export function isShapeFile(name: string): boolean {
+  return ['geojson', 'json', 'kml', 'kmz', 'shp'].includes(extensionOf(name));
+}
+
+/** GIS programs still write GeoJSON's former `crs` member for data that is not in degrees. */
+function projectionOf(json: { crs?: { properties?: { name?: string } } }, fileName: string) {
+  const code = json.crs?.properties?.name?.match(/EPSG\D.*?(\d+)$/i)?.[1];
+  if (!code || !proj4.defs(`EPSG:${code}`)) return undefined;
+  return parseAs(fileName, 'a projection', () => proj4(`EPSG:${code}`, 'WGS84').forward);
+}
+
+async function readGeoJson(file: SourceFile, text: string): Promise<RawLayer[]> {
+  const json = await parseAs(file.name, 'GeoJSON', () => JSON.parse(text));
+  const root = json as GeoJSON;
+  const layer = { name: stemOf(file.name), toDegrees: await projectionOf(json, file.name) };
+  if (root.type === 'FeatureCollection') return [{ ...layer, features: root.features }];
+  if (root.type === 'Feature') return [{ ...layer, features: [root] }];
+  if (!('coordinates' in root || 'geometries' in root)) {
+    throw unreadable(`${file.name} is JSON, but not GeoJSON. Export it as ${FORMATS}.`);
+  }
+  return [{ ...layer, features: [{ type: 'Feature', properties: {}, geometry: root }] }];
+}
+
+function layersOfFolder(folder: Root | Folder, name: string): RawLayer[] {
+  const features = folder.children.filter((child) => child.type === 'Feature');
+  const inner = folder.children
+    .filter((child) => child.type === 'folder')
+    .flatMap((child) => layersOfFolder(child, String(child.meta.name ?? name)));
+  // A picture laid over the ground comes with a rectangle that is no shape of the author's.
+  const drawn = features.filter(({ properties }) => !properties?.['@geometry-type']);
+  return [{ name, features: drawn }, ...inner];
+}
+
+async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Promise<RawLayer[]> {
+  const read = async (extension: string) => {
+    const name = shp.name.toLowerCase().replace(/shp$/, extension);
+    const part = siblings.find((sibling) => sibling.name.toLowerCase() === name);
+    return part && readWhole(part, shapeBytes);
+  };
+  const [shapes, dbf, cpg, prj] = await Promise.all(['shp', 'dbf', 'cpg', 'prj'].map(read));
+  const parts = { shp: shapes, dbf, cpg, prj } as unknown as ArrayBuffer;
+  const collection = await parseAs(shp.name, 'a shapefile', () => readShapefile(parts));
+  return [{ name: stemOf(shp.name), features: (collection as FeatureCollection).features }];
+}
+
+async function readZipped(zip: SourceFile, files: SourceFile[]): Promise<RawLayer[]> {
+  const layers: RawLayer[] = [];
+  for (const file of files) {
+    const extension = extensionOf(file.name);
+    if (extension === 'shp') layers.push(...(await readShapefileParts(file, files)));
+    if (['kml', 'geojson'].includes(extension)) layers.push(...(await readText(file)));
+  }
+  if (layers.length === 0) throw unreadable(`${zip.name} holds no .shp, .kml or .geojson file.`);
+  return layers;
+}
+
+async function readText(file: SourceFile): Promise<RawLayer[]> {
+  const text = decodeText(await readWhole(file, shapeBytes)).trim();
+  if (text.startsWith('{')) return readGeoJson(file, text);
+  if (!text.startsWith('<')) throw unreadable(`${file.name} is not ${FORMATS}.`);
+  const root = await parseAs(file.name, 'KML', () => kmlWithFolders(parseXml(text)));
+  return layersOfFolder(root, stemOf(file.name));
+}
+
+export async function readRawLayers(file: SourceFile): Promise<RawLayer[]> {
+  if (extensionOf(file.name) === 'shp') {
+    throw unreadable(`Zip ${file.name} together with its .dbf and .prj files, and use the zip.`);
+  }
+  if (await isZip(file)) return withZip(file, shapeBytes, (files) => readZipped(file, files));
+  return readText(file);
+}

@@ -1,0 +1,89 @@
+import { GROUPS, toPublicSighting, type Group, type PublicLine } from '@field-guide/core';
+import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { pageTotals, sightings, type SightingRow } from '../../models/sightings';
+import { findArea, findSpeciesFacts } from '../content/read';
+import { isStudentPagePaused } from '../serverState';
+import { NO_BYLINE } from '../sightings/indexing';
+
+const LINES_A_PAGE = 50;
+
+/** A date or month, and how many of its lines to pass over. It holds no id. */
+export const FEED_CURSOR = /^(\d{4}-\d\d(?:-\d\d)?)\.(\d{1,7})$/;
+
+export interface Totals {
+  sightings: number;
+  animals: number;
+  species: number;
+}
+
+export interface Feed {
+  items: PublicLine[];
+  next: string | null;
+  totals: Totals;
+  sightingsByGroup: Record<Group, number>;
+  paused: boolean;
+}
+
+/** The public form of a stored sighting, by its species and area as they are now. */
+export function publicFormOf({ db, settings }: Context, row: SightingRow) {
+  return toPublicSighting({
+    sighting: row,
+    species: findSpeciesFacts(db, row.speciesId),
+    area: findArea(db, row.areaId),
+    byline: row.byline ?? NO_BYLINE,
+    settings,
+  });
+}
+
+/** Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. */
+function readLines(context: Context, group: Group | undefined, after: string) {
+  const [, date, passed = '0'] = FEED_CURSOR.exec(after) ?? [];
+  const rows = context.db
+    .select()
+    .from(sightings)
+    .where(
+      and(
+        isNotNull(sightings.pageDate),
+        group && eq(sightings.speciesGroup, group),
+        date ? lte(sightings.pageDate, date) : undefined,
+      ),
+    )
+    .orderBy(desc(sightings.pageDate), desc(sightings.id))
+    .limit(LINES_A_PAGE + 1)
+    .offset(Number(passed))
+    .all();
+
+  const shown = rows.slice(0, LINES_A_PAGE);
+  const nextDate = rows[LINES_A_PAGE]?.pageDate;
+  const earlier = nextDate === date ? Number(passed) : 0;
+  const ofNextDate = shown.filter(({ pageDate }) => pageDate === nextDate).length;
+  return {
+    items: shown.flatMap((row) => publicFormOf(context, row)?.line ?? []),
+    next: nextDate ? `${nextDate}.${earlier + ofNextDate}` : null,
+  };
+}
+
+export function readFeed(
+  context: Context,
+  { group, after = '' }: { group?: Group; after?: string },
+): Feed {
+  const { db } = context;
+  const totals = { sightings: 0, animals: 0, species: 0 };
+  const sightingsByGroup = Object.fromEntries(
+    GROUPS.map((each) => [each, 0]),
+  ) as Feed['sightingsByGroup'];
+  if (isStudentPagePaused(db))
+    return { items: [], next: null, totals, sightingsByGroup, paused: true };
+
+  for (const row of db.select().from(pageTotals).where(gt(pageTotals.lines, 0)).all()) {
+    const species = findSpeciesFacts(db, row.speciesId);
+    if (species) sightingsByGroup[species.group] += row.lines;
+    if (group && species?.group !== group) continue;
+    totals.sightings += row.lines;
+    totals.animals += row.animals;
+    if (species) totals.species++;
+  }
+  return { ...readLines(context, group, after), totals, sightingsByGroup, paused: false };
+}

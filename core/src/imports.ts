@@ -1,0 +1,135 @@
+import * as z from 'zod';
+
+import { LIMITS } from './limits';
+import { CONTENT_KINDS } from './schemas/content';
+import { id } from './schemas/fields';
+import { geometrySchema } from './schemas/geometry';
+
+const MEGABYTE = 1_000_000;
+
+/** Each size holds both for a file as sent and for what a zip unpacks to. */
+export const IMPORT_LIMITS = {
+  shapeBytes: 50 * MEGABYTE,
+  sheetBytes: 20 * MEGABYTE,
+  sheetRows: 20_000,
+  guideBytes: 2000 * MEGABYTE,
+  guideFiles: 20_000,
+  occurrenceBytes: 4000 * MEGABYTE,
+  /** How many faults or unknown names a report spells out. */
+  listed: 100,
+} as const;
+
+export const SHAPE_PURPOSES = ['range', 'area', 'layer'] as const;
+export type ShapePurpose = (typeof SHAPE_PURPOSES)[number];
+
+/** `POST /imports/uploads/{id}` adds a file to an upload, whose id the sender makes. */
+export const importUploadSchema = z.object({ files: z.number(), bytes: z.number() });
+
+/** `GET /imports/uploads/{id}/layers?purpose=`: what a shape file holds that suits the purpose. */
+export const shapeFileSchema = z.object({
+  layers: z.array(
+    z.object({
+      name: z.string(),
+      form: z.enum(['polygons', 'lines', 'points']),
+      /** Each feature's name, or '' where it has none. */
+      features: z.array(z.string()),
+    }),
+  ),
+});
+export type ShapeFile = z.infer<typeof shapeFileSchema>;
+
+/** `POST /imports/uploads/{id}/shape?purpose=`: a layer and its features, by their places. */
+export const shapeChoiceSchema = z.object({
+  layer: z.int().min(0).default(0),
+  /** Left out, it means all of them. */
+  features: z.array(z.int().min(0)).min(1, 'Choose at least one feature.').optional(),
+});
+export type ShapeChoice = z.input<typeof shapeChoiceSchema>;
+
+export const importedShapeSchema = z.object({
+  geometry: geometrySchema('The shape', LIMITS.layerVertices),
+  labels: z.array(z.string()),
+  /** How many points the shape had before it was simplified. */
+  sourceVertices: z.number(),
+});
+export type ImportedShape = z.infer<typeof importedShapeSchema>;
+
+export const faultSchema = z.object({
+  file: z.string(),
+  /** As a spreadsheet numbers it. Null when the fault is the whole file's. */
+  row: z.number().nullable(),
+  column: z.string().nullable(),
+  message: z.string(),
+});
+export type Fault = z.infer<typeof faultSchema>;
+
+export function placeOfFault({ file, row, column }: Fault): string {
+  return [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+}
+
+/** What importing guide files would do, or did. With any fault, nothing is applied. */
+export const guidePlanSchema = z.object({
+  changes: z.array(
+    z.object({
+      kind: z.enum(CONTENT_KINDS),
+      action: z.enum(['add', 'change']),
+      name: z.string(),
+      /** The fields that a change touches. */
+      fields: z.array(z.string()),
+    }),
+  ),
+  unchanged: z.number(),
+  faults: z.array(faultSchema),
+  faultCount: z.number(),
+  /** Columns and sheets that were not read. */
+  ignored: z.array(z.string()),
+  /** Differs whenever the changes do. */
+  fingerprint: z.string(),
+});
+export type GuidePlan = z.infer<typeof guidePlanSchema>;
+
+/** `POST /imports/uploads/{id}/apply`. With a plan's fingerprint, only that plan is applied. */
+export const applyGuideSchema = z.object({
+  publish: z.boolean().default(false),
+  fingerprint: z.string().optional(),
+});
+
+export const SKIP_REASONS = [
+  'unknownSpecies',
+  'absent',
+  'fossil',
+  'captive',
+  'noCoordinates',
+  'badCoordinates',
+  'tooVague',
+  'alreadyImported',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+/** `used` and the skips add up to `rows`. */
+export const occurrenceReportSchema = z.object({
+  rows: z.number(),
+  withCoordinates: z.number(),
+  inServiceBox: z.number(),
+  used: z.number(),
+  skipped: z.array(
+    z.object({
+      reason: z.enum(SKIP_REASONS),
+      count: z.number(),
+      /** Where to see an example. Null for repeats, which are found after reading. */
+      firstRow: z.number().nullable(),
+    }),
+  ),
+  species: z.array(z.object({ id: id(), name: z.string(), count: z.number() })),
+  unknownNames: z.array(z.object({ name: z.string(), count: z.number() })),
+});
+export type OccurrenceReport = z.infer<typeof occurrenceReportSchema>;
+
+/** `POST /imports/occurrences`. The id is null when nothing was new, so nothing was kept. */
+export const occurrenceImportSchema = z.object({
+  id: id().nullable(),
+  fileName: z.string(),
+  importedAt: z.string(),
+  report: occurrenceReportSchema,
+});
+export type OccurrenceImport = z.infer<typeof occurrenceImportSchema>;
