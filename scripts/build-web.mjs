@@ -1,8 +1,10 @@
 // Builds the web app, with the service worker that lets it start offline.
 // Usage: node scripts/build-web.mjs [OUT_DIR]
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
@@ -14,7 +16,13 @@ const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', outDir], {
   cwd: path.join(root, 'mobile'),
   stdio: 'inherit',
-  env: { ...process.env, WEB_BASE_PATH: BASE_PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: {
+    ...process.env,
+    WEB_BASE_PATH: BASE_PATH,
+    EXPO_PUBLIC_SERVER_URL: '',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  },
 });
 
 const { count, warnings } = await generateSW({
@@ -32,3 +40,15 @@ const { count, warnings } = await generateSW({
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
 console.log(`The service worker keeps ${count} files.`);
+
+// Compressed once here, so that the server does not do it for each request.
+for (const name of readdirSync(outDir, { recursive: true })) {
+  if (!/\.(js|css|ttf)$/.test(name)) continue;
+  const file = path.join(outDir, name);
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(
+    `${file}.br`,
+    brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}

@@ -4,6 +4,7 @@ const MEGABYTE = 1_000_000;
 export const LIMITS = {
   countMin: 1,
   countMax: 999,
+  tallyMax: 9999,
   noteLength: 500,
   photosPerSighting: 3,
   photoPixels: 1600,

@@ -52,3 +52,6 @@ export function gapsOf(species: GuideSpecies, media: Pick<GuideMedia, 'kind'>[])
   };
   return SPECIES_GAPS.filter((gap) => lacks[gap]);
 }
+
+/** The name of both a nation's field on a species and the kind of its recording. */
+export const NAME_CLIP_KINDS = { salish: 'nameSalish', kootenai: 'nameKootenai' } as const;

@@ -63,7 +63,7 @@ export const speciesCountFields = z.object({
   areaId: optionalId('The area'),
   tripDate: calendarDate('The trip date'),
   tallies: z
-    .record(id('Each tallied species'), wholeNumber('Each tally', 0, 9999), {
+    .record(id('Each tallied species'), wholeNumber('Each tally', 0, LIMITS.tallyMax), {
       error: 'tallies must give a number for each species id.',
     })
     .refine((tallies) => Object.keys(tallies).length <= 1000, 'Tally at most 1000 species.'),

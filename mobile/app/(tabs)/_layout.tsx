@@ -3,11 +3,13 @@ import { Tabs } from 'expo-router';
 import { frameScreen } from '~/components/shell/ScreenFrame';
 import { TabBar } from '~/components/shell/TabBar';
 import { useUser } from '~/hooks/device';
+import { useInterruptedForm } from '~/hooks/useInterruptedForm';
 import { useIsWide } from '~/theme/theme';
 
 export default function HomeTabs() {
   const role = useUser()?.role;
   const wide = useIsWide();
+  useInterruptedForm();
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}

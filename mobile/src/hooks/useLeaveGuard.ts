@@ -1,26 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { ask } from '~/stores/questions';
 
+export const askToDiscard = () =>
+  ask({
+    title: t('common.discardTitle'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    destructive: true,
+  });
+
 /** Asks before unsaved typing is left behind. Call the result to leave freely after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      allowed.current ||
-      (await ask({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (allowed.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

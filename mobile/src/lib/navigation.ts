@@ -5,3 +5,5 @@ export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export const openSpecies = (id: string) => router.push(`/species/${id}`);

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { toastError } from './toasts';
+
 export interface Question {
   title: string;
   message?: string;
@@ -24,4 +26,9 @@ export function ask(question: Question): Promise<boolean> {
     };
     useQuestionStore.setState({ question: { ...question, answer } });
   });
+}
+
+/** Asks first, then does the work, and shows why if it fails. */
+export async function askThen(question: Question, work: () => Promise<unknown>): Promise<void> {
+  if (await ask(question)) await work().catch(toastError);
 }

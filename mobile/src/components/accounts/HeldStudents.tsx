@@ -7,8 +7,7 @@ import { IconButton } from '~/components/ui/IconButton';
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
 import { useAccounts, useDevice, type HeldStudent } from '~/hooks/device';
-import { ask } from '~/stores/questions';
-import { toastError } from '~/stores/toasts';
+import { askThen } from '~/stores/questions';
 
 import { PIN_INPUT } from './fields';
 
@@ -20,15 +19,16 @@ export function HeldStudents() {
   const [chosen, setChosen] = useState<HeldStudent | null>(null);
   if (held.length === 0) return null;
 
-  async function release({ key, displayName: name }: HeldStudent) {
-    const sure = await ask({
-      title: t('accounts.held.remove', { name }),
-      message: t('accounts.held.removeMessage', { name }),
-      confirmLabel: t('accounts.held.removeConfirm'),
-      destructive: true,
-    });
-    if (sure) await accounts.release(key).catch(toastError);
-  }
+  const release = ({ key, displayName: name }: HeldStudent) =>
+    askThen(
+      {
+        title: t('accounts.held.remove', { name }),
+        message: t('accounts.held.removeMessage', { name }),
+        confirmLabel: t('accounts.held.removeConfirm'),
+        destructive: true,
+      },
+      () => accounts.release(key),
+    );
 
   return (
     <>

@@ -1,34 +1,13 @@
-import { View } from 'react-native';
-
-import { Chip } from '~/components/ui/Chip';
+import { Segments } from '~/components/ui/Segments';
 
 import { Field, type FieldProps } from './Field';
 
-export interface ChoiceFieldProps<Value> extends FieldProps {
-  options: readonly { value: Value; label: string }[];
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-}
+export type ChoiceFieldProps<Value> = FieldProps & Parameters<typeof Segments<Value>>[0];
 
-export function ChoiceField<Value>({
-  options,
-  value,
-  onChange,
-  ...field
-}: ChoiceFieldProps<Value>) {
+export function ChoiceField<Value>({ hint, error, ...choice }: ChoiceFieldProps<Value>) {
   return (
-    <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-x-2">
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+    <Field label={choice.label} hint={hint} error={error}>
+      <Segments {...choice} />
     </Field>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TripBar } from '~/components/classes/TripBar';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Messages } from '~/components/ui/Messages';
 import { useStartup } from '~/hooks/device';
@@ -31,6 +32,7 @@ export function AppFrame() {
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <UpdateBar />
+      <TripBar />
       {problem ? (
         <EmptyState icon="alert-circle-outline" title={t('common.notLoaded')} hint={problem} />
       ) : (

@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 /** Wraps the tools that need a connection. What they fetched goes when they close. */
 export function ServerData({ children }: { children: ReactNode }) {
@@ -8,10 +8,11 @@ export function ServerData({ children }: { children: ReactNode }) {
       // With no connection these tools say so at once; they never wait or send later.
       new QueryClient({
         defaultOptions: {
-          queries: { networkMode: 'always', retry: false, gcTime: 0 },
-          mutations: { networkMode: 'always', gcTime: 0 },
+          queries: { networkMode: 'always', retry: false },
+          mutations: { networkMode: 'always' },
         },
       }),
   );
+  useEffect(() => () => client.clear(), [client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 
 import { Tag } from '~/components/ui/Tag';
 import { useSyncStatus } from '~/hooks/device';
@@ -9,7 +11,8 @@ function useBadge(): Parameters<typeof Tag>[0] {
   const { t } = useTranslation();
   const { online, pending, failed } = useSyncStatus();
   if (failed > 0) {
-    return { tone: 'bad', icon: 'alert-circle-outline', label: t('sync.failed', { n: failed }) };
+    const label = t(pending > 0 ? 'sync.failedAndPending' : 'sync.failed', { n: failed, pending });
+    return { tone: 'bad', icon: 'alert-circle-outline', label };
   }
   if (pending > 0) {
     const icon = online ? 'cloud-upload-outline' : 'cloud-offline-outline';
@@ -22,13 +25,24 @@ function useBadge(): Parameters<typeof Tag>[0] {
 export function SyncBadge() {
   const { t } = useTranslation();
   const badge = useBadge();
+  const name = t('sync.badge', { state: badge.label });
+  const focused = useIsFocused();
+  const announced = useRef(name);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && focused && name !== announced.current)
+      AccessibilityInfo.announceForAccessibility(name);
+    announced.current = name;
+  }, [focused, name]);
+
   return (
     <Pressable
       role="button"
-      aria-label={t('sync.badge', { state: badge.label })}
+      aria-label={name}
       aria-live="polite"
       onPress={() => router.push('/sync')}
-      className="min-h-11 justify-center rounded-full active:opacity-70"
+      className="min-h-11 max-w-[50%] justify-center rounded-full active:opacity-70"
     >
       <Tag {...badge} />
     </Pressable>

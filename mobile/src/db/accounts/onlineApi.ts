@@ -18,6 +18,9 @@ export function createOnlineApi(register: Register) {
     patch: <Answer>(path: string, body: unknown) => send<Answer>({ method: 'PATCH', path, body }),
     delete: <Answer>(path: string, query?: Query) =>
       send<Answer>({ method: 'DELETE', path, query }),
+    /** A POST that the server may work on for minutes, such as an import. */
+    run: <Answer>(path: string, body?: unknown) =>
+      send<Answer>({ method: 'POST', path, body, ...transfer }),
     upload: <Answer>(path: string, upload: PickedFile, query?: Query) =>
       send<Answer>({ method: 'POST', path, query, upload, ...transfer }),
     download: (path: string, query?: Query) =>

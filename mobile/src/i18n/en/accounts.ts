@@ -51,4 +51,4 @@ export default {
     forgot: 'Forgot it? Sign in with your e-mail address when you have a connection.',
     unlock: 'Take my turn',
   },
-} as const;
+};

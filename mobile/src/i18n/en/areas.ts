@@ -1,1 +1,20 @@
-export default {} as const;
+export default {
+  none: 'No areas published yet',
+  noneHint: 'The mitigation lands along the river will show here.',
+  youAreIn: 'You are in: {{name}}',
+  showMe: 'Show where I am',
+  map: 'Mitigation areas',
+  mapSummary: 'Map of the mitigation areas. They are also in the list.',
+  summary: 'Map of {{name}}',
+  acres: '{{acres, number}} acres',
+  total: 'Total: {{acres, number}} acres',
+  placeName: 'Place name',
+  playName: 'Salish, then English',
+  noName: 'The Salish place name has not been added yet.',
+  seen: 'Species seen here',
+  noneSeen: 'No approved sightings here yet.',
+  adopt: 'Adopt for class',
+  adoptedBy: 'Adopted by {{name}}',
+  adoptTitle: 'Which class adopts it?',
+  needsClass: 'Make a class first, on the Class tab.',
+};

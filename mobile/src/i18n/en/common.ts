@@ -12,6 +12,17 @@ export default {
   keepEditing: 'Keep editing',
   loading: 'Loading',
   loadMore: 'Show more',
+  none: 'None',
+  any: 'Any',
+  fewer: '{{label}}: one fewer',
+  more: '{{label}}: one more',
+  openSettings: 'Open Settings',
+  startOver: 'Start over',
+  unfinished: 'Unfinished: {{name}}',
+  withdrawnSpecies: 'Species not in the guide',
+  noName: 'No name yet',
+  withCount: '{{label}} {{n}}',
+  remove: 'Remove {{name}}',
   notLoaded: 'This did not load',
   save: 'Save',
   saved: 'Saved',
@@ -61,4 +72,4 @@ export default {
   },
   climate: { low: 'Low', moderate: 'Moderate', high: 'High' },
   state: { draft: 'Draft', submitted: 'Submitted', approved: 'Approved', rejected: 'Rejected' },
-} as const;
+};

@@ -1,1 +1,19 @@
-export default {} as const;
+export default {
+  empty: 'Start your first entry',
+  emptyHint: 'Write what you saw, heard or wondered about. Only you can read your journal.',
+  add: 'New entry',
+  edit: 'Edit entry',
+  title: 'Title',
+  body: 'Entry',
+  length: '{{length}} of {{limit}} characters. Only you can read it.',
+  photo: 'Photo',
+  species: 'Species',
+  linkSpecies: 'Link a species',
+  area: 'Area',
+  restored: 'This is what you had written and not saved.',
+  unsent: 'Your version:\n{{title}}\n{{body}}',
+  untitled: 'journal entry',
+  delete: 'Delete entry',
+  deleteTitle: 'Delete this entry?',
+  deleteMessage: 'Its photo is deleted too. This cannot be undone.',
+};

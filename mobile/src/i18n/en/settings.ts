@@ -41,4 +41,4 @@ export default {
     typeText:
       'Andika is by SIL International, under the SIL Open Font License 1.1. Ionicons is by Ionic, under the MIT License.',
   },
-} as const;
+};

@@ -1,0 +1,1 @@
+export { SpeciesTab as default } from '~/components/species/SpeciesTab';

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClimateOverview } from '~/components/species/ClimateOverview';
+import { Screen } from '~/components/ui/Screen';
+
+export default function ClimateScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('species.climate.title')} scroll={false}>
+      <ClimateOverview />
+    </Screen>
+  );
+}

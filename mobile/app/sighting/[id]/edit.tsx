@@ -1,0 +1,19 @@
+import { canEditSighting } from '@field-guide/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { OwnSighting } from '~/components/sightings/OwnSighting';
+import { SightingForm } from '~/components/sightings/SightingForm';
+import { NotFound } from '~/components/ui/NotFound';
+import { useRecord } from '~/hooks/device';
+
+export default function EditSightingScreen() {
+  // As it was on opening: a review or a delete from elsewhere must not take the typing away.
+  const [view] = useState(useRecord('sightings', useLocalSearchParams<{ id: string }>().id));
+  if (!view) return <NotFound />;
+  return canEditSighting(view.record.state) ? (
+    <SightingForm stored={view.record} />
+  ) : (
+    <OwnSighting view={view} />
+  );
+}

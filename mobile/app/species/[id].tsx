@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SpeciesPage } from '~/components/species/SpeciesPage';
+import { Button } from '~/components/ui/Button';
+import { IconButton } from '~/components/ui/IconButton';
+import { NotFound } from '~/components/ui/NotFound';
+import { Screen } from '~/components/ui/Screen';
+import { useGuide, useUser } from '~/hooks/device';
+import { useIsWide } from '~/theme/theme';
+
+export default function SpeciesScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { speciesById, mediaBySpecies, notesBySpecies } = useGuide((guide) => guide);
+  const isReviewer = useUser()?.role === 'reviewer';
+  const wide = useIsWide();
+  const species = speciesById.get(id);
+  if (!species) return <NotFound />;
+
+  const edit = () => router.push(`/staff/species/${id}`);
+  const report = () => router.push(`/sighting/new?speciesId=${id}`);
+  return (
+    <Screen
+      title={species.commonName}
+      wide={wide}
+      actions={
+        isReviewer && <IconButton icon="pencil-outline" label={t('common.edit')} onPress={edit} />
+      }
+      footer={
+        <Button
+          variant="primary"
+          icon="add"
+          className="w-full max-w-md self-center"
+          label={t('sightings.report')}
+          onPress={report}
+        />
+      }
+    >
+      <SpeciesPage
+        species={species}
+        media={mediaBySpecies.get(id)}
+        notes={notesBySpecies.get(id)}
+        twoColumns={wide}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ExportForm as default } from '~/components/staff/ExportForm';

@@ -1,0 +1,1 @@
+export { SpeciesDesk as default } from '~/components/staff/species/SpeciesDesk';

@@ -1,0 +1,1 @@
+export { SyncQueue as default } from '~/components/sync/SyncQueue';

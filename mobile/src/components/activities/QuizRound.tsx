@@ -1,0 +1,93 @@
+import type { QuizKind } from '@field-guide/core';
+import { makeQuiz } from '@field-guide/core/rules/quiz';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/ui/Button';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { Notice } from '~/components/ui/Notice';
+import { ProgressBar } from '~/components/ui/ProgressBar';
+import { Section } from '~/components/ui/Section';
+import { useDevice } from '~/hooks/device';
+import { useAttempt } from '~/hooks/useAttempt';
+
+export interface QuizSubject {
+  name: string;
+  /** The track to look at, or the name to listen to. */
+  clue: ReactNode;
+}
+
+interface Props {
+  kind: QuizKind;
+  subjects: QuizSubject[];
+  onAgain: () => void;
+}
+
+export function QuizRound({ kind, subjects, onAgain }: Props) {
+  const { t } = useTranslation();
+  const { records, newId } = useDevice();
+  const { attempt, busy, problem } = useAttempt();
+  const [{ id, questions }] = useState(() => ({ id: newId(), questions: makeQuiz(subjects) }));
+  const [picks, setPicks] = useState<QuizSubject[]>([]);
+  const [index, setIndex] = useState(0);
+  const total = questions.length;
+  const score = picks.filter((pick, at) => pick === questions[at]?.answer).length;
+  const question = questions[index];
+  const pick = picks[index];
+
+  if (!question) {
+    return (
+      <EmptyState
+        icon="ribbon-outline"
+        title={t('activities.quiz.score', { score, total })}
+        hint={t('activities.quiz.saved')}
+        action={{ label: t('activities.quiz.again'), onPress: onAgain }}
+      />
+    );
+  }
+
+  const isLast = index === total - 1;
+  const next = () =>
+    attempt(async () => {
+      const result = { kind, score, total, at: new Date().toISOString() };
+      if (isLast) await records.save('quiz-results', id, result);
+      setIndex(index + 1);
+    });
+  const title = t('activities.quiz.progress', { number: index + 1, total });
+  const right = pick === question.answer;
+
+  return (
+    <Section title={title}>
+      <ProgressBar label={title} share={picks.length / total} />
+      <View key={index}>{question.answer.clue}</View>
+      <View aria-live="polite" className="gap-2">
+        {pick ? (
+          <Notice
+            tone={right ? 'good' : 'warn'}
+            message={t(right ? 'activities.quiz.right' : 'activities.quiz.wrong', {
+              name: question.answer.name,
+            })}
+          />
+        ) : (
+          question.choices.map((choice) => (
+            <Button
+              key={choice.name}
+              label={choice.name}
+              onPress={() => setPicks([...picks.slice(0, index), choice])}
+            />
+          ))
+        )}
+      </View>
+      {problem && <Notice tone="bad" message={problem} />}
+      {pick && (
+        <Button
+          variant="primary"
+          label={isLast ? t('activities.quiz.finish') : t('activities.quiz.next')}
+          busy={busy}
+          onPress={next}
+        />
+      )}
+    </Section>
+  );
+}

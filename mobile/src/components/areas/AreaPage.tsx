@@ -1,0 +1,66 @@
+import { boundsOf, type GuideArea } from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ClipButton } from '~/components/audio/ClipButton';
+import { FieldMap } from '~/components/map/FieldMap';
+import { Credit } from '~/components/species/Credit';
+import { NativeName } from '~/components/species/NativeName';
+import { SpeciesRow } from '~/components/species/SpeciesRow';
+import { ListHeading, Section } from '~/components/ui/Section';
+import { Tag } from '~/components/ui/Tag';
+import { Text } from '~/components/ui/Text';
+import { useGuide, useRecords } from '~/hooks/device';
+import { useLocation } from '~/hooks/location/useLocation';
+import { openSpecies } from '~/lib/navigation';
+
+export function AreaPage({ area }: { area: GuideArea }) {
+  const { t } = useTranslation();
+  const { species, mediaByArea } = useGuide((guide) => guide);
+  const { fix } = useLocation();
+  const adopters = useRecords('classes').filter(({ record }) => record.adoptedAreaId === area.id);
+  const clips = mediaByArea.get(area.id) ?? [];
+  const seen = species.filter(({ id }) => area.speciesSeen.includes(id));
+  const transcript = [area.nameSalish, area.translation].filter(Boolean).join(' – ');
+  return (
+    <>
+      <Section>
+        <View className="flex-row flex-wrap gap-2">
+          <Tag label={t('areas.acres', { acres: area.acres })} />
+          {adopters.map(({ record: { id, name } }) => (
+            <Tag key={id} tone="good" icon="leaf-outline" label={t('areas.adoptedBy', { name })} />
+          ))}
+        </View>
+        {area.description ? <Text color="body">{area.description}</Text> : null}
+        <FieldMap
+          title={area.name}
+          summary={t('areas.summary', { name: area.name })}
+          fit={boundsOf(area.polygon)}
+          areas={[area]}
+          here={fix}
+        />
+      </Section>
+      <Section title={t('areas.placeName')}>
+        <ClipButton label={t('areas.playName')} files={clips.map(({ file }) => file)}>
+          <Credit of={clips[0]} />
+        </ClipButton>
+        {transcript ? (
+          <NativeName size="lg">{transcript}</NativeName>
+        ) : (
+          <Text size="sm" color="muted">
+            {t('areas.noName')}
+          </Text>
+        )}
+      </Section>
+      <ListHeading title={t('areas.seen')} />
+      {seen.map((each) => (
+        <SpeciesRow key={each.id} species={each} onPress={openSpecies} />
+      ))}
+      {seen.length === 0 && (
+        <Text size="sm" color="muted" className="p-4">
+          {t('areas.noneSeen')}
+        </Text>
+      )}
+    </>
+  );
+}

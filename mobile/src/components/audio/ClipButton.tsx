@@ -1,0 +1,67 @@
+import type { FileRef } from '@field-guide/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '~/components/ui/Icon';
+import { Text } from '~/components/ui/Text';
+import { useDevice } from '~/hooks/device';
+import { playClips, stopPlaying, usePlayback } from '~/stores/playback';
+
+interface Props {
+  label: string;
+  /** Played in order. With none, the button says that there is no recording. */
+  files: FileRef[];
+  children?: ReactNode;
+  className?: string;
+}
+
+export function ClipButton({ label, files, children, className = '' }: Props) {
+  const { t } = useTranslation();
+  const { guide } = useDevice();
+  const id = useId();
+  const focused = useIsFocused();
+  const playback = usePlayback((state) => (state.owner === id ? state : null));
+  const isPlaying = playback !== null && !playback.failed;
+  const isUnavailable = files.length === 0 || playback?.failed;
+
+  useEffect(() => {
+    if (!focused) return;
+    return () => {
+      if (usePlayback.getState().owner === id) stopPlaying();
+    };
+  }, [focused, id]);
+
+  return (
+    <Pressable
+      role="button"
+      aria-live="polite"
+      onPress={() => (isPlaying ? stopPlaying() : playClips(id, files, guide.open))}
+      className={`min-h-14 flex-row items-center gap-2.5 overflow-hidden rounded-xl px-3 py-2 active:bg-pressed ${isUnavailable ? 'bg-sunken' : 'bg-accent-soft'} ${className}`}
+    >
+      <Icon
+        name={isUnavailable ? 'volume-mute-outline' : isPlaying ? 'stop-circle' : 'play-circle'}
+        size={isUnavailable ? 24 : 34}
+        color={isUnavailable ? 'muted' : 'accent-ink'}
+      />
+      <View className="flex-1">
+        <Text size="sm" className="font-semibold">
+          {isPlaying ? t('species.playing', { label }) : label}
+        </Text>
+        {children}
+        {isUnavailable && (
+          <Text size="xs" color="muted">
+            {t('species.unavailable')}
+          </Text>
+        )}
+      </View>
+      {isPlaying && (
+        <View
+          className="absolute bottom-0 left-0 h-1 bg-accent-ink"
+          style={{ width: `${(playback.share || 0) * 100}%` }}
+        />
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import type { CreditedSighting } from '@field-guide/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CreditedRow } from '~/components/review/CreditedRow';
+import { SightingFacts } from '~/components/sightings/SightingFacts';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { PagedRows } from '~/components/ui/PagedRows';
+import { Sheet } from '~/components/ui/Sheet';
+import { usePages } from '~/hooks/useServerData';
+import { useSpeciesName } from '~/hooks/useSpeciesName';
+
+export function ClassFeed({ classId }: { classId: string }) {
+  const { t } = useTranslation();
+  const nameOf = useSpeciesName();
+  const sightings = usePages<CreditedSighting>('/sightings', { classId });
+  const [open, setOpen] = useState<CreditedSighting | null>(null);
+  return (
+    <>
+      <PagedRows
+        query={sightings}
+        empty={
+          <EmptyState
+            icon="binoculars-outline"
+            title={t('classes.feed.none')}
+            hint={t('classes.feed.noneHint')}
+          />
+        }
+      >
+        {(sighting) => (
+          <CreditedRow key={sighting.id} sighting={sighting} onPress={() => setOpen(sighting)} />
+        )}
+      </PagedRows>
+      {open && (
+        <Sheet title={nameOf(open.speciesId)} onClose={() => setOpen(null)}>
+          <SightingFacts sighting={open} />
+        </Sheet>
+      )}
+    </>
+  );
+}

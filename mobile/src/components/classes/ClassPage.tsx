@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldReadiness } from '~/components/guide/FieldReadiness';
+import { Section } from '~/components/ui/Section';
+import { Segments } from '~/components/ui/Segments';
+import { Text } from '~/components/ui/Text';
+import { useCurrentClass } from '~/hooks/school/trips';
+
+import { ActivityChoices, AdoptedArea } from './ClassChoices';
+import { ClassFeed } from './ClassFeed';
+import { ClassHeader } from './ClassHeader';
+import { JoinCode } from './JoinCode';
+import { NewClassForm } from './NewClassForm';
+import { Roster } from './Roster';
+import { Trips } from './Trips';
+
+const VIEWS = ['plan', 'roster', 'feed'] as const;
+
+export function ClassPage() {
+  const { t } = useTranslation();
+  const schoolClass = useCurrentClass();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('plan');
+
+  if (!schoolClass) {
+    return (
+      <Section title={t('classes.first')}>
+        <Text color="body">{t('classes.firstHint')}</Text>
+        <NewClassForm />
+      </Section>
+    );
+  }
+  return (
+    <>
+      <ClassHeader schoolClass={schoolClass} />
+      <Segments
+        label={t('classes.show')}
+        options={VIEWS.map((value) => ({ value, label: t(`classes.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+        className="border-b border-line bg-surface px-4 py-1"
+      />
+      {view === 'plan' && (
+        <>
+          <JoinCode schoolClass={schoolClass} />
+          <Section>
+            <FieldReadiness />
+          </Section>
+          <Trips schoolClass={schoolClass} />
+          <AdoptedArea schoolClass={schoolClass} />
+          <ActivityChoices schoolClass={schoolClass} />
+        </>
+      )}
+      {view === 'roster' && <Roster classId={schoolClass.id} />}
+      {view === 'feed' && <ClassFeed classId={schoolClass.id} />}
+    </>
+  );
+}

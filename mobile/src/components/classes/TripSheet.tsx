@@ -1,0 +1,59 @@
+import { spellDate, type SchoolClass, type Trip } from '@field-guide/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AreaChoice } from '~/components/forms/AreaChoice';
+import { DateTimeField } from '~/components/forms/DateTimeField';
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { Sheet } from '~/components/ui/Sheet';
+import { useDevice } from '~/hooks/device';
+import { useToday } from '~/hooks/school/trips';
+import { useAttempt } from '~/hooks/useAttempt';
+
+interface Props {
+  schoolClass: SchoolClass;
+  trips: Trip[];
+  onClose: () => void;
+}
+
+/** Starts a trip today, or plans one for a later day. */
+export function TripSheet({ schoolClass, trips, onClose }: Props) {
+  const { t } = useTranslation();
+  const { records, newId } = useDevice();
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const [areaId, setAreaId] = useState(schoolClass.adoptedAreaId);
+  const { attempt, busy, problem } = useAttempt();
+
+  const save = () =>
+    attempt(async () => {
+      if (date < today) throw new Error(t('classes.trips.past'));
+      // A day's counts make one total, so a day has one trip: starting it again reopens it.
+      const id = trips.find((trip) => trip.date === date)?.id ?? newId();
+      await records.save('trips', id, { classId: schoolClass.id, areaId, date, endedAt: null });
+      onClose();
+    });
+
+  const label =
+    date <= today ? t('classes.trips.start') : t('classes.trips.plan', { date: spellDate(date) });
+  return (
+    <Sheet
+      title={t('classes.trips.new')}
+      onClose={onClose}
+      footer={<Button variant="primary" label={label} busy={busy} onPress={save} />}
+    >
+      <View className="gap-4 p-4">
+        <DateTimeField
+          label={t('classes.trips.date')}
+          hint={t('classes.trips.dateHint')}
+          value={date}
+          onChange={setDate}
+        />
+        <AreaChoice label={t('classes.trips.area')} value={areaId} onChange={setAreaId} />
+        {problem && <Notice tone="bad" message={problem} />}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ToggleField } from '~/components/forms/ToggleField';
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { Section } from '~/components/ui/Section';
+import { Text } from '~/components/ui/Text';
+import { useDevice } from '~/hooks/device';
+import { useAttempt } from '~/hooks/useAttempt';
+import { useRefresh } from '~/hooks/useServerData';
+import { pickFiles } from '~/lib/pickFiles';
+import { saveFile } from '~/lib/saveFile';
+import { toast } from '~/stores/toasts';
+
+import { PlanSheet } from './PlanSheet';
+import { checkSize, sendFiles } from './uploads';
+
+export function GuideImport() {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const refresh = useRefresh();
+  const { attempt, busy, problem } = useAttempt();
+  const [publish, setPublish] = useState(false);
+  const [progress, setProgress] = useState('');
+  const [planned, setPlanned] = useState<{
+    path: string;
+    publish: boolean;
+    plan: GuidePlan;
+  } | null>(null);
+
+  async function choose() {
+    const files = await pickFiles({ multiple: true });
+    if (files.length === 0) return;
+    await attempt(async () => {
+      checkSize(files, IMPORT_LIMITS.guideBytes);
+      const path = await sendFiles(device, files, (index) =>
+        setProgress(t('imports.sending', { number: index + 1, total: files.length })),
+      );
+      setProgress(t('imports.guide.checking'));
+      setPlanned({
+        path,
+        publish,
+        plan: await device.api.run<GuidePlan>(`${path}/plan`, { publish }),
+      });
+    });
+  }
+
+  async function apply({ path, plan, ...options }: NonNullable<typeof planned>) {
+    const outcome = await device.api.run<GuidePlan>(`${path}/apply`, {
+      ...options,
+      fingerprint: plan.fingerprint,
+    });
+    if (outcome.faultCount > 0) return setPlanned({ path, ...options, plan: outcome });
+    setPlanned(null);
+    toast(t('imports.guide.applied'));
+    await refresh();
+  }
+
+  return (
+    <Section title={t('imports.guide.title')}>
+      <Text size="sm" color="body">
+        {t('imports.guide.hint')}
+      </Text>
+      <ToggleField
+        label={t('imports.guide.publish')}
+        hint={t('imports.guide.publishHint')}
+        value={publish}
+        onChange={setPublish}
+      />
+      <Button
+        icon="folder-open-outline"
+        label={busy ? progress : t('imports.guide.choose')}
+        busy={busy}
+        onPress={choose}
+      />
+      {problem && <Notice tone="bad" message={problem} />}
+      {planned && (
+        <PlanSheet
+          plan={planned.plan}
+          onApply={() => apply(planned)}
+          onClose={() => setPlanned(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function GuideExport() {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const { attempt, busy, problem } = useAttempt();
+  const save = () =>
+    attempt(async () =>
+      saveFile('guide.zip', 'application/zip', await api.download('/exports/guide')),
+    );
+  return (
+    <Section title={t('imports.export.title')}>
+      <Text size="sm" color="body">
+        {t('imports.export.hint')}
+      </Text>
+      <Button
+        icon="download-outline"
+        label={t('imports.export.start')}
+        busy={busy}
+        onPress={save}
+      />
+      {problem && <Notice tone="bad" message={problem} />}
+    </Section>
+  );
+}

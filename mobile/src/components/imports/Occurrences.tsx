@@ -1,0 +1,150 @@
+import { spellDateTime } from '@field-guide/core';
+import { IMPORT_LIMITS, type OccurrenceImport } from '@field-guide/core/imports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { PagedRows } from '~/components/ui/PagedRows';
+import { Row } from '~/components/ui/Row';
+import { ListHeading, Section } from '~/components/ui/Section';
+import { Sheet } from '~/components/ui/Sheet';
+import { Text } from '~/components/ui/Text';
+import { useDevice, useGuide } from '~/hooks/device';
+import { useAttempt } from '~/hooks/useAttempt';
+import { usePages, useRefresh } from '~/hooks/useServerData';
+import { pickFiles } from '~/lib/pickFiles';
+import { askThen } from '~/stores/questions';
+import { toast } from '~/stores/toasts';
+
+import { checkSize } from './uploads';
+
+const PATH = '/imports/occurrences';
+
+function Counts({
+  title,
+  rows,
+}: {
+  title: string;
+  rows: { name: string; count: number; detail?: string }[];
+}) {
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <ListHeading title={title} />
+      {rows.map(({ name, count, detail }, index) => (
+        <Row
+          key={index}
+          title={name}
+          detail={detail}
+          trailing={<Text>{count.toLocaleString('en-US')}</Text>}
+        />
+      ))}
+    </>
+  );
+}
+
+function ReportSheet({
+  imported: { id, fileName, report },
+  onClose,
+}: {
+  imported: OccurrenceImport;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const refresh = useRefresh();
+  const { rows, used, withCoordinates, inServiceBox } = report;
+  const undo = () =>
+    askThen(
+      {
+        title: t('imports.occurrences.undoTitle'),
+        message: t('imports.occurrences.undoMessage', { name: fileName }),
+        confirmLabel: t('imports.occurrences.undoConfirm'),
+        destructive: true,
+      },
+      async () => {
+        await api.delete(`${PATH}/${id}`);
+        onClose();
+        toast(t('imports.occurrences.undone'));
+        await refresh();
+      },
+    );
+  const skips = report.skipped.map(({ reason, count, firstRow }) => ({
+    name: t(`imports.occurrences.reasons.${reason}`),
+    detail: firstRow ? t('imports.occurrences.firstRow', { row: firstRow }) : undefined,
+    count,
+  }));
+  const unknown = report.unknownNames.map(({ name, count }) => ({
+    name: name || t('imports.occurrences.noName'),
+    count,
+  }));
+  return (
+    <Sheet
+      title={fileName}
+      onClose={onClose}
+      footer={
+        id && <Button variant="danger" label={t('imports.occurrences.undo')} onPress={undo} />
+      }
+    >
+      <Section title={t('imports.occurrences.used', { used, rows })}>
+        <Text color="body">
+          {t('imports.occurrences.located', { withCoordinates, inServiceBox })}
+        </Text>
+      </Section>
+      <Counts title={t('imports.occurrences.bySpecies')} rows={report.species} />
+      <Counts title={t('imports.occurrences.skipped')} rows={skips} />
+      <Counts title={t('imports.occurrences.unknownNames')} rows={unknown} />
+      {unknown.length > 0 && (
+        <Notice className="m-4" message={t('imports.occurrences.unknownHint')} />
+      )}
+    </Sheet>
+  );
+}
+
+export function Occurrences() {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const refresh = useRefresh();
+  const timeZone = useGuide((guide) => guide.settings.timeZone);
+  const { attempt, busy, problem } = useAttempt();
+  const [open, setOpen] = useState<OccurrenceImport | null>(null);
+
+  async function choose() {
+    const [file] = await pickFiles();
+    if (!file) return;
+    await attempt(async () => {
+      checkSize([file], IMPORT_LIMITS.occurrenceBytes);
+      setOpen(await api.upload<OccurrenceImport>(PATH, file));
+      await refresh();
+    });
+  }
+
+  return (
+    <>
+      <Section title={t('imports.occurrences.title')}>
+        <Text size="sm" color="body">
+          {t(busy ? 'imports.occurrences.reading' : 'imports.occurrences.hint')}
+        </Text>
+        <Button
+          icon="grid-outline"
+          label={t('imports.occurrences.choose')}
+          busy={busy}
+          onPress={choose}
+        />
+        {problem && <Notice tone="bad" message={problem} />}
+      </Section>
+      <PagedRows query={usePages<OccurrenceImport>(PATH)} empty={null}>
+        {(imported) => (
+          <Row
+            key={imported.id}
+            title={imported.fileName}
+            detail={`${t('imports.occurrences.used', { used: imported.report.used, rows: imported.report.rows })} · ${spellDateTime(imported.importedAt, timeZone)}`}
+            onPress={() => setOpen(imported)}
+          />
+        )}
+      </PagedRows>
+      {open && <ReportSheet imported={open} onClose={() => setOpen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Geometry } from '@field-guide/core';
+import { IMPORT_LIMITS, type ShapeFile, type ShapePurpose } from '@field-guide/core/imports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Field } from '~/components/forms/Field';
+import { Button } from '~/components/ui/Button';
+import { useDevice } from '~/hooks/device';
+import { useAttempt } from '~/hooks/useAttempt';
+import { pickFiles } from '~/lib/pickFiles';
+
+import { ShapePreview, ShapeSheet, type SentShapeFile } from './ShapeSheet';
+import { checkSize, sendFiles } from './uploads';
+
+interface Props {
+  label: string;
+  purpose: ShapePurpose;
+  value: Geometry | null;
+  error?: string;
+  onChange: (geometry: Geometry | null, labels: string[]) => void;
+}
+
+export function ShapeField({ label, purpose, value, error, onChange }: Props) {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { attempt, busy, problem } = useAttempt();
+  const [file, setFile] = useState<SentShapeFile | null>(null);
+
+  async function choose() {
+    const files = await pickFiles();
+    if (!files[0]) return;
+    const { name } = files[0];
+    await attempt(async () => {
+      checkSize(files, IMPORT_LIMITS.shapeBytes);
+      const path = await sendFiles(device, files);
+      setFile({ name, path, ...(await device.api.get<ShapeFile>(`${path}/layers`, { purpose })) });
+    });
+  }
+
+  const missing = error && !value ? t('imports.shape.needed') : error;
+  return (
+    <Field
+      label={label}
+      hint={t('imports.shape.hint', { megabytes: IMPORT_LIMITS.shapeBytes / 1_000_000 })}
+      error={problem ?? missing}
+    >
+      {value && <ShapePreview geometry={value} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          pill
+          icon="document-outline"
+          label={t(value ? 'imports.shape.replace' : 'imports.shape.choose')}
+          busy={busy}
+          onPress={choose}
+        />
+        {value && purpose === 'range' && (
+          <Button
+            pill
+            variant="danger"
+            label={t('imports.shape.remove')}
+            onPress={() => onChange(null, [])}
+          />
+        )}
+      </View>
+      {file && (
+        <ShapeSheet
+          file={file}
+          purpose={purpose}
+          onClose={() => setFile(null)}
+          onUse={({ geometry, labels }) => {
+            onChange(geometry, labels);
+            setFile(null);
+          }}
+        />
+      )}
+    </Field>
+  );
+}

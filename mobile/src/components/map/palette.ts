@@ -1,0 +1,35 @@
+import { useTheme } from '~/theme/theme';
+
+const LIGHT = {
+  land: '#F4F1E8',
+  border: '#BDB6A5',
+  water: '#C5DFEE',
+  river: '#6FAAD0',
+  road: '#D6C6A5',
+  boundary: '#7C5CA8',
+  label: '#4B5563',
+  range: '#008284',
+  area: '#2F8F4E',
+  marker: '#C81E1E',
+  here: '#2563EB',
+  density: ['#F6CB6E', '#EE9A3A', '#D65A1F', '#92280C'],
+};
+
+const DARK: typeof LIGHT = {
+  land: '#1E2530',
+  border: '#4A5566',
+  water: '#0E2538',
+  river: '#3F7FAE',
+  road: '#4D4A41',
+  boundary: '#B79BE0',
+  label: '#CBD2DC',
+  range: '#4FD1D3',
+  area: '#5FCB86',
+  marker: '#F05252',
+  here: '#60A5FA',
+  density: ['#8A5A1E', '#C2762A', '#F09A3E', '#FFD98A'],
+};
+
+export type MapPalette = typeof LIGHT;
+
+export const useMapPalette = () => (useTheme().dark ? DARK : LIGHT);

@@ -1,0 +1,88 @@
+import { Refusal } from '@field-guide/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '~/hooks/device';
+import { PICKING_FOR } from '~/hooks/useInterruptedForm';
+import type { FormKeeper } from '~/hooks/useKeptForm';
+import { messageOf } from '~/lib/messageOf';
+import { pickPhotos, recoverPhotos, type PhotoSource, type Picked } from '~/lib/photos/picker';
+import { shrinkPhoto } from '~/lib/photos/shrink';
+
+/** Takes and chooses a form's photos, and stores each one shrunk. */
+export function usePhotoPicker<Values extends { photoUrls: string[] }>(
+  keeper: FormKeeper<Values>,
+  most: number,
+) {
+  const { t } = useTranslation();
+  const { photos, kept } = useDevice();
+  const [working, setWorking] = useState(0);
+  const [isDenied, setDenied] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const queue = useRef(Promise.resolve(true));
+
+  const urls = () => keeper.latest().photoUrls;
+  const setUrls = (photoUrls: string[]) => keeper.change({ photoUrls } as Partial<Values>);
+
+  async function store({ uri, fileName }: Picked[number]): Promise<boolean> {
+    if (urls().length >= most) {
+      setProblem(t('sightings.photos.tooMany', { count: most }));
+      return false;
+    }
+    const name = fileName ?? t('sightings.photos.thatOne');
+    const url = await shrinkPhoto(uri, photos.add).catch((error: unknown) => {
+      setProblem(
+        error instanceof Refusal ? error.message : t('sightings.photos.unreadable', { name }),
+      );
+    });
+    if (url) await setUrls([...urls(), url]);
+    return Boolean(url);
+  }
+
+  function add(picked: Picked) {
+    setWorking((count) => count + picked.length);
+    for (const photo of picked) {
+      queue.current = queue.current.then(async () => {
+        const wentWell = await store(photo);
+        setWorking((count) => count - 1);
+        return wentWell;
+      });
+    }
+  }
+
+  async function pick(source: PhotoSource) {
+    setProblem(undefined);
+    // Not awaited: a browser opens its picker only straight after a tap.
+    void setUrls(urls());
+    kept.set(PICKING_FOR, keeper.href).catch(() => undefined);
+    const picked = await pickPhotos(source, most - urls().length - working).catch(
+      (error: unknown) => {
+        setProblem(messageOf(error));
+        return [];
+      },
+    );
+    setDenied(picked === 'denied');
+    if (picked !== 'denied') add(picked);
+    await kept.remove(PICKING_FOR);
+  }
+
+  const recover = useEffectEvent(async () => {
+    if (kept.get(PICKING_FOR) !== keeper.href) return;
+    await kept.remove(PICKING_FOR);
+    add(await recoverPhotos());
+  });
+  useEffect(() => void recover(), []);
+
+  return {
+    most,
+    working,
+    isDenied,
+    problem,
+    pick,
+    remove: (url: string) => setUrls(urls().filter((each) => each !== url)),
+    /** Waits for photos that are being shrunk. False if the last could not be added. */
+    settled: () => (working > 0 ? queue.current : Promise.resolve(true)),
+  };
+}
+
+export type PhotoPicker = ReturnType<typeof usePhotoPicker>;

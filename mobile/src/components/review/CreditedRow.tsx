@@ -1,0 +1,51 @@
+import {
+  spellDateTime,
+  spellObserver,
+  type CreditedSighting,
+  type GuideSpecies,
+} from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+
+import { StateTag } from '~/components/sightings/StateTag';
+import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
+import { Row } from '~/components/ui/Row';
+import { Tag } from '~/components/ui/Tag';
+import { Text } from '~/components/ui/Text';
+import { useGuide } from '~/hooks/device';
+import { useSpeciesName } from '~/hooks/useSpeciesName';
+
+interface Props {
+  sighting: CreditedSighting;
+  /** For a species that is not in this device's guide. */
+  species?: GuideSpecies;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+/** Someone else's sighting, as a teacher or a reviewer lists it. */
+export function CreditedRow({ sighting, species, selected, onPress }: Props) {
+  const { t } = useTranslation();
+  const timeZone = useGuide((guide) => guide.settings.timeZone);
+  const nameOf = useSpeciesName();
+  const name = species?.commonName ?? nameOf(sighting.speciesId);
+  return (
+    <Row
+      leading={<SpeciesThumbnail speciesId={sighting.speciesId} />}
+      title={t('sightings.heading', { name, n: sighting.count })}
+      detail={spellObserver(sighting.byline)}
+      trailing={
+        sighting.withdrawnAt ? (
+          <Tag label={t('review.takenDown')} />
+        ) : (
+          <StateTag state={sighting.state} />
+        )
+      }
+      selected={selected}
+      onPress={onPress}
+    >
+      <Text size="xs" color="muted">
+        {spellDateTime(sighting.observedAt, timeZone)}
+      </Text>
+    </Row>
+  );
+}

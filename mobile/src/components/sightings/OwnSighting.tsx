@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
+import { SyncProblem } from '~/components/sync/SyncProblem';
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { Row } from '~/components/ui/Row';
+import { Screen } from '~/components/ui/Screen';
+import { ListHeading, Section } from '~/components/ui/Section';
+import type { RecordView } from '~/hooks/device';
+import { useSightingActions } from '~/hooks/sightings/useSightingActions';
+import { useSpeciesName } from '~/hooks/useSpeciesName';
+import { goBack } from '~/lib/navigation';
+
+import { SightingFacts } from './SightingFacts';
+import { StateTags } from './SightingRow';
+
+export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
+  const { t } = useTranslation();
+  const { record, unsentVersion } = view;
+  const nameOf = useSpeciesName();
+  const actions = useSightingActions(record, goBack);
+  const headingOf = ({ speciesId, count }: typeof record) =>
+    t('sightings.heading', { name: nameOf(speciesId), n: count });
+
+  let standing: 'private' | 'shown' | 'takenDown' | 'waiting' =
+    record.state === 'approved' ? 'shown' : 'waiting';
+  if (!record.publicConsent) standing = 'private';
+  else if (record.withdrawnAt) standing = 'takenDown';
+
+  const footer = actions.length > 0 && (
+    <View className="flex-row-reverse gap-2">
+      {actions.map(({ destructive, ...action }) => (
+        <Button
+          key={action.label}
+          className={destructive ? '' : 'grow'}
+          variant={destructive ? 'danger' : 'primary'}
+          {...action}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <Screen title={t('sightings.one')} footer={footer}>
+      <Row
+        leading={<SpeciesThumbnail speciesId={record.speciesId} />}
+        title={headingOf(record)}
+        detail={t(`sightings.public.${standing}`)}
+        trailing={<StateTags view={view} />}
+      />
+      {(view.sync === 'failed' || record.rejectReason) && (
+        <Section>
+          {record.rejectReason && (
+            <Notice
+              tone="warn"
+              message={t('sightings.rejected', { reason: record.rejectReason })}
+            />
+          )}
+          <SyncProblem view={view} />
+        </Section>
+      )}
+      <SightingFacts sighting={record} />
+      {unsentVersion && (
+        <>
+          <ListHeading title={t('sightings.unsent', { heading: headingOf(unsentVersion) })} />
+          <SightingFacts sighting={unsentVersion} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  pointOf,
+  shapeContains,
+  spellDateTime,
+  type GuideSpecies,
+  type Polygonal,
+  type Sighting,
+} from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldMap } from '~/components/map/FieldMap';
+import { RecordPhoto } from '~/components/photos/RecordPhoto';
+import { Notice } from '~/components/ui/Notice';
+import { Section } from '~/components/ui/Section';
+import { Text } from '~/components/ui/Text';
+import { useGuide, useGuideJson } from '~/hooks/device';
+import { boxAround } from '~/lib/map/camera';
+
+import { spellPlace } from './spellPlace';
+
+const SURROUNDINGS_DEGREES = 0.08;
+
+interface Props {
+  sighting: Sighting;
+  /** Given, the point is shown over this species' range. */
+  species?: GuideSpecies;
+  sideBySide?: boolean;
+}
+
+/** What was reported: photos, time, note and place. */
+export function SightingFacts({ sighting, species, sideBySide }: Props) {
+  const { t } = useTranslation();
+  const { areas, areaById, settings } = useGuide((guide) => guide);
+  const range = useGuideJson<Polygonal>(species?.rangeFile).data;
+  const point = pointOf(sighting);
+  const place = point
+    ? spellPlace(sighting, areaById.get(sighting.areaId ?? ''))
+    : t('sightings.place.none');
+  const column = `gap-3 ${sideBySide ? 'flex-1' : ''}`;
+  return (
+    <Section>
+      <View className={`gap-3 ${sideBySide ? 'flex-row' : ''}`}>
+        <View className={column}>
+          {sighting.photoUrls.length > 0 && (
+            <View className="flex-row gap-2">
+              {sighting.photoUrls.map((url, index) => (
+                <RecordPhoto
+                  key={url}
+                  url={url}
+                  number={index + 1}
+                  className={`flex-1 ${sighting.photoUrls.length > 1 ? 'h-36' : 'h-56'}`}
+                />
+              ))}
+            </View>
+          )}
+          <View>
+            <Text>{spellDateTime(sighting.observedAt, settings.timeZone)}</Text>
+            <Text size="sm" color="muted">
+              {place}
+            </Text>
+          </View>
+          {sighting.note ? <Text color="body">{sighting.note}</Text> : null}
+          {range && point && !shapeContains(range, point) && (
+            <Notice tone="warn" message={t('sightings.outsideRange')} />
+          )}
+        </View>
+        {point && (
+          <View className={column}>
+            <FieldMap
+              title={t('sightings.place.label')}
+              summary={t('sightings.place.summary', { place })}
+              fit={boxAround([point], SURROUNDINGS_DEGREES)}
+              shape={range}
+              areas={areas}
+              pin={point}
+            />
+          </View>
+        )}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,176 @@
+import { LIMITS, spellDateTime, type Sighting } from '@field-guide/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DateTimeField } from '~/components/forms/DateTimeField';
+import { Field } from '~/components/forms/Field';
+import { RestoredNotice } from '~/components/forms/RestoredNotice';
+import { Stepper } from '~/components/forms/Stepper';
+import { TextField } from '~/components/forms/TextField';
+import { PhotoField } from '~/components/photos/PhotoField';
+import { usePhotoPicker } from '~/components/photos/usePhotoPicker';
+import { SpeciesPicker } from '~/components/species/SpeciesPicker';
+import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { Row } from '~/components/ui/Row';
+import { Screen } from '~/components/ui/Screen';
+import { Section } from '~/components/ui/Section';
+import { useDevice, useGuide } from '~/hooks/device';
+import { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
+import {
+  blankValues,
+  fieldsOf,
+  problemsOf,
+  readingOf,
+  valuesOf,
+  type SightingProblems,
+} from '~/hooks/sightings/values';
+import { useAttempt } from '~/hooks/useAttempt';
+import { useKeptForm } from '~/hooks/useKeptForm';
+import { useSpeciesName } from '~/hooks/useSpeciesName';
+import { successFeedback } from '~/lib/haptics';
+import { toast } from '~/stores/toasts';
+
+import { Consent } from './Consent';
+import { PlaceField } from './PlaceField';
+
+type Goal = 'draft' | 'submitted';
+
+/** Edits `stored`, or else starts a report of `speciesId`. */
+export function SightingForm({ stored, speciesId }: { stored?: Sighting; speciesId?: string }) {
+  const { t } = useTranslation();
+  const { records, newId } = useDevice();
+  const settings = useGuide((guide) => guide.settings);
+  const nameOf = useSpeciesName();
+  // Each species has an unfinished report of its own, so one never turns into another's.
+  const newHref = speciesId ? (`/sighting/new?speciesId=${speciesId}` as const) : '/sighting/new';
+  const { keeper, values, isRestored } = useKeptForm(
+    stored ? `/sighting/${stored.id}/edit` : newHref,
+    () => (stored ? valuesOf(stored) : blankValues(newId(), speciesId ?? null)),
+  );
+  const gps = useGpsPlace(keeper, !stored && !isRestored);
+  const photos = usePhotoPicker(keeper, LIMITS.photosPerSighting);
+  const { attempt, busy, problem } = useAttempt();
+  const [picking, setPicking] = useState(false);
+  const [goal, setGoal] = useState<Goal | null>(null);
+  const problems: SightingProblems = goal ? problemsOf(values, settings, goal === 'draft') : {};
+  const obstacle = Object.values(problems).find(Boolean) ?? problem;
+
+  const save = (state: Goal) =>
+    attempt(async () => {
+      setGoal(state);
+      if (!(await photos.settled())) throw new Error(t('sightings.photos.notAdded'));
+      const latest = keeper.latest();
+      if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
+      const fields = { ...fieldsOf(latest, settings.timeZone), state };
+      await records.save('sightings', latest.id, fields, { basedOn: latest.edits });
+      await keeper.close();
+      successFeedback();
+      toast(t(`sightings.saved.${state}`));
+      router.dismissTo('/sightings');
+    });
+
+  async function startOver() {
+    await keeper.startOver();
+    setGoal(null);
+    if (!stored) gps.follow();
+  }
+
+  const footer = (
+    <>
+      {obstacle && <Notice tone="bad" message={obstacle} />}
+      <View className="flex-row gap-2">
+        {(!stored || stored.state === 'draft') && (
+          <Button
+            className="shrink"
+            label={t('sightings.saveDraft')}
+            disabled={busy}
+            onPress={() => save('draft')}
+          />
+        )}
+        <Button
+          className="grow"
+          variant="primary"
+          label={t('sightings.submit')}
+          busy={busy}
+          onPress={() => save('submitted')}
+        />
+      </View>
+    </>
+  );
+  const restored = t('sightings.restored', {
+    time: spellDateTime(values.observedAt, settings.timeZone),
+  });
+
+  return (
+    <Screen title={t(stored ? 'sightings.edit' : 'sightings.report')} footer={footer}>
+      {(isRestored || stored?.rejectReason) && (
+        <Section>
+          {stored?.rejectReason && (
+            <Notice
+              tone="warn"
+              message={t('sightings.rejected', { reason: stored.rejectReason })}
+            />
+          )}
+          {isRestored && <RestoredNotice message={restored} onStartOver={startOver} />}
+        </Section>
+      )}
+      <Row
+        leading={<SpeciesThumbnail speciesId={values.speciesId} />}
+        title={nameOf(values.speciesId)}
+        detail={t(values.speciesId ? 'sightings.changeSpecies' : 'species.choose')}
+        onPress={() => setPicking(true)}
+      />
+      <Section>
+        <Field label={t('sightings.count')} error={problems.count}>
+          <Stepper
+            label={t('sightings.count')}
+            value={values.count}
+            min={LIMITS.countMin}
+            max={LIMITS.countMax}
+            invalid={Boolean(problems.count)}
+            onChange={(count) => keeper.change({ count })}
+          />
+        </Field>
+        <PhotoField
+          label={t('sightings.photos.label', { most: photos.most })}
+          urls={values.photoUrls}
+          picker={photos}
+        />
+      </Section>
+      <Section>
+        <PlaceField values={values} gps={gps} error={problems.place} />
+      </Section>
+      <Section>
+        <DateTimeField
+          withTime
+          label={t('sightings.when')}
+          value={readingOf(values, settings.timeZone)}
+          error={problems.observedAt}
+          onChange={(reading) => keeper.change({ reading })}
+        />
+        <TextField
+          multiline
+          label={t('sightings.note')}
+          hint={t('sightings.noteHint', { length: values.note.length, limit: LIMITS.noteLength })}
+          value={values.note}
+          error={problems.note}
+          onChangeText={(note) => keeper.change({ note })}
+        />
+      </Section>
+      <Section>
+        <Consent values={values} onChange={(publicConsent) => keeper.change({ publicConsent })} />
+      </Section>
+      {picking && (
+        <SpeciesPicker
+          noneLabel={t('common.unknownSpecies')}
+          onPick={(picked) => keeper.change({ speciesId: picked })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

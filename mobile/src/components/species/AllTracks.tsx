@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { EmptyState } from '~/components/ui/EmptyState';
+import { Text } from '~/components/ui/Text';
+import { useGuide } from '~/hooks/device';
+import { openSpecies } from '~/lib/navigation';
+
+import { spellTrackSize, TrackPicture } from './TrackPicture';
+
+const LARGEST_SIDE = 290;
+const UNMEASURED_SIDE = 120;
+
+/** Every track at one scale, smallest first, for a student who has the print and not the animal. */
+export function AllTracks() {
+  const { t } = useTranslation();
+  const media = useGuide((guide) => guide.media);
+  const speciesById = useGuide((guide) => guide.speciesById);
+  const tracks = media
+    .filter(({ kind }) => kind === 'track')
+    .sort((a, b) => (a.trackSizeMm ?? Infinity) - (b.trackSizeMm ?? Infinity));
+  const longest = Math.max(...tracks.map(({ trackSizeMm }) => trackSizeMm ?? 0));
+  if (tracks.length === 0)
+    return <EmptyState icon="footsteps-outline" title={t('species.tracks.none')} />;
+
+  return (
+    <View className="gap-3 p-4">
+      <Text size="sm" color="body">
+        {t('species.tracks.hint')}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {tracks.map((track) => {
+          const species = speciesById.get(track.speciesId ?? '');
+          const size = track.trackSizeMm;
+          return (
+            species && (
+              <Pressable
+                key={track.id}
+                role="button"
+                onPress={() => openSpecies(species.id)}
+                className="max-w-full grow items-center justify-end rounded-xl border border-line bg-surface p-2.5 active:bg-pressed"
+              >
+                <TrackPicture
+                  track={track}
+                  side={size ? (LARGEST_SIDE * size) / longest : UNMEASURED_SIDE}
+                />
+                <Text size="sm" className="mt-2 text-center font-semibold">
+                  {species.commonName}
+                </Text>
+                <Text size="xs" color="muted">
+                  {size ? spellTrackSize(size) : t('species.tracks.unmeasured')}
+                </Text>
+              </Pressable>
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}

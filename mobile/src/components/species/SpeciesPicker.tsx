@@ -1,0 +1,80 @@
+import type { Group } from '@field-guide/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '~/components/ui/EmptyState';
+import { Row } from '~/components/ui/Row';
+import { SearchField } from '~/components/ui/SearchField';
+import { ListHeading } from '~/components/ui/Section';
+import { Sheet } from '~/components/ui/Sheet';
+import { useGuide, useRecords } from '~/hooks/device';
+import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
+
+import { GroupChips } from './GroupChips';
+import { SpeciesList } from './SpeciesList';
+import { SpeciesRow } from './SpeciesRow';
+import { SpeciesThumbnail } from './SpeciesThumbnail';
+
+const RECENT_SHOWN = 3;
+
+interface Props {
+  /** What to call choosing no species. Left out, one must be chosen. */
+  noneLabel?: string;
+  onPick: (speciesId: string | null) => void;
+  onClose: () => void;
+}
+
+export function SpeciesPicker({ noneLabel, onPick, onClose }: Props) {
+  const { t } = useTranslation();
+  const all = useGuide((guide) => guide.species);
+  const byId = useGuide((guide) => guide.speciesById);
+  const [query, setQuery] = useState('');
+  const [group, setGroup] = useState<Group | null>(null);
+  const matches = useSpeciesSearch(all, query);
+  const reported = useRecords('sightings').flatMap(
+    ({ record }) => byId.get(record.speciesId ?? '') ?? [],
+  );
+  const recent = query || group ? [] : [...new Set(reported)].slice(0, RECENT_SHOWN);
+
+  function pick(speciesId: string | null) {
+    onPick(speciesId);
+    onClose();
+  }
+
+  const header = (
+    <>
+      {noneLabel && (
+        <Row
+          leading={<SpeciesThumbnail speciesId={null} />}
+          title={noneLabel}
+          onPress={() => pick(null)}
+        />
+      )}
+      {recent.length > 0 && <ListHeading title={t('species.recent')} />}
+      {recent.map((species) => (
+        <SpeciesRow key={species.id} species={species} onPress={pick} />
+      ))}
+    </>
+  );
+  return (
+    <Sheet
+      tall
+      title={t('species.choose')}
+      onClose={onClose}
+      footer={
+        <>
+          <GroupChips matches={matches} group={group} onChange={setGroup} />
+          <SearchField label={t('species.search')} value={query} onChange={setQuery} />
+        </>
+      }
+    >
+      <SpeciesList
+        matches={matches.filter(({ species }) => !group || species.group === group)}
+        grouped={!query.trim()}
+        header={header}
+        empty={<EmptyState icon="search-outline" title={t('species.noMatch')} />}
+        onPress={pick}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,142 @@
+import type { Group } from '@field-guide/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DownloadBanner } from '~/components/guide/DownloadStatus';
+import { TabScreen } from '~/components/shell/TabScreen';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
+import { Button } from '~/components/ui/Button';
+import { EmptyState, Loading } from '~/components/ui/EmptyState';
+import { IconButton } from '~/components/ui/IconButton';
+import { SearchField } from '~/components/ui/SearchField';
+import { useDevice, useGuide, useOnline, useUser } from '~/hooks/device';
+import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
+import { openSpecies } from '~/lib/navigation';
+
+import { FilterSheet, NO_FILTERS, passesFilters } from './FilterSheet';
+import { GroupChips } from './GroupChips';
+import { SpeciesList } from './SpeciesList';
+
+function NoSpecies() {
+  const { t } = useTranslation();
+  const { sync } = useDevice();
+  const online = useOnline();
+  const isReviewer = useUser()?.role === 'reviewer';
+  const hasText = useGuide((guide) => guide.version !== null);
+  if (!hasText && online) return <Loading />;
+  if (!hasText) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('species.notDownloaded')}
+        hint={t('species.notDownloadedHint')}
+        action={{ label: t('common.tryAgain'), onPress: sync.now }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="paw-outline"
+      title={t('species.none')}
+      hint={t(isReviewer ? 'species.noneHintReviewer' : 'species.noneHint')}
+      action={
+        isReviewer ? { label: t('species.add'), onPress: () => router.push('/staff') } : undefined
+      }
+    />
+  );
+}
+
+function Overviews() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2 border-b border-line bg-surface px-4 py-2">
+      <Button
+        pill
+        className="grow"
+        icon="footsteps-outline"
+        label={t('species.tracks.all')}
+        onPress={() => router.push('/tracks')}
+      />
+      <Button
+        pill
+        className="grow"
+        icon="thermometer-outline"
+        label={t('species.climate.short')}
+        onPress={() => router.push('/climate')}
+      />
+    </View>
+  );
+}
+
+export function SpeciesTab() {
+  const { t } = useTranslation();
+  const all = useGuide((guide) => guide.species);
+  const [query, setQuery] = useState('');
+  const [group, setGroup] = useState<Group | null>(null);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filtering, setFiltering] = useState(false);
+  const matches = useSpeciesSearch(all, query).filter(({ species }) =>
+    passesFilters(species, filters),
+  );
+  const listed = matches.filter(({ species }) => !group || species.group === group);
+  const isFiltered = Boolean(filters.climate || filters.concern);
+
+  function showAll() {
+    setQuery('');
+    setGroup(null);
+    setFilters(NO_FILTERS);
+  }
+
+  const footer = (
+    <>
+      <GroupChips matches={matches} group={group} onChange={setGroup} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <SearchField label={t('species.search')} value={query} onChange={setQuery} />
+        </View>
+        <IconButton
+          icon={isFiltered ? 'funnel' : 'funnel-outline'}
+          color={isFiltered ? 'accent-ink' : 'body'}
+          label={t(isFiltered ? 'species.filter.on' : 'species.filter.title')}
+          onPress={() => setFiltering(true)}
+        />
+      </View>
+    </>
+  );
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title={t('species.noMatch')}
+      action={{ label: t('species.showAll'), onPress: showAll }}
+    />
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.species')} scroll={false} footer={all.length > 0 && footer}>
+      <DownloadBanner />
+      {all.length === 0 ? (
+        <NoSpecies />
+      ) : (
+        <SpeciesList
+          matches={listed}
+          grouped={!query.trim()}
+          header={query || group ? null : <Overviews />}
+          empty={noMatch}
+          roomBelow={ADD_BUTTON_CLEARANCE}
+          onPress={openSpecies}
+        />
+      )}
+      <AddButton label={t('sightings.report')} onPress={() => router.push('/sighting/new')} />
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          count={listed.length}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { GuideMedia } from '@field-guide/core';
+import { t } from 'i18next';
+import { View } from 'react-native';
+
+import { GuideImage } from './GuideImage';
+
+/** The guide's convention: a print's length takes this share of its picture's height. */
+const PRINT_SHARE = 0.8;
+const MM_AN_INCH = 25.4;
+
+export const spellTrackSize = (mm: number) =>
+  t('species.tracks.size', { mm, inches: (mm / MM_AN_INCH).toFixed(1) });
+
+/** A track beside a bar as long as the print. */
+export function TrackPicture({
+  track,
+  side,
+  label,
+}: {
+  track: GuideMedia;
+  side: number;
+  label?: string;
+}) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="overflow-hidden rounded-lg bg-paper" style={{ width: side, height: side }}>
+        <GuideImage file={track.file} thumbnail={track.thumbnail} label={label} />
+      </View>
+      {track.trackSizeMm !== null && (
+        <View
+          className="w-2 border-2 border-l-0 border-body"
+          style={{ height: side * PRINT_SHARE }}
+        />
+      )}
+    </View>
+  );
+}

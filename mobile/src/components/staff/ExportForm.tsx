@@ -1,0 +1,104 @@
+import {
+  EXPORT_FORMATS,
+  EXPORT_PRECISIONS,
+  EXPORT_TYPES,
+  exportFileName,
+  type ExportRequest,
+} from '@field-guide/core/schemas/exports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '~/components/forms/ChoiceField';
+import { DateTimeField } from '~/components/forms/DateTimeField';
+import { ToggleField } from '~/components/forms/ToggleField';
+import { SightingFilterFields } from '~/components/review/SightingFilterFields';
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { Screen } from '~/components/ui/Screen';
+import { Section } from '~/components/ui/Section';
+import { useDevice } from '~/hooks/device';
+import { useToday } from '~/hooks/school/trips';
+import { useAttempt } from '~/hooks/useAttempt';
+import { saveFile } from '~/lib/saveFile';
+
+export function ExportForm() {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const today = useToday();
+  const { attempt, busy, problem } = useAttempt();
+  const [request, setRequest] = useState<ExportRequest>({
+    format: 'csv',
+    precision: 'generalised',
+  });
+  const change = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
+  const { format, precision, from, to } = request;
+
+  const save = () =>
+    attempt(async () =>
+      saveFile(
+        exportFileName(request),
+        EXPORT_TYPES[format],
+        await api.download('/exports/sightings', request),
+      ),
+    );
+
+  const footer = (
+    <>
+      {problem && <Notice tone="bad" message={problem} />}
+      <Button
+        variant="primary"
+        icon="download-outline"
+        label={t('staff.export.save')}
+        busy={busy}
+        onPress={save}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('staff.export.title')} footer={footer}>
+      <Section>
+        <ChoiceField
+          label={t('staff.export.precision')}
+          hint={t(`staff.export.${precision}Hint`)}
+          options={EXPORT_PRECISIONS.map((value) => ({ value, label: t(`staff.export.${value}`) }))}
+          value={precision}
+          onChange={(value) => change({ precision: value })}
+        />
+        <ChoiceField
+          label={t('staff.export.format')}
+          options={EXPORT_FORMATS.map((value) => ({ value, label: t(`staff.export.${value}`) }))}
+          value={format}
+          onChange={(value) => change({ format: value })}
+        />
+      </Section>
+      <Section>
+        <SightingFilterFields filters={request} onChange={change} />
+        <ToggleField
+          label={t('staff.export.someDates')}
+          value={from !== undefined}
+          onChange={(isOn) =>
+            change(
+              isOn
+                ? { from: `${today.slice(0, 4)}-01-01`, to: today }
+                : { from: undefined, to: undefined },
+            )
+          }
+        />
+        {from !== undefined && (
+          <DateTimeField
+            label={t('staff.export.from')}
+            value={from}
+            onChange={(date) => change({ from: date })}
+          />
+        )}
+        {to !== undefined && (
+          <DateTimeField
+            label={t('staff.export.to')}
+            value={to}
+            onChange={(date) => change({ to: date })}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

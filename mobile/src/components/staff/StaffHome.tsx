@@ -1,0 +1,51 @@
+import type { GuideContent } from '@field-guide/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '~/components/ui/Row';
+import { ListHeading } from '~/components/ui/Section';
+
+import { FirstDay } from './FirstDay';
+
+export function StaffHome({ guide }: { guide: GuideContent }) {
+  const { t } = useTranslation();
+  const counted = (all: { published: boolean }[]) =>
+    t('staff.hub.counted', {
+      published: all.filter(({ published }) => published).length,
+      total: all.length,
+    });
+  const tool = (name: 'layers' | 'activities' | 'export' | 'people') => ({
+    title: t(`staff.${name}.title`),
+    detail: t(`staff.${name}.hint`),
+    onPress: () => router.push(`/staff/${name}`),
+  });
+  return (
+    <>
+      <FirstDay guide={guide} />
+      <ListHeading title={t('staff.hub.guide')} />
+      <Row
+        icon="paw-outline"
+        title={t('staff.hub.species')}
+        detail={counted(guide.species)}
+        onPress={() => router.push('/staff/species')}
+      />
+      <Row
+        icon="map-outline"
+        title={t('staff.areas.title')}
+        detail={counted(guide.areas)}
+        onPress={() => router.push('/staff/areas')}
+      />
+      <Row icon="layers-outline" {...tool('layers')} />
+      <Row icon="compass-outline" {...tool('activities')} />
+      <ListHeading title={t('staff.hub.data')} />
+      <Row
+        icon="cloud-upload-outline"
+        title={t('imports.title')}
+        detail={t('staff.hub.importHint')}
+        onPress={() => router.push('/staff/import')}
+      />
+      <Row icon="download-outline" {...tool('export')} />
+      <Row icon="people-outline" {...tool('people')} />
+    </>
+  );
+}

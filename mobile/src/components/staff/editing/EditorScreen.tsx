@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/ui/Button';
+import { Screen } from '~/components/ui/Screen';
+import { Section } from '~/components/ui/Section';
+import type { ContentFormState } from '~/hooks/staff/useContentForm';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
+import { goBack } from '~/lib/navigation';
+
+import { SaveBar } from './SaveBar';
+
+interface Props {
+  title: string;
+  state: ContentFormState;
+  actions?: ReactNode;
+  /** Opens the new record's own page, where its media can be added. */
+  onCreated: (id: string) => void;
+  children: ReactNode;
+}
+
+export function EditorScreen({ title, state, actions, onCreated, children }: Props) {
+  const { t } = useTranslation();
+  const allowLeaving = useLeaveGuard(state.isDirty);
+
+  function onSaved(id: string) {
+    if (!state.isNew) return;
+    allowLeaving();
+    onCreated(id);
+  }
+
+  function onRemoved() {
+    allowLeaving();
+    goBack();
+  }
+
+  return (
+    <Screen title={title} actions={actions} footer={<SaveBar state={state} onSaved={onSaved} />}>
+      {children}
+      {!state.isNew && (
+        <Section>
+          <Button
+            variant="danger"
+            label={t('staff.editor.delete', { name: title })}
+            onPress={() => state.remove(title, onRemoved)}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  isImageKind,
+  LIMITS,
+  type MediaAsset,
+  type MediaKind,
+  type Upload,
+} from '@field-guide/core';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice, FormNumber, FormText } from '~/components/forms/bound';
+import { Field } from '~/components/forms/Field';
+import { checkSize } from '~/components/imports/uploads';
+import { Button } from '~/components/ui/Button';
+import { useDevice } from '~/hooks/device';
+import { useContentForm } from '~/hooks/staff/useContentForm';
+import { useAttempt } from '~/hooks/useAttempt';
+import { pickFiles } from '~/lib/pickFiles';
+
+import { EditorSheet } from './EditorSheet';
+
+const MEGABYTES = LIMITS.uploadBytes / 1_000_000;
+
+interface FileFieldProps {
+  isImage: boolean;
+  url: string | undefined;
+  error: string | undefined;
+  onChange: (url: string) => void;
+}
+
+function FileField({ isImage, url, error, onChange }: FileFieldProps) {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const { attempt, busy, problem } = useAttempt();
+  const [name, setName] = useState<string>();
+
+  async function choose() {
+    const [file] = await pickFiles({ type: isImage ? 'image/*' : 'audio/*' });
+    if (!file) return;
+    await attempt(async () => {
+      checkSize([file], LIMITS.uploadBytes);
+      onChange((await api.upload<Upload>('/media', file)).url);
+      setName(file.name);
+    });
+  }
+
+  const formats = t(isImage ? 'staff.media.images' : 'staff.media.audio', { limit: MEGABYTES });
+  return (
+    <Field
+      label={t('staff.media.file')}
+      hint={name ? t('staff.media.uploaded', { name }) : formats}
+      error={problem ?? error}
+    >
+      <Button
+        icon="cloud-upload-outline"
+        label={url ? t('staff.media.replace') : t('staff.media.choose')}
+        busy={busy}
+        onPress={choose}
+      />
+    </Field>
+  );
+}
+
+interface Props {
+  stored: MediaAsset | undefined;
+  /** Whose it is and where it goes in the order, for a new one. */
+  placing: Partial<Pick<MediaAsset, 'speciesId' | 'areaId' | 'position'>>;
+  kinds: MediaKind[];
+  onClose: () => void;
+}
+
+export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
+  const { t } = useTranslation();
+  const blank = { ...placing, kind: kinds[0], caption: '', credit: '' };
+  const { control, state } = useContentForm('media-assets', stored, blank);
+  const kind = useWatch({ control, name: 'kind' });
+  const { field, fieldState } = useController({ control, name: 'url' });
+  const isImage = isImageKind(kind);
+  return (
+    <EditorSheet
+      title={t(`staff.media.kinds.${kind}`)}
+      state={state}
+      deleteName={t('staff.media.thisFile')}
+      onClose={onClose}
+    >
+      {kinds.length > 1 && (
+        <FormChoice
+          control={control}
+          name="kind"
+          label={t('staff.media.kind')}
+          options={kinds.map((value) => ({ value, label: t(`staff.media.kinds.${value}`) }))}
+        />
+      )}
+      <FileField
+        isImage={isImage}
+        url={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+      <FormText
+        control={control}
+        name="caption"
+        multiline={isImage}
+        label={t('staff.media.caption')}
+        hint={isImage ? t('staff.media.captionHint') : undefined}
+      />
+      <FormText
+        control={control}
+        name="credit"
+        label={t('staff.credit')}
+        hint={t('staff.media.creditHint')}
+      />
+      {kind === 'track' && (
+        <>
+          <FormNumber
+            control={control}
+            name="trackSizeMm"
+            label={t('staff.media.size')}
+            hint={t('staff.media.sizeHint')}
+          />
+          <FormText control={control} name="gaitNote" multiline label={t('staff.media.gait')} />
+        </>
+      )}
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { ROLES, type Role, type User } from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChoiceField } from '~/components/forms/ChoiceField';
+import { Button } from '~/components/ui/Button';
+import { Sheet } from '~/components/ui/Sheet';
+import { useDevice } from '~/hooks/device';
+import { useRefresh } from '~/hooks/useServerData';
+import { askThen } from '~/stores/questions';
+import { toast } from '~/stores/toasts';
+
+export function PersonSheet({ person, onClose }: { person: User; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { api } = useDevice();
+  const refresh = useRefresh();
+  const path = `/users/${person.id}`;
+
+  function act(action: Role | 'signOut' | 'delete', request: () => Promise<unknown>) {
+    const question = {
+      title: t(`staff.people.${action}.label`),
+      message: t(`staff.people.${action}.message`, { email: person.email }),
+      confirmLabel: t(`staff.people.${action}.label`),
+      destructive: action === 'delete',
+    };
+    return askThen(question, async () => {
+      await request();
+      onClose();
+      toast(t('common.done'));
+      await refresh();
+    });
+  }
+
+  return (
+    <Sheet title={person.email} onClose={onClose}>
+      <View className="gap-3 p-4">
+        <ChoiceField
+          label={t('staff.people.role')}
+          options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+          value={person.role}
+          onChange={(role) => role !== person.role && act(role, () => api.patch(path, { role }))}
+        />
+        <Button
+          label={t('staff.people.signOut.label')}
+          onPress={() => act('signOut', () => api.post(`${path}/sign-out`))}
+        />
+        <Button
+          variant="danger"
+          label={t('staff.people.delete.label')}
+          onPress={() => act('delete', () => api.delete(path))}
+        />
+      </View>
+    </Sheet>
+  );
+}

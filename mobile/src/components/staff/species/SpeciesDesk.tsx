@@ -1,0 +1,175 @@
+import {
+  gapsOf,
+  SPECIES_GAPS,
+  type GuideContent,
+  type GuideMedia,
+  type GuideSpecies,
+  type SpeciesGap,
+} from '@field-guide/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, View } from 'react-native';
+
+import { ToggleField } from '~/components/forms/ToggleField';
+import { PublishedTag } from '~/components/staff/PublishedTag';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
+import { Button } from '~/components/ui/Button';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { Fetched } from '~/components/ui/Fetched';
+import { Row } from '~/components/ui/Row';
+import { Screen } from '~/components/ui/Screen';
+import { SearchField } from '~/components/ui/SearchField';
+import { Segments } from '~/components/ui/Segments';
+import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
+import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
+
+import { PublishBar } from './PublishBar';
+
+const FILTERS = ['all', 'unpublished', 'unchecked', ...SPECIES_GAPS] as const;
+type Filter = (typeof FILTERS)[number];
+
+interface Entry {
+  species: GuideSpecies;
+  gaps: SpeciesGap[];
+}
+
+function entriesOf(guide: GuideContent): Entry[] {
+  const media = new Map<string | null, GuideMedia[]>();
+  for (const asset of guide['media-assets']) {
+    media.set(asset.speciesId, [...(media.get(asset.speciesId) ?? []), asset]);
+  }
+  return [...guide.species]
+    .sort((a, b) => a.commonName.localeCompare(b.commonName))
+    .map((species) => ({ species, gaps: gapsOf(species, media.get(species.id) ?? []) }));
+}
+
+function passes({ species, gaps }: Entry, filter: Filter): boolean {
+  if (filter === 'all') return true;
+  if (filter === 'unpublished') return !species.published;
+  if (filter === 'unchecked') return species.unchecked;
+  return gaps.includes(filter);
+}
+
+function EntryRow({ species, gaps }: Entry) {
+  const { t } = useTranslation();
+  const lacks = gaps.map((gap) => t(`staff.desk.gaps.${gap}`)).join(', ');
+  return (
+    <Row
+      title={species.commonName}
+      detail={lacks ? t('staff.desk.lacks', { list: lacks }) : t('staff.desk.complete')}
+      trailing={<PublishedTag published={species.published} />}
+      onPress={() => router.push(`/staff/species/${species.id}`)}
+    />
+  );
+}
+
+function Filters({
+  entries,
+  ...choice
+}: {
+  entries: Entry[];
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}) {
+  const { t } = useTranslation();
+  const options = FILTERS.flatMap((value) => {
+    const n = entries.filter((entry) => passes(entry, value)).length;
+    const label = t('common.withCount', { label: t(`staff.desk.filters.${value}`), n });
+    return n > 0 || value === choice.value ? { value, label } : [];
+  });
+  return (
+    <ScrollView horizontal className="-mx-4" contentContainerClassName="px-4">
+      <Segments label={t('staff.desk.show')} options={options} {...choice} />
+    </ScrollView>
+  );
+}
+
+/** Every species with what it still lacks, and the way to publish many at once. */
+export function SpeciesDesk() {
+  const { t } = useTranslation();
+  const query = useDraftGuide();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<string[] | null>(null);
+  const entries = query.data ? entriesOf(query.data) : [];
+  const found = new Set(useSpeciesSearch(query.data?.species, text).map(({ species }) => species));
+  const listed = entries.filter((entry) => passes(entry, filter) && found.has(entry.species));
+  const listedIds = listed.map(({ species }) => species.id);
+  const add = { label: t('staff.species.add'), onPress: () => router.push('/staff/species/new') };
+
+  function tickRow(label: string, ids: string[], hint?: string) {
+    const others = chosen?.filter((id) => !ids.includes(id)) ?? [];
+    return (
+      <View className="border-b border-line bg-surface px-4 py-2">
+        <ToggleField
+          role="checkbox"
+          label={label}
+          hint={hint}
+          value={others.length + ids.length === chosen?.length}
+          onChange={(ticked) => setChosen(ticked ? [...others, ...ids] : others)}
+        />
+      </View>
+    );
+  }
+
+  const renderEntry = ({ species, gaps }: Entry) =>
+    chosen ? (
+      tickRow(
+        species.commonName,
+        [species.id],
+        t(species.published ? 'staff.published' : 'staff.unpublished'),
+      )
+    ) : (
+      <EntryRow species={species} gaps={gaps} />
+    );
+
+  return (
+    <Screen
+      title={t('staff.desk.title')}
+      scroll={false}
+      actions={
+        entries.length > 0 && (
+          <Button
+            pill
+            variant="plain"
+            label={chosen ? t('common.cancel') : t('staff.desk.select')}
+            onPress={() => setChosen(chosen ? null : [])}
+          />
+        )
+      }
+      footer={
+        chosen ? (
+          <PublishBar ids={chosen} onDone={() => setChosen(null)} />
+        ) : (
+          <>
+            <Filters entries={entries} value={filter} onChange={setFilter} />
+            <SearchField label={t('staff.desk.search')} value={text} onChange={setText} />
+          </>
+        )
+      }
+    >
+      <Fetched query={query}>
+        {() => (
+          <>
+            <FlatList
+              data={listed}
+              keyExtractor={({ species }) => species.id}
+              renderItem={({ item }) => renderEntry(item)}
+              ListHeaderComponent={chosen && tickRow(t('staff.desk.selectAll'), listedIds)}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="paw-outline"
+                  title={t('staff.desk.none')}
+                  hint={t('staff.desk.noneHint')}
+                />
+              }
+              contentContainerStyle={{ paddingBottom: ADD_BUTTON_CLEARANCE }}
+            />
+            {!chosen && <AddButton {...add} />}
+          </>
+        )}
+      </Fetched>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { mediaKindsFor, type GuideContent, type Species } from '@field-guide/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpeciesPage } from '~/components/species/SpeciesPage';
+import { EditorScreen } from '~/components/staff/editing/EditorScreen';
+import { MediaRows } from '~/components/staff/editing/MediaRows';
+import { Button } from '~/components/ui/Button';
+import { Fetched } from '~/components/ui/Fetched';
+import { Notice } from '~/components/ui/Notice';
+import { ListHeading } from '~/components/ui/Section';
+import { Sheet } from '~/components/ui/Sheet';
+import { useContentForm } from '~/hooks/staff/useContentForm';
+import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
+
+import { NoteRows } from './NoteRows';
+import { Account, Names, Publishing, Range } from './SpeciesFields';
+
+function partsOf(guide: GuideContent, id: string) {
+  return {
+    species: guide.species.find((species) => species.id === id),
+    media: guide['media-assets']
+      .filter(({ speciesId }) => speciesId === id)
+      .sort((a, b) => a.position - b.position),
+    notes: guide['cultural-notes'].filter(({ speciesId }) => speciesId === id),
+  };
+}
+
+function Attachments({ id }: { id: string }) {
+  const { t } = useTranslation();
+  return (
+    <Fetched query={useDraftGuide()}>
+      {(guide) => {
+        const { species, media, notes } = partsOf(guide, id);
+        if (!species) return null;
+        return (
+          <>
+            <ListHeading title={t('staff.media.title')} />
+            <MediaRows
+              owner={{ speciesId: id }}
+              kinds={mediaKindsFor(species.group)}
+              media={media}
+              addLabel={t('staff.media.add')}
+            />
+            <ListHeading title={t('staff.notes.title')} />
+            <NoteRows speciesId={id} notes={notes} />
+          </>
+        );
+      }}
+    </Fetched>
+  );
+}
+
+function Preview({ id, unsaved, onClose }: { id: string; unsaved: boolean; onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('staff.species.previewTitle')} onClose={onClose}>
+      {unsaved && <Notice tone="warn" className="m-4" message={t('staff.species.previewSaved')} />}
+      <Fetched query={useDraftGuide()}>
+        {(guide) => {
+          const { species, ...parts } = partsOf(guide, id);
+          return species && <SpeciesPage species={species} {...parts} />;
+        }}
+      </Fetched>
+    </Sheet>
+  );
+}
+
+export function SpeciesEditor({ stored }: { stored: Species | undefined }) {
+  const { t } = useTranslation();
+  const [previewing, setPreviewing] = useState(false);
+  const { control, state } = useContentForm('species', stored, { conservationStatus: 'NE' });
+  return (
+    <EditorScreen
+      title={stored?.commonName ?? t('staff.species.new')}
+      state={state}
+      onCreated={(id) => router.replace(`/staff/species/${id}`)}
+      actions={
+        stored && (
+          <Button
+            pill
+            variant="plain"
+            icon="eye-outline"
+            label={t('staff.species.preview')}
+            onPress={() => setPreviewing(true)}
+          />
+        )
+      }
+    >
+      {stored && <Attachments id={stored.id} />}
+      <Names control={control} />
+      <Account control={control} />
+      <Range control={control} />
+      <Publishing control={control} />
+      {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}
+      {stored && previewing && (
+        <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />
+      )}
+    </EditorScreen>
+  );
+}

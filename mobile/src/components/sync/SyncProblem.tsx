@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
+import { useDevice, type RecordView } from '~/hooks/device';
+import { askThen } from '~/stores/questions';
+import { toastError } from '~/stores/toasts';
+
+const MENDS = { conflict: 'keepMine', deleted: 'saveAsNew', approved: null } as const;
+
+/** Why the server refused a record of any kind, and the ways to mend it. */
+export function SyncProblem({ view }: { view: RecordView }) {
+  const { t } = useTranslation();
+  const { records } = useDevice();
+  const { kind, record, problem, sync } = view;
+  if (sync !== 'failed' || !problem) return null;
+
+  const mend = problem.code in MENDS ? MENDS[problem.code as keyof typeof MENDS] : 'retry';
+  const discard = () =>
+    askThen(
+      {
+        title: t('sync.discardTitle'),
+        message: t('sync.discardMessage'),
+        confirmLabel: t('common.discard'),
+        destructive: true,
+      },
+      () => records.discard(kind, record.id),
+    );
+  return (
+    <View className="gap-2">
+      <Notice tone="bad" message={t('sync.refused', { message: problem.message })} />
+      <View className="flex-row flex-wrap gap-2">
+        {mend && (
+          <Button
+            pill
+            label={t(`sync.mend.${mend}`)}
+            onPress={() => records[mend](kind, record.id).catch(toastError)}
+          />
+        )}
+        <Button pill variant="danger" label={t('sync.discard')} onPress={discard} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { usePages } from '~/hooks/useServerData';
+import { messageOf } from '~/lib/messageOf';
+
+import { Button } from './Button';
+import { Fetched } from './Fetched';
+import { Notice } from './Notice';
+
+interface Props<Item> {
+  query: ReturnType<typeof usePages<Item>>;
+  empty: ReactNode;
+  children: (item: Item) => ReactNode;
+}
+
+/** A list from the server, a page at a time. */
+export function PagedRows<Item>({ query, empty, children }: Props<Item>) {
+  const { t } = useTranslation();
+  return (
+    <Fetched query={query}>
+      {(items) => (
+        <>
+          {items.length === 0 && !query.hasNextPage ? empty : items.map(children)}
+          {query.error && <Notice tone="warn" className="m-4" message={messageOf(query.error)} />}
+          {query.hasNextPage && (
+            <Button
+              variant="plain"
+              label={t('common.loadMore')}
+              busy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </>
+      )}
+    </Fetched>
+  );
+}

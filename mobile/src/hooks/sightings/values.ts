@@ -1,0 +1,69 @@
+import {
+  instantOfWallClock,
+  placeProblem,
+  sightingFields,
+  timeProblem,
+  wallClock,
+  type ServiceSettings,
+  type Sighting,
+} from '@field-guide/core';
+import { t } from 'i18next';
+
+type Written =
+  'speciesId' | 'observedAt' | 'lat' | 'lng' | 'accuracyM' | 'note' | 'photoUrls' | 'publicConsent';
+
+/** What the sighting form holds. */
+export interface SightingValues extends Pick<Sighting, 'id' | 'edits' | Written> {
+  count: string;
+  /** The clock reading that the student chose. Until then, `observedAt` stands. */
+  reading: string | null;
+}
+
+export type SightingProblems = Partial<Record<'count' | 'observedAt' | 'place' | 'note', string>>;
+
+export const valuesOf = (sighting: Sighting): SightingValues => ({
+  ...sighting,
+  count: String(sighting.count),
+  reading: null,
+});
+
+export function blankValues(id: string, speciesId: string | null): SightingValues {
+  return {
+    id,
+    edits: [],
+    speciesId,
+    count: '1',
+    observedAt: new Date().toISOString(),
+    reading: null,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    note: '',
+    photoUrls: [],
+    publicConsent: false,
+  };
+}
+
+export const readingOf = ({ reading, observedAt }: SightingValues, timeZone: string) =>
+  reading ?? wallClock(observedAt, timeZone).format('YYYY-MM-DDTHH:mm');
+
+export function fieldsOf(values: SightingValues, timeZone: string) {
+  const { count, reading, observedAt } = values;
+  // A browser gives an empty reading while a date is half typed.
+  const chosen = reading && instantOfWallClock(reading, timeZone);
+  return { ...values, count: Number(count), observedAt: chosen ?? observedAt };
+}
+
+/** By the same rules as the server's. A draft may lack a place, and its time is not judged yet. */
+export function problemsOf(values: SightingValues, settings: ServiceSettings, isDraft: boolean) {
+  const fields = fieldsOf(values, settings.timeZone);
+  const problems: SightingProblems = {};
+  for (const name of ['count', 'note'] as const) {
+    problems[name] = sightingFields.shape[name].safeParse(fields[name]).error?.issues[0]?.message;
+  }
+  if (!fields.observedAt) problems.observedAt = t('sightings.noTime');
+  if (isDraft) return problems;
+  problems.observedAt ??= timeProblem(fields.observedAt, new Date()) ?? undefined;
+  problems.place = placeProblem(fields, settings.serviceBox) ?? undefined;
+  return problems;
+}

@@ -1,0 +1,75 @@
+import type { Href } from 'expo-router';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { useDevice, type Device } from '~/hooks/device';
+import { toastError } from '~/stores/toasts';
+
+const PREFIX = 'form/';
+
+interface KeptForm<Values> {
+  values: Values;
+  /** The screen that shows it. */
+  href: Href & string;
+}
+
+export const forgetForm = (device: Device, href: string) =>
+  device.kept.remove(PREFIX + href).catch(toastError);
+
+function openForm<Values extends object>(device: Device, href: Href & string, blank: () => Values) {
+  const key = PREFIX + href;
+  const authorId = device.session.getState().user?.id;
+  const kept = device.kept.get<KeptForm<Values>>(key);
+  const store = createStore(() => ({ values: kept?.values ?? blank(), isRestored: Boolean(kept) }));
+  let isTouched = Boolean(kept);
+  let isClosed = false;
+
+  function write(changes: Partial<Values>) {
+    const values = { ...store.getState().values, ...changes };
+    store.setState({ values });
+    // A photo may finish after the device has changed hands.
+    const isAuthors = device.session.getState().user?.id === authorId;
+    return isTouched && !isClosed && isAuthors
+      ? device.kept.set(key, { values, href }).catch(toastError)
+      : Promise.resolve();
+  }
+
+  return {
+    store,
+    href,
+    latest: () => store.getState().values,
+    change(changes: Partial<Values>) {
+      isTouched = true;
+      return write(changes);
+    },
+    /** For what the form fills in by itself, which alone is not worth keeping. */
+    fill: write,
+    async startOver() {
+      isTouched = false;
+      store.setState({ values: blank(), isRestored: false });
+      await forgetForm(device, href);
+    },
+    /** Once its record is saved or deleted. */
+    async close() {
+      isClosed = true;
+      await forgetForm(device, href);
+    },
+  };
+}
+
+export type FormKeeper<Values extends object> = ReturnType<typeof openForm<Values>>;
+
+/** A form that is stored as it is filled in, so that it outlasts Back, a kill and a flat battery. */
+export function useKeptForm<Values extends object>(href: Href & string, blank: () => Values) {
+  const device = useDevice();
+  const [keeper] = useState(() => openForm(device, href, blank));
+  return { keeper, ...useStore(keeper.store) };
+}
+
+/** The forms under a path that were left unfinished. */
+export function useUnfinishedForms<Values>(path: string): KeptForm<Values>[] {
+  const kept = useStore(useDevice().session, (session) => session.kept);
+  return [...kept].flatMap(([key, form]) =>
+    key.startsWith(PREFIX + path) ? (form as KeptForm<Values>) : [],
+  );
+}

@@ -1,0 +1,106 @@
+import type { Box, Point } from '@field-guide/core';
+
+// The map is Mercator, in degrees of longitude, with y growing downwards like the screen's.
+
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The spot at the middle of the view, and how many screen points a degree takes. */
+export interface Camera extends Spot {
+  scale: number;
+}
+
+/** What a gesture did to the view: a zoom about its middle, then a shift. */
+export interface Move {
+  dx: number;
+  dy: number;
+  zoom: number;
+}
+
+export const NO_MOVE: Move = { dx: 0, dy: 0, zoom: 1 };
+
+const RADIANS = Math.PI / 180;
+const POLE = 85;
+const SCALES = { least: 1.5, most: 120_000, mostWhenFitting: 30_000 };
+const FIT_MARGIN = 0.88;
+export const METRES_A_DEGREE = 111_195;
+
+export const clamp = (value: number, least: number, most: number) =>
+  Math.min(Math.max(value, least), most);
+
+export const yOfLat = (lat: number) =>
+  -Math.log(Math.tan(Math.PI / 4 + (clamp(lat, -POLE, POLE) * RADIANS) / 2)) / RADIANS;
+
+const latOfY = (y: number) => (2 * Math.atan(Math.exp(-y * RADIANS)) - Math.PI / 2) / RADIANS;
+
+export function toScreen(point: Point, camera: Camera, { width, height }: Size): Spot {
+  return {
+    x: (point.lng - camera.x) * camera.scale + width / 2,
+    y: (yOfLat(point.lat) - camera.y) * camera.scale + height / 2,
+  };
+}
+
+export function toPoint({ x, y }: Spot, camera: Camera, { width, height }: Size): Point {
+  return {
+    lng: clamp(camera.x + (x - width / 2) / camera.scale, -180, 180),
+    lat: latOfY(camera.y + (y - height / 2) / camera.scale),
+  };
+}
+
+export const centredOn = ({ lat, lng }: Point, scale: number): Camera => ({
+  x: lng,
+  y: yOfLat(lat),
+  scale,
+});
+
+export function fitting([west, south, east, north]: Box, { width, height }: Size): Camera {
+  const [top, bottom] = [yOfLat(north), yOfLat(south)];
+  const scale = FIT_MARGIN * Math.min(width / (east - west), height / (bottom - top));
+  return {
+    x: (west + east) / 2,
+    y: (top + bottom) / 2,
+    scale: clamp(scale, SCALES.least, SCALES.mostWhenFitting),
+  };
+}
+
+export function moved(camera: Camera, { dx, dy, zoom }: Move): Camera {
+  const scale = clamp(camera.scale * zoom, SCALES.least, SCALES.most);
+  const asked = camera.scale * zoom;
+  return {
+    x: clamp(camera.x - dx / asked, -180, 180),
+    y: clamp(camera.y - dy / asked, yOfLat(POLE), yOfLat(-POLE)),
+    scale,
+  };
+}
+
+/** Adds a zoom that keeps `about`, measured from the middle of the view, where it is. */
+export function zoomedAbout(move: Move, factor: number, about: Spot): Move {
+  'worklet';
+  return {
+    dx: about.x + (move.dx - about.x) * factor,
+    dy: about.y + (move.dy - about.y) * factor,
+    zoom: move.zoom * factor,
+  };
+}
+
+export const metresAPoint = ({ y, scale }: Camera) =>
+  (METRES_A_DEGREE * Math.cos(latOfY(y) * RADIANS)) / scale;
+
+/** A box around all the points, with `reach` degrees of room. */
+export function boxAround(points: Point[], reach: number): Box {
+  const lats = points.map(({ lat }) => lat);
+  const lngs = points.map(({ lng }) => lng);
+  return [
+    Math.min(...lngs) - reach,
+    Math.min(...lats) - reach,
+    Math.max(...lngs) + reach,
+    Math.max(...lats) + reach,
+  ];
+}

@@ -1,0 +1,68 @@
+import type { FileRef } from '@field-guide/core';
+import { create } from 'zustand';
+
+import type { Loan } from '~/db/ports';
+import { playFile } from '~/lib/audio/playFile';
+
+interface Playback {
+  /** The button that was last pressed, while it plays or once it has failed. */
+  owner: string | null;
+  failed: boolean;
+  share: number;
+}
+
+const SILENT: Playback = { owner: null, failed: false, share: 0 };
+
+export const usePlayback = create<Playback>(() => SILENT);
+
+let interrupt: (() => void) | null = null;
+
+export function stopPlaying(): void {
+  interrupt?.();
+  interrupt = null;
+  usePlayback.setState(SILENT);
+}
+
+/** Plays the files one after another, and stops whatever was playing. */
+export async function playClips(
+  owner: string,
+  files: FileRef[],
+  open: (file: FileRef) => Promise<Loan | null>,
+) {
+  stopPlaying();
+  let isStopped = false;
+  let stopClip = () => {};
+  interrupt = () => {
+    isStopped = true;
+    stopClip();
+  };
+  usePlayback.setState({ owner });
+
+  /** A promise settles once, so a second or late "finished" starts nothing. */
+  const play = (loan: Loan, index: number) =>
+    new Promise<boolean>((resolve) => {
+      let isOver = false;
+      const end = (wentWell: boolean) => {
+        if (isOver) return;
+        isOver = true;
+        stop();
+        resolve(wentWell);
+      };
+      const stop = playFile(loan.uri, {
+        onProgress: (share) =>
+          !isOver && usePlayback.setState({ share: (index + share) / files.length }),
+        onEnd: () => end(true),
+        onFailure: () => end(false),
+      });
+      stopClip = () => end(false);
+    });
+
+  let wentWell = files.length > 0;
+  for (const [index, file] of files.entries()) {
+    const loan = await open(file);
+    wentWell = loan !== null && !isStopped && (await play(loan, index).catch(() => false));
+    loan?.release();
+    if (!wentWell) break;
+  }
+  if (!isStopped) usePlayback.setState(wentWell ? SILENT : { owner, failed: true, share: 0 });
+}
