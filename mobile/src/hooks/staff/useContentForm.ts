@@ -66,7 +66,7 @@ export function useContentForm<Kind extends ContentKind>(
   const [opened, setOpened] = useState<Values>(stored ?? blank);
   const schema = CONTENT[kind].fields;
   const form = useForm<Input, unknown, ContentFields<Kind>>({
-    resolver: zodResolver(schema) as Resolver<Input, unknown, ContentFields<Kind>>,
+    resolver: zodResolver(schema) as unknown as Resolver<Input, unknown, ContentFields<Kind>>,
     defaultValues: opened as DefaultValues<Input>,
   });
   const { isDirty } = useFormState({ control: form.control });

@@ -1,115 +1,92 @@
 import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
-import { dirname, extname, join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { basename, dirname, extname, join } from 'node:path';
 
 import { CONTENT_KINDS, type ContentKind, type Geometry } from '@field-guide/core';
-import Papa from 'papaparse';
-import yazl from 'yazl';
+import { ZipFile } from 'yazl';
 
 import type { Context } from '../../../context';
-import { allContent } from '../../content/read';
+import { allContent, findArea, findSpeciesFacts } from '../../content/read';
+import { BYTE_ORDER_MARK, csvRows } from '../../exports/csv';
 import { mediaPath } from '../../media/files';
 import { invalid } from '../../refusals';
-import { joinList, keepAsText } from './cells';
-import { SHAPE_COLUMNS } from './entries';
+import type { Entry } from './catalogue';
+import { joinList } from './cells';
 import { SHEETS } from './layout';
-import type { Fields } from './merge';
+import { SHAPE_COLUMNS } from './rowValues';
 import { shapeAsFeature } from './shapeCells';
 
 type ExportedFile = { name: string } & ({ text: string } | { path: string });
 
-const BYTE_ORDER_MARK = '\uFEFF';
-const SHAPE_FOLDERS = { range: 'ranges', area: 'areas', layer: 'layers' };
+const slugOf = (name: unknown) =>
+  String(name)
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '-')
+    .replace(/^-|-$/g, '');
 
-function cellOf(value: unknown): string {
-  return keepAsText(Array.isArray(value) ? joinList(value) : String(value ?? ''));
-}
+/** An entry's cells by column, and the file that goes with it. */
+function describe(context: Context, kind: ContentKind, entry: Entry) {
+  const species = findSpeciesFacts(context.db, String(entry.speciesId));
+  const area = findArea(context.db, String(entry.areaId));
+  const owner = entry.commonName ?? entry.name ?? species?.commonName ?? area?.name;
+  const stem = `${slugOf(owner)}-${entry.id.slice(0, 8)}`;
+  const cells: Entry = { scientificName: species?.scientificName, area: area?.name, ...entry };
 
-function slugOf(words: string): string {
-  const letters = words.normalize('NFKD').toLowerCase();
-  return (letters.replace(/\p{M}/gu, '').match(/[a-z0-9]+/g) ?? ['unnamed']).join('-').slice(0, 80);
-}
-
-function filesOfGuide(context: Context): ExportedFile[] {
-  const files = new Map<string, ExportedFile>();
-  const add = (stem: string, extension: string, contents: { text: string } | { path: string }) => {
-    let name = stem + extension;
-    for (let copy = 2; files.has(name); copy++) name = `${stem}-${copy}${extension}`;
-    files.set(name, { name, ...contents });
-    return name;
-  };
-  const owners = new Map<unknown, Fields>();
-  const titleOf = (record: Fields) => {
-    const { commonName, name, title } = owners.get(record.speciesId ?? record.areaId) ?? record;
-    return String(commonName ?? name ?? title);
-  };
-
-  function rowOf(kind: ContentKind, record: Fields): Fields {
-    const slug = slugOf(titleOf(record));
-    const row: Fields = {
-      scientificName: owners.get(record.speciesId)?.scientificName,
-      area: owners.get(record.areaId)?.name,
-      ...record,
-    };
-    const [column = '', purpose] = SHAPE_COLUMNS[kind] ?? [];
-    if (purpose && record[column]) {
-      const shape = {
-        geometry: record[column] as Geometry,
-        labels: (record.labels ?? []) as string[],
-      };
-      const text = JSON.stringify(shapeAsFeature(shape));
-      row[column] = add(`${SHAPE_FOLDERS[purpose]}/${slug}`, '.geojson', { text });
-    }
-    if (typeof record.url === 'string') {
-      const path = mediaPath(context, record.url);
-      row.file = add(`media/${slug}-${record.kind}`, extname(path), { path });
-    }
-    return row;
+  let file: ExportedFile | undefined;
+  const [shapeColumn = '', purpose] = SHAPE_COLUMNS[kind] ?? [];
+  if (entry[shapeColumn]) {
+    const labels = (entry.labels ?? []) as string[];
+    const feature = shapeAsFeature({ geometry: entry[shapeColumn] as Geometry, labels });
+    file = { name: `${purpose}s/${stem}.geojson`, text: JSON.stringify(feature) };
+    cells[shapeColumn] = file.name;
   }
+  if (typeof entry.url === 'string') {
+    file = { name: `media/${stem}${extname(entry.url)}`, path: mediaPath(context, entry.url) };
+    cells.file = file.name;
+  }
+  return { cells, file, order: `${slugOf(owner)} ${String(entry.position).padStart(4)}` };
+}
 
-  for (const kind of CONTENT_KINDS) {
-    const records: Fields[] = allContent(context.db, kind);
-    records.sort(
-      (a, b) =>
-        titleOf(a).localeCompare(titleOf(b)) || Number(a.position) - Number(b.position) || 0,
-    );
+function guideFiles(context: Context): ExportedFile[] {
+  return CONTENT_KINDS.flatMap((kind) => {
     const columns = Object.keys(SHEETS[kind].columns);
-    const rows = records.map((record) => rowOf(kind, record));
-    const table = [columns, ...rows.map((row) => columns.map((column) => cellOf(row[column])))];
-    add(SHEETS[kind].names[0], '.csv', { text: `${BYTE_ORDER_MARK}${Papa.unparse(table)}\r\n` });
-    for (const record of records) owners.set(record.id, record);
-  }
-  return [...files.values()];
+    const described = allContent(context.db, kind)
+      .map((entry) => describe(context, kind, entry))
+      .sort((a, b) => a.order.localeCompare(b.order));
+    const rows = described.map(({ cells }) =>
+      columns.map((column) =>
+        Array.isArray(cells[column]) ? joinList(cells[column]) : cells[column],
+      ),
+    );
+    const text = BYTE_ORDER_MARK + csvRows([columns, ...rows]);
+    return [
+      { name: `${SHEETS[kind].names[0]}.csv`, text },
+      ...described.flatMap(({ file }) => file ?? []),
+    ];
+  });
 }
 
-/** One transaction, so that the sheets agree with each other while another process writes. */
-const snapshot = (context: Context) => context.db.$client.transaction(filesOfGuide)(context);
-
-/** Writes the whole guide, drafts included, to a new or empty folder. Gives the number of files. */
-export async function exportGuide(context: Context, directory: string): Promise<number> {
-  await mkdir(directory, { recursive: true });
-  if ((await readdir(directory)).length > 0) {
-    throw invalid(
-      `${directory} is not empty. Export to a new folder, so that nothing is overwritten.`,
-    );
+/** Writes the whole guide, drafts included, as a folder that can be imported. */
+export async function exportGuide(context: Context, folder: string): Promise<number> {
+  await mkdir(folder, { recursive: true });
+  if ((await readdir(folder)).length > 0) {
+    throw invalid(`${basename(folder)} is not empty. Name a new or empty folder.`);
   }
-  const files = snapshot(context);
+  const files = guideFiles(context);
   for (const file of files) {
-    const target = join(directory, file.name);
+    const target = join(folder, file.name);
     await mkdir(dirname(target), { recursive: true });
-    await ('path' in file ? copyFile(file.path, target) : writeFile(target, file.text));
+    await ('text' in file ? writeFile(target, file.text) : copyFile(file.path, target));
   }
   return files.length;
 }
 
-export function zipGuide(context: Context): Readable {
-  const zip = new yazl.ZipFile();
-  const output = zip.outputStream as Readable;
-  zip.on('error', (error) => output.destroy(error));
-  for (const file of snapshot(context)) {
-    if ('path' in file) zip.addFile(file.path, file.name, { compress: false, mode: 0o100644 });
-    else zip.addBuffer(Buffer.from(file.text), file.name);
+export function zipGuide(context: Context): NodeJS.ReadableStream {
+  const zip = new ZipFile();
+  zip.on('error', (error) => zip.outputStream.emit('error', error));
+  for (const file of guideFiles(context)) {
+    if ('text' in file) zip.addBuffer(Buffer.from(file.text), file.name);
+    else zip.addFile(file.path, file.name, { compress: false });
   }
   zip.end();
-  return output;
+  return zip.outputStream;
 }

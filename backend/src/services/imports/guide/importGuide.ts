@@ -1,65 +1,100 @@
+import { join } from 'node:path';
+
 import { Refusal } from '@field-guide/core';
 import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
 
 import type { Context } from '../../../context';
-import { allSpeciesFacts } from '../../content/read';
-import { SpeciesIndex } from '../speciesIndex';
-import { runEntries } from './apply';
-import { readEntries, type Entry } from './entries';
-import type { Findings } from './findings';
-import type { GuideFolder } from './folder';
-import { gatherSheets } from './gather';
-import type { Sheet } from './sheets';
+import { PACKAGE_ROOT } from '../../../installation';
+import { backUpAutomatically } from '../../backup/automatic';
+import { findContentRow } from '../../content/read';
+import { saveContent } from '../../content/write';
+import { sha256 } from '../../hash';
+import { registerMedia } from '../../media/uploads';
+import { transact } from '../../transaction';
+import { Catalogue } from './catalogue';
+import { findSheets } from './findSheets';
+import { folderOnDisk, type GuideFolder } from './folder';
+import { Report } from './report';
+import { WriteList, type ImportOptions, type Write } from './writes';
 
-export interface ImportOptions {
-  publish?: boolean;
-  /** Refuses the import unless it is still the plan that had this fingerprint. */
-  fingerprint?: string;
-  /** Leaves some rows out. */
-  select?: (sheets: Sheet[]) => Sheet[];
-}
+const ROLL_BACK = Symbol('roll back');
 
-async function read(context: Context, folder: GuideFolder, select?: ImportOptions['select']) {
-  const findings: Findings = { faults: [], ignored: [] };
-  const species = new SpeciesIndex(allSpeciesFacts(context.db));
-  const sheets = await gatherSheets(folder, species, findings);
-  // Without one of the sheets, the rows of the others would give faults that are not theirs.
-  const readable = findings.faults.length > 0 ? [] : sheets;
-  return { findings, entries: await readEntries(context, folder, select?.(readable) ?? readable) };
-}
+const guideChanged = () =>
+  new Refusal(409, 'plan_changed', 'The guide changed meanwhile. Choose the files again.');
 
-function planOf(
-  context: Context,
-  { findings, entries }: { findings: Findings; entries: Entry[] },
-  options = { commit: false, publish: false },
-): GuidePlan {
-  const run = runEntries(context, entries, options);
-  const faults = [...findings.faults, ...run.faults];
-  return {
-    ...run,
-    faults: faults.slice(0, IMPORT_LIMITS.listed),
-    faultCount: faults.length,
-    ignored: findings.ignored.slice(0, IMPORT_LIMITS.listed),
-  };
-}
-
-export async function planGuide(context: Context, folder: GuideFolder): Promise<GuidePlan> {
-  return planOf(context, await read(context, folder));
-}
-
-/** Applies all of the folder or, if it has any fault, none of it. */
-export async function importGuide(
-  context: Context,
-  folder: GuideFolder,
-  { publish = false, fingerprint, select }: ImportOptions = {},
-): Promise<GuidePlan> {
-  const contents = await read(context, folder, select);
-  const plan = planOf(context, contents);
-  if (plan.faultCount > 0) return plan;
-  if (fingerprint !== undefined && fingerprint !== plan.fingerprint) {
-    const message = 'The guide has changed since these files were checked. Check them again.';
-    throw new Refusal(409, 'conflict', message);
+/** Makes every write, so that the guide's own rules judge them, and keeps all or none. */
+function write(context: Context, writes: Write[], report: Report, keep: boolean): void {
+  try {
+    transact(context, () => {
+      for (const { id, fields, media, place, change } of writes) {
+        try {
+          if (media) registerMedia(context, media);
+          saveContent(context, change.kind, { id, fields });
+        } catch (error) {
+          const followsOtherFault =
+            report.faults.length > 0 && /_missing$/.test((error as Refusal).code);
+          if (!followsOtherFault) report.note(place, error);
+        }
+      }
+      if (!keep || report.faults.length > 0) throw ROLL_BACK;
+    });
+  } catch (error) {
+    if (error !== ROLL_BACK) throw error;
   }
-  //BACKUP
-  return planOf(context, contents, { commit: true, publish });
+}
+
+async function prepare(context: Context, folder: GuideFolder, options: ImportOptions) {
+  const report = new Report();
+  const catalogue = new Catalogue(context.db);
+  const editsAsRead = catalogue.editCounts();
+  const list = new WriteList({ context, folder, catalogue, report }, options);
+  await list.addSheets(await findSheets(folder.top, catalogue.species, report));
+  const { writes, unchanged } = list;
+  write(context, writes, report, false);
+
+  const changes = writes.map(({ change }) => change);
+  const plan = (): GuidePlan => ({
+    changes,
+    unchanged,
+    faults: report.faults.slice(0, IMPORT_LIMITS.listed),
+    faultCount: report.faults.length,
+    ignored: report.ignored,
+    fingerprint: sha256(JSON.stringify([changes, writes.map(({ id }) => editsAsRead.get(id))])),
+  });
+  /** Reading the files takes a while, and a reviewer's save in that time must not be undone. */
+  const isStale = () =>
+    writes.some(({ id }) => {
+      const stored = findContentRow(context.db, id)?.body as { edits: string[] } | undefined;
+      return stored?.edits.length !== editsAsRead.get(id);
+    });
+  return { writes, report, plan, isStale };
+}
+
+/** What importing would change. Nothing is saved. */
+export async function planGuide(context: Context, folder: GuideFolder, options: ImportOptions) {
+  return (await prepare(context, folder, options)).plan();
+}
+
+interface ApplyOptions extends ImportOptions {
+  /** Of the plan that was shown. Any other plan is refused. */
+  fingerprint?: string;
+  onPlanned?: (plan: GuidePlan) => void;
+}
+
+/** Imports all of it or, if there is any fault, none of it. */
+export async function importGuide(context: Context, folder: GuideFolder, options: ApplyOptions) {
+  const { writes, report, plan, isStale } = await prepare(context, folder, options);
+  if (options.fingerprint && options.fingerprint !== plan().fingerprint) throw guideChanged();
+  options.onPlanned?.(plan());
+  if (report.faults.length > 0 || writes.length === 0) return plan();
+
+  await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
+  if (isStale()) throw guideChanged();
+  write(context, writes, report, true);
+  return plan();
+}
+
+export async function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {
+  const folder = await folderOnDisk(join(PACKAGE_ROOT, 'starter'));
+  return importGuide(context, folder, { publish, onlyNew: true });
 }
