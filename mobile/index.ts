@@ -1,3 +1,4 @@
+import './src/lib/noEval';
 import 'expo-router/entry';
 // The system may start the background task with no screen mounted, so it is defined here.
 import './src/lib/platform/backgroundSync';

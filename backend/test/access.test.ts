@@ -1,17 +1,17 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startServer, type TestServer } from './harness';
-import { ACTORS, makeCast, ROUTE_TABLE } from './routeTable';
+import { ACTORS, makeCast, ROUTE_TABLE, WEB_DIR } from './routeTable';
 
 let server: TestServer;
-beforeAll(async () => void (server = await startServer()));
+beforeAll(async () => void (server = await startServer({ env: { WEB_DIR } })));
 afterAll(() => server.close());
 
 test('the table holds every route, and no other', () => {
   const routes = server.routes
     .flatMap(({ method, url }) => [method].flat().map((one) => `${one} ${url}`))
     // A HEAD runs its GET's checks, and the files of the docs page are the library's.
-    .filter((route) => !route.startsWith('HEAD ') && !route.startsWith('GET /docs/'));
+    .filter((route) => !route.startsWith('HEAD ') && !/^GET \/docs\/./.test(route));
   expect([...new Set(routes)].sort()).toEqual(Object.keys(ROUTE_TABLE).sort());
 });
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { formWith, speciesFields, startServer, type Answer, type TestServer } from './harness';
-import { makeCast, ROUTE_TABLE, type Cast } from './routeTable';
+import { makeCast, ROUTE_TABLE, WEB_DIR, type Cast } from './routeTable';
 
 const SEED = Number(process.env.SEED ?? 8470);
 const RUNS = Number(process.env.RUNS ?? 25);
@@ -56,6 +56,9 @@ const QUERY_KEYS = [
   'drafts',
   'from',
   'to',
+  'format',
+  'precision',
+  'purpose',
 ];
 
 /** The value with one part of it, found by following `picks`, replaced. */
@@ -76,7 +79,7 @@ function expectNoFault({ status, body }: Answer) {
 let server: TestServer;
 let cast: Cast;
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer({ env: { WEB_DIR } });
   cast = await makeCast(server);
 });
 afterAll(() => server.close());

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 
 import { CONTENT_KINDS, RECORD_KINDS } from '@field-guide/core';
 
@@ -12,6 +13,7 @@ import {
   type Client,
   type TestServer,
 } from './harness';
+import { sendFiles } from './imports/files';
 
 // Every route of the server, with a valid request to it and who may make that request.
 
@@ -159,12 +161,75 @@ const aboutClass =
     url: `/classes/${schoolClass.id}/${path.replace(':userId', classmate.user.id)}`,
   });
 
+const aboutUpload =
+  (path: string, body?: object) =>
+  async ({ reviewer }: Cast) => ({
+    url: `${await sendFiles(reviewer, { 'pond.geojson': JSON.stringify(square(-114, 47, 1)) })}/${path}`,
+    body,
+  });
+
+/** Any folder with an index.html will do for the web app's route. */
+export const WEB_DIR = join(import.meta.dirname, '../../mobile/public');
+
 export const ROUTE_TABLE: Record<string, Rule> = {
   ...Object.fromEntries([...RECORD_KINDS, ...CONTENT_KINDS].flatMap(resourceRules)),
 
   'GET /health': { may: ACTORS, call: at('/health') },
   'GET /openapi.json': { may: ACTORS, call: at('/openapi.json') },
-  'GET /docs': { may: ACTORS, call: at('/docs') },
+  'GET /docs/': { may: ACTORS, call: at('/docs') },
+  'GET /': { may: ACTORS, status: 302, call: at('/') },
+  'GET /app': { may: ACTORS, status: 302, call: at('/app') },
+  'GET /app/*': { may: ACTORS, call: at('/app/species/any') },
+  'GET /students': { may: ACTORS, call: at('/students') },
+  'GET /students.json': { may: ACTORS, call: at('/students.json') },
+  'GET /student-page': { may: REVIEWER, call: at('/student-page') },
+  'PUT /student-page': { may: REVIEWER, call: at('/student-page', { paused: false }) },
+  'GET /exports/sightings': { may: REVIEWER, call: at('/exports/sightings') },
+  'GET /exports/guide': { may: REVIEWER, call: at('/exports/guide') },
+  'POST /species/publish': {
+    may: REVIEWER,
+    call: async (cast) => ({
+      url: '/species/publish',
+      body: { ids: [await draftSpeciesId(cast)], published: false },
+    }),
+  },
+  'POST /imports/starter': { may: REVIEWER, call: at('/imports/starter') },
+  'POST /imports/uploads/:id': {
+    may: REVIEWER,
+    call: () => ({ url: `/imports/uploads/${randomUUID()}`, body: formWith('text', 'a.csv') }),
+  },
+  'GET /imports/uploads/:id/layers': { may: REVIEWER, call: aboutUpload('layers?purpose=range') },
+  'POST /imports/uploads/:id/shape': {
+    may: REVIEWER,
+    call: aboutUpload('shape?purpose=range', { layer: 0, features: [0] }),
+  },
+  'POST /imports/uploads/:id/plan': {
+    may: REVIEWER,
+    call: aboutUpload('plan', { publish: false }),
+  },
+  'POST /imports/uploads/:id/apply': {
+    may: REVIEWER,
+    call: aboutUpload('apply', { publish: false }),
+  },
+  'GET /imports/occurrences': { may: REVIEWER, call: at('/imports/occurrences') },
+  'POST /imports/occurrences': {
+    may: REVIEWER,
+    call: () => ({ url: '/imports/occurrences', body: formWith('species,lat,lng', 'a.csv') }),
+  },
+  'DELETE /imports/occurrences/:id': {
+    may: REVIEWER,
+    call: async ({ reviewer }) => {
+      const { scientificName } = await reviewer.addSpecies({
+        scientificName: randomUUID(),
+        published: false,
+      });
+      const { body } = await reviewer.post(
+        '/imports/occurrences',
+        formWith(`species,lat,lng\n${scientificName},47,-114`, 'a.csv'),
+      );
+      return { url: `/imports/occurrences/${body.id}` };
+    },
+  },
   'POST /auth/code': {
     may: ACTORS,
     call: () => ({ url: '/auth/code', body: { email: newEmail() } }),

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import sharp from 'sharp';
 
+import { tone } from '../src/services/demo/tone';
+
 /** Inside the service box and inside the area of `areaFields`. */
 export const IN_AREA = { lat: 47.351, lng: -114.311 };
 export const OUTSIDE_AREAS = { lat: 47.701, lng: -114.101 };
@@ -51,25 +53,8 @@ export function noise(width: number, height: number) {
 
 export const makePhoto = (width = 64, height = 48) => noise(width, height).jpeg().toBuffer();
 
-/** A WAV file of noise. */
-export function makeRecording(seconds = 0.5): Buffer {
-  const rate = 8000;
-  const samples = randomBytes(rate * seconds);
-  const header = Buffer.alloc(44);
-  header.write('RIFF');
-  header.writeUInt32LE(36 + samples.length, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16);
-  header.writeUInt16LE(1, 20);
-  header.writeUInt16LE(1, 22);
-  header.writeUInt32LE(rate, 24);
-  header.writeUInt32LE(rate, 28);
-  header.writeUInt16LE(1, 32);
-  header.writeUInt16LE(8, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(samples.length, 40);
-  return Buffer.concat([header, samples]);
-}
+/** At a random pitch, so that no two are the same file. */
+export const makeRecording = (seconds = 0.5) => tone(seconds, 200 + 800 * Math.random());
 
 export function formWith(bytes: Uint8Array | string, name: string): FormData {
   const form = new FormData();

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { RIVER } from './api';
 import type { Server } from './server';
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -35,9 +36,53 @@ export async function signIn(page: Page, server: Server, person) {
   await expect(syncBadge(page)).toHaveText(/Synced/);
 }
 
-/** Waits until the service worker holds the app, so that it can start with no network. */
-export const appIsCached = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+export const AT_THE_RIVER = {
+  geolocation: { latitude: RIVER.lat, longitude: RIVER.lng, accuracy: 8 },
+  permissions: ['geolocation'],
+};
+
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  name: string,
+  content: string | Buffer,
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  const mimeType = name.endsWith('.jpg') ? 'image/jpeg' : 'application/octet-stream';
+  await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+/** From Home: waits until the device holds the app and the guide, cuts the network, and reloads. */
+export async function goOffline(page: Page) {
+  await button(page, 'Settings').click();
+  await expect(shown(page, /The whole guide is on this device/)).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await button(page, 'Back').click();
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(syncBadge(page)).toHaveText(/Offline/);
+}
+
+/** Notes each clip that starts or stops, by its length in seconds. */
+export async function listenToAudio(page: Page): Promise<() => Promise<string[]>> {
+  await page.evaluate(() => {
+    const heard: string[] = [];
+    const { play } = HTMLMediaElement.prototype;
+    const players = new Set<HTMLMediaElement>();
+    HTMLMediaElement.prototype.play = function () {
+      if (!players.has(this))
+        this.addEventListener('playing', () => heard.push(`started ${this.duration}`));
+      players.add(this);
+      return play.call(this);
+    };
+    (window as any).audioLog = () => [
+      ...heard,
+      ...[...players].filter(({ paused }) => !paused).map(({ duration }) => `playing ${duration}`),
+    ];
+  });
+  return () => page.evaluate(() => (window as any).audioLog());
+}
 
 /** Fails on any WCAG 2.2 AA fault that axe-core can find. */
 export async function checkAccess(page: Page) {

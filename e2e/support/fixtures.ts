@@ -10,7 +10,9 @@ export * from './app';
 export { tone } from '../../backend/src/services/demo/tone';
 
 interface Fixtures {
-  /** A new, empty server. */
+  command: 'serve' | 'demo';
+  settings: Record<string, string>;
+  /** A new server: empty, unless the command is `demo`. */
   server: Server;
   /** The API as each person. The student is in the teacher's class. */
   reviewer: Client;
@@ -26,9 +28,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  async server({}, use) {
-    const server = await startServer('serve');
+  command: ['serve', { option: true }],
+  settings: {},
+  async server({ command, settings }, use) {
+    const server = await startServer(command, settings);
     await use(server);
     await server.stop();
   },
@@ -48,7 +51,6 @@ export const test = base.extend<Fixtures>({
     const person = { email: 'student@example.org', role: 'student', displayName: 'Student' };
     await use(await signInByApi(server, { ...person, joinCode: schoolClass.joinCode }));
   },
-  // eslint-disable-next-line no-empty-pattern -- as above
   async expectedConsole({}, use) {
     await use([]);
   },

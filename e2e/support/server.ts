@@ -6,14 +6,14 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const COMMAND = ['--import', 'tsx', path.join(ROOT, 'backend/src/cli/main.ts')];
+const COMMAND = path.join(ROOT, 'dist/field-guide.js');
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
-/** Runs the real command on a free port and a new data folder, and reads what its terminal says. */
+/** Runs the built command on a free port and a new data folder, and reads what its terminal says. */
 export async function startServer(command: 'serve' | 'demo', settings = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'field-guide-'));
-  const child = spawn(process.execPath, [...COMMAND, command], {
+  const child = spawn(process.execPath, [COMMAND, command], {
     cwd: ROOT,
     env: {
       ...process.env,
@@ -43,12 +43,14 @@ export async function startServer(command: 'serve' | 'demo', settings = {}) {
   return {
     url: await read(/(http:\/\/127\.0\.0\.1:\d+)/),
     dataDir,
+    pid: child.pid!,
     codeFor: (email: string) => read(new RegExp(`Sign-in code for ${email}: (\\d{6})`)),
     reviewerLink: () => read(/(http\S+invite=\S+)/),
     async stop() {
       child.kill('SIGTERM');
-      await exited;
+      const [exitCode] = await exited;
       await rm(dataDir, { recursive: true, force: true });
+      return exitCode;
     },
   };
 }

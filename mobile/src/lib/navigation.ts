@@ -7,3 +7,9 @@ export function goBack() {
 }
 
 export const openSpecies = (id: string) => router.push(`/species/${id}`);
+
+/** Closes whatever is open over Home, and shows one of its tabs. */
+export function goToTab(path: '/' | '/areas' | '/sightings') {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}

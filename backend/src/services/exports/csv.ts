@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 /** What a spreadsheet would take for a formula, or for a date (a grade band such as 3-5). */
-const NOT_TEXT = /^'*(?:[=+\-@\t\r]|\d+[-/]\d+$)/;
+const NOT_TEXT = /^'*(?:[=+\-@\t\r]|\d\d?[-/]\d\d?$)/;
 
 const keepAsText = (cell: string) => (NOT_TEXT.test(cell) ? `'${cell}` : cell);
 

@@ -16,7 +16,7 @@ export class SpeciesIndex<Entry extends NamedSpecies> {
     for (const entry of species) this.add(entry);
   }
 
-  add(entry: Entry): void {
+  private add(entry: Entry): void {
     const file = (names: Map<string, Set<Entry>>, name: string) =>
       names.set(keyOf(name), (names.get(keyOf(name)) ?? new Set<Entry>()).add(entry));
     file(this.scientific, entry.scientificName);

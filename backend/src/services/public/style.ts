@@ -35,7 +35,7 @@ li + li { border-top: 1px solid var(--line); }
 .empty { padding: 3rem 1rem; text-align: center; }
 .note { font-size: .875rem; }
 @media (min-width: 44rem) {
-  li { grid-template-columns: 5fr 3fr 4fr 5fr; align-items: baseline; }
+  li { grid-template-columns: 6fr 3fr 4fr 5fr; align-items: baseline; }
   .place, .by { grid-column: auto; }
 }
 `;

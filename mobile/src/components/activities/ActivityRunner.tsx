@@ -1,11 +1,12 @@
 import type { GuideActivity } from '@field-guide/core';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Screen } from '~/components/ui/Screen';
 import { useGuide } from '~/hooks/device';
 import { useCurrentClass } from '~/hooks/school/trips';
+import { goToTab } from '~/lib/navigation';
 
 import { NameQuiz, TrackQuiz } from './Quizzes';
 import { ScavengerList } from './ScavengerList';
@@ -21,7 +22,7 @@ function AdoptedArea() {
       icon="leaf-outline"
       title={t('activities.adopt.none')}
       hint={t('activities.adopt.hint')}
-      action={{ label: t('activities.adopt.browse'), onPress: () => router.dismissTo('/areas') }}
+      action={{ label: t('activities.adopt.browse'), onPress: () => goToTab('/areas') }}
     />
   );
 }

@@ -31,6 +31,7 @@ export function PanZoom({ label, size, inPage, view, onMove, onTap, children }: 
     .averageTouches(true)
     .onStart(start)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const { dx, dy, zoom } = move.get();
       move.set({ dx: dx + changeX, dy: dy + changeY, zoom });
     })
@@ -40,6 +41,7 @@ export function PanZoom({ label, size, inPage, view, onMove, onTap, children }: 
   const pinch = Gesture.Pinch()
     .onStart(start)
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       const about = { x: focalX - size.width / 2, y: focalY - size.height / 2 };
       move.set(zoomedAbout(move.get(), scaleChange, about));
     })

@@ -126,16 +126,9 @@ export function Drawing({
     return draw(outlinesOf(geometry), styles[kind]);
   }
 
-  function drawShape(geometry: Geometry) {
-    if (isPoints(geometry)) return dots(pointsOf(geometry), 3, { fill: palette.range });
-    const fill = isPolygon(geometry) && { fill: palette.range, fillOpacity: 0.2 };
-    return draw(outlinesOf(geometry), {
-      testID: 'map-shape',
-      ...fill,
-      stroke: palette.range,
-      strokeWidth: 1.25,
-    });
-  }
+  // The range's tint lies under the grid, which keeps the legend's shades true; its edge lies over.
+  const shapeData =
+    shape && !isPoints(shape) ? pathData(outlinesOf(shape), camera, size, isPolygon(shape)) : '';
 
   const areaStyle = {
     fill: palette.area,
@@ -159,6 +152,7 @@ export function Drawing({
       {layers.map((layer, index) => (
         <Fragment key={index}>{drawLayer(layer)}</Fragment>
       ))}
+      {shape && isPolygon(shape) && trace(shapeData, { fill: palette.range, fillOpacity: 0.2 })}
       {density &&
         densityPaths(density, camera, size).map((d, step) => (
           <Fragment key={step}>
@@ -170,7 +164,8 @@ export function Drawing({
             })}
           </Fragment>
         ))}
-      {shape && drawShape(shape)}
+      {trace(shapeData, { testID: 'map-shape', stroke: palette.range, strokeWidth: 1.25 })}
+      {shape && isPoints(shape) && dots(pointsOf(shape), 3, { fill: palette.range })}
       {areas.map(({ id, polygon }) => (
         <Fragment key={id}>{draw(outlinesOf(polygon), areaStyle)}</Fragment>
       ))}

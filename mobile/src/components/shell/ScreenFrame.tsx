@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Screen } from '~/components/ui/Screen';
+import { goToTab } from '~/lib/navigation';
 
 interface Props {
   children: ReactNode;
@@ -20,7 +20,7 @@ class CrashGuard extends Component<Props, { crashed: boolean }> {
   }
 
   leave = () => {
-    router.dismissTo('/');
+    goToTab('/');
     this.setState({ crashed: false });
   };
 

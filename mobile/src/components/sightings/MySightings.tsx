@@ -42,7 +42,9 @@ function OwnPoints({ points }: { points: (Point & { id: string })[] }) {
 
 export function MySightings() {
   const { t } = useTranslation();
-  const views = useRecords('sightings');
+  const views = [...useRecords('sightings')].sort((a, b) =>
+    a.record.observedAt < b.record.observedAt ? 1 : -1,
+  );
   const nameOf = useSpeciesName();
   const points = views.flatMap(({ record }) => {
     const point = pointOf(record);

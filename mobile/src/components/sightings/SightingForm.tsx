@@ -1,5 +1,4 @@
 import { LIMITS, spellDateTime, type Sighting } from '@field-guide/core';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,6 +31,7 @@ import { useAttempt } from '~/hooks/useAttempt';
 import { useKeptForm } from '~/hooks/useKeptForm';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { successFeedback } from '~/lib/haptics';
+import { goToTab } from '~/lib/navigation';
 import { toast } from '~/stores/toasts';
 
 import { Consent } from './Consent';
@@ -70,7 +70,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
       await keeper.close();
       successFeedback();
       toast(t(`sightings.saved.${state}`));
-      router.dismissTo('/sightings');
+      goToTab('/sightings');
     });
 
   async function startOver() {

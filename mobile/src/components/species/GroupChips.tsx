@@ -20,13 +20,14 @@ export function GroupChips({ matches, group, onChange }: Props) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-4 -mb-1"
-      contentContainerClassName="gap-2 px-4"
+      className="-mx-4"
+      contentContainerClassName="grow gap-1.5 px-4"
     >
       {GROUPS.map((each) => (
         <Chip
           key={each}
-          label={t('common.withCount', { label: t(`common.group.${each}`), n: countOf(each) })}
+          label={t(`common.group.${each}`)}
+          count={countOf(each)}
           selected={each === group}
           onPress={() => onChange(each === group ? null : each)}
         />

@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
+import { goToTab } from '~/lib/navigation';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -12,7 +13,7 @@ export function NotFound() {
         icon="compass-outline"
         title={t('common.notFound.title')}
         hint={t('common.notFound.hint')}
-        action={{ label: t('common.goHome'), onPress: () => router.replace('/') }}
+        action={{ label: t('common.goHome'), onPress: () => goToTab('/') }}
       />
     </Screen>
   );

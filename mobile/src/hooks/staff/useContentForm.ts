@@ -88,23 +88,27 @@ export function useContentForm<Kind extends ContentKind>(
     return null;
   }
 
+  async function send(fields: ContentFields<Kind>, onSaved: (id: string) => void) {
+    setClashes(null);
+    const saved = await api
+      .put<ContentOf<Kind>>(path, { ...fields, edits: chain.extend() })
+      .catch(mergeConflict);
+    if (!saved) return;
+    adopt(saved);
+    await refresh();
+    toast(t('common.saved'));
+    onSaved(id);
+  }
+
   const save: ContentFormState['save'] = (onSaved) =>
-    attempt(
-      form.handleSubmit(
-        async (fields) => {
-          setClashes(null);
-          const saved = await api
-            .put<ContentOf<Kind>>(path, { ...fields, edits: chain.extend() })
-            .catch(mergeConflict);
-          if (!saved) return;
-          adopt(saved);
-          await refresh();
-          toast(t('common.saved'));
-          onSaved(id);
-        },
-        () => Promise.reject(new Error(t('staff.editor.mend'))),
-      ),
-    );
+    attempt(async () => {
+      let isValid = true;
+      await form.handleSubmit(
+        (fields) => send(fields, onSaved),
+        () => (isValid = false),
+      )();
+      if (!isValid) throw new Error(t('staff.editor.mend'));
+    });
 
   const remove: ContentFormState['remove'] = (name, onRemoved) =>
     askThen(

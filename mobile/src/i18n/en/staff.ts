@@ -184,7 +184,7 @@ export default {
     title: 'Export sightings',
     hint: "Approved sightings, without any child's name or address",
     precision: 'Locations',
-    generalised: 'Generalised, for sharing',
+    generalised: 'Generalized, for sharing',
     exact: 'Exact, for the department',
     generalisedHint: "Follows the student page's rules, so sensitive species' places are withheld.",
     exactHint: 'Holds exact points, sensitive species included. Keep it inside the department.',

@@ -29,7 +29,8 @@ export const NO_MOVE: Move = { dx: 0, dy: 0, zoom: 1 };
 const RADIANS = Math.PI / 180;
 const POLE = 85;
 const SCALES = { least: 1.5, most: 120_000, mostWhenFitting: 30_000 };
-const FIT_MARGIN = 0.88;
+/** The room left at each edge, in points: for the buttons at the side, and a label above. */
+const FIT_MARGIN = { x: 52, y: 22 };
 export const METRES_A_DEGREE = 111_195;
 
 export const clamp = (value: number, least: number, most: number) =>
@@ -62,7 +63,10 @@ export const centredOn = ({ lat, lng }: Point, scale: number): Camera => ({
 
 export function fitting([west, south, east, north]: Box, { width, height }: Size): Camera {
   const [top, bottom] = [yOfLat(north), yOfLat(south)];
-  const scale = FIT_MARGIN * Math.min(width / (east - west), height / (bottom - top));
+  const scale = Math.min(
+    (width - 2 * FIT_MARGIN.x) / (east - west),
+    (height - 2 * FIT_MARGIN.y) / (bottom - top),
+  );
   return {
     x: (west + east) / 2,
     y: (top + bottom) / 2,

@@ -15,6 +15,7 @@ import { Catalogue } from './catalogue';
 import { findSheets } from './findSheets';
 import { folderOnDisk, type GuideFolder } from './folder';
 import { Report } from './report';
+import type { SheetRow } from './sheets';
 import { WriteList, type ImportOptions, type Write } from './writes';
 
 const ROLL_BACK = Symbol('roll back');
@@ -43,12 +44,19 @@ function write(context: Context, writes: Write[], report: Report, keep: boolean)
   }
 }
 
-async function prepare(context: Context, folder: GuideFolder, options: ImportOptions) {
+async function prepare(context: Context, folder: GuideFolder, options: ApplyOptions) {
   const report = new Report();
   const catalogue = new Catalogue(context.db);
   const editsAsRead = catalogue.editCounts();
   const list = new WriteList({ context, folder, catalogue, report }, options);
-  await list.addSheets(await findSheets(folder.top, catalogue.species, report));
+  const sheets = await findSheets(folder.top, catalogue.species, report);
+  const isNew = ({ cells }: SheetRow) =>
+    catalogue.species.byScientificName(cells.scientificName ?? '').length === 0;
+  await list.addSheets(
+    options.onlyNew
+      ? sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.filter(isNew) }))
+      : sheets,
+  );
   const { writes, unchanged } = list;
   write(context, writes, report, false);
 
@@ -78,6 +86,8 @@ export async function planGuide(context: Context, folder: GuideFolder, options: 
 interface ApplyOptions extends ImportOptions {
   /** Of the plan that was shown. Any other plan is refused. */
   fingerprint?: string;
+  /** Leaves the species that are already in the guide, and their media, as they are. */
+  onlyNew?: boolean;
   onPlanned?: (plan: GuidePlan) => void;
 }
 

@@ -20,8 +20,6 @@ import type { Sheet, SheetRow } from './sheets';
 
 export interface ImportOptions {
   publish: boolean;
-  /** Leaves the species that are already in the guide, and their media, as they are. */
-  onlyNew?: boolean;
 }
 
 export interface Write {
@@ -46,7 +44,6 @@ export class WriteList {
   readonly writes: Write[] = [];
   unchanged = 0;
   private readonly placeOfId = new Map<string, Place>();
-  private readonly addedIds = new Set<unknown>();
 
   constructor(
     private readonly reading: Reading,
@@ -95,8 +92,6 @@ export class WriteList {
     const place = { file, row: row.number };
     const stored =
       catalogue.withId(kind, row.cells.id) ?? catalogue.like(kind, values, media?.sha256);
-    const isOld = kind === 'species' ? stored : !this.addedIds.has(values.speciesId);
-    if (this.options.onlyNew && isOld) return void this.unchanged++;
 
     const earlier = stored && this.placeOfId.get(stored.id);
     if (earlier)
@@ -125,7 +120,6 @@ export class WriteList {
       (field) => stored && !isSame(fields[field], stored[field]),
     );
     if (stored && changed.length === 0) return void this.unchanged++;
-    if (!stored) this.addedIds.add(id);
     const action = stored ? 'change' : 'add';
     const change = { kind, action, name: this.nameOf(fields, row), fields: changed } as const;
     const isUsed = media?.url === fields.url;

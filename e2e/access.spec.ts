@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { button, checkAccess, expect, syncBadge, test } from './support/fixtures';
+
+test.use({ command: 'demo' });
+
+// Each walk taps its way through the screens, and each screen on the way is checked.
+const WALKS: Record<string, (string | RegExp)[][]> = {
+  student: [
+    [
+      '/',
+      'Filter',
+      'Close',
+      'All tracks',
+      /^Beaver/,
+      /Open full screen/,
+      'Close',
+      'Show the map full screen',
+    ],
+    ['/climate'],
+    ['/sighting/new', /Choose a species/, /^Brook Trout/, 'Submit'],
+    ['/sightings', 'Map of my sightings', /^Painted Turtle/, 'Edit'],
+    ['/areas', /^Example Bend/],
+    [
+      '/activities',
+      /^Count species/,
+      'Back',
+      /^Identify tracks/,
+      'Back',
+      /^Learn the names/,
+      'Back',
+      /scavenger/,
+    ],
+    ['/journal', /^Sync: /, 'Back', 'New entry'],
+    ['/settings', /^Switch student/, 'Close', 'Sign out', 'Cancel', 'Credits'],
+  ],
+  teacher: [
+    [
+      '/class',
+      'Activities for this class',
+      /Under way/,
+      'Close',
+      'Start or plan a trip',
+      'Close',
+      'Students',
+      'Sightings',
+      /^Beaver/,
+    ],
+  ],
+  reviewer: [
+    ['/review', /^Unknown/, 'Reject'],
+    ['/staff', /^Species, media/, /^Beaver/, 'Preview', 'Close', /^Track/],
+    ['/staff/areas', /^Example Bend/],
+    ['/staff/layers', 'Add a layer'],
+    ['/staff/activities', /scavenger/],
+    ['/staff/import'],
+    ['/staff/export'],
+    ['/staff/people', /^Teacher/],
+    ['/../students'],
+  ],
+};
+
+/** axe-core asks for 24 points; a child's thumb needs 44. */
+async function checkTargets(page: Page) {
+  const small = await page
+    .locator('button, a, input, [role=radio], [role=checkbox], [role=switch], [role=tab]')
+    .evaluateAll((controls) =>
+      controls.flatMap((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        return width > 0 && Math.min(width, height) < 43.5 ? [control.outerHTML] : [];
+      }),
+    );
+  expect(small, `targets on ${page.url()}`).toEqual([]);
+}
+
+async function check(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await checkAccess(page);
+  await checkTargets(page);
+}
+
+for (const [role, walks] of Object.entries(WALKS)) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test(`every screen of a ${role} passes axe-core and has large targets, in ${colorScheme}`, async ({
+      newDevice,
+    }) => {
+      test.slow();
+      const page = await newDevice({ colorScheme, reducedMotion: 'reduce' });
+      await page.goto('/app/');
+      await expect(button(page, `Try as a ${role}`)).toBeVisible();
+      await check(page);
+      await button(page, `Try as a ${role}`).click();
+      await expect(syncBadge(page)).toHaveText(/Synced/);
+      await expect(button(page, /^Brook Trout/)).toBeVisible();
+
+      for (const [path, ...taps] of walks) {
+        await page.goto(`/app${path}`);
+        await check(page);
+        for (const name of taps) {
+          await button(page, name)
+            .or(page.getByRole('radio', { name, exact: true }))
+            .last()
+            .click();
+          if (!['Back', 'Close', 'Cancel'].includes(name as string)) await check(page);
+        }
+      }
+    });
+  }
+}

@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  creditedSightingSchema,
+  guideUpdateSchema,
+  healthSchema,
+  sightingSchema,
+  signInSchema,
+  syncPageSchema,
+} from '@field-guide/core';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+
+import { httpClient } from '~/lib/api/httpClient';
+
+import { appointReviewer } from '../../backend/src/services/accounts/users';
+import {
+  areaFields,
+  makePhoto,
+  sightingFields,
+  speciesFields,
+  square,
+  startServer,
+} from '../../backend/test/harness';
+import { createStandIn } from '../../mobile/test/standIn/standIn';
+
+const BACKENDS = {
+  async 'the real server'() {
+    const server = await startServer();
+    const url = await server.listen();
+    return {
+      url,
+      api: httpClient,
+      codeFor: (email: string) => server.codeFor(email),
+      appoint: (email: string) => appointReviewer(server.context, email),
+      close: () => server.close(),
+    };
+  },
+  'the stand-in': async () => ({ ...createStandIn(), url: '', close() {} }),
+};
+
+describe.each(Object.entries(BACKENDS))('%s', (_name, open) => {
+  let backend, reviewer, teacher, student, schoolClass;
+
+  function callerWith(token?: string) {
+    const call = (method, path, more = {}): Promise<any> =>
+      backend.api({ server: backend.url, token }, { method, path, ...more });
+    const put = (kind, { id = randomUUID(), edits = [], ...fields }: any, added = [randomUUID()]) =>
+      call('PUT', `/${kind}/${id}`, { body: { ...fields, edits: [...edits, ...added] } });
+    return {
+      call,
+      put,
+      get: (path, query?) => call('GET', path, { query }),
+      post: (path, body?) => call('POST', path, { body }),
+    };
+  }
+
+  async function verify(email: string, details) {
+    await callerWith().post('/auth/code', { email });
+    return callerWith().post('/auth/verify', {
+      email,
+      code: backend.codeFor(email),
+      displayName: 'Tester',
+      ...details,
+    });
+  }
+  const signIn = async (email: string, details) =>
+    callerWith(signInSchema.parse(await verify(email, details)).token);
+  const refusal = (status: number, code: string) => expect.objectContaining({ status, code });
+  const review = (sighting, body) =>
+    reviewer.post(`/sightings/${sighting.id}/review`, { lastEdit: sighting.edits.at(-1), ...body });
+
+  beforeEach(async () => {
+    backend = await open();
+    backend.appoint('reviewer@example.org');
+    reviewer = await signIn('reviewer@example.org', { role: 'student' });
+    teacher = await signIn('teacher@example.org', { role: 'teacher' });
+    schoolClass = await teacher.put('classes', { name: 'Room 5' });
+    student = await signIn('student@example.org', {
+      role: 'student',
+      joinCode: schoolClass.joinCode.toLowerCase(),
+    });
+  });
+  afterEach(() => backend.close());
+
+  test('signs people in and out by the same rules', async () => {
+    expect(healthSchema.parse(await callerWith().get('/health')).demo).toBe(false);
+    expect(await reviewer.get('/me')).toMatchObject({ role: 'reviewer' });
+    await expect(verify('b@example.org', { role: 'reviewer' })).rejects.toEqual(
+      refusal(403, 'not_appointed'),
+    );
+    await expect(verify('b@example.org', { role: 'student' })).rejects.toEqual(
+      refusal(400, 'join_code_needed'),
+    );
+    await expect(verify('b@example.org', { role: 'student', joinCode: '!!!!!!' })).rejects.toThrow(
+      'Class not found',
+    );
+    expect((await teacher.get(`/classes/${schoolClass.id}/roster`)).items).toEqual([
+      { id: expect.any(String), displayName: 'Tester' },
+    ]);
+    await student.post('/auth/sign-out');
+    await expect(student.get('/me')).rejects.toEqual(refusal(401, 'signed_out'));
+  });
+
+  test('compares edits, and keeps a deleted id deleted', async () => {
+    const area = await reviewer.put('areas', areaFields());
+    const first = sightingSchema.parse(await student.put('sightings', sightingFields()));
+    expect(first).toMatchObject({ state: 'submitted', classId: schoolClass.id, areaId: area.id });
+    const second = await student.put('sightings', { ...first, count: 2 });
+    expect(await student.put('sightings', first, [])).toEqual(second);
+    await expect(student.put('sightings', first)).rejects.toMatchObject({
+      status: 409,
+      code: 'conflict',
+      current: second,
+    });
+    await expect(student.put('sightings', { ...second, count: 0 })).rejects.toThrow(
+      'Count must be a whole number from 1 to 999.',
+    );
+    await expect(teacher.put('sightings', second)).rejects.toEqual(refusal(403, 'forbidden'));
+
+    const edits = [...second.edits, randomUUID()];
+    const deletion = await student.call('DELETE', `/sightings/${first.id}`, {
+      query: { edits: edits.join() },
+    });
+    expect(deletion).toEqual({ id: first.id, edits, deleted: true });
+    await expect(student.put('sightings', second)).rejects.toEqual(refusal(410, 'deleted'));
+  });
+
+  test('reviews, and tells the student through the sync', async () => {
+    const sighting = await student.put('sightings', sightingFields());
+    await student.put('sightings', sightingFields({ state: 'draft' }));
+    const before = syncPageSchema.parse(await student.get('/sync'));
+    expect(before.items.map(({ kind }) => kind)).toEqual(['classes', 'sightings', 'sightings']);
+    expect(before.items[0].record.joinCode).toBeNull();
+
+    const { items } = await reviewer.get('/sightings', { state: 'submitted' });
+    expect(items.map((item) => creditedSightingSchema.parse(item).byline)).toEqual([
+      { firstName: 'Tester', className: 'Room 5' },
+    ]);
+    await expect(review(sighting, { decision: 'reject', reason: 'no' })).rejects.toEqual(
+      refusal(400, 'invalid'),
+    );
+    await review(sighting, { decision: 'approve' });
+    await expect(student.put('sightings', sighting)).rejects.toEqual(refusal(409, 'approved'));
+    expect((await student.get('/sync', { after: before.cursor })).items).toMatchObject([
+      { record: { state: 'approved' } },
+    ]);
+  });
+
+  test('stores a photo once, and wants it before the record that names it', async () => {
+    const bytes = await makePhoto();
+    const upload = () =>
+      student.call('POST', '/media', {
+        upload: { uri: '', name: 'a.jpg', file: new Blob([bytes]) },
+      });
+    const { url } = await upload();
+    expect(await upload()).toEqual({ url });
+    expect(Buffer.from(await student.call('GET', url, { wantsBytes: true }))).toEqual(bytes);
+    await expect(
+      student.put('sightings', sightingFields({ photoUrls: ['/media/gone.jpg'] })),
+    ).rejects.toEqual(refusal(400, 'media_missing'));
+  });
+
+  test('gives devices the published guide, and nothing when it is unchanged', async () => {
+    const range = square(-115, 47, 1);
+    const { id } = await reviewer.put(
+      'species',
+      speciesFields({ conservationStatus: 'VU', rangePolygon: range }),
+    );
+    await reviewer.put('species', speciesFields({ published: false }));
+    const guide = guideUpdateSchema.parse(await student.get('/guide'));
+    expect(guide.changed.species).toMatchObject([{ id, sensitiveLocation: true }]);
+    const file = await student.call('GET', guide.changed.species[0].rangeFile!.url, {
+      wantsBytes: true,
+    });
+    expect(JSON.parse(Buffer.from(file).toString())).toEqual(range);
+    expect(await student.get('/guide', { after: guide.version })).toBeUndefined();
+    expect((await reviewer.get('/guide', { drafts: true })).changed.species).toHaveLength(2);
+    await expect(student.put('species', speciesFields())).rejects.toEqual(
+      refusal(403, 'forbidden'),
+    );
+  });
+});
+
+test.each([
+  ['fail', { status: 500, isTemporary: true }],
+  ['timeout', { code: 'timeout', isTemporary: true }],
+  ['refuse', { status: 400, isTemporary: false }],
+] as const)('the stand-in can be set to %s', async (trouble, expected) => {
+  const standIn = createStandIn();
+  standIn.setTrouble(trouble);
+  await expect(
+    standIn.api({ server: '' }, { method: 'GET', path: '/health' }),
+  ).rejects.toMatchObject(expected);
+});

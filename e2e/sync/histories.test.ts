@@ -1,0 +1,261 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { ApiError, timedOut } from '~/lib/api/ApiError';
+
+import { startServer, type TestServer } from '../../backend/test/harness';
+import { Tablet } from './tablet';
+
+const HISTORIES = Number(process.env.HISTORIES ?? 200);
+const SEED = Number(process.env.SEED ?? 1);
+
+const WEIGHTS = {
+  report: 6,
+  edit: 8,
+  remove: 2,
+  review: 3,
+  sync: 8,
+  mend: 2,
+  switchUser: 2,
+  toggleNetwork: 2,
+  spoil: 4,
+  deliverLate: 2,
+  killDuringSync: 2,
+  restartServer: 1,
+};
+const FAULTS = ['lostReply', 'late', 'serverError'] as const;
+
+const step = fc.record({
+  act: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([name, weight]) => ({ weight, arbitrary: fc.constant(name) })),
+  ),
+  tablet: fc.nat(1),
+  pick: fc.nat(999),
+});
+
+let server: TestServer;
+let school: Awaited<ReturnType<TestServer['school']>>;
+beforeAll(async () => {
+  server = await startServer();
+  await server.listen();
+  school = await server.school();
+});
+afterAll(() => server.close());
+
+/** Student A has two tablets, and shares the first with student B. Every save has a note of its own. */
+class History {
+  tablets = [new Tablet(server), new Tablet(server)];
+  names = ['a', 'b'].map((letter) => `${letter}${randomUUID().slice(0, 8)}`);
+  saves = new Map<string, { id: string; photos: number; userId: string }>();
+  /** Notes that their author saw and then chose to replace, delete or discard. */
+  givenUp = new Set<string>();
+  deleted = new Set<string>();
+  /** Saved again after a delete, which took with it any photo that this device never held. */
+  rescued = new Set<string>();
+  approved = new Map<string, string>();
+  late: (() => Promise<unknown>)[] = [];
+  hasRestarted = false;
+
+  async begin() {
+    const { joinCode } = school.schoolClass;
+    for (const [tablet, name] of [
+      [0, 1],
+      [0, 0],
+      [1, 0],
+    ]) {
+      if (!this.tablets[tablet].device) await this.tablets[tablet].start();
+      await this.tablets[tablet].signIn(`${this.names[name]}@example.org`, { joinCode });
+    }
+  }
+
+  note(tablet: Tablet, id: string, photos: number) {
+    const note = randomUUID();
+    this.saves.set(note, { id, photos, userId: tablet.session.user!.id });
+    return note;
+  }
+
+  spoil(tablet: Tablet, pick: number) {
+    const fault = FAULTS[pick % FAULTS.length];
+    tablet.link = async (request, send) => {
+      if (request.method === 'GET') return send();
+      tablet.link = (_request, next) => next();
+      if (fault === 'serverError') throw new ApiError(503, 'busy', 'The server is busy.');
+      if (fault === 'late') this.late.push(send);
+      else await send().catch(() => {});
+      throw timedOut();
+    };
+  }
+
+  async review(pick: number) {
+    const ids = [...[...this.saves.values()].map(({ id }) => id), ...this.rescued];
+    const { body: seen } = await school.reviewer.get(`/sightings/${ids[pick % ids.length]}`);
+    if (seen.state !== 'submitted') return;
+    const { body } = await school.reviewer.review(seen, pick % 3 ? 'reject' : 'approve', {
+      reason: 'Look again.',
+    });
+    if (body.state === 'approved') this.approved.set(seen.id, seen.note);
+  }
+
+  async mend(tablet: Tablet, pick: number) {
+    const { records } = tablet.device;
+    const view: any = tablet.session.waiting.find(({ sync }) => sync === 'failed');
+    if (!view) return;
+    const { id, note, state } = view.record;
+    const mine = view.unsentVersion ?? view.record;
+    if (pick % 2 && view.problem.code === 'conflict' && !view.deleting && state !== 'approved') {
+      await records.keepMine('sightings', id);
+      this.givenUp.add(note);
+    } else if (pick % 2 && view.problem.code === 'deleted') {
+      this.rescued.add(await records.saveAsNew('sightings', id));
+    } else {
+      await records.discard('sightings', id);
+      if (view.deleting) this.deleted.delete(id);
+      else this.givenUp.add(mine.note);
+    }
+  }
+
+  async take({ act, tablet: index, pick }) {
+    const tablet = this.tablets[index];
+    const open = tablet.device.records
+      .list('sightings')
+      .filter(({ record, sync }) => record.state !== 'approved' && sync !== 'failed');
+    const record = open[pick % open.length]?.record;
+    // A sync that lands first can make the device refuse at once, which loses nothing.
+    const unlessRefused = (work: Promise<unknown>) =>
+      work.then(
+        () => true,
+        (error) => (error.status ? false : Promise.reject(error)),
+      );
+
+    if (act === 'report') {
+      const id = randomUUID();
+      await tablet.report({ note: this.note(tablet, id, pick % 3) }, pick % 3, id);
+    } else if (act === 'edit' && record) {
+      const note = this.note(tablet, record.id, record.photoUrls.length);
+      this.givenUp.add(
+        (await unlessRefused(tablet.edit(record.id, { note }))) ? record.note : note,
+      );
+    } else if (act === 'remove' && record) {
+      await tablet.settle();
+      const seen = tablet.view(record.id);
+      if (
+        seen?.sync !== 'failed' &&
+        seen &&
+        (await unlessRefused(tablet.device.records.remove('sightings', record.id)))
+      ) {
+        this.givenUp.add(seen.record.note);
+        this.deleted.add(record.id);
+      }
+    } else if (act === 'review') await this.review(pick);
+    else if (act === 'sync') await tablet.settle().then(() => tablet.wait(600_000));
+    else if (act === 'mend') await tablet.settle().then(() => this.mend(tablet, pick));
+    else if (act === 'switchUser') await this.tablets[0].switchTo(this.names[pick % 2]);
+    else if (act === 'toggleNetwork') tablet.setOnline(pick % 2 === 0);
+    else if (act === 'spoil') this.spoil(tablet, pick);
+    else if (act === 'deliverLate')
+      await this.late
+        .shift()?.()
+        .catch(() => {});
+    else if (act === 'killDuringSync') {
+      tablet.stepsToLive = 1 + (pick % 12);
+      await Promise.race([tablet.killed, tablet.sync()]);
+      await tablet.start();
+    } else if (act === 'restartServer' && !this.hasRestarted && pick % 2) {
+      this.hasRestarted = true;
+      await server.restart();
+    }
+  }
+
+  /** Lets every device finish, and gives what each user sees on each. */
+  async end() {
+    for (const send of this.late) await send().catch(() => {});
+    const turns = [
+      [0, 0],
+      [0, 1],
+      [1, 0],
+    ];
+    const seen: any[] = [];
+    for (const isLast of [false, true]) {
+      for (const [index, name] of turns) {
+        const tablet = this.tablets[index];
+        tablet.link = (_request, send) => send();
+        await tablet.switchTo(this.names[name]);
+        await tablet.reconnect();
+        if (isLast) seen.push(tablet.session);
+      }
+    }
+    for (const { device } of this.tablets) device.stop();
+    return seen;
+  }
+}
+
+async function check(history: History) {
+  const sessions = await history.end();
+  const onServer = (
+    await school.reviewer.listAll(`/sightings?classId=${school.schoolClass.id}`)
+  ).map(({ byline, ...record }) => record);
+  const failed = sessions.flatMap(({ waiting }) => waiting);
+  const standing = [
+    ...onServer,
+    ...failed.filter(({ deleting }) => !deleting).map((view) => view.unsentVersion ?? view.record),
+  ];
+
+  for (const note of history.saves.keys()) {
+    const isAccountedFor =
+      history.givenUp.has(note) || standing.some((record) => record.note === note);
+    expect(isAccountedFor, 'an edit was lost in silence').toBe(true);
+  }
+  expect(new Set(onServer.map(({ note }) => note)).size, 'a record was doubled').toBe(
+    onServer.length,
+  );
+  for (const { id, note, userId, photoUrls } of onServer) {
+    expect(history.saves.get(note)).toMatchObject({
+      userId,
+      ...(!history.rescued.has(id) && { photos: photoUrls.length }),
+    });
+    if (history.approved.has(id))
+      expect(note, 'an approved sighting changed').toBe(history.approved.get(id));
+    if (history.deleted.has(id))
+      expect(
+        failed.map(({ record }) => record.id),
+        'a delete was dropped',
+      ).toContain(id);
+    for (const url of photoUrls) expect((await school.reviewer.get(url)).status).toBe(200);
+  }
+  for (const id of history.approved.keys())
+    expect(onServer.find((each) => each.id === id)?.state).toBe('approved');
+
+  for (const { user, pending, records } of sessions) {
+    expect(pending).toBe(0);
+    const hasFailed = (id: string) =>
+      records.sightings.some(({ record, sync }) => record.id === id && sync === 'failed');
+    const settled = (all: any[]) =>
+      all.filter(({ id }) => !hasFailed(id)).sort((a, b) => a.id.localeCompare(b.id));
+    expect(settled(records.sightings.map(({ record }) => record))).toEqual(
+      settled(onServer.filter(({ userId }) => userId === user.id)),
+    );
+  }
+}
+
+test(
+  `${HISTORIES} random histories end with each record there once and no edit lost in silence`,
+  { timeout: HISTORIES * 5000 },
+  async () => {
+    let played = 0;
+    const property = fc.asyncProperty(
+      fc.array(step, { minLength: 10, maxLength: 30 }),
+      async (steps) => {
+        // All the students here share one address, whose sign-ins are counted until a restart.
+        if (++played % 100 === 0) await server.restart();
+        school.schoolClass = await school.teacher.addClass();
+        const history = new History();
+        await history.begin();
+        for (const each of steps) await history.take(each);
+        await check(history);
+      },
+    );
+    await fc.assert(property, { seed: SEED, numRuns: HISTORIES, endOnFailure: true });
+  },
+);

@@ -1,0 +1,160 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import {
+  applyReview,
+  canRead,
+  classAsSeenBy,
+  CONTENT,
+  DEFAULT_SETTINGS,
+  editsSchema,
+  firstNameOf,
+  isDeletion,
+  ownerOf,
+  photosOf,
+  RECORDS,
+  Refusal,
+  settleRecord,
+  shouldApply,
+  startsSensitive,
+} from '@field-guide/core';
+
+import { validate } from '~/db/validate';
+
+export const sha256 = (content) => createHash('sha256').update(content).digest('hex');
+export const notFound = () => new Refusal(404, 'not_found', 'That was not found.');
+
+/** The stand-in's records. Like the server, it leaves every decision to core's rules. */
+export class Store {
+  users = new Map<string, any>();
+  memberships = new Set<string>();
+  rows = new Map<string, { kind: string; ownerId: string | null; seq: number; body: any }>();
+  files = new Map<string, { ownerId: string | null; bytes: Uint8Array }>();
+  seq = 0;
+
+  live(kind: string): any[] {
+    const rows = [...this.rows.values()].filter((row) => row.kind === kind);
+    return rows.map(({ body }) => body).filter((body) => !isDeletion(body));
+  }
+
+  find = (kind: string, id: string | null) => this.live(kind).find((body) => body.id === id);
+
+  put(kind: string, ownerId: string | null, body: any) {
+    this.rows.set(body.id, { kind, ownerId, seq: ++this.seq, body });
+    return body;
+  }
+
+  addFile(ownerId: string | null, bytes: Uint8Array, extension = 'jpg') {
+    const url = `/media/${sha256(ownerId + sha256(bytes)).slice(0, 32)}.${extension}`;
+    this.files.set(url, { ownerId, bytes });
+    return { url, sha256: sha256(bytes), bytes: bytes.length };
+  }
+
+  teaches = (user) => (classId: string) => this.find('classes', classId)?.teacherId === user.id;
+
+  readable(kind: any, user): any[] {
+    if (kind in CONTENT)
+      return this.live(kind).filter((body) => user.role === 'reviewer' || this.isPublished(body));
+    return this.live(kind)
+      .filter((body) => canRead(kind, body, { user, teaches: this.teaches(user) }))
+      .map((body) => (kind === 'classes' ? classAsSeenBy(body, user) : body));
+  }
+
+  isPublished(body): boolean {
+    const parent = this.find('species', body.speciesId) ?? this.find('areas', body.areaId);
+    return (parent ?? body).published !== false;
+  }
+
+  private ownRow(kind: string, id: string, user) {
+    const stored = this.rows.get(id)?.body;
+    const isOthers =
+      stored && !isDeletion(stored) && kind in RECORDS && ownerOf(stored) !== user.id;
+    if (kind in CONTENT ? user.role !== 'reviewer' : isOthers) {
+      throw new Refusal(403, 'forbidden', 'You may not change this.');
+    }
+    return stored;
+  }
+
+  save(kind: any, id: string, user, body) {
+    const fields = validate((RECORDS[kind] ?? CONTENT[kind]).fields, body) as any;
+    const edits = validate(editsSchema, body.edits);
+    const stored = this.ownRow(kind, id, user);
+    if (!shouldApply('put', edits, stored)) return stored;
+
+    if (kind in CONTENT) {
+      const updatedAt = new Date().toISOString();
+      if (kind === 'species')
+        fields.sensitiveLocation ??= startsSensitive(fields.conservationStatus);
+      return this.put(kind, null, {
+        ...fields,
+        id,
+        edits,
+        createdAt: stored?.createdAt ?? updatedAt,
+        updatedAt,
+      });
+    }
+    const record = settleRecord(kind, { id, edits, fields }, stored, {
+      author: user,
+      now: new Date(),
+      serviceBox: DEFAULT_SETTINGS.serviceBox,
+      areas: () => this.live('areas'),
+      hasSpecies: (speciesId) => Boolean(this.find('species', speciesId)),
+      belongedTo: (classId) =>
+        this.memberships.has(user.id + classId) || this.teaches(user)(classId),
+      teaches: this.teaches(user),
+      newJoinCode: () => randomUUID().slice(0, 6).toUpperCase(),
+    });
+    if (photosOf(record).some((url) => this.files.get(url)?.ownerId !== user.id)) {
+      throw new Refusal(400, 'media_missing', 'The server does not have that file.');
+    }
+    return this.put(kind, user.id, record);
+  }
+
+  remove(kind: string, id: string, user, edits: string[]) {
+    const stored = this.ownRow(kind, id, user);
+    if (!shouldApply('delete', edits, stored)) return stored;
+    for (const url of stored ? photosOf(stored) : []) this.files.delete(url);
+    return this.put(kind, kind in CONTENT ? null : user.id, { id, edits, deleted: true });
+  }
+
+  credit(sighting) {
+    const firstName = firstNameOf(this.users.get(sighting.userId).displayName);
+    return {
+      ...sighting,
+      byline: { firstName, className: this.find('classes', sighting.classId)?.name ?? null },
+    };
+  }
+
+  review(id: string, reviewer, request) {
+    const sighting = this.readable('sightings', reviewer).find((each) => each.id === id);
+    if (!sighting) throw notFound();
+    const { byline, ...reviewed } = applyReview(
+      this.credit(sighting),
+      request,
+      reviewer.id,
+      new Date(),
+    ) as any;
+    return { ...this.put('sightings', sighting.userId, reviewed), byline };
+  }
+
+  join(user, joinCode: string) {
+    const found = this.live('classes').find((each) => each.joinCode === joinCode);
+    if (!found) throw new Refusal(404, 'class_not_found', 'Class not found');
+    this.memberships.add(user.id + found.id);
+    return Object.assign(user, { classId: found.id });
+  }
+
+  sync(user, after = '') {
+    const [seq, classId] = after.split('.');
+    const since = classId === String(user.classId) ? Number(seq) : 0;
+    const isShared = ({ kind, body }) =>
+      (kind === 'classes' && body.id === user.classId) ||
+      (kind === 'trips' && body.classId === user.classId);
+    const items = [...this.rows.values()]
+      .filter((row) => row.seq > since && (row.ownerId === user.id || isShared(row)))
+      .map(({ kind, body }) => ({
+        kind,
+        record: kind === 'classes' && !isDeletion(body) ? classAsSeenBy(body, user) : body,
+      }));
+    return { epoch: 'stand-in', user, items, cursor: `${this.seq}.${user.classId}`, next: null };
+  }
+}
