@@ -107,10 +107,11 @@ test('one species of each group reads offline after a reload, with its map and s
   const audio = await listenToAudio(page);
   for (const [index, group] of GROUPS.entries()) {
     await button(page, new RegExp(`^Test ${group}`)).click();
-    await expect(button(page, /Open full screen/).locator('img')).toHaveJSProperty(
-      'naturalWidth',
-      800,
-    );
+    await expect(
+      button(page, /Open full screen/)
+        .locator('img')
+        .last(),
+    ).toHaveJSProperty('naturalWidth', 800);
     await expect(button(page, /^Salish/)).toContainText('Recording unavailable');
     await button(page, 'Sound').click();
     await expect.poll(audio).toContain(`playing ${20 + index}`);

@@ -68,10 +68,11 @@ test('a species is published, read offline, reported, approved and shown on the 
   await goOffline(tablet);
   await button(tablet, /^Beaver/).click();
   await expect(shown(tablet, 'Its ponds need summer water.')).toBeVisible();
-  await expect(button(tablet, /Open full screen/).locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    800,
-  );
+  await expect(
+    button(tablet, /Open full screen/)
+      .locator('img')
+      .last(),
+  ).toHaveJSProperty('naturalWidth', 800);
   await expect(tablet.getByTestId('map-shape')).toBeVisible();
 
   await button(tablet, 'Report sighting').click();

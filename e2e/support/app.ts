@@ -86,14 +86,13 @@ export async function listenToAudio(page: Page): Promise<() => Promise<string[]>
 
 /** Fails on any WCAG 2.2 AA fault that axe-core can find. */
 export async function checkAccess(page: Page) {
-  // Contrast cannot be judged halfway through a fade.
-  await page.waitForFunction(() =>
-    document.getAnimations().every((each) => each.effect?.getTiming().iterations === Infinity),
-  );
+  await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()
     .analyze();
-  const faults = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  const faults = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
   expect(faults, `accessibility of ${page.url()}`).toEqual([]);
 }

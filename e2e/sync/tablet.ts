@@ -145,7 +145,7 @@ export class Tablet {
   async signIn(email: string, details = {}) {
     const { accounts } = this.device;
     await accounts.requestCode(email);
-    const code = this.server.codeFor(email);
+    const code = await this.server.codeFor(email);
     const user = await accounts.verify({
       email,
       code,

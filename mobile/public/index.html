@@ -27,6 +27,9 @@
       #root {
         display: flex;
       }
+      body input::placeholder {
+        color: var(--color-muted);
+      }
       body :focus-visible {
         outline: 2px solid var(--color-ink);
         outline-offset: -2px;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { SpeciesList } from '~/components/species/SpeciesList';
 
 import { sensors } from '../doubles/sensors';
-import { act, openApp, press, screen, see, type } from '../support/app';
+import { act, openApp, pathname, press, screen, see, type } from '../support/app';
 import { createWorld, RIVER, type World } from '../support/world';
 
 jest.mock('~/components/species/SpeciesList', () => {
@@ -49,9 +49,9 @@ test('no screen opens before sign-in, and no staff screen opens for a student', 
   const device = await world.launch();
   async function landingOf(route: string) {
     const app = await openApp(route);
-    const pathname = app.getPathname();
+    const landing = pathname();
     app.unmount();
-    return pathname;
+    return landing;
   }
   for (const route of ROUTES) expect(await landingOf(route)).toBe('/sign-in');
   await world.signIn(device, world.student);

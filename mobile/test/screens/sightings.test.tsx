@@ -1,13 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
+import { storedValues } from '../doubles/asyncStorage';
 import { camera, describePhoto } from '../doubles/camera';
-import { disk } from '../doubles/fileSystem';
 import { sensors } from '../doubles/sensors';
 import {
   act,
   layOutMap,
   openApp,
+  pathname,
   press,
   screen,
   see,
@@ -55,7 +56,7 @@ test('from a species page with a fix, a report is two taps', async () => {
     accuracyM: 8,
     publicConsent: false,
   });
-  expect(screen).toHavePathname('/sightings');
+  expect(pathname()).toBe('/sightings');
   await see('Beaver × 1');
 });
 
@@ -114,10 +115,10 @@ test('a denied camera or an unreadable photo is explained, and the sighting can 
 test('field case 11: a full disk is named, and the form keeps what was typed', async () => {
   await openForm();
   await type('Habitat note', 'Still here');
-  disk.isFull = true;
-  await press('Take photo');
+  storedValues.set('other data', 'x'.repeat(6_000_000));
+  await press('Submit');
   await see(/storage is full/);
-  disk.isFull = false;
+  storedValues.delete('other data');
   expect(await submitted()).toMatchObject({ note: 'Still here' });
 });
 

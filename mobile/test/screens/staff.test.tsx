@@ -17,12 +17,10 @@ async function openAsReviewer(url: string) {
 function willPick(name: string, size = 10) {
   const file = new File(Paths.cache, name);
   file.write(name);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({
-      canceled: false,
-      assets: [{ uri: file.uri, name, size, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: file.uri, name, size, lastModified: 0 }],
+  });
 }
 
 const onServer = (kind: string, expected) =>

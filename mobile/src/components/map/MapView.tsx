@@ -11,6 +11,7 @@ import {
   fitting,
   moved,
   NO_MOVE,
+  overdrawn,
   toPoint,
   toScreen,
   type Camera,
@@ -46,8 +47,6 @@ interface Props extends MapProps {
 }
 
 const FINGERTIP = 18;
-/** How much is drawn beyond each edge, so that a pan uncovers map and not blank. */
-const OVERDRAW = 0.25;
 export const MAP_BUTTON = 'bg-surface shadow';
 
 function Canvas({ size, ...props }: Props & { size: Size }) {
@@ -57,8 +56,7 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
   const [tapped, setTapped] = useState<Point | null>(null);
   const [west, south, east, north] = fit;
   const camera = props.camera ?? fitting([west, south, east, north], size);
-  const margin = { x: Math.round(size.width * OVERDRAW), y: Math.round(size.height * OVERDRAW) };
-  const drawn = { width: size.width + 2 * margin.x, height: size.height + 2 * margin.y };
+  const { margin, drawn } = overdrawn(size);
 
   function placePin(spot: Spot) {
     // The view stays put, though the box to fit may follow the pin.

@@ -18,6 +18,7 @@ const SIGNED_IN_ROUTES = [
   'entry/[id]',
   'settings',
   'credits',
+  '+not-found',
 ];
 
 /** Who may open which screen. The server checks again. */

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
-import { useReducedMotion } from '~/hooks/useReducedMotion';
 import { ThemeScope } from '~/theme/theme';
 
 import { GestureRoot } from './touch';
@@ -13,14 +12,14 @@ export interface LayerProps {
 }
 
 export function ModalLayer({ label, onClose, children }: LayerProps) {
-  const still = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={still ? 'none' : 'fade'}
+      // A fade has no motion. On the web a modal takes the keyboard only once it has faded in.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

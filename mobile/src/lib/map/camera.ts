@@ -108,3 +108,9 @@ export function boxAround(points: Point[], reach: number): Box {
     Math.max(...lats) + reach,
   ];
 }
+
+/** A quarter more is drawn beyond each edge, so that a pan uncovers map and not blank. */
+export function overdrawn({ width, height }: Size): { margin: Spot; drawn: Size } {
+  const margin = { x: Math.round(width / 4), y: Math.round(height / 4) };
+  return { margin, drawn: { width: width + 2 * margin.x, height: height + 2 * margin.y } };
+}

@@ -1,5 +1,7 @@
 import { LIMITS } from '@field-guide/core';
 
+import { storing } from '~/db/storage/storage';
+
 import { openImage } from './openImage';
 
 const QUALITIES = [0.8, 0.65, 0.5, 0.3, 0.15];
@@ -12,7 +14,7 @@ export async function shrinkPhoto(
   const image = await openImage(uri, LIMITS.photoPixels);
   try {
     for (const quality of QUALITIES) {
-      const jpeg = await image.toJpeg(quality);
+      const jpeg = await storing(image.toJpeg(quality));
       try {
         if (jpeg.bytes <= LIMITS.photoBytes) return await keep(jpeg.uri);
       } finally {

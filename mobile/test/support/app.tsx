@@ -4,10 +4,15 @@ import {
   act,
   configure,
   fireEvent,
-  renderRouter,
+  getMockContext,
+  render,
   screen,
   waitFor,
+  within,
 } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { Modal } from 'react-native';
 
 export { act, screen, waitFor };
 
@@ -15,14 +20,23 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /** Mounts the whole app on the device that was last launched. */
 export async function openApp(initialUrl = '/') {
-  const app = renderRouter(path.join(__dirname, '../../app'), { initialUrl });
-  // The router's helper fakes the timers, which would stop the device's.
-  jest.useRealTimers();
+  // Not by renderRouter, which fakes the timers that the device runs on.
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  const app = render(
+    <ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={initialUrl} />,
+  );
   await act(async () => {});
   return app;
 }
 
-/** The last match, as sheets come last. A `findBy` would print the whole app at each miss. */
+export const pathname = () => store.getRouteInfo().pathname;
+
+function onTop() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return modal ? within(modal) : screen;
+}
+
+/** A `findBy` would print the whole app at each miss. */
 function find<Found>(what: unknown, query: () => Found[]): Promise<Found> {
   return waitFor(
     () => {
@@ -38,13 +52,15 @@ export const see = (text: string | RegExp) => find(text, () => screen.queryAllBy
 export const seeLabel = (label: string) => find(label, () => screen.queryAllByLabelText(label));
 
 export async function press(name: string | RegExp, role = 'button') {
-  const control = await find(name, () => screen.queryAllByRole(role, { name }));
+  const control = await find(name, () => onTop().queryAllByRole(role, { name }));
   await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label: string, text: string) {
   const input = await find(label, () =>
-    screen.queryAllByLabelText(label).filter(({ props }) => props.onChangeText),
+    onTop()
+      .queryAllByLabelText(label)
+      .filter(({ props }) => props.onChangeText),
   );
   await act(async () => void fireEvent.changeText(input, text));
 }
