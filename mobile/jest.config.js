@@ -16,6 +16,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/doubles/stylesheet.ts',
+    // Its source, as Metro takes it: the built copy has lost its worklet marks.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^~/(.*)$': '<rootDir>/src/$1',
   },
 });

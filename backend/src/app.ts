@@ -106,8 +106,14 @@ export async function buildApp(context: Context, { onRoute }: AppOptions = {}): 
   if (onRoute) app.addHook('onRoute', onRoute);
 
   await app.register(helmet, {
-    // A school may try the server over plain HTTP on its own network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // The API's answers are no pages. Each page that the server sends has a policy of its own.
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    // These are for browsers that can no longer run the app, and each adds to every sync.
+    dnsPrefetchControl: false,
+    ieNoOpen: false,
+    originAgentCluster: false,
+    permittedCrossDomainPolicies: false,
+    xssFilter: false,
   });
   const origin = context.settings.devOrigin;
   if (origin) await app.register(cors, { origin, methods: '*' });

@@ -8,6 +8,7 @@ import { canReadMedia } from '../services/media/access';
 import { mediaUrlOf } from '../services/media/files';
 import { prepareMedia, registerMedia, tooLarge } from '../services/media/uploads';
 import { invalid, notFound } from '../services/refusals';
+import { transactWithOthers } from '../services/transaction';
 import { answers, authenticate, type Routes } from './routing';
 
 const tags = ['media'];
@@ -47,9 +48,11 @@ export const mediaRoutes: Routes = async (app, context) => {
     async (request) => {
       const uploader = { ownerId: request.user.id, forGuide: request.user.role === 'reviewer' };
       const prepared = await prepareMedia(context, await uploadedBytes(request), uploader);
-      // The account may have been deleted while the file was on its way.
-      authenticate(context, request);
-      const url = registerMedia(context, prepared);
+      const url = await transactWithOthers(context, () => {
+        // The account may have been deleted while the file was on its way.
+        authenticate(context, request);
+        return registerMedia(context, prepared);
+      });
       return { url, durationSec: prepared.durationSec ?? undefined };
     },
   );

@@ -16,11 +16,13 @@ import { calendarDate, id } from '@field-guide/core/schemas/fields';
 import type { RouteShorthandOptions } from 'fastify';
 import * as z from 'zod';
 
+import { requireUser } from '../services/accounts/users';
 import { findContentRow, isReadableBy, listContent, readContent } from '../services/content/read';
 import { deleteContent, saveContent } from '../services/content/write';
 import { listRecords, readRecord } from '../services/records/read';
 import { deleteRecord, saveRecord } from '../services/records/write';
 import { notFound } from '../services/refusals';
+import { transactWithOthers } from '../services/transaction';
 import {
   answers,
   deleteQuery,
@@ -106,7 +108,12 @@ export const recordRoutes: Routes = (app, context) => {
       list: kind === 'sightings' ? undefined : (user, query) => listRecords(db, kind, user, query),
       read: (user, id) => readRecord(db, kind, id, user),
       save: (user, write, fields) =>
-        saveRecord(context, kind, user, { ...write, fields: fields as RecordFields<typeof kind> }),
+        transactWithOthers(context, () =>
+          saveRecord(context, kind, requireUser(db, user.id), {
+            ...write,
+            fields: fields as RecordFields<typeof kind>,
+          }),
+        ),
       remove: (user, write) => deleteRecord(context, kind, user, write),
     });
   }

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { perDatabase } from '../models/statements';
 import { removeReleasedMedia } from './media/cleanup';
 
 /**
@@ -10,4 +11,40 @@ export function transact<Result>(context: Context, work: () => Result): Result {
   const result = client.transaction(work).immediate();
   if (!client.inTransaction) removeReleasedMedia(context);
   return result;
+}
+
+interface Waiting {
+  work: () => unknown;
+  resolve: (result: never) => void;
+  reject: (error: unknown) => void;
+}
+
+const waitingOf = perDatabase((): Waiting[] => []);
+
+function commitTogether(context: Context, batch: Waiting[]): void {
+  const attempt = ({ work, resolve, reject }: Waiting) => {
+    try {
+      const result = transact(context, work) as never;
+      return () => resolve(result);
+    } catch (error) {
+      // A full disk rolls the whole transaction back, and not just this part of it.
+      if (!context.db.$client.inTransaction) throw error;
+      return () => reject(error);
+    }
+  };
+  try {
+    for (const answer of transact(context, () => batch.map(attempt))) answer();
+  } catch (error) {
+    for (const { reject } of batch) reject(error);
+  }
+}
+
+/**
+ * Like `transact`, but writes that arrive together share one flush to disk. Each still stands or
+ * falls alone, and none is answered before the flush.
+ */
+export function transactWithOthers<Result>(context: Context, work: () => Result): Promise<Result> {
+  const waiting = waitingOf(context.db);
+  if (waiting.length === 0) setImmediate(() => commitTogether(context, waiting.splice(0)));
+  return new Promise((resolve, reject) => waiting.push({ work, resolve, reject }));
 }

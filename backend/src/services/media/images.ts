@@ -56,8 +56,12 @@ export async function cleanImage(bytes: Buffer, forGuide: boolean): Promise<Imag
     }
     const unchanged = asItIs(bytes, found, forGuide);
     if (!unchanged) return await reEncode(bytes, found, forGuide);
-    // Decoding it small is the cheapest proof that all of it can be read.
-    await decode(bytes).resize(within(64)).raw().toBuffer();
+    // A bare JPEG was walked to its end marker, so its first row proves that its tables are sound.
+    // For the other formats, decoding them small is the cheapest proof that all can be read.
+    const firstRow = { left: 0, top: 0, width: found.width, height: 1 };
+    const proof =
+      found.format === 'jpeg' ? decode(bytes).extract(firstRow) : decode(bytes).resize(within(64));
+    await proof.raw().toBuffer();
     return unchanged;
   } catch (error) {
     if (error instanceof Refusal) throw error;
