@@ -1,0 +1,64 @@
+// Renews the README's pictures from the demo. Usage: make screenshots
+import path from 'node:path';
+
+import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import { button, openTab, shown } from '../e2e/support/app';
+import { launchOptions, PHONE } from '../e2e/support/browser';
+import { startServer } from '../e2e/support/server';
+
+const IMAGES = path.join(import.meta.dirname, '../docs/images');
+const GAP = 16;
+const SETTLE_MS = 1500;
+
+const server = await startServer('demo');
+const browser = await chromium.launch(launchOptions);
+
+async function openAs(role: string, options: BrowserContextOptions) {
+  const page = await browser.newPage({ ...PHONE, ...options });
+  await page.goto(server.url);
+  await button(page, `Try as a ${role}`).click();
+  await button(page, /^Bull Trout/).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+  return page;
+}
+
+async function shoot(page: Page) {
+  await page.evaluate('document.activeElement.blur()');
+  await page.waitForTimeout(SETTLE_MS);
+  return page.screenshot();
+}
+
+try {
+  const phone = await openAs('student', {});
+  const shots = [await shoot(phone)];
+  await button(phone, /^Bull Trout/).click();
+  shots.push(await shoot(phone));
+  await phone.getByRole('heading', { name: 'Climate sensitivity' }).evaluate((heading) => {
+    heading.parentElement!.scrollIntoView();
+  });
+  shots.push(await shoot(phone));
+  await button(phone, 'Report sighting').click();
+  await button(phone, 'Use the pretend position').click();
+  await shown(phone, 'Change species').scrollIntoViewIfNeeded();
+  shots.push(await shoot(phone));
+
+  const { width, height } = PHONE.viewport;
+  const size = { width: shots.length * (width + GAP) + GAP, height: height + 2 * GAP };
+  await sharp({ create: { ...size, channels: 3, background: '#F5EBD9' } })
+    .composite(
+      shots.map((input, index) => ({ input, left: GAP + index * (width + GAP), top: GAP })),
+    )
+    .png({ palette: true })
+    .toFile(path.join(IMAGES, 'phone.png'));
+
+  const desk = await openAs('reviewer', { viewport: { width: 1280, height: 720 } });
+  await openTab(desk, 'Review');
+  await sharp(await shoot(desk))
+    .png({ palette: true })
+    .toFile(path.join(IMAGES, 'review.png'));
+} finally {
+  await browser.close();
+  await server.stop();
+}
