@@ -47,6 +47,11 @@ export default defineConfig([
     // A jest.mock factory can only load its double with require.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['e2e/**'],
+    // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbid(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*'], 'core has no React or I/O.'),
   forbid(['backend/src/**'], ['**/mobile/**', '~/*'], 'The server never imports the app.'),
   forbid(

@@ -128,7 +128,7 @@ test("the map pans, zooms and counts a cell, and leaves the page's scrolling alo
   reviewer,
 }) => {
   const { id: speciesId } = await addSpecies(reviewer, { description: 'Words. '.repeat(200) });
-  for (const _ of [1, 2])
+  for (let round = 0; round < 2; round++)
     await review(reviewer, await addSighting(student, { speciesId }), { decision: 'approve' });
   const page = await deviceOf(student);
   await button(page, /^Beaver/).click();

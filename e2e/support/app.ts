@@ -54,9 +54,9 @@ export async function chooseFile(
 }
 
 /** From Home: waits until the device holds the app and the guide, cuts the network, and reloads. */
-export async function goOffline(page: Page) {
+export async function goOffline(page: Page, timeout?: number) {
   await button(page, 'Settings').click();
-  await expect(shown(page, /The whole guide is on this device/)).toBeVisible();
+  await expect(shown(page, /The whole guide is on this device/)).toBeVisible({ timeout });
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await button(page, 'Back').click();
   await page.context().setOffline(true);

@@ -1,6 +1,7 @@
 import type { Box, Geometry, Point, Polygonal, Position } from './types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
+export const METRES_PER_DEGREE = 111_195;
 const SQUARE_METRES_PER_ACRE = 4046.8564224;
 const RADIANS = Math.PI / 180;
 

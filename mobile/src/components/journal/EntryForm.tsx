@@ -123,7 +123,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
     <Screen title={t(stored ? 'journal.edit' : 'journal.add')} footer={footer}>
       {view?.sync === 'failed' && (
         <Section>
-          <SyncProblem view={view} />
+          <SyncProblem view={view} onDone={() => goBack()} />
           {view.unsentVersion && (
             <Text selectable color="body">
               {t('journal.unsent', {

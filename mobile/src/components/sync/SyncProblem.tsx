@@ -9,8 +9,14 @@ import { toastError } from '~/stores/toasts';
 
 const MENDS = { conflict: 'keepMine', deleted: 'saveAsNew', approved: null } as const;
 
+interface Props {
+  view: RecordView;
+  /** Called once the record is mended or discarded. */
+  onDone?: () => void;
+}
+
 /** Why the server refused a record of any kind, and the ways to mend it. */
-export function SyncProblem({ view }: { view: RecordView }) {
+export function SyncProblem({ view, onDone }: Props) {
   const { t } = useTranslation();
   const { records } = useDevice();
   const { kind, record, problem, sync } = view;
@@ -25,7 +31,7 @@ export function SyncProblem({ view }: { view: RecordView }) {
         confirmLabel: t('common.discard'),
         destructive: true,
       },
-      () => records.discard(kind, record.id),
+      () => records.discard(kind, record.id).then(onDone),
     );
   return (
     <View className="gap-2">
@@ -35,7 +41,7 @@ export function SyncProblem({ view }: { view: RecordView }) {
           <Button
             pill
             label={t(`sync.mend.${mend}`)}
-            onPress={() => records[mend](kind, record.id).catch(toastError)}
+            onPress={() => records[mend](kind, record.id).then(onDone, toastError)}
           />
         )}
         <Button pill variant="danger" label={t('sync.discard')} onPress={discard} />

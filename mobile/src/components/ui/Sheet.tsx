@@ -33,11 +33,12 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
       />
       <AboveKeyboard>
         <View
-          className={`pointer-events-none flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`}
-          style={{ paddingTop: top + 32, pointerEvents: 'box-none' }}
+          pointerEvents="box-none"
+          className={`flex-1 items-center ${wide ? 'justify-center pb-8' : 'justify-end'}`}
+          style={{ paddingTop: top + 32 }}
         >
           <View
-            className={`pointer-events-auto w-full max-w-xl shrink overflow-hidden bg-surface ${wide ? 'rounded-2xl' : 'rounded-t-2xl'} ${tall ? 'grow' : ''}`}
+            className={`w-full max-w-xl shrink overflow-hidden bg-surface ${wide ? 'rounded-2xl' : 'rounded-t-2xl'} ${tall ? 'grow' : ''}`}
             style={{ paddingBottom: bottom }}
           >
             <View className="flex-row items-center border-b border-line py-1 pl-4 pr-1">

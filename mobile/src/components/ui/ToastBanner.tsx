@@ -22,16 +22,16 @@ export function ToastBanner() {
   }, [toast]);
 
   // Touches pass through to the screen, unless the toast has an action to take them.
-  const touches = toast?.action ? 'pointer-events-auto' : 'pointer-events-none';
   return (
     <View
       role="status"
-      className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ top: top + BELOW_HEADER, pointerEvents: toast?.action ? 'box-none' : 'none' }}
+      pointerEvents={toast?.action ? 'box-none' : 'none'}
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + BELOW_HEADER }}
     >
       {toast && (
         <View
-          className={`max-w-md flex-row items-center gap-2 rounded-xl px-4 shadow-lg ${touches} ${toast.failed ? 'bg-bad' : 'bg-toast'}`}
+          className={`max-w-md flex-row items-center gap-2 rounded-xl px-4 shadow-lg ${toast.failed ? 'bg-bad' : 'bg-toast'}`}
         >
           {toast.failed && <Icon name="alert-circle-outline" color="on-fill" />}
           <Text size="sm" color="on-fill" className="shrink py-3">

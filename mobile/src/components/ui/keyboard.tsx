@@ -38,7 +38,7 @@ export function Docked({ below, children }: Props & { below: number }) {
 /** Fills the space that the keyboard leaves. */
 export function AboveKeyboard({ children }: Props) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, pointerEvents: 'box-none' }}>
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
       {children}
     </KeyboardAvoidingView>
   );

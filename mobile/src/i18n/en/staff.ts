@@ -12,7 +12,6 @@ export default {
     guide: 'The guide',
     species: 'Species, media and cultural notes',
     data: 'Data and people',
-    import: 'Import and export the guide',
     importHint: 'Spreadsheets, media, ranges and occurrence records',
     counted: '{{published}} of {{total}} published',
   },
@@ -117,7 +116,6 @@ export default {
     uploaded: 'Uploaded {{name}}',
     images: 'JPEG, PNG or WebP, up to {{limit}} MB. It is resized for phones.',
     audio: 'MP3, M4A or WAV, up to {{limit}} MB.',
-    tooLarge: '{{name}} is over the limit of {{limit}} MB.',
     caption: 'Caption',
     captionHint: 'Name the marks that identify the animal.',
     creditHint: 'The photographer, recordist or speaker.',
@@ -153,7 +151,6 @@ export default {
     nameSalish: 'Salish place name',
     translation: 'English translation',
     acres: 'Acres',
-    size: '{{acres}} acres',
     useMeasured: 'Use the measured {{acres}} acres',
     totalRight: 'The areas add up to {{total}} acres.',
     totalWrong:

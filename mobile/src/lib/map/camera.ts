@@ -1,4 +1,4 @@
-import type { Box, Point } from '@field-guide/core';
+import { METRES_PER_DEGREE, type Box, type Point } from '@field-guide/core';
 
 // The map is Mercator, in degrees of longitude, with y growing downwards like the screen's.
 
@@ -31,7 +31,6 @@ const POLE = 85;
 const SCALES = { least: 1.5, most: 120_000, mostWhenFitting: 30_000 };
 /** The room left at each edge, in points: for the buttons at the side, and a label above. */
 const FIT_MARGIN = { x: 52, y: 22 };
-export const METRES_A_DEGREE = 111_195;
 
 export const clamp = (value: number, least: number, most: number) =>
   Math.min(Math.max(value, least), most);
@@ -95,7 +94,7 @@ export function zoomedAbout(move: Move, factor: number, about: Spot): Move {
 }
 
 export const metresAPoint = ({ y, scale }: Camera) =>
-  (METRES_A_DEGREE * Math.cos(latOfY(y) * RADIANS)) / scale;
+  (METRES_PER_DEGREE * Math.cos(latOfY(y) * RADIANS)) / scale;
 
 /** A box around all the points, with `reach` degrees of room. */
 export function boxAround(points: Point[], reach: number): Box {

@@ -1,4 +1,4 @@
-import { CELL_DEGREES, cellAt, type Cell, type Point } from '@field-guide/core';
+import { CELL_DEGREES, cellAt, METRES_PER_DEGREE, type Cell, type Point } from '@field-guide/core';
 
 export const SHARDS = 32;
 
@@ -13,7 +13,6 @@ export interface StoredRecord {
 // A record is a float64 key, an int16 column and row, and a float32 uncertainty, little-endian.
 const RECORD_BYTES = 16;
 const { fine } = CELL_DEGREES;
-const METRES_PER_DEGREE = 111_195;
 
 export const shardOf = (key: number) => Math.abs(key) % SHARDS;
 
