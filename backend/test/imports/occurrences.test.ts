@@ -124,3 +124,14 @@ test('a table without coordinates is refused with the columns that it lacks', as
     'a.csv has no column for latitude or longitude.',
   );
 });
+
+test('a point groups thousands only where the coordinates have decimal commas', async () => {
+  const table = tabbed([
+    ['scientificName', 'decimalLatitude', 'decimalLongitude', 'coordinateUncertaintyInMeters'],
+    ['Castor canadensis', '47.351', '-114.311', '28.125'],
+    ['Castor canadensis', '47,352', '-114,312', '28.125'],
+  ]);
+  const { report } = await importTable('records.tsv', table);
+  expect(report.used).toBe(1);
+  expect(report.skipped).toEqual([{ reason: 'tooVague', count: 1, firstRow: 3 }]);
+});

@@ -16,17 +16,22 @@ const { fine } = CELL_DEGREES;
 
 export const shardOf = (key: number) => Math.abs(key) % SHARDS;
 
-export function packRecords(records: StoredRecord[]): Buffer {
-  const block = Buffer.alloc(records.length * RECORD_BYTES);
-  records.forEach(({ key, point, uncertaintyM }, index) => {
-    const offset = index * RECORD_BYTES;
+/** One shard of a species' records, packed as they arrive so that a million stay small. */
+export class Pile {
+  private bytes = Buffer.alloc(RECORD_BYTES);
+  size = 0;
+
+  add({ key, point, uncertaintyM }: StoredRecord): void {
+    const offset = this.size++ * RECORD_BYTES;
+    if (offset === this.bytes.length) this.bytes = Buffer.concat([this.bytes], offset * 2);
     const { west, south } = cellAt(point, fine);
-    block.writeDoubleLE(key, offset);
-    block.writeInt16LE(Math.round(west / fine), offset + 8);
-    block.writeInt16LE(Math.round(south / fine), offset + 10);
-    block.writeFloatLE(uncertaintyM, offset + 12);
-  });
-  return block;
+    this.bytes.writeDoubleLE(key, offset);
+    this.bytes.writeInt16LE(Math.round(west / fine), offset + 8);
+    this.bytes.writeInt16LE(Math.round(south / fine), offset + 10);
+    this.bytes.writeFloatLE(uncertaintyM, offset + 12);
+  }
+
+  block = () => this.bytes.subarray(0, this.size * RECORD_BYTES);
 }
 
 export function* unpackRecords(block: Buffer): Generator<StoredRecord> {

@@ -6,33 +6,16 @@ import { allSpeciesFacts, type SpeciesFacts } from '../../content/read';
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
 import { SpeciesIndex } from '../speciesIndex';
-import { isTooVague, packRecords, shardOf, SHARDS, type StoredRecord } from './blocks';
+import { isTooVague, Pile, shardOf, SHARDS } from './blocks';
 import { locateColumns } from './columns';
 import { OccurrenceRow } from './rows';
 import { columnsLackedBy, withTables } from './tables';
 
-const RECORDS_A_PACK = 32;
 const NAMES_REMEMBERED = 20_000;
 const NAME_LENGTH = 120;
 
 /** A piece of a row keeps the whole chunk of the file in memory, unless it is copied. */
 const copyOf = (name: string) => Buffer.from(name.slice(0, NAME_LENGTH)).toString();
-
-/** One shard of a species' records, packed as they arrive so that a million stay small. */
-class Pile {
-  private readonly packs: Buffer[] = [];
-  private loose: StoredRecord[] = [];
-  size = 0;
-
-  add(record: StoredRecord): void {
-    this.size++;
-    if (this.loose.push(record) < RECORDS_A_PACK) return;
-    this.packs.push(packRecords(this.loose));
-    this.loose = [];
-  }
-
-  block = () => Buffer.concat([...this.packs, packRecords(this.loose)]);
-}
 
 /** What one pass over a file finds. */
 export class Findings {

@@ -66,7 +66,9 @@ export class OccurrenceRow {
 
   uncertaintyM(): number {
     // Here a comma or space before three digits groups thousands: nobody measures to a millimetre.
-    const metres = this.text('uncertainty').replace(/[,\s](?=\d{3}\b)|\s*m$/g, '');
+    // So does a point, in a row whose coordinates have decimal commas.
+    const grouping = this.text('lat').includes(',') ? /[.\s](?=\d{3}\b)/g : /[,\s](?=\d{3}\b)/g;
+    const metres = this.text('uncertainty').replace(grouping, '').replace(/\s*m$/, '');
     const stated = Math.abs(parseDecimal(metres)) || 0;
     return parseFlag(this.text('obscured')) ? Math.max(stated, OBSCURED_M) : stated;
   }
