@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 // The keypads of fields that more than one screen asks for.
 
@@ -18,6 +18,7 @@ export const JOIN_CODE_INPUT: TextInputProps = {
 export const PIN_INPUT: TextInputProps = {
   inputMode: 'numeric',
   autoComplete: 'off',
-  secureTextEntry: true,
   maxLength: 4,
+  // A browser would offer to remember a password field for whoever uses the device next.
+  ...(Platform.OS === 'web' ? { className: 'masked' } : { secureTextEntry: true }),
 };
