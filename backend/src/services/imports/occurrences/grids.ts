@@ -1,4 +1,10 @@
-import { densityCell, type Box, type DensityGrid } from '@field-guide/core';
+import {
+  CELL_DEGREES,
+  densityCell,
+  type Cell,
+  type Box,
+  type DensityGrid,
+} from '@field-guide/core';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../../context';
@@ -42,11 +48,17 @@ export function distinctRecords(blocks: Buffer[]): StoredRecord[] {
   return distinct;
 }
 
+const inFineCells = (degrees: number) => Math.round(degrees / CELL_DEGREES.fine);
+
+/** A number, since a text key for each of a million records takes 100 MB to collect. */
+const keyOf = ({ west, south, size }: Cell) =>
+  (inFineCells(west) * 10_000 + inFineCells(south)) * 100 + inFineCells(size);
+
 /** Counts a species' records into cells, a shard at a time. */
 export function gridCounter(speciesId: string, serviceBox: Box) {
   const grids = [false, true].map((sensitive) => ({
     sensitive,
-    cells: new Map<string, DensityGrid['cells'][number]>(),
+    cells: new Map<number, DensityGrid['cells'][number]>(),
   }));
   return {
     add(records: StoredRecord[]) {
@@ -54,7 +66,7 @@ export function gridCounter(speciesId: string, serviceBox: Box) {
         for (const { point, uncertaintyM } of records) {
           const cell = densityCell(point, sensitive, serviceBox);
           if (isTooVague(uncertaintyM, cell)) continue;
-          const key = `${cell.west},${cell.south},${cell.size}`;
+          const key = keyOf(cell);
           const known = cells.get(key);
           if (known) known[3]++;
           else cells.set(key, [cell.west, cell.south, cell.size, 1]);
