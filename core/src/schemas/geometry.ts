@@ -6,25 +6,45 @@ import type { Geometry, Polygonal } from '../geometry/types';
 const POSITION_MESSAGE =
   'A position must be [longitude, latitude] in degrees. Save the shape in WGS 84.';
 
-const position = z
-  .array(z.number(POSITION_MESSAGE), POSITION_MESSAGE)
-  .refine(([lng = NaN, lat = NaN]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90, {
-    error: POSITION_MESSAGE,
-  });
-const line = z.array(position).min(2, 'A line needs at least 2 points.');
-const ring = z.array(position).min(4, 'A polygon needs at least 4 points in each ring.');
-const polygon = z.array(ring).min(1, 'A polygon needs an outline.');
+/**
+ * Finds the first fault in coordinates. A schema for each point would collect every fault, which
+ * for a large shape in the wrong projection takes seconds.
+ */
+type FindFault = (value: unknown) => string | null;
 
-function geometryOf<Type extends string, Coordinates extends z.ZodType>(
-  type: Type,
-  coordinates: Coordinates,
-) {
+const position: FindFault = (value) => {
+  const isNumbers = Array.isArray(value) && value.every(Number.isFinite);
+  const isOnEarth = isNumbers && Math.abs(value[0]) <= 180 && Math.abs(value[1]) <= 90;
+  return isOnEarth ? null : POSITION_MESSAGE;
+};
+
+function listOf(findFault: FindFault, min: number, tooFew: string): FindFault {
+  return (value) => {
+    if (!Array.isArray(value) || value.length < min) return tooFew;
+    for (const item of value) {
+      const fault = findFault(item);
+      if (fault) return fault;
+    }
+    return null;
+  };
+}
+
+const line = listOf(position, 2, 'A line needs at least 2 points.');
+const ring = listOf(position, 4, 'A polygon needs at least 4 points in each ring.');
+const polygon = listOf(ring, 1, 'A polygon needs an outline.');
+
+function geometryOf<Type extends Geometry['type']>(type: Type, findFault: FindFault) {
+  const coordinates = z
+    .custom<Extract<Geometry, { type: Type }>['coordinates']>((value) => !findFault(value), {
+      error: ({ input }) => findFault(input),
+    })
+    .meta({ type: 'array', description: 'As in GeoJSON, in degrees of WGS 84' });
   return z.object({ type: z.literal(type), coordinates });
 }
 
 const polygonalTypes = [
   geometryOf('Polygon', polygon),
-  geometryOf('MultiPolygon', z.array(polygon).min(1, 'A MultiPolygon needs a polygon.')),
+  geometryOf('MultiPolygon', listOf(polygon, 1, 'A MultiPolygon needs a polygon.')),
 ] as const;
 
 function vertexLimit(label: string, max: number) {
@@ -48,9 +68,9 @@ export function geometrySchema(label: string, max: number): z.ZodType<Geometry, 
       [
         ...polygonalTypes,
         geometryOf('Point', position),
-        geometryOf('MultiPoint', z.array(position).min(1, 'A MultiPoint needs a point.')),
+        geometryOf('MultiPoint', listOf(position, 1, 'A MultiPoint needs a point.')),
         geometryOf('LineString', line),
-        geometryOf('MultiLineString', z.array(line).min(1, 'A MultiLineString needs a line.')),
+        geometryOf('MultiLineString', listOf(line, 1, 'A MultiLineString needs a line.')),
       ],
       { error: `${label} must be GeoJSON points, lines or polygons.` },
     )
