@@ -25,6 +25,12 @@ export function pathsOf(geometry: Geometry): Position[][] {
   }
 }
 
+export function pointsOf(geometry: Geometry): Point[] {
+  return pathsOf(geometry)
+    .flat()
+    .map(([lng = 0, lat = 0]) => ({ lng, lat }));
+}
+
 export function countVertices(geometry: Geometry): number {
   return pathsOf(geometry).reduce((sum, path) => sum + path.length, 0);
 }

@@ -11,7 +11,6 @@ import {
   fitting,
   moved,
   NO_MOVE,
-  overdrawn,
   toPoint,
   toScreen,
   type Camera,
@@ -21,8 +20,8 @@ import {
 
 import { Drawing, type MapContents } from './Drawing';
 import { useMapPalette } from './palette';
-import { Pin } from './Pin';
-import { ScaleBar } from './ScaleBar';
+import { Pin, pinPatch } from './Pin';
+import { ScaleBar, scaleBarPatch } from './ScaleBar';
 import type { StaffLayer } from './useStaffLayers';
 
 export interface MapProps extends MapContents {
@@ -47,6 +46,7 @@ interface Props extends MapProps {
 }
 
 const FINGERTIP = 18;
+const BUTTON_ROOM = 52;
 export const MAP_BUTTON = 'bg-surface shadow';
 
 function Canvas({ size, ...props }: Props & { size: Size }) {
@@ -56,7 +56,18 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
   const [tapped, setTapped] = useState<Point | null>(null);
   const [west, south, east, north] = fit;
   const camera = props.camera ?? fitting([west, south, east, north], size);
-  const { margin, drawn } = overdrawn(size);
+  const pinAt = pin && toScreen(pin, camera, size);
+  const buttonCount = 2 + Number(Boolean(corner)) + Number(Boolean(onPin));
+  const covered = [
+    {
+      left: size.width - BUTTON_ROOM,
+      top: 0,
+      right: size.width,
+      bottom: buttonCount * BUTTON_ROOM,
+    },
+    scaleBarPatch(size),
+    ...(pinAt ? [pinPatch(pinAt)] : []),
+  ];
 
   function placePin(spot: Spot) {
     // The view stays put, though the box to fit may follow the pin.
@@ -92,10 +103,8 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
           onCamera(moved(camera, move));
         }}
       >
-        <View className="absolute" style={{ left: -margin.x, top: -margin.y }}>
-          <Drawing size={drawn} {...{ camera, layers, shape, density, areas, points, here }} />
-        </View>
-        {pin && <Pin at={toScreen(pin, camera, size)} onDrop={onPin && placePin} />}
+        <Drawing {...{ size, covered, camera, layers, shape, density, areas, points, here }} />
+        {pinAt && <Pin at={pinAt} onDrop={onPin && placePin} />}
       </PanZoom>
       <ScaleBar camera={camera} />
       <View className="absolute right-2 top-2 gap-1.5">

@@ -4,11 +4,19 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Draggable } from '~/components/gestures/Draggable';
 import type { Spot } from '~/lib/map/camera';
+import type { Patch } from '~/lib/map/labels';
 
 import { useMapPalette } from './palette';
 
 const SIDE = 44;
 const STILL = { x: 0, y: 0 };
+
+export const pinPatch = ({ x, y }: Spot): Patch => ({
+  left: x - SIDE / 3,
+  top: y - SIDE,
+  right: x + SIDE / 3,
+  bottom: y,
+});
 
 /** Its tip is at `at`. With `onDrop` it can be dragged. */
 export function Pin({ at, onDrop }: { at: Spot; onDrop?: (spot: Spot) => void }) {

@@ -2,10 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '~/components/ui/Text';
-import { metresAPoint, type Camera } from '~/lib/map/camera';
+import { metresAPoint, type Camera, type Size } from '~/lib/map/camera';
+import type { Patch } from '~/lib/map/labels';
 
 const LONGEST = 90;
 const METRES = { feet: 0.3048, miles: 1609.344 };
+
+export const scaleBarPatch = ({ height }: Size): Patch => ({
+  left: 0,
+  top: height - 36,
+  right: LONGEST + 20,
+  bottom: height,
+});
 
 /** The largest of 1, 2, 5, 10, 20… that is no more than the amount. */
 function roundDown(amount: number): number {

@@ -1,7 +1,7 @@
-import type { Point, Position } from '@field-guide/core';
+import type { Point } from '@field-guide/core';
 
 import packed from '../../../assets/basemap.json';
-import { toOutline, type Outline } from './paths';
+import { projected, type Outline } from './paths';
 
 export interface Place extends Point {
   name: string;
@@ -14,19 +14,25 @@ export interface Place extends Point {
 /** Cities first, then towns, then smaller places. */
 const TOWN_SCALES = [70, 130, 260];
 
+function once<Value>(make: () => Value): () => Value {
+  let made: Value | undefined;
+  return () => (made ??= make());
+}
+
+/** Each path is stored as whole steps from one position to the next. */
 function unpack(paths: number[][]): Outline[] {
+  const { stepsADegree } = packed;
   return paths.map((steps) => {
-    const positions: Position[] = [];
+    const lngLat = new Float64Array(steps.length);
     for (let at = 0, x = 0, y = 0; at < steps.length; at += 2) {
-      x += steps[at]!;
-      y += steps[at + 1]!;
-      positions.push([x / packed.stepsADegree, y / packed.stepsADegree]);
+      lngLat[at] = (x += steps[at]!) / stepsADegree;
+      lngLat[at + 1] = (y += steps[at + 1]!) / stepsADegree;
     }
-    return toOutline(positions);
+    return projected(lngLat);
   });
 }
 
-function load() {
+function places(): Place[] {
   const towns = (packed.towns as [string, number, number, number][]).map(
     ([name, lng, lat, rank]): Place => ({ name, lng, lat, kind: 'town', from: TOWN_SCALES[rank]! }),
   );
@@ -38,16 +44,14 @@ function load() {
     from: 7,
     until: 110,
   }));
-  return {
-    land: unpack(packed.land),
-    lakes: unpack(packed.lakes),
-    rivers: unpack(packed.rivers),
-    roads: unpack(packed.roads),
-    places: [...towns, ...states],
-  };
+  return [...towns, ...states];
 }
 
-let loaded: ReturnType<typeof load> | undefined;
-
-/** Natural Earth and US Census data, unpacked when a map is first drawn. */
-export const basemap = () => (loaded ??= load());
+/** Natural Earth and US Census data. Each part is unpacked when a map first shows it. */
+export const basemap = {
+  land: once(() => unpack(packed.land)),
+  lakes: once(() => unpack(packed.lakes)),
+  rivers: once(() => unpack(packed.rivers)),
+  roads: once(() => unpack(packed.roads)),
+  places: once(places),
+};
