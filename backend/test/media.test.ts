@@ -19,6 +19,12 @@ async function stored(client: Client, bytes: Buffer) {
 const plain = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 4, background: '#00808080' } });
 
+/** Points the frame's first channel at a quantization table that the file does not define. */
+const withoutTables = (photo: Buffer) => {
+  photo[photo.indexOf(Buffer.from([0xff, 0xc0])) + 12] = 3;
+  return photo;
+};
+
 describe('photos', () => {
   test('one that is small, upright and clean is stored as it is', async () => {
     for (const progressive of [false, true]) {
@@ -26,6 +32,14 @@ describe('photos', () => {
       expect((await stored(school.student, photo)).equals(photo)).toBe(true);
     }
   });
+
+  test.each(['png', 'webp', 'gif', 'tiff', 'avif'] as const)(
+    'a %s becomes a JPEG',
+    async (format) => {
+      const result = await stored(school.student, await noise(40, 30).toFormat(format).toBuffer());
+      expect(await sharp(result).metadata()).toMatchObject({ format: 'jpeg', width: 40 });
+    },
+  );
 
   test('field case 19: a rotated photo with GPS and serial tags is stored upright and bare', async () => {
     const exif = {
@@ -85,6 +99,7 @@ describe('photos', () => {
   test.each([
     ['empty', async () => Buffer.alloc(0), 400, /empty/],
     ['cut off', async () => (await makePhoto(300, 300)).subarray(0, 9000), 400, /damaged/],
+    ['missing a table', async () => withoutTables(await makePhoto()), 400, /damaged/],
     ['a web page', async () => Buffer.from('<html><script>1</script></html>'), 415, /not a photo/],
     [
       'a drawing',

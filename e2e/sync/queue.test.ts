@@ -302,3 +302,29 @@ test('a photo that the server swept after 30 days is sent again', async () => {
   expect((await onServer())[0].photoUrls).toHaveLength(1);
   expect(server.mediaFiles()).toHaveLength(1);
 });
+
+test('a run of taps is sent as one edit after a pause, even if a sync ends meanwhile', async () => {
+  const { tablet, student } = school;
+  const [id, speciesId] = [randomUUID(), randomUUID()];
+  const tap = (tally: number) =>
+    tablet.device.records.save('counts', id, {
+      tripDate: '2027-05-04',
+      tallies: { [speciesId]: tally },
+    });
+  tablet.link = async (request, send) => {
+    if (request.path !== '/guide') return send();
+    await expect.poll(() => tablet.sent('PUT', '/sightings')).toHaveLength(1);
+    for (const tally of [1, 2, 3]) await tap(tally);
+    tablet.link = pass;
+    return send();
+  };
+  await tablet.report();
+  await expect.poll(() => tablet.link).toBe(pass);
+  await expect.poll(() => tablet.device.sync.store.getState().syncing).toBe(false);
+  expect(await student.listAll('/counts')).toEqual([]);
+
+  await tablet.wait(2000);
+  expect(await student.listAll('/counts')).toMatchObject([
+    { tallies: { [speciesId]: 3 }, edits: [expect.any(String)] },
+  ]);
+});

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import { createLocalLock } from '@field-guide/core/tasks';
+
 import { createDevice, type Device } from '~/db/device';
 import type { Files, Ports, Values } from '~/db/ports';
-import { createLocalLock } from '~/db/tasks';
 import { httpClient } from '~/lib/api/httpClient';
 import type { ApiRequest } from '~/lib/api/types';
 
@@ -12,6 +13,8 @@ import { makePhoto, sightingFields, type TestServer } from '../../backend/test/h
 export type Link = (request: ApiRequest, send: () => Promise<unknown>) => Promise<unknown>;
 
 const NEVER = new Promise<never>(() => {});
+/** A photo is kept ready to send, as a browser keeps it. */
+const blobs = new WeakMap<Uint8Array, Blob>();
 export const PIN = '1234';
 
 /** The app's real engine over storage in memory, talking HTTP to the real server. */
@@ -40,8 +43,12 @@ export class Tablet {
     const room = () => {
       if (this.isFull) throw new Error('No space left on device');
     };
-    const write = async (name: string, content: string | Uint8Array) =>
-      void (room(), files.set(name, Buffer.from(content)));
+    const write = async (name: string, content: string | Uint8Array) => {
+      room();
+      const bytes = Buffer.from(content);
+      files.set(name, bytes);
+      if (name.endsWith('.jpg')) blobs.set(bytes, new Blob([bytes]));
+    };
     return {
       values: {
         get: async (key) => values.get(key) ?? null,
@@ -58,7 +65,7 @@ export class Tablet {
         list: async (folder) => [...files.keys()].filter((name) => name.startsWith(`${folder}/`)),
         uriOf: async (name) => (files.has(name) ? `memory:${name}` : null),
         asUpload: async (name) =>
-          files.has(name) ? { uri: '', name, file: new Blob([files.get(name)!]) } : null,
+          files.has(name) ? { uri: '', name, file: blobs.get(files.get(name)!) } : null,
         lend: async (name) => ({ uri: `lent:${name}`, release() {} }),
       },
     };
@@ -175,10 +182,9 @@ export class Tablet {
   sent = (method: string, start: string) =>
     this.requests.filter((each) => each.method === method && each.path.startsWith(start));
 
-  async addPhoto() {
-    return this.device.photos.add(
-      `data:image/jpeg;base64,${(await makePhoto(16, 12)).toString('base64')}`,
-    );
+  async addPhoto(photo?: Buffer) {
+    const bytes = photo ?? (await makePhoto(16, 12));
+    return this.device.photos.add(`data:image/jpeg;base64,${bytes.toString('base64')}`);
   }
 
   async report(fields = {}, photoCount = 0, id: string = randomUUID()) {

@@ -59,6 +59,8 @@ export async function openDatabase(file: string, beforeMigration?: BeforeMigrati
   client.pragma('synchronous = FULL');
   // What a user deletes is overwritten, not left in the file's free pages.
   client.pragma('secure_delete = ON');
+  // Each write of a shared commit has a savepoint, whose journal would otherwise be a file.
+  client.pragma('temp_store = MEMORY');
   if (version < SCHEMA_VERSION) {
     if (version > 0) await beforeMigration?.(client, version);
     // A migration that rebuilds a table must not set off its cascades.

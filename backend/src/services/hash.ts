@@ -1,5 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, subtle } from 'node:crypto';
 
 export function sha256(data: string | Uint8Array): string {
   return createHash('sha256').update(data).digest('hex');
+}
+
+/** The same off the main thread, for a whole file. */
+export async function sha256InBackground(bytes: Uint8Array): Promise<string> {
+  return Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
 }

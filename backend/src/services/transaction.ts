@@ -2,14 +2,15 @@ import type { Context } from '../context';
 import { perDatabase } from '../models/statements';
 import { removeReleasedMedia } from './media/cleanup';
 
+const transactionOf = perDatabase((db) => db.$client.transaction((work: () => unknown) => work()));
+
 /**
  * Runs `work` all or nothing; calls nest. Files that nothing names any more are removed only once
  * the outermost call has committed, so a rollback never loses one.
  */
 export function transact<Result>(context: Context, work: () => Result): Result {
-  const client = context.db.$client;
-  const result = client.transaction(work).immediate();
-  if (!client.inTransaction) removeReleasedMedia(context);
+  const result = transactionOf(context.db).immediate(work) as Result;
+  if (!context.db.$client.inTransaction) removeReleasedMedia(context);
   return result;
 }
 

@@ -1,4 +1,5 @@
 import { Refusal, type RecordKind } from '@field-guide/core';
+import { ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import { createAccounts } from './accounts/accounts';
@@ -18,7 +19,6 @@ import { createSections } from './storage/section';
 import { createStorage } from './storage/storage';
 import { checkStoreVersion } from './storage/version';
 import { createScheduler } from './sync/scheduler';
-import { ignore } from './tasks';
 
 export interface Startup {
   ready: boolean;

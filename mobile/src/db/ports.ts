@@ -1,3 +1,5 @@
+import type { Lock } from '@field-guide/core/tasks';
+
 import type { ApiClient, PickedFile } from '~/lib/api/types';
 
 // All that the device's engine needs from a platform. `lib/platform` supplies it.
@@ -34,9 +36,6 @@ export interface Files {
   lend(name: string, bytes: Uint8Array): Promise<Loan>;
 }
 
-/** Runs tasks of one name one at a time, across everything that shares the storage. */
-export type Lock = <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
-
 /** Other browser tabs over the same storage. */
 export interface Peers {
   announce(topic: string): void;
@@ -59,6 +58,7 @@ export interface Ports {
   fixedServer: string | null;
   values: Values;
   files: Files;
+  /** Holds across everything that shares the storage. */
   lock: Lock;
   peers: Peers | null;
   hasNetwork: Signal;

@@ -3,6 +3,7 @@ import { open, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import type { FileRef } from '@field-guide/core';
+import { coalesce } from '@field-guide/core/tasks';
 
 import type { Context } from '../../context';
 
@@ -27,6 +28,18 @@ async function flush(path: string, flags: string, bytes?: Uint8Array): Promise<v
   }
 }
 
+const folderFlushes = new Map<string, () => Promise<void>>();
+
+/** Files that arrive together share one flush of their folder. */
+function flushFolder(folder: string): Promise<void> {
+  if (!folderFlushes.has(folder))
+    folderFlushes.set(
+      folder,
+      coalesce(() => flush(folder, 'r')),
+    );
+  return folderFlushes.get(folder)!();
+}
+
 /** When this resolves, the whole file survives a power cut. No part of one ever has its name. */
 export async function writeDurably(
   context: Context,
@@ -41,5 +54,5 @@ export async function writeDurably(
     await rm(partial, { force: true });
     throw error;
   }
-  await flush(context.mediaDir, 'r');
+  await flushFolder(context.mediaDir);
 }

@@ -1,14 +1,20 @@
 import { LIMITS, Refusal } from '@field-guide/core';
 import sharp, { type Metadata } from 'sharp';
 
-import { isBareJpeg } from './jpeg';
+import { frameOfBareJpeg } from './jpeg';
 
 const MAX_MEGAPIXELS = 64;
+const CMYK_CHANNELS = 4;
 const THUMBNAIL_PIXELS = 320;
 const QUALITIES = [85, 70, 55, 40, 20];
 
 // Uploads are never read twice, so libvips' cache would only hold memory.
 sharp.cache(false);
+
+// No other decoder sees an upload, which is safer, and quicker than asking each whether it is theirs.
+const DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif', 'Svg'];
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: DECODERS.map((name) => `VipsForeignLoad${name}Buffer`) });
 
 export interface Image {
   bytes: Buffer;
@@ -23,15 +29,27 @@ const decode = (bytes: Buffer) => sharp(bytes, { failOn: 'error', autoOrient: tr
 const within = (pixels: number, enlarge = false) =>
   ({ width: pixels, height: pixels, fit: 'inside', withoutEnlargement: !enlarge }) as const;
 
-/** The file itself, if it is already small, upright and free of metadata. */
-function asItIs(bytes: Buffer, found: Metadata, forGuide: boolean): Image | null {
-  const isSmall =
-    bytes.length <= LIMITS.photoBytes && Math.max(found.width, found.height) <= LIMITS.photoPixels;
-  if (!isSmall || found.space === 'cmyk') return null;
-  if (found.format === 'jpeg') return isBareJpeg(bytes) ? { bytes, extension: 'jpg' } : null;
-  if (!forGuide || (found.format !== 'png' && found.format !== 'webp')) return null;
+const isSmall = (bytes: Buffer, { width, height }: { width: number; height: number }) =>
+  bytes.length <= LIMITS.photoBytes && Math.max(width, height) <= LIMITS.photoPixels;
+
+/** A JPEG as the app sends it: small, upright and free of metadata. */
+async function jpegAsItIs(bytes: Buffer): Promise<Image | null> {
+  const frame = frameOfBareJpeg(bytes);
+  if (!frame || !isSmall(bytes, frame) || frame.channels === CMYK_CHANNELS) return null;
+  // It was walked to its end marker, so its first row proves that its tables are sound.
+  const corner = { left: 0, top: 0, width: 1, height: 1 };
+  await sharp(bytes, { failOn: 'error', ignoreIcc: true }).extract(corner).raw().toBuffer();
+  return { bytes, extension: 'jpg' };
+}
+
+/** The same for a PNG or WebP of the guide. */
+async function drawingAsItIs(bytes: Buffer, found: Metadata): Promise<Image | null> {
+  if (!isSmall(bytes, found) || (found.format !== 'png' && found.format !== 'webp')) return null;
   const hasMetadata = found.exif ?? found.xmp ?? found.iptc ?? found.comments?.length;
-  return hasMetadata || (found.pages ?? 1) > 1 ? null : { bytes, extension: found.format };
+  if (hasMetadata || (found.pages ?? 1) > 1) return null;
+  // Decoding it small is the cheapest proof that all of it can be read.
+  await decode(bytes).resize(within(64)).raw().toBuffer();
+  return { bytes, extension: found.format };
 }
 
 async function reEncode(bytes: Buffer, found: Metadata, forGuide: boolean): Promise<Image> {
@@ -47,22 +65,17 @@ async function reEncode(bytes: Buffer, found: Metadata, forGuide: boolean): Prom
 }
 
 /** The image as it is stored: at most 1600 px and 1 MB, upright, with no metadata. */
-export async function cleanImage(bytes: Buffer, forGuide: boolean): Promise<Image> {
+export async function cleanImage(bytes: Buffer, type: string, forGuide: boolean): Promise<Image> {
   try {
+    const jpeg = type === 'jpg' && (await jpegAsItIs(bytes));
+    if (jpeg) return jpeg;
     const found = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (found.width * found.height > MAX_MEGAPIXELS * 1_000_000) {
       const message = `An image can have at most ${MAX_MEGAPIXELS} megapixels. Save it smaller.`;
       throw new Refusal(413, 'too_large', message);
     }
-    const unchanged = asItIs(bytes, found, forGuide);
-    if (!unchanged) return await reEncode(bytes, found, forGuide);
-    // A bare JPEG was walked to its end marker, so its first row proves that its tables are sound.
-    // For the other formats, decoding them small is the cheapest proof that all can be read.
-    const firstRow = { left: 0, top: 0, width: found.width, height: 1 };
-    const proof =
-      found.format === 'jpeg' ? decode(bytes).extract(firstRow) : decode(bytes).resize(within(64));
-    await proof.raw().toBuffer();
-    return unchanged;
+    const drawing = forGuide && (await drawingAsItIs(bytes, found));
+    return drawing || (await reEncode(bytes, found, forGuide));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal(400, 'media_damaged', 'This image is damaged or cut off. Try another copy.');

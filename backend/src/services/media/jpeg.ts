@@ -1,4 +1,6 @@
 const MARKER = 0xff;
+/** Baseline, extended and progressive: the kinds that every phone can show. */
+const START_OF_FRAME = [0xc0, 0xc1, 0xc2];
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const COMMENT = 0xfe;
@@ -7,6 +9,7 @@ const APP2 = 0xe2;
 const APP15 = 0xef;
 /** A JFIF header with no preview picture in it. */
 const BARE_JFIF_LENGTH = 16;
+const FRAME_HEADER_LENGTH = 8;
 
 function describesOnlyPixels(marker: number, segment: Buffer): boolean {
   if (marker === APP0) return segment.length === BARE_JFIF_LENGTH;
@@ -23,19 +26,35 @@ function endOfScan(bytes: Buffer, from: number): number {
   return bytes.length;
 }
 
+export interface Frame {
+  width: number;
+  height: number;
+  channels: number;
+}
+
 /**
- * Whether a JPEG holds its picture and nothing else. sharp reports EXIF and XMP, but not comments,
- * makers' segments or the video that some phones append, and any of them can hold a position.
+ * The size of a JPEG that holds its picture and nothing else; otherwise null. sharp reports EXIF and
+ * XMP, but not comments, makers' segments or the video that some phones append, and any of them can
+ * hold a position.
  */
-export function isBareJpeg(bytes: Buffer): boolean {
+export function frameOfBareJpeg(bytes: Buffer): Frame | null {
+  let frame: Frame | null = null;
   let at = 2;
   while (bytes[at] === MARKER) {
     const marker = bytes[at + 1];
-    if (marker === END_OF_IMAGE) return at + 2 === bytes.length;
-    if (marker === undefined || at + 4 > bytes.length) return false;
+    if (marker === END_OF_IMAGE) return at + 2 === bytes.length ? frame : null;
+    if (marker === undefined || at + 4 > bytes.length) return null;
     const end = at + 2 + bytes.readUInt16BE(at + 2);
-    if (!describesOnlyPixels(marker, bytes.subarray(at + 2, end))) return false;
+    const segment = bytes.subarray(at + 2, end);
+    if (!describesOnlyPixels(marker, segment)) return null;
+    if (START_OF_FRAME.includes(marker) && segment.length >= FRAME_HEADER_LENGTH) {
+      frame ??= {
+        height: segment.readUInt16BE(3),
+        width: segment.readUInt16BE(5),
+        channels: segment[7]!,
+      };
+    }
     at = marker === START_OF_SCAN ? endOfScan(bytes, end) : end;
   }
-  return false;
+  return null;
 }

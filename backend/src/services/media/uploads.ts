@@ -7,7 +7,7 @@ import { parseBuffer } from 'music-metadata';
 import type { Context } from '../../context';
 import { media } from '../../models/media';
 import { rowWriter } from '../../models/statements';
-import { sha256 } from '../hash';
+import { sha256, sha256InBackground } from '../hash';
 import { MEDIA_PREFIX, mediaPath, thumbnailUrlOf, writeDurably } from './files';
 import { cleanImage, makeThumbnail } from './images';
 import { findMedia } from './uses';
@@ -65,7 +65,7 @@ async function convert(bytes: Buffer, forGuide: boolean) {
     throw unsupported('This photo is in HEIC format. Save it as JPEG and try again.');
   }
   if (IMAGE_TYPES.includes(type) || (forGuide && isSvg(bytes))) {
-    const image = await cleanImage(bytes, forGuide);
+    const image = await cleanImage(bytes, type, forGuide);
     return { ...image, durationSec: null, thumbnail: forGuide ? await makeThumbnail(image) : null };
   }
   if (!forGuide) throw unsupported('This file is not a photo. Choose a JPEG, PNG or WebP image.');
@@ -83,7 +83,7 @@ export async function prepareMedia(
   { ownerId, forGuide }: Uploader,
 ): Promise<PreparedMedia> {
   const converted = await convert(bytes, forGuide);
-  const hash = sha256(converted.bytes);
+  const hash = await sha256InBackground(converted.bytes);
   // With the owner in the name, nobody can learn that someone else has the same picture.
   const name = sha256(`${ownerId}:${hash}`).slice(0, 32);
   const url = `${MEDIA_PREFIX}${name}.${converted.extension}`;

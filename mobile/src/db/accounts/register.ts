@@ -1,4 +1,5 @@
 import { Refusal, type User } from '@field-guide/core';
+import { ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import { isUnauthorized } from '~/lib/api/ApiError';
@@ -7,7 +8,6 @@ import type { Send } from '~/lib/api/types';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { Ledgers } from '../records/ledgers';
-import { ignore } from '../tasks';
 import type { Pin } from './pin';
 
 export interface Account {

@@ -1,4 +1,5 @@
 import { Refusal, type FileRef } from '@field-guide/core';
+import { coalesce, forEachInParallel, ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import { isRefused } from '~/lib/api/ApiError';
@@ -6,7 +7,6 @@ import { isRefused } from '~/lib/api/ApiError';
 import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
 import { isStorageFull } from '../storage/storage';
-import { coalesce, forEachInParallel, ignore } from '../tasks';
 import type { Guide } from './contents';
 import type { GuideFiles } from './guideFiles';
 

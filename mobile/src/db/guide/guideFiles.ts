@@ -1,11 +1,11 @@
 import { Refusal, type FileRef } from '@field-guide/core';
+import { ignore } from '@field-guide/core/tasks';
 
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
 import type { Loan } from '../ports';
 import { isStorageFull, storing } from '../storage/storage';
-import { ignore } from '../tasks';
 import { filesOf, type Guide } from './contents';
 
 const FOLDER = 'guide/files';

@@ -1,10 +1,10 @@
 import { photosOf } from '@field-guide/core';
+import { ignore } from '@field-guide/core/tasks';
 
 import type { Register, SignedInAccount } from '../accounts/register';
 import type { Context } from '../context';
 import type { Loan } from '../ports';
 import { storing } from '../storage/storage';
-import { ignore } from '../tasks';
 import type { Ledger } from './ledger';
 import type { Ledgers } from './ledgers';
 import { heldNameOf, isLocalPhoto, newLocalPhoto, photoFile } from './photoFiles';

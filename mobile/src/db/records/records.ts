@@ -13,11 +13,11 @@ import {
   type RecordOf,
   type User,
 } from '@field-guide/core';
+import { ignore } from '@field-guide/core/tasks';
 
 import type { Register } from '../accounts/register';
 import type { Context } from '../context';
 import type { Guide } from '../guide/contents';
-import { ignore } from '../tasks';
 import { validate } from '../validate';
 import { fieldsOf, isOverruled, recordKey, UNTRIED, type Change } from './change';
 import type { LedgerState, LedgerWriter } from './ledger';

@@ -1,5 +1,6 @@
+import { ignore } from '@field-guide/core/tasks';
+
 import type { Ports } from '../ports';
-import { ignore } from '../tasks';
 import { storing } from './storage';
 
 export interface Section {

@@ -1,4 +1,5 @@
 import { editsSchema, photosOf, Refusal, renamePhotos, type SyncItem } from '@field-guide/core';
+import { forEachInParallel } from '@field-guide/core/tasks';
 import * as z from 'zod';
 
 import { expectShape } from '~/lib/api/answers';
@@ -8,7 +9,6 @@ import type { Send } from '~/lib/api/types';
 import type { Context } from '../context';
 import { fieldsOf, recordKey, type Change, type Problem } from '../records/change';
 import type { Ledger, LedgerState, LedgerWriter } from '../records/ledger';
-import { forEachInParallel } from '../tasks';
 import { isDue, retryDelay } from './retries';
 import { uploadPhotos } from './uploadPhotos';
 

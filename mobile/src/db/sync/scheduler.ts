@@ -1,8 +1,8 @@
 import type { RecordKind } from '@field-guide/core';
+import { coalesce, ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import type { Context } from '../context';
-import { coalesce, ignore } from '../tasks';
 import { retryDelay } from './retries';
 import { syncAccounts, type SyncParts } from './syncAccounts';
 
@@ -27,6 +27,7 @@ export function createScheduler(context: Context, parts: Parts) {
   let isUrgent = false;
   let badRuns = 0;
   let cancelTimer = ignore;
+  let cancelTapPause = ignore;
 
   function wakeAt(time: number | null) {
     cancelTimer();
@@ -79,7 +80,8 @@ export function createScheduler(context: Context, parts: Parts) {
   }
 
   function afterWrite(kind: RecordKind) {
-    if (TAPPED_KINDS.includes(kind)) wakeAt(clock.now() + TAP_PAUSE_MS);
+    cancelTapPause();
+    if (TAPPED_KINDS.includes(kind)) cancelTapPause = clock.after(TAP_PAUSE_MS, () => void run());
     else void run();
   }
 
@@ -111,6 +113,7 @@ export function createScheduler(context: Context, parts: Parts) {
     return () => {
       isRunning = false;
       wakeAt(null);
+      cancelTapPause();
       stopWatching.forEach((stop) => stop());
     };
   }

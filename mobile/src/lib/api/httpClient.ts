@@ -61,7 +61,9 @@ export const httpClient: ApiClient = async ({ server, token }, request) => {
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       responseType: wantsBytes ? 'arraybuffer' : 'text',
       validateStatus: null,
+      // Only Node reads these two, where the tests and the benchmark run this client.
       proxy: false,
+      maxRedirects: 0,
     })
     .catch((error: unknown) => {
       const isTimeout = isAxiosError(error) && TIMEOUT_CODES.includes(error.code ?? '');

@@ -1,7 +1,6 @@
+import { ignore } from '@field-guide/core/tasks';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-
-import { ignore } from '~/db/tasks';
 
 import { getDevice } from './device';
 

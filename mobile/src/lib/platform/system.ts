@@ -1,8 +1,7 @@
+import { createLocalLock } from '@field-guide/core/tasks';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
-
-import { createLocalLock } from '~/db/tasks';
 
 import { hexOf } from './hex';
 import type { System } from './types';

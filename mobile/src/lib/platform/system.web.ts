@@ -1,5 +1,6 @@
-import type { Lock, Peers, Signal } from '~/db/ports';
-import { createLocalLock } from '~/db/tasks';
+import { createLocalLock, type Lock } from '@field-guide/core/tasks';
+
+import type { Peers, Signal } from '~/db/ports';
 
 import { hexOf } from './hex';
 import type { System } from './types';

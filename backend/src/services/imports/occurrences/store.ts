@@ -6,6 +6,7 @@ import {
   type OccurrenceImport,
   type OccurrenceReport,
 } from '@field-guide/core/imports';
+import { createLocalLock } from '@field-guide/core/tasks';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Context } from '../../../context';
@@ -20,14 +21,10 @@ import { SHARDS } from './blocks';
 import { blocksOf, distinctRecords, gridCounter, writeGrid, type GridRow } from './grids';
 import { readOccurrences, type Findings } from './read';
 
-const turns = perDatabase(() => ({ last: Promise.resolve() as Promise<unknown> }));
+const lockOf = perDatabase(createLocalLock);
 
 /** Grids are counted between other requests, so two imports must not count at once. */
-function inTurn<Result>({ db }: Context, work: () => Promise<Result>): Promise<Result> {
-  const result = turns(db).last.then(work);
-  turns(db).last = result.catch(() => undefined);
-  return result;
-}
+const inTurn = <Result>({ db }: Context, work: () => Promise<Result>) => lockOf(db)('grids', work);
 
 function saveGrids({ db }: Context, grids: GridRow[]): void {
   for (const grid of grids) writeGrid(db, grid);

@@ -1,4 +1,5 @@
-import type { Lock } from './ports';
+/** Runs tasks of one name one at a time. */
+export type Lock = <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
 
 /** A Lock for one process. */
 export function createLocalLock(): Lock {
