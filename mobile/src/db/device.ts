@@ -113,6 +113,7 @@ export function createDevice(ports: Ports) {
       download: guide.download.store,
       open: guide.guideFiles.open,
       readJson: guide.guideFiles.readJson,
+      checkFiles: guide.checkFiles,
       pause: guide.download.pause,
       resume: () => {
         void scheduler.run();

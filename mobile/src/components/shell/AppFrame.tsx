@@ -9,6 +9,7 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { Messages } from '~/components/ui/Messages';
 import { useStartup } from '~/hooks/device';
 
+import { useIconsReady } from '../ui/Icon';
 import { Routes } from './Routes';
 import { UpdateBar } from './UpdateBar';
 
@@ -19,7 +20,7 @@ export function AppFrame() {
   const { t } = useTranslation();
   const { ready, problem } = useStartup();
   const { top, left, right } = useSafeAreaInsets();
-  const settled = ready || problem !== null;
+  const settled = useIconsReady() && (ready || problem !== null);
 
   useEffect(() => {
     if (settled) SplashScreen.hide();

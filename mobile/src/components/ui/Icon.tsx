@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import type { ComponentProps } from 'react';
 
 import { useTheme, type ColorName } from '~/theme/theme';
@@ -9,6 +10,12 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorName;
+}
+
+/** True once icons can be drawn, or their font has failed. Until then each would draw twice. */
+export function useIconsReady(): boolean {
+  const [loaded, error] = useFonts(Ionicons.font);
+  return loaded || error !== null;
 }
 
 /** Always beside a label or inside a named control, so screen readers skip it. */

@@ -77,6 +77,11 @@ export function createGuide(context: Context, { connection, register, preference
     });
   }
 
+  /** Counts the files that are here, and fetches the rest. A start leaves this until it is needed. */
+  function checkFiles() {
+    if (download.store.getState().state === 'waiting') void download.run();
+  }
+
   /** Resolves when the text is up to date. The files follow. */
   async function update() {
     if (!reader()) return;
@@ -86,13 +91,12 @@ export function createGuide(context: Context, { connection, register, preference
       if (!isStorageFull(error)) throw error;
       download.store.setState({ state: 'failed', problem: NO_ROOM_FOR_GUIDE });
     }
-    if (download.store.getState().state === 'waiting') void download.run();
+    checkFiles();
   }
 
   /** Gives the function that stops it. */
   function start() {
     isStarted = true;
-    void download.run();
     const stopWatching = connection.server.subscribe(({ url }, before) => {
       if (url !== before.url) show(text);
     });
@@ -102,5 +106,5 @@ export function createGuide(context: Context, { connection, register, preference
     };
   }
 
-  return { store, load: section.refresh, start, update, download, guideFiles };
+  return { store, load: section.refresh, start, update, checkFiles, download, guideFiles };
 }

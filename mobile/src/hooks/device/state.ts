@@ -1,4 +1,5 @@
 import type { RecordKind } from '@field-guide/core';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -63,4 +64,8 @@ export function useGuide<Slice>(selector: (guide: Guide) => Slice): Slice {
   return useStore(useDevice().guide.store, selector);
 }
 
-export const useGuideDownload = () => useStore(useDevice().guide.download);
+export function useGuideDownload() {
+  const { guide } = useDevice();
+  useEffect(() => guide.checkFiles(), [guide]);
+  return useStore(guide.download);
+}
