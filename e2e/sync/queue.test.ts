@@ -328,3 +328,26 @@ test('a run of taps is sent as one edit after a pause, even if a sync ends meanw
     { tallies: { [speciesId]: 3 }, edits: [expect.any(String)] },
   ]);
 });
+
+test('while one request hangs, what the server has accepted is saved within a second', async () => {
+  const { tablet } = school;
+  tablet.setOnline(false);
+  const [slow, quick] = [await tablet.report(), await tablet.report({}, 1)];
+  let isAnswered = false;
+  tablet.link = async (request, send) => {
+    if (request.path.endsWith(slow.id)) return new Promise(() => {});
+    const answer = await send();
+    isAnswered ||= request.path.endsWith(quick.id);
+    return answer;
+  };
+  tablet.setOnline(true);
+  await expect.poll(() => isAnswered).toBe(true);
+  void tablet.wait(1000);
+  await expect.poll(() => tablet.view(quick.id)!.sync).toBe('synced');
+
+  tablet.link = pass;
+  await tablet.start();
+  await tablet.sync();
+  expect(await onServer()).toHaveLength(2);
+  expect(tablet.sent('POST', '/media')).toHaveLength(1);
+});

@@ -28,6 +28,12 @@ export const UNTRIED = { failed: false, problem: null, tries: 0, nextTryAt: null
 
 export const recordKey = (kind: RecordKind, id: string) => `${kind}/${id}`;
 
+/** The change as it is stored now, unless its author has replaced or dropped it since. */
+export function stillQueued({ kind, id, stamp }: Change, queue: ReadonlyMap<string, Change>) {
+  const queued = queue.get(recordKey(kind, id));
+  return queued?.stamp === stamp ? queued : undefined;
+}
+
 /** Whether the server holds another version, which this change was not built on. */
 export function isOverruled({ failed, problem }: Change): boolean {
   return failed && (problem?.code === 'conflict' || problem?.code === 'approved');

@@ -24,7 +24,7 @@ export interface LedgerState {
 
 export interface LedgerWriter {
   queue(change: Change): Promise<void>;
-  dequeue(key: string): Promise<void>;
+  dequeue(...keys: string[]): Promise<void>;
   confirm(confirmed: Partial<Confirmed>): Promise<void>;
 }
 
@@ -73,9 +73,16 @@ export function createLedger({ storage, sections, values, files }: Context, acco
       await storage.write(queuePrefix + key, change);
       store.setState(({ changes }) => ({ changes: edited(changes, key, change) }));
     },
-    async dequeue(key) {
-      await values.remove(queuePrefix + key);
-      store.setState(({ changes }) => ({ changes: edited(changes, key, undefined) }));
+    async dequeue(...keys) {
+      const changes = new Map(store.getState().changes);
+      try {
+        for (const key of keys) {
+          await values.remove(queuePrefix + key);
+          changes.delete(key);
+        }
+      } finally {
+        store.setState({ changes });
+      }
     },
     async confirm(news) {
       const confirmed = { ...store.getState().confirmed, ...news };

@@ -91,9 +91,8 @@ export async function pull(context: Context, ledger: Ledger, send: Send, userId:
     const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news);
     if (!isSameEpoch) await requeueLost(context, writer, state, items, user);
     await writer.confirm({ epoch, cursor, userId: user.id, items });
-    for (const [key, change] of state.changes) {
-      if (covers(items[key], change)) await writer.dequeue(key);
-    }
+    const arrived = [...state.changes].filter(([key, change]) => covers(items[key], change));
+    await writer.dequeue(...arrived.map(([key]) => key));
   });
   return { user, changed: true };
 }

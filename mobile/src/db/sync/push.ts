@@ -7,10 +7,11 @@ import { isNoConnection, isRefused, isUnauthorized } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
-import { fieldsOf, recordKey, type Change, type Problem } from '../records/change';
-import type { Ledger, LedgerState, LedgerWriter } from '../records/ledger';
+import { fieldsOf, recordKey, stillQueued, type Change, type Problem } from '../records/change';
+import type { Ledger, LedgerState } from '../records/ledger';
+import { createReceipts } from './receipts';
 import { isDue, retryDelay } from './retries';
-import { uploadPhotos } from './uploadPhotos';
+import { uploadPhotos, type Pushing } from './uploadPhotos';
 
 const RECORDS_AT_ONCE = 4;
 
@@ -30,24 +31,16 @@ function waitsForItsClass({ record }: Change, { confirmed, changes }: LedgerStat
   return !confirmed.items[key] && changes.get(key)?.failed === false;
 }
 
-async function pushChange(context: Context, ledger: Ledger, send: Send, change: Change) {
+async function pushChange(pushing: Pushing, change: Change) {
+  const { context, ledger, send, receipts } = pushing;
   const { kind, id, edits, record } = change;
   const key = recordKey(kind, id);
   const path = `/${kind}/${id}`;
 
-  /** The change as it is stored now, unless its author has replaced or dropped it since. */
-  const stillQueued = ({ changes }: LedgerState) =>
-    changes.get(key)?.stamp === change.stamp ? changes.get(key) : undefined;
-
-  const confirm = (writer: LedgerWriter, { confirmed }: LedgerState, answer: unknown) => {
-    const item = { kind, record: answer } as SyncItem;
-    return writer.confirm({ items: { ...confirmed.items, [key]: item } });
-  };
-
   /** Stored before the request leaves: from here on, a save has to add an edit of its own. */
   const markSent = () =>
     ledger.write(async (writer, state) => {
-      const queued = stillQueued(state);
+      const queued = stillQueued(change, state.changes);
       if (queued && queued.sentEdits < edits.length) {
         await writer.queue({ ...queued, sentEdits: edits.length });
       }
@@ -56,7 +49,7 @@ async function pushChange(context: Context, ledger: Ledger, send: Send, change: 
 
   async function deliver(distrustPhotos: boolean) {
     const photos = change.deleting ? [] : photosOf(record!);
-    const urls = await uploadPhotos(context, ledger, send, photos, distrustPhotos);
+    const urls = await uploadPhotos(pushing, photos, distrustPhotos);
     if (!(await markSent())) return;
     const fields = record && renamePhotos(fieldsOf(kind, record), (name) => urls.get(name) ?? null);
     const answer = await send(
@@ -65,26 +58,24 @@ async function pushChange(context: Context, ledger: Ledger, send: Send, change: 
         : { method: 'PUT', path, body: { ...fields, edits } },
     );
     expectShape(answerSchema, answer);
-    await ledger.write(async (writer, state) => {
-      await confirm(writer, state, answer);
-      if (stillQueued(state)) await writer.dequeue(key);
-    });
+    receipts.noteAnswer(change, answer);
   }
 
   const noteFailure = (error: unknown) =>
     ledger.write(async (writer, state) => {
       const failed = isRefused(error) && !isMediaMissing(error);
       if (failed && answerSchema.safeParse(error.current).success) {
-        await confirm(writer, state, error.current);
+        const item = { kind, record: error.current } as SyncItem;
+        await writer.confirm({ items: { ...state.confirmed.items, [key]: item } });
       }
-      const queued = stillQueued(state);
+      const queued = stillQueued(change, state.changes);
       if (!queued) return;
       const tries = queued.tries + 1;
       const nextTryAt = failed ? null : context.clock.now() + retryDelay(tries);
       await writer.queue({ ...queued, failed, problem: problemOf(error), tries, nextTryAt });
     });
 
-  if (!stillQueued(ledger.store.getState())) return;
+  if (!stillQueued(change, ledger.store.getState().changes)) return;
   try {
     await deliver(false).catch((error: unknown) => {
       if (!isMediaMissing(error)) throw error;
@@ -103,10 +94,11 @@ export async function push(context: Context, ledger: Ledger, send: Send, ignoreT
   const due = [...ledger.store.getState().changes.values()].filter(
     (change) => !change.failed && (ignoreTimers || isDue(change, now)),
   );
+  const receipts = createReceipts(context, ledger);
   const sendAll = (changes: Change[]) =>
     forEachInParallel(changes, RECORDS_AT_ONCE, (change) =>
-      pushChange(context, ledger, send, change),
-    );
+      pushChange({ context, ledger, send, receipts }, change),
+    ).finally(receipts.save);
 
   const isNewsOfClass = ({ kind, deleting }: Change) => kind === 'classes' && !deleting;
   await sendAll(due.filter(isNewsOfClass));

@@ -7,17 +7,24 @@ import type { Send } from '~/lib/api/types';
 import type { Context } from '../context';
 import type { Ledger } from '../records/ledger';
 import { heldNameOf, isLocalPhoto, photoFile } from '../records/photoFiles';
+import type { Receipts } from './receipts';
 
 const PHOTO_TIMEOUT_MS = 120_000;
+
+/** All that one push works with. */
+export interface Pushing {
+  context: Context;
+  ledger: Ledger;
+  send: Send;
+  receipts: Receipts;
+}
 
 /**
  * Gives the server's URL for each photo, uploading those that it has not been sent. A photo that is
  * gone from both sides gets none. With `distrust`, earlier uploads are not counted on.
  */
 export async function uploadPhotos(
-  { files }: Context,
-  ledger: Ledger,
-  send: Send,
+  { context: { files }, ledger, send, receipts }: Pushing,
   names: string[],
   distrust: boolean,
 ): Promise<Map<string, string>> {
@@ -42,9 +49,7 @@ export async function uploadPhotos(
 
     const request = { method: 'POST', path: '/media', timeoutMs: PHOTO_TIMEOUT_MS } as const;
     const { url } = expectShape(uploadSchema, await send({ ...request, upload }));
-    await ledger.write((writer, state) =>
-      writer.confirm({ photoUrls: { ...state.confirmed.photoUrls, [held]: url } }),
-    );
+    receipts.notePhoto(held, url);
     return url;
   }
 

@@ -1,0 +1,52 @@
+import type { SyncItem } from '@field-guide/core';
+import { coalesce, ignore } from '@field-guide/core/tasks';
+
+import type { Context } from '../context';
+import { recordKey, stillQueued, type Change } from '../records/change';
+import type { Ledger } from '../records/ledger';
+
+const SAVE_AFTER_MS = 1000;
+
+/**
+ * What the server has accepted during one push. Saving it rewrites all of the account's confirmed
+ * records, so it is saved once a second. A kill before then costs a repeated request, and no more.
+ */
+export function createReceipts({ clock }: Context, ledger: Ledger) {
+  const uploads: [local: string, url: string][] = [];
+  const answers: { change: Change; item: SyncItem }[] = [];
+  let cancelTimer: (() => void) | null = null;
+
+  const save = coalesce(async () => {
+    cancelTimer?.();
+    cancelTimer = null;
+    if (uploads.length + answers.length === 0) return;
+    await ledger.write(async (writer, { confirmed, changes }) => {
+      const photoUrls = { ...confirmed.photoUrls, ...Object.fromEntries(uploads.splice(0)) };
+      const answered = answers.splice(0);
+      const keyOf = ({ kind, id }: Change) => recordKey(kind, id);
+      const items = { ...confirmed.items };
+      for (const { change, item } of answered) items[keyOf(change)] = item;
+      await writer.confirm({ items, photoUrls });
+      const done = answered.filter(({ change }) => stillQueued(change, changes));
+      await writer.dequeue(...done.map(({ change }) => keyOf(change)));
+    });
+  });
+
+  function saveSoon() {
+    cancelTimer ??= clock.after(SAVE_AFTER_MS, () => void save().catch(ignore));
+  }
+
+  return {
+    save,
+    notePhoto(local: string, url: string) {
+      uploads.push([local, url]);
+      saveSoon();
+    },
+    noteAnswer(change: Change, record: unknown) {
+      answers.push({ change, item: { kind: change.kind, record } as SyncItem });
+      saveSoon();
+    },
+  };
+}
+
+export type Receipts = ReturnType<typeof createReceipts>;
