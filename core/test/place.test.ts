@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   instantOfWallClock,
   localDate,
+  localTime,
   measureAcres,
   shapeContains,
   spellDateTime,
@@ -57,4 +58,15 @@ test('field case 20: now on a fast clock or in another zone is accepted; tomorro
   expect(timeProblem('2027-05-05T01:00:00+09:00', now)).toBeNull();
   expect(timeProblem('2027-05-05T16:00:00Z', now)).toMatch(/future/);
   expect(timeProblem('2026-05-04T15:00:00Z', now)).toMatch(/1 year/);
+});
+
+test.each([
+  ['2027-03-14T08:59:59Z', 'America/Denver', '2027-03-14 01:59:59-07:00'],
+  ['2027-03-14T09:00:00Z', 'America/Denver', '2027-03-14 03:00:00-06:00'],
+  ['2027-11-07T07:30:00Z', 'America/Denver', '2027-11-07 01:30:00-06:00'],
+  ['2027-11-07T08:30:00.500Z', 'America/Denver', '2027-11-07 01:30:00-07:00'],
+  ['2027-07-01T05:59:00Z', 'America/Denver', '2027-06-30 23:59:00-06:00'],
+  ['2027-07-01T20:00:00Z', 'Asia/Kathmandu', '2027-07-02 01:45:00+05:45'],
+])('%s reads in %s as %s', (instant, zone, reading) => {
+  expect(`${localDate(instant, zone)} ${localTime(instant, zone)}`).toBe(reading);
 });

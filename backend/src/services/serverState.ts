@@ -4,7 +4,14 @@ import type { Db } from '../models/database';
 import { meta } from '../models/meta';
 import { rowFinder, rowWriter } from '../models/statements';
 
-type Key = 'epoch' | 'seq' | 'inviteHash' | 'studentPagePaused' | 'areasStamp' | 'publicSettings';
+type Key =
+  | 'epoch'
+  | 'seq'
+  | 'inviteHash'
+  | 'studentPagePaused'
+  | 'speciesStamp'
+  | 'areasStamp'
+  | 'publicSettings';
 
 const findRow = rowFinder(meta, meta.key);
 const writeRow = rowWriter(meta, [meta.key]);

@@ -17,7 +17,7 @@ export interface DensityGrid {
 
 function floorTo(degrees: number, size: number): number {
   // The nudge keeps a point on a cell's edge out of the neighbour that rounding would give it.
-  return Number((Math.floor(degrees / size + 1e-9) * size).toFixed(2));
+  return Math.round(Math.floor(degrees / size + 1e-9) * size * 100) / 100;
 }
 
 export function cellAt(point: Point, size: number): Cell {

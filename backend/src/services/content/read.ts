@@ -58,24 +58,33 @@ export function allSpeciesFacts(db: Db): SpeciesFacts[] {
   return liveRows(db, 'species').map((row) => row.body as SpeciesFacts);
 }
 
+/** Keeps something in memory until any process changes the stamp. */
+function keptUntil<Kept>(key: 'speciesStamp' | 'areasStamp', read: (db: Db) => Kept) {
+  const cacheOf = perDatabase((): { stamp?: string; kept?: Kept } => ({}));
+  return (db: Db): Kept => {
+    const cache = cacheOf(db);
+    const stamp = readState(db, key);
+    if (cache.stamp !== stamp) Object.assign(cache, { stamp, kept: read(db) });
+    return cache.kept!;
+  };
+}
+
+const knownSpecies = keptUntil('speciesStamp', () => new Map<string, SpeciesFacts>());
+
 export function findSpeciesFacts(db: Db, id: string | null): SpeciesFacts | null {
-  const row = id === null ? undefined : findContentRow(db, id);
-  return row?.kind === 'species' && !row.deleted ? (row.body as SpeciesFacts) : null;
+  if (id === null) return null;
+  const known = knownSpecies(db);
+  const row = known.has(id) ? undefined : findContentRow(db, id);
+  if (row?.kind === 'species' && !row.deleted) known.set(id, row.body as SpeciesFacts);
+  return known.get(id) ?? null;
 }
 
 export function childrenOf(db: Db, parentId: string): ContentRow[] {
   return db.select().from(content).where(eq(content.parentId, parentId)).all();
 }
 
-const areaCache = perDatabase(() => ({ stamp: '', areas: [] as Area[] }));
-
-/** Every sighting is tested against these. The stamp shows a change made by any process. */
-export function allAreas(db: Db): Area[] {
-  const cache = areaCache(db);
-  const stamp = readState(db, 'areasStamp');
-  if (cache.stamp !== stamp) Object.assign(cache, { stamp, areas: allContent(db, 'areas') });
-  return cache.areas;
-}
+/** Every sighting is tested against these. */
+export const allAreas = keptUntil('areasStamp', (db): Area[] => allContent(db, 'areas'));
 
 export function findArea(db: Db, id: string | null): Area | null {
   return (id && allAreas(db).find((area) => area.id === id)) || null;

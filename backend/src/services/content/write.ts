@@ -23,7 +23,13 @@ import { idTaken } from '../refusals';
 import { writeState } from '../serverState';
 import { followArea, followSpecies } from '../sightings/followGuide';
 import { transact } from '../transaction';
-import { childrenOf, findContentRow, readContent, type SpeciesFacts } from './read';
+import {
+  childrenOf,
+  findContentRow,
+  readContent,
+  type ContentRow,
+  type SpeciesFacts,
+} from './read';
 import { settleContent, type ContentWrite } from './rules';
 import { splitShape, writeGuideFile } from './shapes';
 
@@ -36,6 +42,12 @@ function readForWriting<Kind extends ContentKind>(db: Db, kind: Kind, id: string
   return readContent(db, kind, id);
 }
 
+function replaceRow(db: Db, row: ContentRow): void {
+  writeRow(db, row);
+  if (row.kind === 'species') writeState(db, 'speciesStamp', randomUUID());
+  if (row.kind === 'areas') writeState(db, 'areasStamp', randomUUID());
+}
+
 function store(db: Db, kind: ContentKind, record: ContentOf<ContentKind>): void {
   const { id } = record;
   const { speciesId, areaId, url } = record as Partial<MediaAsset>;
@@ -43,7 +55,7 @@ function store(db: Db, kind: ContentKind, record: ContentOf<ContentKind>): void 
   const isPublished = !('published' in record) || record.published;
   const visible = parentId ? findContentRow(db, parentId)!.visible : isPublished;
   const { body, shape } = splitShape(kind, record);
-  writeRow(db, { id, kind, parentId, deleted: false, visible, stale: true, body });
+  replaceRow(db, { id, kind, parentId, deleted: false, visible, stale: true, body });
   writeGuideFile(db, id, 'shape', shape);
   setMediaUses(db, id, url ? [url] : []);
   if ('published' in record) {
@@ -57,15 +69,10 @@ function erase(db: Db, kind: ContentKind, body: Deletion): void {
     const edits = oneMoreEdit(child.body as { edits: string[] });
     erase(db, child.kind, { id: child.id, edits, deleted: true });
   }
-  writeRow(db, { id, kind, parentId: null, deleted: true, visible: false, stale: true, body });
+  replaceRow(db, { id, kind, parentId: null, deleted: true, visible: false, stale: true, body });
   writeGuideFile(db, id, 'shape', null);
   writeGuideFile(db, id, 'density', null);
   setMediaUses(db, id, []);
-}
-
-function areaChanged(context: Context, before: Area | undefined, after: Area | undefined): void {
-  writeState(context.db, 'areasStamp', randomUUID());
-  followArea(context, before, after);
 }
 
 /** Creates or replaces guide content. `fields` has been through its kind's schema. */
@@ -91,7 +98,7 @@ export function saveContent<Kind extends ContentKind>(
     };
     const record = { ...settleContent(db, kind, write), ...bookkeeping } as ContentOf<Kind>;
     store(db, kind, record);
-    if (kind === 'areas') areaChanged(context, stored as Area | undefined, record as Area);
+    if (kind === 'areas') followArea(context, stored as Area | undefined, record as Area);
     if (kind === 'species' && stored) {
       followSpecies(context, stored as SpeciesFacts, record as SpeciesFacts);
     }
@@ -122,7 +129,7 @@ export function deleteContent<Kind extends ContentKind>(
     const deletion: Deletion = { id, edits, deleted: true };
     erase(db, kind, deletion);
     if (kind === 'areas' && stored && !isDeletion(stored)) {
-      areaChanged(context, stored as Area, undefined);
+      followArea(context, stored as Area, undefined);
     }
     return deletion;
   });

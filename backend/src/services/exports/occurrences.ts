@@ -1,4 +1,4 @@
-import { localDate, wallClock, type Sighting } from '@field-guide/core';
+import { localDate, localTime, type Sighting } from '@field-guide/core';
 import type { ExportRequest } from '@field-guide/core/schemas/exports';
 
 import type { Context } from '../../context';
@@ -35,12 +35,10 @@ const HALF_DIAGONAL_M = 78_700;
 
 function exact({ db, settings }: Context, row: SightingRow): Particulars {
   const { accuracyM, note } = findRecordRow(db, row.id)!.body as Sighting;
-  const clock = wallClock(row.observedAt, settings.timeZone);
-  const offset = Math.round(clock.diff(row.observedAt, 'minute', true));
   return {
     occurrenceID: `urn:uuid:${row.id}`,
     eventDate: localDate(row.observedAt, settings.timeZone),
-    eventTime: clock.format('HH:mm:ss') + clock.utcOffset(offset).format('Z'),
+    eventTime: localTime(row.observedAt, settings.timeZone),
     decimalLatitude: row.lat,
     decimalLongitude: row.lng,
     coordinateUncertaintyInMeters: accuracyM && Math.ceil(accuracyM),

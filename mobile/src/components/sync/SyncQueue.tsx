@@ -1,4 +1,4 @@
-import { spellDate, wallClock } from '@field-guide/core';
+import { localDate, spellDate, wallClock } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -22,7 +22,7 @@ function WaitingRow({ view }: { view: RecordView }) {
   const status = useSyncStatus();
   const { kind, record, deleting, sync, problem } = view;
 
-  let name = spellDate(wallClock(record.updatedAt, timeZone).format('YYYY-MM-DD'));
+  let name = spellDate(localDate(record.updatedAt, timeZone));
   if ('speciesId' in record) name = nameOf(record.speciesId);
   else if ('title' in record) name = record.title;
   else if ('name' in record) name = record.name;

@@ -32,6 +32,7 @@ export class Catalogue {
   private readonly byIdentity = new Map<string, Entry>();
   /** A sheet from another server knows a species by an id that is not the one here. */
   private readonly localIds = new Map<string, string>();
+  private readonly nextPositions = new Map<unknown, number>();
   species!: SpeciesIndex<Species>;
 
   constructor(private readonly db: Db) {
@@ -56,6 +57,10 @@ export class Catalogue {
     this.byId.set(entry.id, { kind, entry });
     this.byIdentity.set(identityOf(kind, entry, sha256), entry);
     if (sheetId) this.localIds.set(sheetId, entry.id);
+    if (kind !== 'media-assets') return;
+    const ownerId = entry.speciesId ?? entry.areaId;
+    const next = Math.max(this.nextPosition(ownerId), Number(entry.position ?? -1) + 1);
+    this.nextPositions.set(ownerId, next);
   }
 
   withId(kind: ContentKind, id = ''): Entry | undefined {
@@ -96,11 +101,6 @@ export class Catalogue {
   }
 
   nextPosition(ownerId: unknown): number {
-    let next = 0;
-    for (const { kind, entry } of this.byId.values()) {
-      if (kind !== 'media-assets' || (entry.speciesId ?? entry.areaId) !== ownerId) continue;
-      next = Math.max(next, Number(entry.position) + 1);
-    }
-    return next;
+    return this.nextPositions.get(ownerId) ?? 0;
   }
 }

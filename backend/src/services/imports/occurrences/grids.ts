@@ -5,12 +5,12 @@ import {
   type Box,
   type DensityGrid,
 } from '@field-guide/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../../context';
 import type { Db } from '../../../models/database';
 import { occurrenceBlocks, occurrenceGrids } from '../../../models/occurrences';
-import { rowFinder, rowWriter } from '../../../models/statements';
+import { perDatabase, rowFinder, rowWriter } from '../../../models/statements';
 import { isTooVague, SHARDS, unpackRecords, type StoredRecord } from './blocks';
 
 export type GridRow = typeof occurrenceGrids.$inferSelect;
@@ -18,15 +18,23 @@ export type GridRow = typeof occurrenceGrids.$inferSelect;
 const findGrid = rowFinder(occurrenceGrids, occurrenceGrids.speciesId);
 export const writeGrid = rowWriter(occurrenceGrids, [occurrenceGrids.speciesId]);
 
-/** One block for each import that has records in this shard. */
-export function blocksOf(db: Db, speciesId: string, shard: number) {
-  return db
+const blocksInShard = perDatabase((db) =>
+  db
     .select()
     .from(occurrenceBlocks)
-    .where(and(eq(occurrenceBlocks.speciesId, speciesId), eq(occurrenceBlocks.shard, shard)))
+    .where(
+      and(
+        eq(occurrenceBlocks.speciesId, sql.placeholder('speciesId')),
+        eq(occurrenceBlocks.shard, sql.placeholder('shard')),
+      ),
+    )
     .orderBy(occurrenceBlocks.id)
-    .all();
-}
+    .prepare(),
+);
+
+/** One block for each import that has records in this shard. */
+export const blocksOf = (db: Db, speciesId: string, shard: number) =>
+  blocksInShard(db).all({ speciesId, shard });
 
 /**
  * The records of several imports, each counted once. Rows with no id of their own may repeat

@@ -7,7 +7,7 @@ import {
   type OccurrenceReport,
 } from '@field-guide/core/imports';
 import { createLocalLock } from '@field-guide/core/tasks';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../../context';
 import { occurrenceBlocks, occurrenceImports } from '../../../models/occurrences';
@@ -25,6 +25,13 @@ const lockOf = perDatabase(createLocalLock);
 
 /** Grids are counted between other requests, so two imports must not count at once. */
 const inTurn = <Result>({ db }: Context, work: () => Promise<Result>) => lockOf(db)('grids', work);
+
+const insertBlock = perDatabase((db) => {
+  const { placeholder } = sql;
+  const place = { speciesId: placeholder('speciesId'), shard: placeholder('shard') };
+  const values = { ...place, importId: placeholder('importId'), records: placeholder('records') };
+  return db.insert(occurrenceBlocks).values(values).prepare();
+});
 
 function saveGrids({ db }: Context, grids: GridRow[]): void {
   for (const grid of grids) writeGrid(db, grid);
@@ -86,7 +93,7 @@ export function importOccurrences(context: Context, file: SourceFile): Promise<O
     await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
     transact(context, () => {
       context.db.insert(occurrenceImports).values(summary).run();
-      for (const block of blocks) context.db.insert(occurrenceBlocks).values(block).run();
+      for (const block of blocks) insertBlock(context.db).run(block);
       saveGrids(context, grids);
     });
     return summary;
