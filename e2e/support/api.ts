@@ -25,7 +25,7 @@ export function picture(background = '#6b8f71', width = 800, height = 600) {
     .toBuffer();
 }
 
-export type Client = Awaited<ReturnType<typeof signInByApi>>;
+export type Client = ReturnType<typeof clientOf>;
 
 async function call(server: Server, token: string, method: string, path: string, body?) {
   const isJson = body && !(body instanceof FormData);
@@ -46,7 +46,10 @@ async function call(server: Server, token: string, method: string, path: string,
 export async function signInByApi(server: Server, person) {
   await call(server, '', 'POST', '/auth/code', { email: person.email });
   const code = await server.codeFor(person.email);
-  const { token, user } = await call(server, '', 'POST', '/auth/verify', { ...person, code });
+  return clientOf(server, await call(server, '', 'POST', '/auth/verify', { ...person, code }));
+}
+
+export function clientOf(server: Server, { token, user }) {
   const send = (method: string, path: string, body?) => call(server, token, method, path, body);
   return {
     token,

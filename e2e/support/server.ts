@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const COMMAND = path.join(ROOT, 'dist/field-guide.js');
+export const COMMAND = path.join(ROOT, 'dist/field-guide.js');
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
