@@ -34,8 +34,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    // On the web each route is its own download, so students never wait for the staff tools.
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-router',
     [
       'expo-splash-screen',
       {

@@ -1,16 +1,3 @@
-import { useTranslation } from 'react-i18next';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-import { ClassPage } from '~/components/classes/ClassPage';
-import { ServerData } from '~/components/shell/ServerData';
-import { TabScreen } from '~/components/shell/TabScreen';
-
-export default function ClassTab() {
-  const { t } = useTranslation();
-  return (
-    <TabScreen title={t('common.tabs.class')}>
-      <ServerData>
-        <ClassPage />
-      </ServerData>
-    </TabScreen>
-  );
-}
+export default staffScreen('ClassTab');

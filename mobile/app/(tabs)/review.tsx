@@ -1,10 +1,3 @@
-import { ReviewDesk } from '~/components/review/ReviewDesk';
-import { ServerData } from '~/components/shell/ServerData';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-export default function ReviewTab() {
-  return (
-    <ServerData>
-      <ReviewDesk />
-    </ServerData>
-  );
-}
+export default staffScreen('ReviewDesk');

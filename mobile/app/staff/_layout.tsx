@@ -1,12 +1,3 @@
-import { Stack } from 'expo-router';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-import { frameScreen } from '~/components/shell/ScreenFrame';
-import { ServerData } from '~/components/shell/ServerData';
-
-export default function StaffLayout() {
-  return (
-    <ServerData>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={frameScreen} />
-    </ServerData>
-  );
-}
+export default staffScreen('StaffStack');

@@ -1,24 +1,3 @@
-import { useTranslation } from 'react-i18next';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-import { ActivitySheet } from '~/components/staff/ActivitySheet';
-import { ContentRows } from '~/components/staff/editing/ContentRows';
-import { GuideScreen } from '~/components/staff/GuideScreen';
-
-export default function StaffActivitiesScreen() {
-  const { t } = useTranslation();
-  return (
-    <GuideScreen title={t('staff.activities.title')}>
-      {({ activities }) => (
-        <ContentRows
-          kind="activities"
-          rows={activities.map(({ id, title, gradeBand }) => ({
-            id,
-            title,
-            detail: t('activities.grades', { gradeBand }),
-          }))}
-          editor={(stored, close) => stored && <ActivitySheet stored={stored} onClose={close} />}
-        />
-      )}
-    </GuideScreen>
-  );
-}
+export default staffScreen('Activities');

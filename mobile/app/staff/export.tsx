@@ -1,1 +1,3 @@
-export { ExportForm as default } from '~/components/staff/ExportForm';
+import { staffScreen } from '~/components/staff/staffScreen';
+
+export default staffScreen('ExportForm');

@@ -1,1 +1,3 @@
-export { People as default } from '~/components/staff/people/People';
+import { staffScreen } from '~/components/staff/staffScreen';
+
+export default staffScreen('People');

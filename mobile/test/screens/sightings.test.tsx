@@ -219,3 +219,21 @@ test('the badge counts what waits and what failed, and its list leads to the men
   await press('Delete');
   await waitFor(() => expect(world.store.live('sightings')).toEqual([]));
 });
+
+test('an unfinished edit can still be read after its sighting is approved', async () => {
+  const { id, edits } = world.addSighting();
+  const device = await world.phoneOf(world.student);
+  await openApp(`/sighting/${id}/edit`);
+  await type('Habitat note', 'Half a thought');
+  await press('Back');
+  world.store.review(id, world.reviewer, { decision: 'approve', lastEdit: edits[0] });
+  await act(device.sync.now);
+
+  await press('My Sightings', 'tab');
+  await press(/Unfinished/);
+  await see(/approved since/);
+  expect(screen.getByDisplayValue('Half a thought')).toBeTruthy();
+  await press('Discard my change');
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByText(/Unfinished/)).toBeNull());
+});

@@ -6,12 +6,14 @@ import { OwnSighting } from '~/components/sightings/OwnSighting';
 import { SightingForm } from '~/components/sightings/SightingForm';
 import { NotFound } from '~/components/ui/NotFound';
 import { useRecord } from '~/hooks/device';
+import { useUnfinishedForms } from '~/hooks/useKeptForm';
 
 export default function EditSightingScreen() {
   // As it was on opening: a review or a delete from elsewhere must not take the typing away.
   const [view] = useState(useRecord('sightings', useLocalSearchParams<{ id: string }>().id));
+  const [hasTyping] = useState(useUnfinishedForms(`/sighting/${view?.record.id}/`).length > 0);
   if (!view) return <NotFound />;
-  return canEditSighting(view.record.state) ? (
+  return hasTyping || canEditSighting(view.record.state) ? (
     <SightingForm stored={view.record} />
   ) : (
     <OwnSighting view={view} />

@@ -1,6 +1,3 @@
-import { AreaEditor } from '~/components/staff/areas/AreaEditor';
-import { StoredInRoute } from '~/components/staff/editing/Stored';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-export default function AreaEditorScreen() {
-  return <StoredInRoute kind="areas">{(stored) => <AreaEditor stored={stored} />}</StoredInRoute>;
-}
+export default staffScreen('AreaEditor');

@@ -1,8 +1,3 @@
-import { SpeciesEditor } from '~/components/staff/species/SpeciesEditor';
-import { StoredInRoute } from '~/components/staff/editing/Stored';
+import { staffScreen } from '~/components/staff/staffScreen';
 
-export default function SpeciesEditorScreen() {
-  return (
-    <StoredInRoute kind="species">{(stored) => <SpeciesEditor stored={stored} />}</StoredInRoute>
-  );
-}
+export default staffScreen('SpeciesEditor');

@@ -1,1 +1,3 @@
-export { SpeciesDesk as default } from '~/components/staff/species/SpeciesDesk';
+import { staffScreen } from '~/components/staff/staffScreen';
+
+export default staffScreen('SpeciesDesk');

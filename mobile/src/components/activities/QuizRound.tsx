@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Notice } from '~/components/ui/Notice';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Section } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
-import { useAttempt } from '~/hooks/useAttempt';
 
 export interface QuizSubject {
   name: string;
@@ -27,7 +27,6 @@ interface Props {
 export function QuizRound({ kind, subjects, onAgain }: Props) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
-  const { attempt, busy, problem } = useAttempt();
   const [{ id, questions }] = useState(() => ({ id: newId(), questions: makeQuiz(subjects) }));
   const [picks, setPicks] = useState<QuizSubject[]>([]);
   const [index, setIndex] = useState(0);
@@ -48,12 +47,11 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
   }
 
   const isLast = index === total - 1;
-  const next = () =>
-    attempt(async () => {
-      const result = { kind, score, total, at: new Date().toISOString() };
-      if (isLast) await records.save('quiz-results', id, result);
-      setIndex(index + 1);
-    });
+  async function next() {
+    const result = { kind, score, total, at: new Date().toISOString() };
+    if (isLast) await records.save('quiz-results', id, result);
+    setIndex(index + 1);
+  }
   const title = t('activities.quiz.progress', { number: index + 1, total });
   const right = pick === question.answer;
 
@@ -79,13 +77,11 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
           ))
         )}
       </View>
-      {problem && <Notice tone="bad" message={problem} />}
       {pick && (
-        <Button
+        <AttemptButton
           variant="primary"
           label={isLast ? t('activities.quiz.finish') : t('activities.quiz.next')}
-          busy={busy}
-          onPress={next}
+          work={next}
         />
       )}
     </Section>

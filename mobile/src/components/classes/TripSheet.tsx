@@ -5,12 +5,10 @@ import { View } from 'react-native';
 
 import { AreaChoice } from '~/components/forms/AreaChoice';
 import { DateTimeField } from '~/components/forms/DateTimeField';
-import { Button } from '~/components/ui/Button';
-import { Notice } from '~/components/ui/Notice';
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Sheet } from '~/components/ui/Sheet';
 import { useDevice } from '~/hooks/device';
 import { useToday } from '~/hooks/school/trips';
-import { useAttempt } from '~/hooks/useAttempt';
 
 interface Props {
   schoolClass: SchoolClass;
@@ -25,16 +23,14 @@ export function TripSheet({ schoolClass, trips, onClose }: Props) {
   const today = useToday();
   const [date, setDate] = useState(today);
   const [areaId, setAreaId] = useState(schoolClass.adoptedAreaId);
-  const { attempt, busy, problem } = useAttempt();
 
-  const save = () =>
-    attempt(async () => {
-      if (date < today) throw new Error(t('classes.trips.past'));
-      // A day's counts make one total, so a day has one trip: starting it again reopens it.
-      const id = trips.find((trip) => trip.date === date)?.id ?? newId();
-      await records.save('trips', id, { classId: schoolClass.id, areaId, date, endedAt: null });
-      onClose();
-    });
+  async function save() {
+    if (date < today) throw new Error(t('classes.trips.past'));
+    // A day's counts make one total, so a day has one trip: starting it again reopens it.
+    const id = trips.find((trip) => trip.date === date)?.id ?? newId();
+    await records.save('trips', id, { classId: schoolClass.id, areaId, date, endedAt: null });
+    onClose();
+  }
 
   const label =
     date <= today ? t('classes.trips.start') : t('classes.trips.plan', { date: spellDate(date) });
@@ -42,7 +38,7 @@ export function TripSheet({ schoolClass, trips, onClose }: Props) {
     <Sheet
       title={t('classes.trips.new')}
       onClose={onClose}
-      footer={<Button variant="primary" label={label} busy={busy} onPress={save} />}
+      footer={<AttemptButton variant="primary" label={label} work={save} />}
     >
       <View className="gap-4 p-4">
         <DateTimeField
@@ -52,7 +48,6 @@ export function TripSheet({ schoolClass, trips, onClose }: Props) {
           onChange={setDate}
         />
         <AreaChoice label={t('classes.trips.area')} value={areaId} onChange={setAreaId} />
-        {problem && <Notice tone="bad" message={problem} />}
       </View>
     </Sheet>
   );

@@ -3,25 +3,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToggleField } from '~/components/forms/ToggleField';
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 import { Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
-import { useAttempt } from '~/hooks/useAttempt';
+import { useFileChoice } from '~/hooks/staff/useFileChoice';
 import { useRefresh } from '~/hooks/useServerData';
-import { pickFiles } from '~/lib/pickFiles';
 import { saveFile } from '~/lib/saveFile';
 import { toast } from '~/stores/toasts';
 
 import { PlanSheet } from './PlanSheet';
-import { checkSize, sendFiles } from './uploads';
+import { sendFiles } from './uploads';
 
 export function GuideImport() {
   const { t } = useTranslation();
   const device = useDevice();
   const refresh = useRefresh();
-  const { attempt, busy, problem } = useAttempt();
   const [publish, setPublish] = useState(false);
   const [progress, setProgress] = useState('');
   const [planned, setPlanned] = useState<{
@@ -30,11 +29,9 @@ export function GuideImport() {
     plan: GuidePlan;
   } | null>(null);
 
-  async function choose() {
-    const files = await pickFiles({ multiple: true });
-    if (files.length === 0) return;
-    await attempt(async () => {
-      checkSize(files, IMPORT_LIMITS.guideBytes);
+  const { choose, busy, problem } = useFileChoice(
+    { multiple: true, limitBytes: IMPORT_LIMITS.guideBytes },
+    async (files) => {
       const path = await sendFiles(device, files, (index) =>
         setProgress(t('imports.sending', { number: index + 1, total: files.length })),
       );
@@ -44,8 +41,8 @@ export function GuideImport() {
         publish,
         plan: await device.api.run<GuidePlan>(`${path}/plan`, { publish }),
       });
-    });
-  }
+    },
+  );
 
   async function apply({ path, plan, ...options }: NonNullable<typeof planned>) {
     const outcome = await device.api.run<GuidePlan>(`${path}/apply`, {
@@ -90,23 +87,14 @@ export function GuideImport() {
 export function GuideExport() {
   const { t } = useTranslation();
   const { api } = useDevice();
-  const { attempt, busy, problem } = useAttempt();
-  const save = () =>
-    attempt(async () =>
-      saveFile('guide.zip', 'application/zip', await api.download('/exports/guide')),
-    );
+  const save = async () =>
+    saveFile('guide.zip', 'application/zip', await api.download('/exports/guide'));
   return (
     <Section title={t('imports.export.title')}>
       <Text size="sm" color="body">
         {t('imports.export.hint')}
       </Text>
-      <Button
-        icon="download-outline"
-        label={t('imports.export.start')}
-        busy={busy}
-        onPress={save}
-      />
-      {problem && <Notice tone="bad" message={problem} />}
+      <AttemptButton icon="download-outline" label={t('imports.export.start')} work={save} />
     </Section>
   );
 }

@@ -11,13 +11,10 @@ import { ListHeading, Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { useDevice, useGuide } from '~/hooks/device';
-import { useAttempt } from '~/hooks/useAttempt';
+import { useFileChoice } from '~/hooks/staff/useFileChoice';
 import { usePages, useRefresh } from '~/hooks/useServerData';
-import { pickFiles } from '~/lib/pickFiles';
 import { askThen } from '~/stores/questions';
 import { toast } from '~/stores/toasts';
-
-import { checkSize } from './uploads';
 
 const PATH = '/imports/occurrences';
 
@@ -107,18 +104,15 @@ export function Occurrences() {
   const { api } = useDevice();
   const refresh = useRefresh();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
-  const { attempt, busy, problem } = useAttempt();
   const [open, setOpen] = useState<OccurrenceImport | null>(null);
 
-  async function choose() {
-    const [file] = await pickFiles();
-    if (!file) return;
-    await attempt(async () => {
-      checkSize([file], IMPORT_LIMITS.occurrenceBytes);
+  const { choose, busy, problem } = useFileChoice(
+    { limitBytes: IMPORT_LIMITS.occurrenceBytes },
+    async ([file]) => {
       setOpen(await api.upload<OccurrenceImport>(PATH, file));
       await refresh();
-    });
-  }
+    },
+  );
 
   return (
     <>

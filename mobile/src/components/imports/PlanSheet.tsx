@@ -1,14 +1,13 @@
 import { IMPORT_LIMITS, placeOfFault, type GuidePlan } from '@field-guide/core/imports';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '~/components/ui/Button';
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
-import { useAttempt } from '~/hooks/useAttempt';
 
 function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
   const { t } = useTranslation();
@@ -79,18 +78,9 @@ interface Props {
 
 export function PlanSheet({ plan, onApply, onClose }: Props) {
   const { t } = useTranslation();
-  const { attempt, busy, problem } = useAttempt();
   const isSound = plan.faultCount === 0;
   const footer = isSound && plan.changes.length > 0 && (
-    <>
-      {problem && <Notice tone="bad" message={problem} />}
-      <Button
-        variant="primary"
-        label={t('imports.guide.apply')}
-        busy={busy}
-        onPress={() => attempt(onApply)}
-      />
-    </>
+    <AttemptButton variant="primary" label={t('imports.guide.apply')} work={onApply} />
   );
   return (
     <Sheet

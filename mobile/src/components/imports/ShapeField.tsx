@@ -7,11 +7,10 @@ import { View } from 'react-native';
 import { Field } from '~/components/forms/Field';
 import { Button } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
-import { useAttempt } from '~/hooks/useAttempt';
-import { pickFiles } from '~/lib/pickFiles';
+import { useFileChoice } from '~/hooks/staff/useFileChoice';
 
 import { ShapePreview, ShapeSheet, type SentShapeFile } from './ShapeSheet';
-import { checkSize, sendFiles } from './uploads';
+import { sendFiles } from './uploads';
 
 interface Props {
   label: string;
@@ -24,19 +23,16 @@ interface Props {
 export function ShapeField({ label, purpose, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const device = useDevice();
-  const { attempt, busy, problem } = useAttempt();
   const [file, setFile] = useState<SentShapeFile | null>(null);
 
-  async function choose() {
-    const files = await pickFiles();
-    if (!files[0]) return;
-    const { name } = files[0];
-    await attempt(async () => {
-      checkSize(files, IMPORT_LIMITS.shapeBytes);
+  const { choose, busy, problem } = useFileChoice(
+    { limitBytes: IMPORT_LIMITS.shapeBytes },
+    async (files) => {
+      const [{ name }] = files;
       const path = await sendFiles(device, files);
       setFile({ name, path, ...(await device.api.get<ShapeFile>(`${path}/layers`, { purpose })) });
-    });
-  }
+    },
+  );
 
   const missing = error && !value ? t('imports.shape.needed') : error;
   return (

@@ -6,6 +6,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { ToggleField } from '~/components/forms/ToggleField';
 import { TabScreen } from '~/components/shell/TabScreen';
 import { PausedPageNotice } from '~/components/staff/PausedPageNotice';
+import { ServerData } from '~/components/staff/ServerData';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Fetched } from '~/components/ui/Fetched';
@@ -22,7 +23,7 @@ import { useReviewQueue } from './useReviewQueue';
 import { useShortcuts } from './useShortcuts';
 
 /** The queue and the open sighting: side by side on a wide screen, and by turns on a phone. */
-export function ReviewDesk() {
+function Desk() {
   const { t } = useTranslation();
   const wide = useIsWide();
   const [filters, setFilters] = useState<Filters>({ state: 'submitted' });
@@ -109,5 +110,13 @@ export function ReviewDesk() {
         )}
       </View>
     </TabScreen>
+  );
+}
+
+export function ReviewDesk() {
+  return (
+    <ServerData>
+      <Desk />
+    </ServerData>
   );
 }

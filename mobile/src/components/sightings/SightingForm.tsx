@@ -17,7 +17,7 @@ import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
-import { useDevice, useGuide } from '~/hooks/device';
+import { useDevice, useGuide, useRecord } from '~/hooks/device';
 import { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
 import {
   blankValues,
@@ -29,9 +29,10 @@ import {
 } from '~/hooks/sightings/values';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useKeptForm } from '~/hooks/useKeptForm';
+import { askToDiscard } from '~/hooks/useLeaveGuard';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { successFeedback } from '~/lib/haptics';
-import { goToTab } from '~/lib/navigation';
+import { goBack, goToTab } from '~/lib/navigation';
 import { toast } from '~/stores/toasts';
 
 import { Consent } from './Consent';
@@ -56,6 +57,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   const { attempt, busy, problem } = useAttempt();
   const [picking, setPicking] = useState(false);
   const [goal, setGoal] = useState<Goal | null>(null);
+  const isApproved = useRecord('sightings', values.id)?.record.state === 'approved';
   const problems: SightingProblems = goal ? problemsOf(values, settings, goal === 'draft') : {};
   const obstacle = Object.values(problems).find(Boolean) ?? problem;
 
@@ -79,6 +81,16 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
     if (!stored) gps.follow();
   }
 
+  const tooLate = (
+    <>
+      <Notice tone="warn" message={t('sightings.approvedMeanwhile')} />
+      <Button
+        variant="danger"
+        label={t('sync.discard')}
+        onPress={async () => (await askToDiscard()) && keeper.close().then(goBack)}
+      />
+    </>
+  );
   const footer = (
     <>
       {obstacle && <Notice tone="bad" message={obstacle} />}
@@ -106,7 +118,10 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   });
 
   return (
-    <Screen title={t(stored ? 'sightings.edit' : 'sightings.report')} footer={footer}>
+    <Screen
+      title={t(stored ? 'sightings.edit' : 'sightings.report')}
+      footer={isApproved ? tooLate : footer}
+    >
       {(isRestored || stored?.rejectReason) && (
         <Section>
           {stored?.rejectReason && (

@@ -12,20 +12,17 @@ import { ChoiceField } from '~/components/forms/ChoiceField';
 import { DateTimeField } from '~/components/forms/DateTimeField';
 import { ToggleField } from '~/components/forms/ToggleField';
 import { SightingFilterFields } from '~/components/review/SightingFilterFields';
-import { Button } from '~/components/ui/Button';
-import { Notice } from '~/components/ui/Notice';
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
 import { useToday } from '~/hooks/school/trips';
-import { useAttempt } from '~/hooks/useAttempt';
 import { saveFile } from '~/lib/saveFile';
 
 export function ExportForm() {
   const { t } = useTranslation();
   const { api } = useDevice();
   const today = useToday();
-  const { attempt, busy, problem } = useAttempt();
   const [request, setRequest] = useState<ExportRequest>({
     format: 'csv',
     precision: 'generalised',
@@ -33,26 +30,20 @@ export function ExportForm() {
   const change = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
   const { format, precision, from, to } = request;
 
-  const save = () =>
-    attempt(async () =>
-      saveFile(
-        exportFileName(request),
-        EXPORT_TYPES[format],
-        await api.download('/exports/sightings', request),
-      ),
+  const save = async () =>
+    saveFile(
+      exportFileName(request),
+      EXPORT_TYPES[format],
+      await api.download('/exports/sightings', request),
     );
 
   const footer = (
-    <>
-      {problem && <Notice tone="bad" message={problem} />}
-      <Button
-        variant="primary"
-        icon="download-outline"
-        label={t('staff.export.save')}
-        busy={busy}
-        onPress={save}
-      />
-    </>
+    <AttemptButton
+      variant="primary"
+      icon="download-outline"
+      label={t('staff.export.save')}
+      work={save}
+    />
   );
   return (
     <Screen title={t('staff.export.title')} footer={footer}>

@@ -2,15 +2,13 @@ import type { GuideContent } from '@field-guide/core';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '~/components/ui/Button';
+import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Icon } from '~/components/ui/Icon';
-import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { ListHeading, Section } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
-import { useAttempt } from '~/hooks/useAttempt';
 import { useRefresh } from '~/hooks/useServerData';
 
 /** What a new server needs before a class can use it. It goes once that is done. */
@@ -18,8 +16,7 @@ export function FirstDay({ guide }: { guide: GuideContent }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  const { attempt, busy, problem } = useAttempt();
-  const loadStarter = () => attempt(() => api.run('/imports/starter').then(refresh));
+  const loadStarter = () => api.run('/imports/starter').then(refresh);
   const published = (item: { published: boolean }) => item.published;
   const steps = [
     { name: 'species', done: guide.species.length > 0, to: '/staff/species/new' },
@@ -34,13 +31,7 @@ export function FirstDay({ guide }: { guide: GuideContent }) {
       {guide.species.length === 0 && (
         <Section>
           <Text color="body">{t('staff.firstDay.starterHint')}</Text>
-          <Button
-            variant="primary"
-            label={t('staff.firstDay.starter')}
-            busy={busy}
-            onPress={loadStarter}
-          />
-          {problem && <Notice tone="bad" message={problem} />}
+          <AttemptButton variant="primary" label={t('staff.firstDay.starter')} work={loadStarter} />
         </Section>
       )}
       {steps.map(({ name, done, to }) => (

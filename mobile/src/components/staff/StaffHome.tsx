@@ -6,8 +6,9 @@ import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
 
 import { FirstDay } from './FirstDay';
+import { GuideScreen } from './GuideScreen';
 
-export function StaffHome({ guide }: { guide: GuideContent }) {
+function Tools({ guide }: { guide: GuideContent }) {
   const { t } = useTranslation();
   const counted = (all: { published: boolean }[]) =>
     t('staff.hub.counted', {
@@ -48,4 +49,9 @@ export function StaffHome({ guide }: { guide: GuideContent }) {
       <Row icon="people-outline" {...tool('people')} />
     </>
   );
+}
+
+export function StaffHome() {
+  const { t } = useTranslation();
+  return <GuideScreen title={t('staff.title')}>{(guide) => <Tools guide={guide} />}</GuideScreen>;
 }

@@ -22,6 +22,7 @@ export default {
   saved: { submitted: 'Sighting saved', draft: 'Draft saved' },
   restored: 'This is the report that you left unfinished, from {{time}}.',
   rejected: 'Rejected: {{reason}}\nEdit it and submit it again.',
+  approvedMeanwhile: 'This sighting has been approved since, so your change cannot be sent.',
   unsent: 'Your change, not sent: {{heading}}',
   outsideRange: "This point is outside the species' range.",
   deleteTitle: 'Delete this sighting?',

@@ -11,7 +11,7 @@ const store = createStore('field-guide-files', 'files');
 const objectUrls = new Map<string, string>();
 
 const blobOf = (name: string, content: Blob | string | Uint8Array) =>
-  new Blob([content as BlobPart], { type: mediaTypeOf(name) });
+  content instanceof Blob ? content : new Blob([content as BlobPart], { type: mediaTypeOf(name) });
 
 const read = (name: string) => get<Blob | string>(name, store);
 

@@ -14,6 +14,7 @@ import { Text } from '~/components/ui/Text';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
+import { StoredInRoute } from '../editing/Stored';
 import { AcreageNotice } from './AcreageNotice';
 
 function PlaceNameClips({ areaId }: { areaId: string }) {
@@ -37,7 +38,7 @@ function PlaceNameClips({ areaId }: { areaId: string }) {
   );
 }
 
-export function AreaEditor({ stored }: { stored: Area | undefined }) {
+function AreaForm({ stored }: { stored: Area | undefined }) {
   const { t } = useTranslation();
   const { form, control, state } = useContentForm('areas', stored, {});
   const { field: shape, fieldState } = useController({ control, name: 'polygon' });
@@ -96,4 +97,8 @@ export function AreaEditor({ stored }: { stored: Area | undefined }) {
       </Section>
     </EditorScreen>
   );
+}
+
+export function AreaEditor() {
+  return <StoredInRoute kind="areas">{(stored) => <AreaForm stored={stored} />}</StoredInRoute>;
 }

@@ -11,12 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormNumber, FormText } from '~/components/forms/bound';
 import { Field } from '~/components/forms/Field';
-import { checkSize } from '~/components/imports/uploads';
 import { Button } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
 import { useContentForm } from '~/hooks/staff/useContentForm';
-import { useAttempt } from '~/hooks/useAttempt';
-import { pickFiles } from '~/lib/pickFiles';
+import { useFileChoice } from '~/hooks/staff/useFileChoice';
 
 import { EditorSheet } from './EditorSheet';
 
@@ -32,18 +30,15 @@ interface FileFieldProps {
 function FileField({ isImage, url, error, onChange }: FileFieldProps) {
   const { t } = useTranslation();
   const { api } = useDevice();
-  const { attempt, busy, problem } = useAttempt();
   const [name, setName] = useState<string>();
 
-  async function choose() {
-    const [file] = await pickFiles({ type: isImage ? 'image/*' : 'audio/*' });
-    if (!file) return;
-    await attempt(async () => {
-      checkSize([file], LIMITS.uploadBytes);
+  const { choose, busy, problem } = useFileChoice(
+    { type: isImage ? 'image/*' : 'audio/*', limitBytes: LIMITS.uploadBytes },
+    async ([file]) => {
       onChange((await api.upload<Upload>('/media', file)).url);
       setName(file.name);
-    });
-  }
+    },
+  );
 
   const formats = t(isImage ? 'staff.media.images' : 'staff.media.audio', { limit: MEGABYTES });
   return (

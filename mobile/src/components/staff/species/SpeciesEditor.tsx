@@ -14,6 +14,7 @@ import { Sheet } from '~/components/ui/Sheet';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
+import { StoredInRoute } from '../editing/Stored';
 import { NoteRows } from './NoteRows';
 import { Account, Names, Publishing, Range } from './SpeciesFields';
 
@@ -67,7 +68,7 @@ function Preview({ id, unsaved, onClose }: { id: string; unsaved: boolean; onClo
   );
 }
 
-export function SpeciesEditor({ stored }: { stored: Species | undefined }) {
+function SpeciesForm({ stored }: { stored: Species | undefined }) {
   const { t } = useTranslation();
   const [previewing, setPreviewing] = useState(false);
   const { control, state } = useContentForm('species', stored, { conservationStatus: 'NE' });
@@ -98,5 +99,11 @@ export function SpeciesEditor({ stored }: { stored: Species | undefined }) {
         <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />
       )}
     </EditorScreen>
+  );
+}
+
+export function SpeciesEditor() {
+  return (
+    <StoredInRoute kind="species">{(stored) => <SpeciesForm stored={stored} />}</StoredInRoute>
   );
 }

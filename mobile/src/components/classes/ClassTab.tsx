@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldReadiness } from '~/components/guide/FieldReadiness';
+import { TabScreen } from '~/components/shell/TabScreen';
+import { ServerData } from '~/components/staff/ServerData';
 import { Section } from '~/components/ui/Section';
 import { Segments } from '~/components/ui/Segments';
 import { Text } from '~/components/ui/Text';
@@ -17,7 +19,7 @@ import { Trips } from './Trips';
 
 const VIEWS = ['plan', 'roster', 'feed'] as const;
 
-export function ClassPage() {
+function ClassPage() {
   const { t } = useTranslation();
   const schoolClass = useCurrentClass();
   const [view, setView] = useState<(typeof VIEWS)[number]>('plan');
@@ -54,5 +56,16 @@ export function ClassPage() {
       {view === 'roster' && <Roster classId={schoolClass.id} />}
       {view === 'feed' && <ClassFeed classId={schoolClass.id} />}
     </>
+  );
+}
+
+export function ClassTab() {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.class')}>
+      <ServerData>
+        <ClassPage />
+      </ServerData>
+    </TabScreen>
   );
 }

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '~/components/ui/Screen';
+
+import { GuideExport, GuideImport } from './GuideFiles';
+import { Occurrences } from './Occurrences';
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('imports.title')}>
+      <GuideImport />
+      <GuideExport />
+      <Occurrences />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+// The screens of teachers and reviewers. On the web they are one download, which students skip.
+export { ClassTab } from '../classes/ClassTab';
+export { ImportScreen } from '../imports/ImportScreen';
+export { ReviewDesk } from '../review/ReviewDesk';
+export { Activities } from './Activities';
+export { AreaEditor } from './areas/AreaEditor';
+export { AreaList } from './areas/AreaList';
+export { BaseLayers } from './BaseLayers';
+export { ExportForm } from './ExportForm';
+export { People } from './people/People';
+export { SpeciesDesk } from './species/SpeciesDesk';
+export { SpeciesEditor } from './species/SpeciesEditor';
+export { StaffHome } from './StaffHome';
+export { StaffStack } from './StaffStack';
