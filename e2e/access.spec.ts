@@ -73,26 +73,66 @@ async function checkTargets(page: Page) {
   expect(small, `targets on ${page.url()}`).toEqual([]);
 }
 
+/** No word is broken across lines, and no text is cut off by its own box. */
+async function checkText(page: Page) {
+  const spoiled = await page.evaluate(() => {
+    const found: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const [node, box] = [walker.currentNode as Text, walker.currentNode.parentElement!];
+      if (!box.checkVisibility({ visibilityProperty: true }) || box.closest('svg')) continue;
+      if (box.clientWidth > 0 && box.scrollWidth > box.clientWidth + 1) found.push(node.data);
+      for (const { 0: word, index } of node.data.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) found.push(word);
+      }
+    }
+    return found;
+  });
+  expect(spoiled, `text on ${page.url()}`).toEqual([]);
+}
+
 async function check(page: Page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await checkAccess(page);
   await checkTargets(page);
+  await checkText(page);
 }
 
+// The two extremes. The other browser tests use an ordinary phone.
+const DEVICES = [
+  {
+    name: 'a wide screen',
+    viewport: { width: 1280, height: 800 },
+    colorScheme: 'light',
+    textSize: 'Normal',
+  },
+  {
+    name: 'a small phone',
+    viewport: { width: 360, height: 640 },
+    colorScheme: 'dark',
+    textSize: 'Largest',
+  },
+] as const;
+
 for (const [role, walks] of Object.entries(WALKS)) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    test(`every screen of a ${role} passes axe-core and has large targets, in ${colorScheme}`, async ({
+  for (const { name: device, textSize, ...options } of DEVICES) {
+    test(`every screen of a ${role} passes axe-core, with large targets and whole text, on ${device}`, async ({
       newDevice,
     }) => {
       test.slow();
-      const page = await newDevice({ colorScheme, reducedMotion: 'reduce' });
+      const page = await newDevice({ ...options, reducedMotion: 'reduce' });
       await page.goto('/app/');
       await expect(button(page, `Try as a ${role}`)).toBeVisible();
       await check(page);
       await button(page, `Try as a ${role}`).click();
       await expect(syncBadge(page)).toHaveText(/Synced/);
       await expect(button(page, /^Brook Trout/)).toBeVisible();
+      await button(page, 'Settings').click();
+      await page.getByRole('radio', { name: textSize }).click();
 
       for (const [path, ...taps] of walks) {
         await page.goto(`/app${path}`);

@@ -11,3 +11,8 @@ textarea::placeholder {
 .masked {
   -webkit-text-security: disc;
 }
+
+/* A field of several lines grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -14,6 +14,10 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const field = (page: Page, name: string | RegExp) =>
   page.getByRole('textbox', { name, exact: true });
 
+/** Presses the button of that name in the question that is being asked. */
+export const answer = (page: Page, name: string) =>
+  page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export const syncBadge = (page: Page) => page.getByRole('button', { name: /^Sync: / });

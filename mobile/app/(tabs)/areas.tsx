@@ -6,7 +6,7 @@ import { TabScreen } from '~/components/shell/TabScreen';
 export default function AreasTab() {
   const { t } = useTranslation();
   return (
-    <TabScreen title={t('common.tabs.areas')}>
+    <TabScreen title={t('common.tabs.areas')} width="twoColumns">
       <AreasPage />
     </TabScreen>
   );

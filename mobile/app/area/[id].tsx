@@ -12,7 +12,7 @@ export default function AreaScreen() {
   const isTeacher = useUser()?.role === 'teacher';
   if (!area) return <NotFound />;
   return (
-    <Screen title={area.name} footer={isTeacher && <AdoptButton areaId={id} />}>
+    <Screen title={area.name} width="twoColumns" footer={isTeacher && <AdoptButton areaId={id} />}>
       <AreaPage area={area} />
     </Screen>
   );

@@ -7,14 +7,12 @@ import { IconButton } from '~/components/ui/IconButton';
 import { NotFound } from '~/components/ui/NotFound';
 import { Screen } from '~/components/ui/Screen';
 import { useGuide, useUser } from '~/hooks/device';
-import { useIsWide } from '~/theme/theme';
 
 export default function SpeciesScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { speciesById, mediaBySpecies, notesBySpecies } = useGuide((guide) => guide);
   const isReviewer = useUser()?.role === 'reviewer';
-  const wide = useIsWide();
   const species = speciesById.get(id);
   if (!species) return <NotFound />;
 
@@ -23,25 +21,18 @@ export default function SpeciesScreen() {
   return (
     <Screen
       title={species.commonName}
-      wide={wide}
+      width="twoColumns"
       actions={
-        isReviewer && <IconButton icon="pencil-outline" label={t('common.edit')} onPress={edit} />
+        isReviewer && <IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />
       }
       footer={
-        <Button
-          variant="primary"
-          icon="add"
-          className="w-full max-w-md self-center"
-          label={t('sightings.report')}
-          onPress={report}
-        />
+        <Button variant="primary" icon="add" label={t('sightings.report')} onPress={report} />
       }
     >
       <SpeciesPage
         species={species}
         media={mediaBySpecies.get(id)}
         notes={notesBySpecies.get(id)}
-        twoColumns={wide}
       />
     </Screen>
   );

@@ -17,14 +17,21 @@ export function useFetch<Data>(path: string, filters?: Filters) {
   });
 }
 
-export function usePages<Item>(path: string, filters?: Filters) {
+export function usePages<Item>(
+  path: string,
+  filters?: Filters,
+  order?: (a: Item, b: Item) => number,
+) {
   const { api } = useDevice();
   return useInfiniteQuery({
     queryKey: [path, filters, 'pages'],
     queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...filters, after: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next ?? undefined,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: ({ pages }) => {
+      const items = pages.flatMap((page) => page.items);
+      return order ? items.sort(order) : items;
+    },
     subscribed: useIsFocused(),
   });
 }

@@ -9,15 +9,17 @@ export type ColorName = keyof typeof tokens.colors;
 export interface Theme {
   dark: boolean;
   textScale: number;
+  /** Large text on a small phone, where things that sit side by side have to stack. */
+  cramped: boolean;
   colors: Record<ColorName, string>;
 }
 
-export function makeTheme(dark: boolean, textScale: number): Theme {
+export function makeTheme(dark: boolean, textScale: number, cramped: boolean): Theme {
   const colors = Object.entries(tokens.colors).map(([name, pair]) => [name, pair[dark ? 1 : 0]]);
-  return { dark, textScale, colors: Object.fromEntries(colors) };
+  return { dark, textScale, cramped, colors: Object.fromEntries(colors) };
 }
 
-export const ThemeContext = createContext(makeTheme(false, 1));
+export const ThemeContext = createContext(makeTheme(false, 1, false));
 
 /** For the few places that take a colour as a value: SVG, icons and native controls. */
 export function useTheme(): Theme {

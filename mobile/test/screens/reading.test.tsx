@@ -81,12 +81,12 @@ test('the overviews set tracks by size and species by climate level', async () =
   await openAsStudent('/');
   await press('All tracks');
   expect((await screen.findAllByText(/ mm /)).map(({ props }) => props.children)).toEqual([
-    '35 mm (1.4 in)',
-    '130 mm (5.1 in)',
+    '35 mm (1.4\u00A0in)',
+    '130 mm (5.1\u00A0in)',
   ]);
   await press('Back');
   await press('Climate');
-  await press('Mammals, Low: 2', 'radio');
+  await press('Mammals · Low sensitivity: 2', 'radio');
   await see('Moose');
 });
 

@@ -32,7 +32,7 @@ interface RowProps {
 function TallyRow({ species, tally, onChange }: RowProps) {
   // What was typed shows until it is saved, and stays if it is not a tally.
   const [typed, setTyped] = useState<string | null>(null);
-  const hasRoom = useTheme().textScale === 1;
+  const { cramped } = useTheme();
   const isTally = (text: string) => /^\d*$/.test(text) && Number(text) <= LIMITS.tallyMax;
 
   async function change(text: string) {
@@ -46,7 +46,7 @@ function TallyRow({ species, tally, onChange }: RowProps) {
   const isWrong = typed !== null && !isTally(typed);
   return (
     <Row
-      leading={hasRoom && <SpeciesThumbnail speciesId={species.id} />}
+      leading={!cramped && <SpeciesThumbnail speciesId={species.id} />}
       title={species.commonName}
       detail={isWrong ? t('activities.tally.wrong', { most: LIMITS.tallyMax }) : undefined}
       actions={

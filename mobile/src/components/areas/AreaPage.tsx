@@ -7,6 +7,7 @@ import { FieldMap } from '~/components/map/FieldMap';
 import { Credit } from '~/components/species/Credit';
 import { NativeName } from '~/components/species/NativeName';
 import { SpeciesRow } from '~/components/species/SpeciesRow';
+import { Columns } from '~/components/ui/Columns';
 import { ListHeading, Section } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
@@ -22,24 +23,26 @@ export function AreaPage({ area }: { area: GuideArea }) {
   const clips = mediaByArea.get(area.id) ?? [];
   const seen = species.filter(({ id }) => area.speciesSeen.includes(id));
   const transcript = [area.nameSalish, area.translation].filter(Boolean).join(' – ');
-  return (
+  const about = (
+    <Section>
+      <View className="flex-row flex-wrap gap-2">
+        <Tag label={t('areas.acres', { acres: area.acres })} />
+        {adopters.map(({ record: { id, name } }) => (
+          <Tag key={id} tone="good" icon="leaf-outline" label={t('areas.adoptedBy', { name })} />
+        ))}
+      </View>
+      {area.description ? <Text color="body">{area.description}</Text> : null}
+      <FieldMap
+        title={area.name}
+        summary={t('areas.summary', { name: area.name })}
+        fit={boundsOf(area.polygon)}
+        areas={[area]}
+        here={fix}
+      />
+    </Section>
+  );
+  const nameAndSpecies = (
     <>
-      <Section>
-        <View className="flex-row flex-wrap gap-2">
-          <Tag label={t('areas.acres', { acres: area.acres })} />
-          {adopters.map(({ record: { id, name } }) => (
-            <Tag key={id} tone="good" icon="leaf-outline" label={t('areas.adoptedBy', { name })} />
-          ))}
-        </View>
-        {area.description ? <Text color="body">{area.description}</Text> : null}
-        <FieldMap
-          title={area.name}
-          summary={t('areas.summary', { name: area.name })}
-          fit={boundsOf(area.polygon)}
-          areas={[area]}
-          here={fix}
-        />
-      </Section>
       <Section title={t('areas.placeName')}>
         <ClipButton label={t('areas.playName')} files={clips.map(({ file }) => file)}>
           <Credit of={clips[0]} />
@@ -63,4 +66,5 @@ export function AreaPage({ area }: { area: GuideArea }) {
       )}
     </>
   );
+  return <Columns first={about} second={nameAndSpecies} />;
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldMap } from '~/components/map/FieldMap';
 import { PretendPosition } from '~/components/map/PretendPosition';
 import { Button } from '~/components/ui/Button';
+import { Columns } from '~/components/ui/Columns';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
@@ -43,38 +44,36 @@ export function AreasPage() {
     return Boolean(area);
   }
 
-  return (
-    <>
-      <Section>
-        {around && (
-          <Notice
-            tone="good"
-            icon="location"
-            message={t('areas.youAreIn', { name: around.name })}
-          />
-        )}
-        <FieldMap
-          title={t('areas.map')}
-          summary={t('areas.mapSummary')}
-          fit={boundsOf({
-            type: 'MultiPolygon',
-            coordinates: areas.flatMap(({ polygon }) => polygonsOf(polygon)),
-          })}
-          areas={areas}
-          here={fix}
-          onTap={(point, reach) => open(areaNear(areas, point, reach))}
+  const map = (
+    <Section>
+      {around && (
+        <Notice tone="good" icon="location" message={t('areas.youAreIn', { name: around.name })} />
+      )}
+      <FieldMap
+        title={t('areas.map')}
+        summary={t('areas.mapSummary')}
+        fit={boundsOf({
+          type: 'MultiPolygon',
+          coordinates: areas.flatMap(({ polygon }) => polygonsOf(polygon)),
+        })}
+        areas={areas}
+        here={fix}
+        onTap={(point, reach) => open(areaNear(areas, point, reach))}
+      />
+      {permission === 'undetermined' && (
+        <Button
+          pill
+          className="self-start"
+          icon="locate-outline"
+          label={t('areas.showMe')}
+          onPress={request}
         />
-        {permission === 'undetermined' && (
-          <Button
-            pill
-            className="self-start"
-            icon="locate-outline"
-            label={t('areas.showMe')}
-            onPress={request}
-          />
-        )}
-        <PretendPosition />
-      </Section>
+      )}
+      <PretendPosition />
+    </Section>
+  );
+  const list = (
+    <>
       <ListHeading title={t('areas.total', { acres: totalAcres(areas) })} />
       {areas.map((area) => (
         <Row
@@ -86,4 +85,5 @@ export function AreasPage() {
       ))}
     </>
   );
+  return <Columns first={map} second={list} />;
 }

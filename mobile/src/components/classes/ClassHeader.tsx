@@ -29,7 +29,7 @@ export function ClassHeader({ schoolClass }: { schoolClass: SchoolClass }) {
         onPress={() => setOpen('classes')}
         actions={
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             color="muted"
             label={t('classes.rename')}
             onPress={() => setOpen('name')}

@@ -9,12 +9,14 @@ import { useDevice } from '~/hooks/device';
 import { usePages, useRefresh } from '~/hooks/useServerData';
 import { askThen } from '~/stores/questions';
 
+const byName = (a: Pupil, b: Pupil) => a.displayName.localeCompare(b.displayName);
+
 export function Roster({ classId }: { classId: string }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
   const path = `/classes/${classId}/roster`;
-  const pupils = usePages<Pupil>(path);
+  const pupils = usePages(path, undefined, byName);
 
   const remove = (id: string, name: string) =>
     askThen(

@@ -35,7 +35,7 @@ function TripRow({ trip }: { trip: Trip }) {
       records.remove('trips', trip.id),
     );
   const actions = {
-    running: <Button pill label={t('classes.trips.end')} onPress={end} />,
+    running: <Button pill className="mr-2" label={t('classes.trips.end')} onPress={end} />,
     planned: <IconButton icon="trash-outline" label={cancelLabel} onPress={callOff} />,
     ended: undefined,
   };

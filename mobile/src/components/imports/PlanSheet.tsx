@@ -55,7 +55,7 @@ function Changes({ plan: { changes, unchanged, ignored } }: { plan: GuidePlan })
           key={index}
           title={name}
           detail={[t(`imports.guide.kinds.${kind}`), fields.join(', ')].filter(Boolean).join(': ')}
-          trailing={
+          tags={
             <Tag
               tone={action === 'add' ? 'good' : 'warn'}
               label={t(`imports.guide.action.${action}`)}

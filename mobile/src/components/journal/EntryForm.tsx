@@ -146,7 +146,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
         />
         <TextField
           multiline
-          className="h-52"
+          className="min-h-52"
           label={t('journal.body')}
           hint={t('journal.length', {
             length: values.body.length,

@@ -26,7 +26,7 @@ function EntryRow({ view }: { view: RecordView<'journal-entries'> }) {
   return (
     <Row
       title={title}
-      trailing={view.sync === 'synced' ? undefined : <SyncTag view={view} />}
+      tags={view.sync === 'synced' ? undefined : <SyncTag view={view} />}
       onPress={() => router.push(`/entry/${id}`)}
     >
       {body ? (

@@ -18,12 +18,14 @@ interface Props {
   sighting: CreditedSighting;
   /** For a species that is not in this device's guide. */
   species?: GuideSpecies;
+  /** False in a list whose sightings are all in one state. */
+  showState?: boolean;
   selected?: boolean;
   onPress: () => void;
 }
 
 /** Someone else's sighting, as a teacher or a reviewer lists it. */
-export function CreditedRow({ sighting, species, selected, onPress }: Props) {
+export function CreditedRow({ sighting, species, showState = true, selected, onPress }: Props) {
   const { t } = useTranslation();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
@@ -33,11 +35,11 @@ export function CreditedRow({ sighting, species, selected, onPress }: Props) {
       leading={<SpeciesThumbnail speciesId={sighting.speciesId} />}
       title={t('sightings.heading', { name, n: sighting.count })}
       detail={spellObserver(sighting.byline)}
-      trailing={
+      tags={
         sighting.withdrawnAt ? (
           <Tag label={t('review.takenDown')} />
         ) : (
-          <StateTag state={sighting.state} />
+          showState && <StateTag state={sighting.state} />
         )
       }
       selected={selected}

@@ -31,8 +31,7 @@ function Desk() {
   const { query, open, setOpenId, step, record } = useReviewQueue(filters, wide);
   // An unpublished species has a public line too, so the device's own guide is not enough.
   const drafts = useDraftGuide();
-  const speciesById = new Map(drafts.data?.species.map((species) => [species.id, species]));
-  const speciesOf = (id: string | null) => speciesById.get(id ?? '');
+  const speciesOf = (id: string | null) => drafts.data?.speciesById.get(id ?? '');
   const hasKeys = wide && Platform.OS === 'web';
   useShortcuts(hasKeys && keysOn, { j: () => step(1), k: () => step(-1) });
 
@@ -57,6 +56,7 @@ function Desk() {
                   key={sighting.id}
                   sighting={sighting}
                   species={speciesOf(sighting.speciesId)}
+                  showState={false}
                   selected={sighting.id === open?.id}
                   onPress={() => setOpenId(sighting.id)}
                 />
@@ -93,7 +93,7 @@ function Desk() {
   );
 
   return (
-    <TabScreen title={t('common.tabs.review')} scroll={false} wide={wide}>
+    <TabScreen title={t('common.tabs.review')} scroll={false} width="whole">
       <View className="flex-1 flex-row">
         {(wide || !open) && list}
         {open && drafts.data && (

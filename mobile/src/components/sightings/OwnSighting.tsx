@@ -47,7 +47,7 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
         leading={<SpeciesThumbnail speciesId={record.speciesId} />}
         title={headingOf(record)}
         detail={t(`sightings.public.${standing}`)}
-        trailing={<StateTags view={view} />}
+        tags={<StateTags view={view} />}
       />
       {(view.sync === 'failed' || record.rejectReason) && (
         <Section>

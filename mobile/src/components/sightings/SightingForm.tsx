@@ -13,6 +13,7 @@ import { usePhotoPicker } from '~/components/photos/usePhotoPicker';
 import { SpeciesPicker } from '~/components/species/SpeciesPicker';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { Button } from '~/components/ui/Button';
+import { Columns } from '~/components/ui/Columns';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
@@ -117,11 +118,8 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
     time: spellDateTime(values.observedAt, settings.timeZone),
   });
 
-  return (
-    <Screen
-      title={t(stored ? 'sightings.edit' : 'sightings.report')}
-      footer={isApproved ? tooLate : footer}
-    >
+  const whatAndWhen = (
+    <>
       {(isRestored || stored?.rejectReason) && (
         <Section>
           {stored?.rejectReason && (
@@ -150,16 +148,6 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
             onChange={(count) => keeper.change({ count })}
           />
         </Field>
-        <PhotoField
-          label={t('sightings.photos.label', { most: photos.most })}
-          urls={values.photoUrls}
-          picker={photos}
-        />
-      </Section>
-      <Section>
-        <PlaceField values={values} gps={gps} error={problems.place} />
-      </Section>
-      <Section>
         <DateTimeField
           withTime
           label={t('sightings.when')}
@@ -167,6 +155,20 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
           error={problems.observedAt}
           onChange={(reading) => keeper.change({ reading })}
         />
+        <PhotoField
+          label={t('sightings.photos.label', { most: photos.most })}
+          urls={values.photoUrls}
+          picker={photos}
+        />
+      </Section>
+    </>
+  );
+  const where = (
+    <>
+      <Section>
+        <PlaceField values={values} gps={gps} error={problems.place} />
+      </Section>
+      <Section>
         <TextField
           multiline
           label={t('sightings.note')}
@@ -179,6 +181,16 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
       <Section>
         <Consent values={values} onChange={(publicConsent) => keeper.change({ publicConsent })} />
       </Section>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(stored ? 'sightings.edit' : 'sightings.report')}
+      width="twoColumns"
+      footer={isApproved ? tooLate : footer}
+    >
+      <Columns first={whatAndWhen} second={where} />
       {picking && (
         <SpeciesPicker
           noneLabel={t('common.unknownSpecies')}

@@ -1,7 +1,6 @@
 import { spellDateTime } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { SyncTag } from '~/components/sync/SyncTag';
@@ -16,10 +15,10 @@ import { StateTag } from './StateTag';
 
 export function StateTags({ view }: { view: RecordView<'sightings'> }) {
   return (
-    <View className="items-end gap-1">
+    <>
       <StateTag state={view.record.state} />
       <SyncTag view={view} />
-    </View>
+    </>
   );
 }
 
@@ -35,7 +34,7 @@ export function SightingRow({ view }: { view: RecordView<'sightings'> }) {
         leading={<SpeciesThumbnail speciesId={record.speciesId} />}
         title={t('sightings.heading', { name: nameOf(record.speciesId), n: record.count })}
         detail={spellDateTime(record.observedAt, timeZone)}
-        trailing={<StateTags view={view} />}
+        tags={<StateTags view={view} />}
         onPress={() => router.push(`/sighting/${record.id}`)}
       >
         {reason ? (

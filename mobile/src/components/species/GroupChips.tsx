@@ -21,7 +21,7 @@ export function GroupChips({ matches, group, onChange }: Props) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4"
-      contentContainerClassName="grow gap-1.5 px-4"
+      contentContainerClassName="grow gap-1 px-4"
     >
       {GROUPS.map((each) => (
         <Chip

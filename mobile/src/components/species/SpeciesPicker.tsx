@@ -72,7 +72,12 @@ export function SpeciesPicker({ noneLabel, onPick, onClose }: Props) {
         matches={matches.filter(({ species }) => !group || species.group === group)}
         grouped={!query.trim()}
         header={header}
-        empty={<EmptyState icon="search-outline" title={t('species.noMatch')} />}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t(all.length > 0 ? 'species.noMatch' : 'species.none')}
+          />
+        }
         onPress={pick}
       />
     </Sheet>

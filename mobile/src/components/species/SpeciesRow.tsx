@@ -14,9 +14,10 @@ import { StatusBadge } from './StatusBadge';
 interface Props extends Partial<SpeciesMatch> {
   species: GuideSpecies;
   onPress: (speciesId: string) => void;
+  className?: string;
 }
 
-export function SpeciesRow({ species, kind = 'commonName', name, onPress }: Props) {
+export function SpeciesRow({ species, kind = 'commonName', name, onPress, className }: Props) {
   const { t } = useTranslation();
   const nativeNames = [species.nameSalish, species.nameKootenai].filter(Boolean).join(' · ');
   const Matched = kind === 'nameSalish' || kind === 'nameKootenai' ? NativeName : Text;
@@ -31,6 +32,7 @@ export function SpeciesRow({ species, kind = 'commonName', name, onPress }: Prop
         </View>
       }
       onPress={() => onPress(species.id)}
+      className={className}
     >
       <Text size="sm" color="body" className="italic">
         {species.scientificName}

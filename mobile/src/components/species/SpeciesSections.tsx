@@ -12,6 +12,7 @@ import { ClipButton } from '~/components/audio/ClipButton';
 import { Section } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
+import { useTheme } from '~/theme/theme';
 
 import { ClimateMeter } from './ClimateMeter';
 import { Credit } from './Credit';
@@ -25,6 +26,7 @@ interface About {
 
 export function Names({ species, media }: About & { media: GuideMedia[] }) {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   return (
     <Section>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -42,7 +44,7 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
               key={nation}
               label={t(`common.nation.${nation}`)}
               files={clip ? [clip.file] : []}
-              className="shrink grow basis-40"
+              className={`shrink grow ${cramped ? 'basis-full' : 'basis-40'}`}
             >
               {species[kind] ? (
                 <NativeName size="lg">{species[kind]}</NativeName>

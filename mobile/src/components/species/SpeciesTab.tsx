@@ -14,6 +14,7 @@ import { SearchField } from '~/components/ui/SearchField';
 import { useDevice, useGuide, useOnline, useUser } from '~/hooks/device';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { openSpecies } from '~/lib/navigation';
+import { useIsWide } from '~/theme/theme';
 
 import { FilterSheet, NO_FILTERS, passesFilters } from './FilterSheet';
 import { GroupChips } from './GroupChips';
@@ -73,6 +74,7 @@ function Overviews() {
 export function SpeciesTab() {
   const { t } = useTranslation();
   const all = useGuide((guide) => guide.species);
+  const wide = useIsWide();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<Group | null>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -114,7 +116,12 @@ export function SpeciesTab() {
   );
 
   return (
-    <TabScreen title={t('common.tabs.species')} scroll={false} footer={all.length > 0 && footer}>
+    <TabScreen
+      title={t('common.tabs.species')}
+      width="twoColumns"
+      scroll={false}
+      footer={all.length > 0 && footer}
+    >
       <DownloadBanner />
       {all.length === 0 ? (
         <NoSpecies />
@@ -122,6 +129,7 @@ export function SpeciesTab() {
         <SpeciesList
           matches={listed}
           grouped={!query.trim()}
+          columns={wide ? 2 : 1}
           header={query || group ? null : <Overviews />}
           empty={noMatch}
           roomBelow={ADD_BUTTON_CLEARANCE}

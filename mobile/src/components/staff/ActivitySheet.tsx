@@ -25,7 +25,6 @@ export function ActivitySheet({ stored, onClose }: { stored: Activity; onClose: 
         <FormLines
           control={control}
           name="items"
-          className="h-56"
           label={t('staff.activities.items')}
           hint={t('staff.activities.itemsHint')}
         />

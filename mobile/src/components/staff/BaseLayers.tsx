@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '~/components/ui/Section';
+import { Text } from '~/components/ui/Text';
+
 import { BaseLayerSheet } from './BaseLayerSheet';
 import { ContentRows } from './editing/ContentRows';
 import { GuideScreen } from './GuideScreen';
@@ -8,17 +11,22 @@ export function BaseLayers() {
   const { t } = useTranslation();
   return (
     <GuideScreen title={t('staff.layers.title')}>
-      {(guide) => (
-        <ContentRows
-          kind="map-layers"
-          rows={guide['map-layers'].map(({ id, name, kind }) => ({
-            id,
-            title: name,
-            detail: t(`staff.layers.kinds.${kind}`),
-          }))}
-          addLabel={t('staff.layers.add')}
-          editor={(stored, close) => <BaseLayerSheet stored={stored} onClose={close} />}
-        />
+      {({ layers }) => (
+        <>
+          <Section>
+            <Text color="body">{t('staff.layers.hint')}</Text>
+          </Section>
+          <ContentRows
+            kind="map-layers"
+            rows={layers.map(({ id, name, kind }) => ({
+              id,
+              title: name,
+              detail: t(`staff.layers.kinds.${kind}`),
+            }))}
+            addLabel={t('staff.layers.add')}
+            editor={(stored, close) => <BaseLayerSheet stored={stored} onClose={close} />}
+          />
+        </>
       )}
     </GuideScreen>
   );

@@ -1,4 +1,3 @@
-import type { GuideContent } from '@field-guide/core';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,11 @@ import { Row } from '~/components/ui/Row';
 import { ListHeading, Section } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
-import { useDevice } from '~/hooks/device';
+import { useDevice, type Guide } from '~/hooks/device';
 import { useRefresh } from '~/hooks/useServerData';
 
 /** What a new server needs before a class can use it. It goes once that is done. */
-export function FirstDay({ guide }: { guide: GuideContent }) {
+export function FirstDay({ guide }: { guide: Guide }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
@@ -45,7 +44,7 @@ export function FirstDay({ guide }: { guide: GuideContent }) {
             />
           }
           title={t(`staff.firstDay.${name}`)}
-          trailing={done ? <Tag tone="good" label={t('common.done')} /> : undefined}
+          tags={done ? <Tag tone="good" label={t('common.done')} /> : undefined}
           onPress={done ? undefined : () => router.push(to)}
         />
       ))}

@@ -1,8 +1,8 @@
-import type { GuideContent } from '@field-guide/core';
 import type { ReactNode } from 'react';
 
 import { Fetched } from '~/components/ui/Fetched';
 import { Screen } from '~/components/ui/Screen';
+import type { Guide } from '~/hooks/device';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 /** A screen that shows some of the guide, unpublished parts included. */
@@ -11,7 +11,7 @@ export function GuideScreen({
   children,
 }: {
   title: string;
-  children: (guide: GuideContent) => ReactNode;
+  children: (guide: Guide) => ReactNode;
 }) {
   return (
     <Screen title={title}>

@@ -1,14 +1,14 @@
-import type { GuideContent } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
+import type { Guide } from '~/hooks/device';
 
 import { FirstDay } from './FirstDay';
 import { GuideScreen } from './GuideScreen';
 
-function Tools({ guide }: { guide: GuideContent }) {
+function Tools({ guide }: { guide: Guide }) {
   const { t } = useTranslation();
   const counted = (all: { published: boolean }[]) =>
     t('staff.hub.counted', {

@@ -45,7 +45,7 @@ function WaitingRow({ view }: { view: RecordView }) {
       <Row
         title={title}
         detail={sync === 'failed' ? undefined : [why, when].filter(Boolean).join(' ')}
-        trailing={<SyncTag view={view} />}
+        tags={<SyncTag view={view} />}
         onPress={screen ? () => router.push(screen) : undefined}
       />
       {sync === 'failed' && (

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { pressOnSpace } from '~/lib/spaceKey';
+import { useTheme } from '~/theme/theme';
 
 import type { Action } from './Button';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ interface Props extends Omit<Action, 'icon'> {
 }
 
 export function Chip({ label, count, selected, onPress, role = 'checkbox' }: Props) {
+  const { cramped } = useTheme();
   const ink = selected ? 'on-fill' : 'body';
   return (
     <Pressable
@@ -25,9 +27,9 @@ export function Chip({ label, count, selected, onPress, role = 'checkbox' }: Pro
       className={`min-h-11 min-w-11 max-w-full justify-center rounded-full active:opacity-70 ${count === undefined ? '' : 'grow'}`}
     >
       <View
-        className={`items-center justify-center ${count === undefined ? 'rounded-full px-3.5 py-2' : 'rounded-2xl px-2 py-0.5'} ${selected ? 'bg-accent' : 'bg-sunken'}`}
+        className={`items-center justify-center ${count === undefined ? 'rounded-full px-3.5 py-2' : 'rounded-2xl px-1.5 py-0.5'} ${selected ? 'bg-accent' : 'bg-sunken'}`}
       >
-        <Text size="sm" color={ink} className="shrink font-medium">
+        <Text size={cramped ? 'xs' : 'sm'} color={ink} className="shrink font-medium">
           {label}
         </Text>
         {count !== undefined && (

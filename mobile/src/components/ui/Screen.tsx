@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 import { Docked, FormScroll } from './keyboard';
 import { Heading } from './Text';
 
+const WIDTHS = { oneColumn: 'max-w-3xl', twoColumns: 'max-w-6xl', whole: '' };
+
 export interface ScreenProps {
   title: string;
   /** False where there is nowhere to go back to; a function where going back is not a route. */
@@ -22,19 +24,28 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the content is a list or a map that scrolls by itself. */
   scroll?: boolean;
-  /** Uses a wide screen's whole width, for a layout with panes; otherwise one readable column. */
-  wide?: boolean;
+  /** How much of a wide screen the content takes. */
+  width?: keyof typeof WIDTHS;
   children: ReactNode;
 }
 
 export function Screen(props: ScreenProps) {
-  const { title, back = goBack, actions, footer, scroll = true, wide, children } = props;
+  const {
+    title,
+    back = goBack,
+    actions,
+    footer,
+    scroll = true,
+    width = 'oneColumn',
+    children,
+  } = props;
   const { t } = useTranslation();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const overTabs = !useIsWide() && tabBarHeight !== undefined;
-  const column = `w-full self-center ${wide ? '' : 'max-w-3xl'}`;
+  const wide = useIsWide();
+  const overTabs = !wide && tabBarHeight !== undefined;
+  const column = `w-full self-center ${WIDTHS[wide ? width : 'oneColumn']}`;
 
   useEffect(() => {
     if (Platform.OS === 'web' && focused) document.title = `${title} · ${t('common.appName')}`;
@@ -63,7 +74,9 @@ export function Screen(props: ScreenProps) {
         {footer && (
           <Docked below={overTabs ? tabBarHeight : insets.bottom}>
             <View className="border-t border-line bg-surface">
-              <View className={`gap-2 px-4 py-2 ${column}`}>{footer}</View>
+              <View className={`w-full gap-2 self-center px-4 py-2 ${WIDTHS.oneColumn}`}>
+                {footer}
+              </View>
             </View>
           </Docked>
         )}

@@ -27,7 +27,7 @@ export function SearchField({ label, value, onChange }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 rounded-full bg-sunken px-11 py-2 text-base text-ink"
+        className={`min-h-11 rounded-full bg-sunken py-2 pl-11 text-base text-ink ${value ? 'pr-11' : 'pr-2'}`}
       />
       <View className="pointer-events-none absolute left-4">
         <Icon name="search" size={18} />

@@ -29,7 +29,7 @@ export function useSightingActions({ id, state }: Sighting, onDeleted?: () => vo
   if (canEditSighting(state))
     actions.push({
       label: t('common.edit'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => router.push(href),
     });
   if (canDeleteSighting(state))

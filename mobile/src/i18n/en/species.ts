@@ -44,8 +44,8 @@ export default {
     level: 'Climate sensitivity: {{level}}',
     intro:
       'How much warmer water, less snow and drier summers could harm each animal. Tap a number to see which ones, and why.',
-    all: 'All',
-    cell: '{{group}}, {{level}}: {{n}}',
+    all: 'All groups',
+    cell: '{{group}} · {{level}} sensitivity: {{n}}',
   },
   sounds: {
     birds: 'Songs and calls',
@@ -58,7 +58,7 @@ export default {
     title: 'Tracks',
     all: 'All tracks',
     picture: 'The print',
-    size: '{{mm}} mm ({{inches}} in)',
+    size: '{{mm}} mm ({{inches}}\u00A0in)',
     unmeasured: 'Not to scale',
     gait: 'Gait:',
     none: 'No tracks in the guide yet',
@@ -75,7 +75,7 @@ export default {
     downloading: 'Downloading the guide: {{done}} of {{total}} MB',
     paused: 'Download paused: {{done}} of {{total}} MB',
     failed: 'The download stopped: {{done}} of {{total}} MB',
-    complete: 'The whole guide is on this device ({{total}} MB).',
+    complete: 'The whole guide is on this device ({{total}}\u00A0MB).',
     pause: 'Pause',
     resume: 'Resume',
   },

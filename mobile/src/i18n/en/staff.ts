@@ -191,8 +191,6 @@ export default {
     someDates: 'Only between two dates',
     from: 'From',
     to: 'To',
-    species: 'Species',
-    allSpecies: 'All species',
     save: 'Export',
   },
   people: {

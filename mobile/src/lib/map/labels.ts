@@ -6,6 +6,8 @@ export const LABEL_SIZE = 11;
 export const LABEL_RISE = 5;
 const LETTER_WIDTH = 0.62 * LABEL_SIZE;
 const ROOM = 8;
+/** Where an area's name may stand, in half its length from the middle. A town's stays at its dot. */
+const AREA_SHIFTS = [0, -0.5, 0.5, -1, 1];
 
 export type Label = Spot & { place: Place };
 
@@ -31,19 +33,24 @@ export function placeLabels(
   covered: Patch[],
 ): Label[] {
   const placed: (Label & Patch)[] = [];
+  const isFree = (patch: Patch) =>
+    patch.left >= 0 &&
+    patch.top >= 0 &&
+    patch.right <= size.width &&
+    patch.bottom <= size.height &&
+    !covered.some((other) => touch(patch, other, 0)) &&
+    !placed.some((other) => touch(patch, other, ROOM));
+
   for (const place of places) {
     if (camera.scale < place.from || camera.scale > (place.until ?? Infinity)) continue;
-    const { x, y } = toScreen(place, camera, size);
+    const { x: middle, y } = toScreen(place, camera, size);
     const reach = (place.name.length * LETTER_WIDTH) / 2;
-    const patch = {
-      left: x - reach,
-      top: y - LABEL_RISE - LABEL_SIZE,
-      right: x + reach,
-      bottom: y,
-    };
-    if (patch.left < 0 || patch.top < 0 || patch.right > size.width || y > size.height) continue;
-    if (covered.some((other) => touch(patch, other, 0))) continue;
-    if (!placed.some((other) => touch(patch, other, ROOM))) placed.push({ x, y, place, ...patch });
+    const top = y - LABEL_RISE - LABEL_SIZE;
+    const label = (place.kind === 'area' ? AREA_SHIFTS : [0])
+      .map((shift) => middle + shift * reach)
+      .map((x) => ({ place, x, y, top, bottom: y, left: x - reach, right: x + reach }))
+      .find(isFree);
+    if (label) placed.push(label);
   }
   return placed;
 }

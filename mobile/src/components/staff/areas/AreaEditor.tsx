@@ -19,8 +19,9 @@ import { AcreageNotice } from './AcreageNotice';
 
 function PlaceNameClips({ areaId }: { areaId: string }) {
   const { t } = useTranslation();
-  const clips = useDraftGuide().data?.['media-assets'].filter((clip) => clip.areaId === areaId);
-  if (!clips) return null;
+  const guide = useDraftGuide().data;
+  if (!guide) return null;
+  const clips = guide.mediaByArea.get(areaId) ?? [];
   return (
     <>
       <Section title={t('staff.areas.clips')}>
@@ -46,12 +47,8 @@ function AreaForm({ stored }: { stored: Area | undefined }) {
   const others = useDraftGuide().data?.areas.filter(({ id }) => id !== stored?.id);
   const measured = shape.value ? Math.round(measureAcres(shape.value) * 10) / 10 : null;
 
-  return (
-    <EditorScreen
-      title={stored?.name ?? t('staff.areas.new')}
-      state={state}
-      onCreated={(id) => router.replace(`/staff/areas/${id}`)}
-    >
+  const nameAndShape = (
+    <>
       <Section>
         <FormText control={control} name="name" label={t('staff.name')} />
         <FormText
@@ -85,6 +82,10 @@ function AreaForm({ stored }: { stored: Area | undefined }) {
         )}
         {others && <AcreageNotice areas={[...others, { acres: acres || 0 }]} />}
       </Section>
+    </>
+  );
+  const audioAndPublishing = (
+    <>
       {stored && <PlaceNameClips areaId={stored.id} />}
       <Section>
         <FormToggle
@@ -95,7 +96,17 @@ function AreaForm({ stored }: { stored: Area | undefined }) {
         />
         {!stored && <Notice message={t('staff.areas.saveFirst')} />}
       </Section>
-    </EditorScreen>
+    </>
+  );
+
+  return (
+    <EditorScreen
+      title={stored?.name ?? t('staff.areas.new')}
+      state={state}
+      onCreated={(id) => router.replace(`/staff/areas/${id}`)}
+      first={nameAndShape}
+      second={audioAndPublishing}
+    />
   );
 }
 

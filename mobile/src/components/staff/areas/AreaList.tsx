@@ -23,7 +23,7 @@ export function AreaList() {
               key={id}
               title={name}
               detail={t('areas.acres', { acres })}
-              trailing={<PublishedTag published={published} />}
+              tags={<PublishedTag published={published} />}
               onPress={() => open(id)}
             />
           ))}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/ui/Button';
+import { Columns } from '~/components/ui/Columns';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import type { ContentFormState } from '~/hooks/staff/useContentForm';
@@ -16,10 +17,12 @@ interface Props {
   actions?: ReactNode;
   /** Opens the new record's own page, where its media can be added. */
   onCreated: (id: string) => void;
-  children: ReactNode;
+  /** The two columns of a wide screen. */
+  first: ReactNode;
+  second: ReactNode;
 }
 
-export function EditorScreen({ title, state, actions, onCreated, children }: Props) {
+export function EditorScreen({ title, state, actions, onCreated, first, second }: Props) {
   const { t } = useTranslation();
   const allowLeaving = useLeaveGuard(state.isDirty);
 
@@ -34,18 +37,31 @@ export function EditorScreen({ title, state, actions, onCreated, children }: Pro
     goBack();
   }
 
+  const removal = !state.isNew && (
+    <Section>
+      <Button
+        variant="danger"
+        label={t('staff.editor.delete', { name: title })}
+        onPress={() => state.remove(title, onRemoved)}
+      />
+    </Section>
+  );
   return (
-    <Screen title={title} actions={actions} footer={<SaveBar state={state} onSaved={onSaved} />}>
-      {children}
-      {!state.isNew && (
-        <Section>
-          <Button
-            variant="danger"
-            label={t('staff.editor.delete', { name: title })}
-            onPress={() => state.remove(title, onRemoved)}
-          />
-        </Section>
-      )}
+    <Screen
+      title={title}
+      width="twoColumns"
+      actions={actions}
+      footer={<SaveBar state={state} onSaved={onSaved} />}
+    >
+      <Columns
+        first={first}
+        second={
+          <>
+            {second}
+            {removal}
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormNumber, FormText } from '~/components/forms/bound';
 import { Field } from '~/components/forms/Field';
+import { RecordPhoto } from '~/components/photos/RecordPhoto';
 import { Button } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
 import { useContentForm } from '~/hooks/staff/useContentForm';
@@ -47,6 +48,7 @@ function FileField({ isImage, url, error, onChange }: FileFieldProps) {
       hint={name ? t('staff.media.uploaded', { name }) : formats}
       error={problem ?? error}
     >
+      {isImage && url && <RecordPhoto url={url} number={1} className="h-40" />}
       <Button
         icon="cloud-upload-outline"
         label={url ? t('staff.media.replace') : t('staff.media.choose')}

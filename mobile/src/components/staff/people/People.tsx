@@ -43,7 +43,7 @@ export function People() {
             key={person.id}
             title={person.displayName || t('common.noName')}
             detail={person.email}
-            trailing={<Tag label={t(`common.role.${person.role}`)} />}
+            tags={<Tag label={t(`common.role.${person.role}`)} />}
             onPress={() => setOpen(person)}
           />
         )}

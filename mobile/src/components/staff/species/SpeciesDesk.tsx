@@ -1,11 +1,4 @@
-import {
-  gapsOf,
-  SPECIES_GAPS,
-  type GuideContent,
-  type GuideMedia,
-  type GuideSpecies,
-  type SpeciesGap,
-} from '@field-guide/core';
+import { gapsOf, SPECIES_GAPS, type GuideSpecies, type SpeciesGap } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +14,10 @@ import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
 import { Segments } from '~/components/ui/Segments';
+import type { Guide } from '~/hooks/device';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
+import { useIsWide } from '~/theme/theme';
 
 import { PublishBar } from './PublishBar';
 
@@ -34,15 +29,8 @@ interface Entry {
   gaps: SpeciesGap[];
 }
 
-function entriesOf(guide: GuideContent): Entry[] {
-  const media = new Map<string | null, GuideMedia[]>();
-  for (const asset of guide['media-assets']) {
-    media.set(asset.speciesId, [...(media.get(asset.speciesId) ?? []), asset]);
-  }
-  return [...guide.species]
-    .sort((a, b) => a.commonName.localeCompare(b.commonName))
-    .map((species) => ({ species, gaps: gapsOf(species, media.get(species.id) ?? []) }));
-}
+const entriesOf = ({ species: all, mediaBySpecies }: Guide): Entry[] =>
+  all.map((species) => ({ species, gaps: gapsOf(species, mediaBySpecies.get(species.id) ?? []) }));
 
 function passes({ species, gaps }: Entry, filter: Filter): boolean {
   if (filter === 'all') return true;
@@ -58,7 +46,7 @@ function EntryRow({ species, gaps }: Entry) {
     <Row
       title={species.commonName}
       detail={lacks ? t('staff.desk.lacks', { list: lacks }) : t('staff.desk.complete')}
-      trailing={<PublishedTag published={species.published} />}
+      tags={<PublishedTag published={species.published} />}
       onPress={() => router.push(`/staff/species/${species.id}`)}
     />
   );
@@ -78,9 +66,12 @@ function Filters({
     const label = t('common.withCount', { label: t(`staff.desk.filters.${value}`), n });
     return n > 0 || value === choice.value ? { value, label } : [];
   });
+  const chips = <Segments label={t('staff.desk.show')} options={options} {...choice} />;
+  // A mouse cannot scroll sideways, and a wide screen has room to wrap.
+  if (useIsWide()) return chips;
   return (
     <ScrollView horizontal className="-mx-4" contentContainerClassName="px-4">
-      <Segments label={t('staff.desk.show')} options={options} {...choice} />
+      {chips}
     </ScrollView>
   );
 }
@@ -142,10 +133,12 @@ export function SpeciesDesk() {
         chosen ? (
           <PublishBar ids={chosen} onDone={() => setChosen(null)} />
         ) : (
-          <>
-            <Filters entries={entries} value={filter} onChange={setFilter} />
-            <SearchField label={t('staff.desk.search')} value={text} onChange={setText} />
-          </>
+          entries.length > 0 && (
+            <>
+              <Filters entries={entries} value={filter} onChange={setFilter} />
+              <SearchField label={t('staff.desk.search')} value={text} onChange={setText} />
+            </>
+          )
         )
       }
     >
@@ -164,7 +157,7 @@ export function SpeciesDesk() {
                   hint={t('staff.desk.noneHint')}
                 />
               }
-              contentContainerStyle={{ paddingBottom: ADD_BUTTON_CLEARANCE }}
+              contentContainerStyle={{ flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE }}
             />
             {!chosen && <AddButton {...add} />}
           </>

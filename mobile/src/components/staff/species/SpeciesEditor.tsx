@@ -1,4 +1,4 @@
-import { mediaKindsFor, type GuideContent, type Species } from '@field-guide/core';
+import { mediaKindsFor, type Species } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Fetched } from '~/components/ui/Fetched';
 import { Notice } from '~/components/ui/Notice';
 import { ListHeading } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
+import type { Guide } from '~/hooks/device';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
@@ -18,13 +19,11 @@ import { StoredInRoute } from '../editing/Stored';
 import { NoteRows } from './NoteRows';
 import { Account, Names, Publishing, Range } from './SpeciesFields';
 
-function partsOf(guide: GuideContent, id: string) {
+function partsOf({ speciesById, mediaBySpecies, notesBySpecies }: Guide, id: string) {
   return {
-    species: guide.species.find((species) => species.id === id),
-    media: guide['media-assets']
-      .filter(({ speciesId }) => speciesId === id)
-      .sort((a, b) => a.position - b.position),
-    notes: guide['cultural-notes'].filter(({ speciesId }) => speciesId === id),
+    species: speciesById.get(id),
+    media: mediaBySpecies.get(id) ?? [],
+    notes: notesBySpecies.get(id) ?? [],
   };
 }
 
@@ -61,7 +60,7 @@ function Preview({ id, unsaved, onClose }: { id: string; unsaved: boolean; onClo
       <Fetched query={useDraftGuide()}>
         {(guide) => {
           const { species, ...parts } = partsOf(guide, id);
-          return species && <SpeciesPage species={species} {...parts} />;
+          return species && <SpeciesPage stacked species={species} {...parts} />;
         }}
       </Fetched>
     </Sheet>
@@ -88,17 +87,24 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
           />
         )
       }
-    >
-      {stored && <Attachments id={stored.id} />}
-      <Names control={control} />
-      <Account control={control} />
-      <Range control={control} />
-      <Publishing control={control} />
-      {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}
-      {stored && previewing && (
-        <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />
-      )}
-    </EditorScreen>
+      first={
+        <>
+          {stored && <Attachments id={stored.id} />}
+          <Names control={control} />
+        </>
+      }
+      second={
+        <>
+          <Account control={control} />
+          <Range control={control} />
+          <Publishing control={control} />
+          {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}
+          {stored && previewing && (
+            <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />
+          )}
+        </>
+      }
+    />
   );
 }
 

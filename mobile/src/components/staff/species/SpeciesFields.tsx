@@ -76,7 +76,6 @@ export function Account({ control }: Props) {
         control={control}
         name="description"
         multiline
-        className="h-56"
         label={t('staff.description')}
         hint={t('staff.species.descriptionHint')}
       />
