@@ -2,22 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
+import { RIVER, square } from '../../core/test/places';
 import type { Server } from './server';
 
-/** A point on the lower river, inside `square(RIVER)`. */
-export const RIVER = { lat: 47.35, lng: -114.3 };
-
-export function square({ lat, lng }, reach = 0.01) {
-  const corners = [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-    [-1, -1],
-  ];
-  const ring = corners.map(([east, north]) => [lng + east * reach, lat + north * reach]);
-  return { type: 'Polygon', coordinates: [ring] };
-}
+export { RIVER, square };
 
 export function picture(background = '#6b8f71', width = 800, height = 600) {
   return sharp({ create: { width, height, channels: 3, background } })

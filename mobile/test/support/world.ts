@@ -4,25 +4,12 @@ import { createDevice, type Device } from '~/db/device';
 import { getDevice } from '~/lib/platform/device';
 import { platformPorts } from '~/lib/platform/ports';
 
+import { RIVER, square } from '../../../core/test/places';
 import { File } from '../doubles/fileSystem';
 import { createStandIn } from '../standIn/standIn';
 
 export const SERVER = 'https://guide.example.org';
-export const RIVER = { lat: 47.35, lng: -114.3 };
-
-export function square({ lat, lng }, reach: number) {
-  const corners = [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-    [-1, -1],
-  ];
-  return {
-    type: 'Polygon',
-    coordinates: [corners.map(([east, north]) => [lng + east * reach, lat + north * reach])],
-  };
-}
+export { RIVER, square };
 
 const running: Device[] = [];
 afterEach(() => running.splice(0).forEach((device) => device.stop()));

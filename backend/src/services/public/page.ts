@@ -60,9 +60,9 @@ function listing({ items, next, totals, sightingsByGroup }: Feed, group?: Group,
   ];
   return markup`
     <dl class="totals">
-      <div><dt>Sightings</dt><dd>${figure(totals.sightings)}</dd></div>
+      <div><dt>${totals.sightings === 1 ? 'Sighting' : 'Sightings'}</dt><dd>${figure(totals.sightings)}</dd></div>
       <div><dt>Species</dt><dd>${figure(totals.species)}</dd></div>
-      <div><dt>Animals</dt><dd>${figure(totals.animals)}</dd></div>
+      <div><dt>${totals.animals === 1 ? 'Animal' : 'Animals'}</dt><dd>${figure(totals.animals)}</dd></div>
     </dl>
     <nav aria-label="Animal groups">${link('All', {}, !group)}${GROUPS.map(groupLink)}</nav>
     ${list}

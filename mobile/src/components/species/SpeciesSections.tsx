@@ -24,9 +24,13 @@ interface About {
   species: GuideSpecies;
 }
 
+/** A word this long would be broken in a button of half a phone's width. */
+const LONG_WORD = /\S{11}/;
+
 export function Names({ species, media }: About & { media: GuideMedia[] }) {
   const { t } = useTranslation();
-  const { cramped } = useTheme();
+  const stacked =
+    useTheme().cramped || LONG_WORD.test(`${species.nameSalish} ${species.nameKootenai}`);
   return (
     <Section>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -44,7 +48,7 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
               key={nation}
               label={t(`common.nation.${nation}`)}
               files={clip ? [clip.file] : []}
-              className={`shrink grow ${cramped ? 'basis-full' : 'basis-40'}`}
+              className={`shrink grow ${stacked ? 'basis-full' : 'basis-40'}`}
             >
               {species[kind] ? (
                 <NativeName size="lg">{species[kind]}</NativeName>

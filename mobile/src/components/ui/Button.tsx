@@ -42,7 +42,7 @@ export function Button(props: Props) {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 ${shape} ${fill} ${disabled ? 'opacity-50' : ''} ${props.className ?? ''}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-2 ${shape} ${fill} ${disabled ? 'opacity-50' : ''} ${props.className ?? ''}`}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={colors[ink]} />}
       {!busy && icon && <Icon name={icon} size={pill ? 18 : 20} color={ink} />}
