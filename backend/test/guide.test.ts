@@ -193,9 +193,9 @@ describe('density and species seen', () => {
   async function approvedInArea(fields = {}) {
     const { reviewer, student } = school;
     const species = await reviewer.addSpecies(fields);
-    await reviewer.addArea();
     return {
       species,
+      area: await reviewer.addArea(),
       sighting: await reviewer.approve(await student.addSighting({ speciesId: species.id })),
     };
   }
@@ -227,6 +227,21 @@ describe('density and species seen', () => {
     await reviewer.review(sighting, 'withdraw');
     await reviewer.review(sighting, 'withdraw');
     expect(await shown()).toMatchObject({ cells: [outside], seen: [] });
+  });
+
+  test("an area's list follows its shape, and the grid stays as it is", async () => {
+    const { reviewer } = school;
+    const { species, area } = await approvedInArea();
+    const before = await shown();
+    expect(before).toMatchObject({ cells: [[-114.32, 47.34, 0.02, 1]], seen: [species.id] });
+
+    const moved = await reviewer.save('areas', { ...area, polygon: square(-114, 47, 0.1) });
+    // An edit has the grid counted again.
+    await reviewer.save('species', { ...species, climateNote: 'Needs cold water.' });
+    expect(await shown()).toEqual({ ...before, seen: [] });
+
+    await reviewer.save('areas', { ...moved, polygon: area.polygon });
+    expect(await shown()).toEqual(before);
   });
 
   test('field case 28: a sensitive species is in no area list or fine cell', async () => {

@@ -52,6 +52,10 @@ export function boxContains([west, south, east, north]: Box, { lat, lng }: Point
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+export function boxesMeet(a: Box, b: Box): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
 function ringContains(ring: Position[], { lat, lng }: Point): boolean {
   let inside = false;
   let previous = ring[ring.length - 1]!;

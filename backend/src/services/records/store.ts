@@ -15,11 +15,13 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { users } from '../../models/accounts';
+import type { Db } from '../../models/database';
 import { classes, records } from '../../models/records';
+import type { SightingRow } from '../../models/sightings';
 import { rowFinder, rowWriter } from '../../models/statements';
 import { setMediaUses } from '../media/uses';
 import { nextSeq } from '../serverState';
-import { indexSighting, unindexSighting } from '../sightings/indexing';
+import { indexArea, indexSighting, unindexSighting } from '../sightings/indexing';
 
 // The only code that writes `records`. It checks nothing, and runs inside a transaction.
 
@@ -52,6 +54,13 @@ export function storeRecord(
     const { name, joinCode } = record as SchoolClass;
     writeClass(db, { id, teacherId: ownerId, name, joinCode: joinCode! });
   }
+}
+
+/** Moves a sighting to another area, or out of all, and changes nothing else. */
+export function storeArea(db: Db, sighting: SightingRow, areaId: string | null): void {
+  const row = findRecordRow(db, sighting.id)!;
+  writeRecord(db, { ...row, seq: nextSeq(db), body: { ...(row.body as Sighting), areaId } });
+  indexArea(db, sighting, areaId);
 }
 
 /** Its students keep their accounts and their records, and can join another class. */

@@ -1,13 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  areaAt,
-  boundsOf,
-  isSensitive,
-  pointOf,
-  type Area,
-  type Sighting,
-} from '@field-guide/core';
+import { areaAt, boundsOf, boxesMeet, isSensitive, pointOf, type Area } from '@field-guide/core';
 import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -16,7 +9,7 @@ import { sightings, type SightingRow } from '../../models/sightings';
 import { perDatabase } from '../../models/statements';
 import { allAreas, findSpeciesFacts, type SpeciesFacts } from '../content/read';
 import { markKindsStale } from '../guide/stale';
-import { findRecordRow, storeRecord } from '../records/store';
+import { storeArea } from '../records/store';
 import { readState, writeState } from '../serverState';
 import { transact } from '../transaction';
 import { speciesColumns } from './indexing';
@@ -74,18 +67,15 @@ export function followArea(context: Context, before: Area | undefined, after: Ar
   const { db } = context;
   const extents = [extentOf(before), extentOf(after)];
   if (isDeepStrictEqual(extents[0], extents[1])) return;
-  const areas = allAreas(db);
   for (const extent of extents) {
     if (!extent) continue;
-    const [west, south, east, north] = boundsOf(extent.polygon);
+    const box = boundsOf(extent.polygon);
+    const areas = allAreas(db).filter(({ polygon }) => boxesMeet(box, boundsOf(polygon)));
+    const [west, south, east, north] = box;
     const isNear = and(between(sightings.lng, west, east), between(sightings.lat, south, north));
     for (const row of sightingsWhere(db, isNear)) {
       const areaId = areaAt(areas, pointOf(row))?.id ?? null;
-      if (areaId === row.areaId) continue;
-      storeRecord(context, 'sightings', {
-        ...(findRecordRow(db, row.id)!.body as Sighting),
-        areaId,
-      });
+      if (areaId !== row.areaId) storeArea(db, row, areaId);
     }
   }
 }

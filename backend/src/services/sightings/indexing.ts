@@ -49,6 +49,11 @@ const statements = perDatabase((db) => {
         set: { lines: sql`lines + excluded.lines`, animals: sql`animals + excluded.animals` },
       })
       .prepare(),
+    setArea: db
+      .update(sightings)
+      .set({ areaId: sql`${cell.areaId}` })
+      .where(eq(sightings.id, placeholder('id')))
+      .prepare(),
     remove: db
       .delete(sightings)
       .where(eq(sightings.id, placeholder('id')))
@@ -56,7 +61,13 @@ const statements = perDatabase((db) => {
   };
 });
 
-function addToTotals(db: Db, row: SightingRow | undefined, sign: 1 | -1): void {
+/** A species' grid does not depend on areas, so it is still good after a change of `areaOnly`. */
+function addToTotals(
+  db: Db,
+  row: SightingRow | undefined,
+  sign: 1 | -1,
+  { areaOnly = false } = {},
+): void {
   const point = row && pointOf(row);
   if (!point || row.state !== 'approved' || row.withdrawnAt) return;
   const { addToPage, addToTally } = statements(db);
@@ -65,7 +76,7 @@ function addToTotals(db: Db, row: SightingRow | undefined, sign: 1 | -1): void {
   if (row.pageDate) addToPage.run({ speciesId, sign, animals: sign * row.count });
   if (!speciesId) return;
   addToTally.run({ speciesId, areaId, ...cellAt(point, CELL_DEGREES.fine), sign });
-  markStale(db, [speciesId, areaId]);
+  markStale(db, areaOnly ? [areaId] : [speciesId, areaId]);
 }
 
 /** The columns of a sighting that follow its species. */
@@ -89,6 +100,12 @@ export function indexSighting(context: Context, sighting: Sighting, byline?: Byl
   addToTotals(db, before, -1);
   writeSightingRow(db, row);
   addToTotals(db, row, 1);
+}
+
+export function indexArea(db: Db, row: SightingRow, areaId: string | null): void {
+  addToTotals(db, row, -1, { areaOnly: true });
+  statements(db).setArea.run({ id: row.id, areaId });
+  addToTotals(db, { ...row, areaId }, 1, { areaOnly: true });
 }
 
 export function unindexSighting({ db }: Context, id: string): void {
