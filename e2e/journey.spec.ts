@@ -81,6 +81,7 @@ test('a species is published, read offline, reported, approved and shown on the 
   await expect(shown(tablet, 'GPS within 8 m')).toBeVisible();
   await button(tablet, 'Submit').click();
   await expect(syncBadge(tablet)).toHaveText(/Pending 1/);
+  await expect(tablet).toHaveURL('/app/sightings');
   await tablet.reload();
   await expect(syncBadge(tablet)).toHaveText(/Pending 1/);
   await tablet.context().setOffline(false);

@@ -51,6 +51,23 @@ test('acceptance 5: a sighting with a photo waits offline, then is Submitted wit
   ]);
 });
 
+test('Submit ends on My Sightings, even in a browser that is slow to step back', async ({
+  deviceOf,
+  student,
+}) => {
+  const page = await deviceOf(student, AT_THE_RIVER);
+  await startReport(page);
+  await page.evaluate(() => {
+    const go = history.go.bind(history);
+    history.go = (steps) => void setTimeout(go, 500, steps);
+    addEventListener('popstate', () => setTimeout(() => ((window as any).steppedBack = true), 200));
+  });
+  await button(page, 'Submit').click();
+  await page.waitForFunction(() => (window as any).steppedBack);
+  await expect(page).toHaveURL('/app/sightings');
+  await expect(button(page, /^Unknown × 1/)).toBeVisible();
+});
+
 test('acceptance 6: a count of 0 or 1000 blocks Submit with a range message', async ({
   deviceOf,
   student,

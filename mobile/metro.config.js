@@ -1,7 +1,12 @@
+const { readFileSync } = require('node:fs');
+
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro's cache does not notice a change to Babel's settings by itself.
+config.cacheVersion = readFileSync(require.resolve('./babel.config.js'), 'utf8');
 
 // zod's index pulls in its messages in fifty languages; the app writes its own.
 config.resolver.resolveRequest = (context, name, platform) =>

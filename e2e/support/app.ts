@@ -63,6 +63,7 @@ export async function goOffline(page: Page, timeout?: number) {
   await expect(shown(page, /The whole guide is on this device/)).toBeVisible({ timeout });
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(/settings/);
   await page.context().setOffline(true);
   await page.reload();
   await expect(syncBadge(page)).toHaveText(/Offline/);
