@@ -1,4 +1,14 @@
-import { answer, button, expect, field, shown, signIn, syncBadge, test } from './support/fixtures';
+import {
+  answer,
+  button,
+  expect,
+  field,
+  goOffline,
+  shown,
+  signIn,
+  syncBadge,
+  test,
+} from './support/fixtures';
 
 test('a reviewer manages people, and the last reviewer stays', async ({
   deviceOf,
@@ -35,9 +45,9 @@ test('a reviewer manages people, and the last reviewer stays', async ({
 
   // Signed out from afar, a student keeps what was not yet sent.
   const page = await deviceOf(student);
+  await goOffline(page);
   await page.goto('/app/entry/new');
   await field(page, 'Title').fill('Not sent yet');
-  await page.context().setOffline(true);
   await button(page, 'Save').click();
   await expect(syncBadge(page)).toHaveText(/Pending 1/);
   await act(/student@/, 'Sign out everywhere');
