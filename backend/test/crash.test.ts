@@ -1,16 +1,13 @@
-import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
 import { expect, test } from 'vitest';
 
+import { startServer } from '../../e2e/support/server';
 import { formWith, makePhoto, sightingFields } from './harness';
 import { useSchool } from './useSchool';
 
 const KILLS = 20;
 const DEVICES = 6;
-const PROGRAM = fileURLToPath(new URL('serveUntilKilled.ts', import.meta.url));
 
 const school = useSchool();
 
@@ -46,21 +43,21 @@ test(
     }
 
     for (let kill = 0; kill < KILLS; kill++) {
-      const child = fork(PROGRAM, [server.dataDir], { execArgv: ['--import', 'tsx'] });
-      const exited = once(child, 'exit');
-      const [base] = await once(child, 'message');
+      const doomed = await startServer('serve', { DATA_DIR: server.dataDir });
+      let killed: Promise<number | null> | undefined;
       // Each round dies at another point, with the other devices' requests in flight.
       const enough = sightingIds.length + 1 + kill;
       const device = async () => {
         try {
-          while (sightingIds.length < enough) await report(base);
+          while (sightingIds.length < enough) await report(doomed.url);
         } catch (error) {
-          if (!child.killed) throw error;
+          if (!killed) throw error;
         } finally {
-          child.kill('SIGKILL');
+          killed ??= doomed.stop('SIGKILL');
         }
       };
-      await Promise.all([exited, ...Array.from({ length: DEVICES }, device)]);
+      await Promise.all(Array.from({ length: DEVICES }, device));
+      expect(await killed, 'an exit code').toBeNull();
     }
 
     await server.start();

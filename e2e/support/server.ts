@@ -46,8 +46,8 @@ export async function startServer(command: 'serve' | 'demo', settings = {}) {
     pid: child.pid!,
     codeFor: (email: string) => read(new RegExp(`Sign-in code for ${email}: (\\d{6})`)),
     reviewerLink: () => read(/(http\S+invite=\S+)/),
-    async stop() {
-      child.kill('SIGTERM');
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       const [exitCode] = await exited;
       await rm(dataDir, { recursive: true, force: true });
       return exitCode;
