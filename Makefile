@@ -33,7 +33,8 @@ $(COMMAND): $(INSTALLED) scripts/build-server.mjs $(call stale,$(COMMAND),backen
 	@echo '==> Building the server'
 	node scripts/build-server.mjs
 
-WEB_SOURCES := core/src $(addprefix mobile/,app src assets public) $(wildcard mobile/*.*)
+WEB_SOURCES := core/src $(addprefix mobile/,app src assets public) \
+	$(filter-out %.tsbuildinfo,$(wildcard mobile/*.*))
 $(WEB_APP): $(INSTALLED) scripts/build-web.mjs $(call stale,$(WEB_APP),$(WEB_SOURCES))
 	@echo '==> Building the web app'
 	node scripts/build-web.mjs
@@ -52,8 +53,8 @@ dev: $(INSTALLED)
 		'cd mobile && EXPO_PUBLIC_SERVER_URL=http://127.0.0.1:$(PORT) npx expo start --port 8081'
 
 # Two at a time, as each keeps about one core busy. The browser tests get the machine to themselves.
-test: $(INSTALLED) browser
-	@$(MAKE) -j2 build check-phones check-unit check-screens check-lint check-types
+test: $(INSTALLED)
+	@$(MAKE) -j2 build browser check-phones check-unit check-screens check-lint check-types
 	@$(MAKE) check-browser
 
 check-lint: $(INSTALLED)

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions, PHONE } from './e2e/support/browser';
@@ -6,7 +8,8 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: '100%',
+  // Playwright's own percentage also counts the cores that this process may not use.
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
