@@ -93,6 +93,18 @@ describe('the student page', () => {
     },
   );
 
+  test('it stays newest first when the time zone is changed', async () => {
+    // One evening in Montana. Lines of one day are in order of id, which would put these backwards.
+    const idFrom = (digit) => `${digit.repeat(8)}-0000-4000-8000-000000000000`;
+    await publish({ id: idFrom('f'), observedAt: '2027-11-10T02:00:00Z' });
+    await publish({ id: idFrom('0'), observedAt: '2027-11-10T06:30:00Z' });
+    const dates = async () => (await feed()).items.map(({ date }) => date);
+    expect(await dates()).toEqual(['2027-11-09', '2027-11-09']);
+
+    await school.server.restart({ TIME_ZONE: 'America/Chicago' });
+    expect(await dates()).toEqual(['2027-11-10', '2027-11-09']);
+  });
+
   test('field case 30: it keeps the names that the reviewer saw', async () => {
     await publish();
     await school.student.patch('/me', { displayName: 'Renamed' });

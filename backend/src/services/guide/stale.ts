@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { content } from '../../models/content';
 import type { Db } from '../../models/database';
@@ -18,5 +18,8 @@ export function markStale(db: Db, ids: Iterable<string>): void {
 }
 
 export function markKindsStale(db: Db, kinds: ('species' | 'areas')[]): void {
-  db.update(content).set({ stale: true }).where(inArray(content.kind, kinds)).run();
+  db.update(content)
+    .set({ stale: true })
+    .where(and(inArray(content.kind, kinds), eq(content.stale, false)))
+    .run();
 }

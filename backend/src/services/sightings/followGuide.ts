@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { areaAt, boundsOf, boxesMeet, isSensitive, pointOf, type Area } from '@field-guide/core';
-import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
@@ -15,10 +15,10 @@ import { transact } from '../transaction';
 import { speciesColumns } from './indexing';
 
 const BATCH_SIZE = 2000;
+const rowid = sql<number>`rowid`;
 
 /** Reads in batches, which keeps memory flat and lets the caller write as it goes. */
-function* sightingsWhere(db: Db, condition: SQL | undefined): Generator<SightingRow> {
-  const rowid = sql<number>`rowid`;
+function* sightingsWhere(db: Db, condition: SQL | undefined) {
   for (let after = 0; ;) {
     const batch = db
       .select({ rowid, row: sightings })
@@ -27,34 +27,42 @@ function* sightingsWhere(db: Db, condition: SQL | undefined): Generator<Sighting
       .orderBy(rowid)
       .limit(BATCH_SIZE)
       .all();
-    for (const { row } of batch) yield row;
+    yield* batch;
     if (batch.length < BATCH_SIZE) return;
     after = batch.at(-1)!.rowid;
   }
 }
 
-const updateSpeciesColumns = perDatabase((db) =>
+const setPageDate = perDatabase((db) =>
   db
     .update(sightings)
-    .set({
-      speciesGroup: sql`${sql.placeholder('speciesGroup')}`,
-      pageDate: sql`${sql.placeholder('pageDate')}`,
-    })
-    .where(eq(sightings.id, sql.placeholder('id')))
+    .set({ pageDate: sql`${sql.placeholder('pageDate')}` })
+    .where(eq(rowid, sql.placeholder('rowid')))
     .prepare(),
 );
 
-function refreshRow(context: Context, row: SightingRow, species: SpeciesFacts | null): void {
-  const columns = speciesColumns(context, row, species);
-  if (columns.pageDate === row.pageDate && columns.speciesGroup === row.speciesGroup) return;
-  updateSpeciesColumns(context.db).run({ ...columns, id: row.id });
+/** Neither a species nor a setting gives a sighting a public line, so those without are skipped. */
+function refreshPageDates(
+  context: Context,
+  condition: SQL | undefined,
+  speciesOf: (row: SightingRow) => SpeciesFacts | null,
+): void {
+  const { db } = context;
+  for (const { rowid, row } of sightingsWhere(db, and(condition, isNotNull(sightings.pageDate)))) {
+    const { pageDate } = speciesColumns(context, row, speciesOf(row));
+    if (pageDate !== row.pageDate) setPageDate(db).run({ pageDate, rowid });
+  }
 }
 
 export function followSpecies(context: Context, before: SpeciesFacts, after: SpeciesFacts): void {
-  if (isSensitive(before) === isSensitive(after) && before.group === after.group) return;
-  markKindsStale(context.db, ['areas']);
-  for (const row of sightingsWhere(context.db, eq(sightings.speciesId, after.id))) {
-    refreshRow(context, row, after);
+  const { db } = context;
+  const isOfSpecies = eq(sightings.speciesId, after.id);
+  if (before.group !== after.group) {
+    db.update(sightings).set({ speciesGroup: after.group }).where(isOfSpecies).run();
+  }
+  if (isSensitive(before) !== isSensitive(after)) {
+    markKindsStale(db, ['areas']);
+    refreshPageDates(context, isOfSpecies, () => after);
   }
 }
 
@@ -73,7 +81,7 @@ export function followArea(context: Context, before: Area | undefined, after: Ar
     const areas = allAreas(db).filter(({ polygon }) => boxesMeet(box, boundsOf(polygon)));
     const [west, south, east, north] = box;
     const isNear = and(between(sightings.lng, west, east), between(sightings.lat, south, north));
-    for (const row of sightingsWhere(db, isNear)) {
+    for (const { row } of sightingsWhere(db, isNear)) {
       const areaId = areaAt(areas, pointOf(row))?.id ?? null;
       if (areaId !== row.areaId) storeArea(db, row, areaId);
     }
@@ -87,9 +95,7 @@ export function followSettings(context: Context): void {
   if (readState(db, 'publicSettings') === present) return;
   transact(context, () => {
     markKindsStale(db, ['species']);
-    for (const row of sightingsWhere(db, undefined)) {
-      if (row.pageDate) refreshRow(context, row, findSpeciesFacts(db, row.speciesId));
-    }
+    refreshPageDates(context, undefined, (row) => findSpeciesFacts(db, row.speciesId));
     writeState(db, 'publicSettings', present);
   });
 }
