@@ -244,7 +244,7 @@ describe('density and species seen', () => {
     expect(await shown()).toEqual(before);
   });
 
-  test('field case 28: a sensitive species is in no area list or fine cell', async () => {
+  test('a sensitive species is in no area list or fine cell', async () => {
     await approvedInArea({ conservationStatus: 'VU' });
     expect(await shown()).toMatchObject({ cells: [[-114.4, 47.2, 0.2, 1]], seen: [] });
   });
@@ -252,11 +252,14 @@ describe('density and species seen', () => {
   test.each([
     [{ sensitiveLocation: true }, [[-114.4, 47.2, 0.2, 1]]],
     [{ published: false }, undefined],
-  ])('field case 29: they follow %j at once, and the finer grid is gone', async (change, cells) => {
-    const { species } = await approvedInArea();
-    const before = await shown();
-    await school.reviewer.save('species', { ...species, ...change });
-    expect((await school.student.get(before.url)).status).toBe(404);
-    expect(await shown()).toMatchObject({ cells, seen: [] });
-  });
+  ])(
+    'area lists and density cells follow %j at once, and the finer grid is gone',
+    async (change, cells) => {
+      const { species } = await approvedInArea();
+      const before = await shown();
+      await school.reviewer.save('species', { ...species, ...change });
+      expect((await school.student.get(before.url)).status).toBe(404);
+      expect(await shown()).toMatchObject({ cells, seen: [] });
+    },
+  );
 });

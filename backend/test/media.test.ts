@@ -41,7 +41,7 @@ describe('photos', () => {
     },
   );
 
-  test('field case 19: a rotated photo with GPS and serial tags is stored upright and bare', async () => {
+  test('a rotated photo with GPS and serial tags is stored upright and bare', async () => {
     const exif = {
       IFD0: { Make: SECRET },
       IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 21/1 0/1' },
@@ -56,7 +56,7 @@ describe('photos', () => {
     expect([width, height, kept, result.includes(SECRET)]).toEqual([40, 80, undefined, false]);
   });
 
-  test('field case 19: a HEIC named .jpg is refused by name', async () => {
+  test('a HEIC named .jpg is refused by name', async () => {
     const heic = Buffer.from(`\0\0\0\x18ftypheic\0\0\0\0mif1heic${'\0'.repeat(100)}`, 'latin1');
     const answer = await school.student.upload(heic, 'photo.jpg');
     expect(answer).toMatchObject({

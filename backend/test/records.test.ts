@@ -12,7 +12,7 @@ const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).t
 const resend = (record: any) => school.student.put(`/sightings/${record.id}`, record);
 
 describe('sending twice', () => {
-  test('field case 1: a lost reply and a retry leave one sighting and one copy of the photo', async () => {
+  test('a lost reply and a retry leave one sighting and one copy of the photo', async () => {
     const { student, server } = school;
     const photo = await makePhoto();
     const { url } = (await student.upload(photo)).body;
@@ -24,7 +24,7 @@ describe('sending twice', () => {
     expect(server.mediaFiles()).toHaveLength(1);
   });
 
-  test('field case 2: an edit made before the retry is what the one sighting holds', async () => {
+  test('an edit made before the retry is what the one sighting holds', async () => {
     const { student } = school;
     await student.save('sightings', { ...(await student.addSighting()), count: 4 });
     expect((await student.get('/sightings')).body.items).toMatchObject([{ count: 4 }]);
@@ -33,16 +33,13 @@ describe('sending twice', () => {
   test.each([
     ['approve', 'approved'],
     ['reject', 'rejected'],
-  ])(
-    'field case 3: a retry after "%s" succeeds and the decision stands',
-    async (decision, state) => {
-      const sighting = await school.student.addSighting();
-      await school.reviewer.review(sighting, decision, { reason: 'Too blurry' });
-      expect(await resend(sighting)).toMatchObject({ status: 200, body: { state } });
-    },
-  );
+  ])('a retry after "%s" succeeds and the decision stands', async (decision, state) => {
+    const sighting = await school.student.addSighting();
+    await school.reviewer.review(sighting, decision, { reason: 'Too blurry' });
+    expect(await resend(sighting)).toMatchObject({ status: 200, body: { state } });
+  });
 
-  test('field case 14: a late request undoes neither an edit nor a delete', async () => {
+  test('a late request undoes neither an edit nor a delete', async () => {
     const { student } = school;
     const first = await student.addSighting();
     const second = await student.save('sightings', { ...first, count: 2 });
@@ -61,13 +58,13 @@ describe('sending twice', () => {
     expect((await resend(second)).status).toBe(410);
   });
 
-  test('field case 14: a delete that overtakes its record keeps it away', async () => {
+  test('a delete that overtakes its record keeps it away', async () => {
     const record = { ...sightingFields(), id: randomUUID(), edits: [randomUUID()] };
     await school.student.remove('sightings', record);
     expect((await resend(record)).status).toBe(410);
   });
 
-  test('field case 14: of two devices, the one with more edits does not win in silence', async () => {
+  test('of two devices, the one with more edits does not win in silence', async () => {
     const { student } = school;
     const base = await student.addSighting();
     const current = await student.save('sightings', { ...base, note: 'From the tablet' });
@@ -123,7 +120,7 @@ describe('what the server decides', () => {
     });
   });
 
-  test('field case 20: "now" on a fast clock or in another zone is accepted; tomorrow is not', async () => {
+  test('"now" on a fast clock or in another zone is accepted; tomorrow is not', async () => {
     const send = (observedAt: string) =>
       school.student.trySave('sightings', sightingFields({ observedAt }));
     const now = new Date();
@@ -133,7 +130,7 @@ describe('what the server decides', () => {
     expect((await send(inMinutes(24 * 60))).body.message).toMatch(/future/);
   });
 
-  test('field case 27: a record stays with the class that it was made in', async () => {
+  test('a record stays with the class that it was made in', async () => {
     const { student, teacher, schoolClass, server } = school;
     const nextTeacher = await server.signIn('teacher');
     const [next, neverJoined] = [await nextTeacher.addClass(), await nextTeacher.addClass()];
@@ -169,7 +166,7 @@ describe('sync', () => {
     expect(idle.bytes.length).toBeLessThan(500);
   });
 
-  test('field case 10: a sync that stops halfway deletes nothing and can go on', async () => {
+  test('a sync that stops halfway deletes nothing and can go on', async () => {
     const { student } = school;
     for (let made = 0; made < 230; made++)
       await student.save('journal-entries', { title: 'Entry' });

@@ -40,7 +40,7 @@ describe('decisions', () => {
     );
   });
 
-  test('field case 13: only the version that was seen can be approved', async () => {
+  test('only the version that was seen can be approved', async () => {
     const { student, reviewer } = school;
     const seen = await student.addSighting();
     await student.save('sightings', { ...seen, count: 9 });
@@ -62,7 +62,7 @@ describe('decisions', () => {
     await reviewer.approve(seen, { byline: body.current.byline });
   });
 
-  test('field case 30: a rename after approval leaves the byline as the reviewer saw it', async () => {
+  test('a rename after approval leaves the byline as the reviewer saw it', async () => {
     const { student, teacher, reviewer, schoolClass } = school;
     await reviewer.approve(await student.addSighting());
     await student.patch('/me', { displayName: 'Changed' });

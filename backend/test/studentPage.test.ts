@@ -75,7 +75,7 @@ describe('the student page', () => {
   });
 
   test.each([{ sensitiveLocation: true }, { published: false }])(
-    'field cases 28 and 29: after %o a line loses its day, place and observer',
+    'after %o a line loses its day, place and observer',
     async (change) => {
       await publish();
       await publish({ speciesId: null, observedAt: '2027-11-02T18:00:00Z' });
@@ -105,7 +105,7 @@ describe('the student page', () => {
     expect(await dates()).toEqual(['2027-11-10', '2027-11-09']);
   });
 
-  test('field case 30: it keeps the names that the reviewer saw', async () => {
+  test('a line keeps the names that the reviewer saw', async () => {
     await publish();
     await school.student.patch('/me', { displayName: 'Renamed' });
     await school.teacher.save('classes', { ...school.schoolClass, name: 'Renamed' });
@@ -118,7 +118,7 @@ test.each([
   ['2027-03-15T05:30:00Z', '2027-03-14', '23:30:00-06:00'],
   ['2027-11-07T06:07:00Z', '2027-11-07', '00:07:00-06:00'],
   ['2027-11-08T06:30:00Z', '2027-11-07', '23:30:00-07:00'],
-])('field case 21: %s is %s on the page and in the export', async (observedAt, date, eventTime) => {
+])('%s is %s on the page and in the export', async (observedAt, date, eventTime) => {
   await publish({ observedAt });
   expect((await feed()).items).toMatchObject([{ date }]);
   expect(await exported(`precision=exact&from=${date}&to=${date}`)).toMatchObject([
@@ -126,7 +126,7 @@ test.each([
   ]);
 });
 
-test('field case 31: names and notes stay text on the page and in a spreadsheet', async () => {
+test('names and notes stay text on the page and in a spreadsheet', async () => {
   await school.student.patch('/me', { displayName: '<script>"x"' });
   await publish({ note: '=SUM(A1), "quoted"' });
   expect((await page()).body).toContain('&#60;script&#62;&#34;x&#34;');

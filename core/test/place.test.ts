@@ -44,7 +44,7 @@ test.each([
   ['2027-03-14T23:30', '2027-03-15T05:30:00.000Z'],
   ['2027-11-07T00:07', '2027-11-07T06:07:00.000Z'],
   ['2027-11-07T23:30', '2027-11-08T06:30:00.000Z'],
-])('field case 21: %s Mountain time is the same date in the app', (reading, instant) => {
+])('%s Mountain time is the same date in the app', (reading, instant) => {
   expect(instantOfWallClock(reading, 'America/Denver')).toBe(instant);
   expect(localDate(instant, 'America/Denver')).toBe(reading.slice(0, 10));
   expect(spellDateTime(instant, 'America/Denver')).toMatch(
@@ -52,7 +52,7 @@ test.each([
   );
 });
 
-test('field case 20: now on a fast clock or in another zone is accepted; tomorrow and last year are not', () => {
+test('now on a fast clock or in another zone is accepted; tomorrow and last year are not', () => {
   const now = new Date('2027-05-04T16:00:00Z');
   expect(timeProblem('2027-05-04T16:05:00Z', now)).toBeNull();
   expect(timeProblem('2027-05-05T01:00:00+09:00', now)).toBeNull();

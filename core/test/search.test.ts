@@ -51,7 +51,7 @@ test.each([
   ['k\u034F\u02B7', ['k\u02B7', 'kw']],
   ['a\u00B7', ['a\u1427', 'a\u2E31', 'a.', 'a:', 'a']],
   ['\u010D\u0161x\u0323\u00E1', ['c\u030Cs\u030Cx\u0323a\u0301', 'csxa']],
-])('field case 32: %s is found however it is written', (letter, others) => {
+])('%s is found however it is written', (letter, others) => {
   // Two of the letter, so that forgiving one typo cannot be what finds it.
   const spell = (form: string) => `zz${form}m${form}qq`;
   for (const kind of ['nameSalish', 'nameKootenai']) {

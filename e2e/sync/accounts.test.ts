@@ -10,7 +10,7 @@ import { useTablet } from './useTablet';
 const school = useTablet();
 
 test.each(['signs out', 'has the token refused'])(
-  'field case 26: what is pending when a student %s is sent on return',
+  'what is pending when a student %s is sent on return',
   async (how) => {
     const { tablet, student, reviewer, onServer } = school;
     tablet.setOnline(false);
@@ -33,7 +33,7 @@ test.each(['signs out', 'has the token refused'])(
   },
 );
 
-test('field case 27: students who share a device offline each keep and send their own', async () => {
+test('students who share a device offline each keep and send their own', async () => {
   const { tablet, teacher, reviewer, schoolClass, student, server } = school;
   const { joinCode } = schoolClass;
   const users = [

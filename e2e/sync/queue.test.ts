@@ -39,7 +39,7 @@ async function syncedSighting() {
   return school.tablet.view(id)!.record;
 }
 
-test('field case 1: a lost reply leaves one sighting and one copy of each photo', async () => {
+test('a lost reply leaves one sighting and one copy of each photo', async () => {
   const { tablet, server } = school;
   tablet.link = loseRepliesTo('POST');
   await tablet.report({}, 1);
@@ -53,7 +53,7 @@ test('field case 1: a lost reply leaves one sighting and one copy of each photo'
   expect(tablet.session).toMatchObject({ pending: 0, failed: 0 });
 });
 
-test('field case 2: an edit made before the retry is what the one sighting holds', async () => {
+test('an edit made before the retry is what the one sighting holds', async () => {
   const id = await reportAndLoseTheReply();
   await school.tablet.edit(id, { note: 'second' });
   await school.tablet.reconnect();
@@ -63,17 +63,14 @@ test('field case 2: an edit made before the retry is what the one sighting holds
 test.each([
   ['approve', 'approved'],
   ['reject', 'rejected'],
-])(
-  'field case 3: a decision to %s before the retry stands, and nothing fails',
-  async (decision, state) => {
-    const id = await reportAndLoseTheReply();
-    await school.reviewer.review((await onServer())[0], decision, { reason: 'Look again.' });
-    await school.tablet.reconnect();
-    expect(school.tablet.view(id)).toMatchObject({ sync: 'synced', record: { state } });
-  },
-);
+])('a decision to %s before the retry stands, and nothing fails', async (decision, state) => {
+  const id = await reportAndLoseTheReply();
+  await school.reviewer.review((await onServer())[0], decision, { reason: 'Look again.' });
+  await school.tablet.reconnect();
+  expect(school.tablet.view(id)).toMatchObject({ sync: 'synced', record: { state } });
+});
 
-test('field case 4: killed after any storage or network step, the app converges', async () => {
+test('killed after any storage or network step, the app converges', async () => {
   const { tablet, server } = school;
   let steps = 0;
   for (let wasKilled = true; wasKilled;) {
@@ -96,7 +93,7 @@ test('field case 4: killed after any storage or network step, the app converges'
   expect(server.mediaFiles()).toHaveLength(2 * (await onServer()).length);
 });
 
-test('field case 5: only the photo that failed is sent again, after 5 s, 30 s, 2 min, then every 10 min', async () => {
+test('only the photo that failed is sent again, after 5 s, 30 s, 2 min, then every 10 min', async () => {
   const { tablet } = school;
   const photoUrls = [await tablet.addPhoto(), await tablet.addPhoto(), await tablet.addPhoto()];
   tablet.link = (request, send) =>
@@ -119,7 +116,7 @@ test('field case 5: only the photo that failed is sent again, after 5 s, 30 s, 2
   expect((await onServer())[0].photoUrls).toHaveLength(3);
 });
 
-test('field case 6: what is created and deleted offline never reaches the server', async () => {
+test('what is created and deleted offline never reaches the server', async () => {
   const { tablet } = school;
   tablet.setOnline(false);
   await tablet.device.records.remove('sightings', (await tablet.report({}, 1)).id);
@@ -132,7 +129,7 @@ test('field case 6: what is created and deleted offline never reaches the server
   expect([...tablet.files.keys()].filter((name) => name.includes('photos'))).toEqual([]);
 });
 
-test('field case 7: two taps and two syncs at once send one record, once', async () => {
+test('two taps and two syncs at once send one record, once', async () => {
   const { tablet } = school;
   const [id, fields] = [randomUUID(), sightingFields()];
   await Promise.all([1, 2].map(() => tablet.device.records.save('sightings', id, fields)));
@@ -141,31 +138,28 @@ test('field case 7: two taps and two syncs at once send one record, once', async
   expect(await onServer()).toHaveLength(1);
 });
 
-test.each([200, 403])(
-  'field case 8: an HTML page with status %i counts as no connection',
-  async (status) => {
-    const { tablet } = school;
-    const portal = createServer((_request, response) =>
-      response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Log in</h1>'),
-    );
-    await new Promise<void>((resolve) => portal.listen(0, '127.0.0.1', resolve));
-    const server = `http://127.0.0.1:${(portal.address() as any).port}`;
-    for (const spoils of [() => true, (method: string) => method !== 'GET']) {
-      tablet.link = (request, send) =>
-        spoils(request.method) ? httpClient({ server }, request) : send();
-      await tablet.report();
-      await tablet.sync();
-      expect(tablet.session.failed).toBe(0);
-    }
-    expect(tablet.session.pending).toBe(2);
-    portal.close();
-    tablet.link = pass;
+test.each([200, 403])('an HTML page with status %i counts as no connection', async (status) => {
+  const { tablet } = school;
+  const portal = createServer((_request, response) =>
+    response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Log in</h1>'),
+  );
+  await new Promise<void>((resolve) => portal.listen(0, '127.0.0.1', resolve));
+  const server = `http://127.0.0.1:${(portal.address() as any).port}`;
+  for (const spoils of [() => true, (method: string) => method !== 'GET']) {
+    tablet.link = (request, send) =>
+      spoils(request.method) ? httpClient({ server }, request) : send();
+    await tablet.report();
     await tablet.sync();
-    expect(await onServer()).toHaveLength(2);
-  },
-);
+    expect(tablet.session.failed).toBe(0);
+  }
+  expect(tablet.session.pending).toBe(2);
+  portal.close();
+  tablet.link = pass;
+  await tablet.sync();
+  expect(await onServer()).toHaveLength(2);
+});
 
-test('field case 9: a refused item shows why and can be mended, and the rest move on', async () => {
+test('a refused item shows why and can be mended, and the rest move on', async () => {
   const { tablet } = school;
   const { id } = await tablet.report({ speciesId: randomUUID() });
   await tablet.report();
@@ -180,7 +174,7 @@ test('field case 9: a refused item shows why and can be mended, and the rest mov
   expect(await onServer()).toHaveLength(2);
 });
 
-test('field case 10: a new device that syncs halfway deletes nothing, and later shows all', async () => {
+test('a new device that syncs halfway deletes nothing, and later shows all', async () => {
   const { student, newTablet } = school;
   for (let made = 0; made < 205; made++) await student.addSighting();
   const second = await newTablet('other@example.org', { role: 'teacher' });
@@ -193,7 +187,7 @@ test('field case 10: a new device that syncs halfway deletes nothing, and later 
   expect(second.session.records.sightings).toHaveLength(205);
 });
 
-test('field case 11: a full disk fails the save aloud, and an unreadable value is set aside', async () => {
+test('a full disk fails the save aloud, and an unreadable value is set aside', async () => {
   const { tablet } = school;
   tablet.setOnline(false);
   const [damaged, sound] = [await tablet.report(), await tablet.report()];
@@ -213,7 +207,7 @@ test('field case 11: a full disk fails the save aloud, and an unreadable value i
 });
 
 test.each(['edit', 'delete'])(
-  'field case 12: an offline %s loses to an approval, and the student is told',
+  'an offline %s loses to an approval, and the student is told',
   async (act) => {
     const { tablet, reviewer } = school;
     const sighting = await syncedSighting();
@@ -233,7 +227,7 @@ test.each(['edit', 'delete'])(
   },
 );
 
-test('field case 13: only the version that the reviewer saw can be approved', async () => {
+test('only the version that the reviewer saw can be approved', async () => {
   const seen = await syncedSighting();
   await school.tablet.edit(seen.id, { note: 'newer' });
   await school.tablet.settle();
@@ -243,7 +237,7 @@ test('field case 13: only the version that the reviewer saw can be approved', as
   });
 });
 
-test('field case 14: a late request undoes neither an edit nor a delete', async () => {
+test('a late request undoes neither an edit nor a delete', async () => {
   const { tablet } = school;
   let late!: () => Promise<unknown>;
   tablet.link = (request, send) =>
@@ -261,7 +255,7 @@ test('field case 14: a late request undoes neither an edit nor a delete', async 
   expect(await onServer()).toEqual([]);
 });
 
-test('field case 14: of two devices that edit one record, the second keeps its text and chooses', async () => {
+test('of two devices that edit one record, the second keeps its text and chooses', async () => {
   const { tablet } = school;
   const { id } = await syncedSighting();
   const second = await school.newTablet();
@@ -280,7 +274,7 @@ test('field case 14: of two devices that edit one record, the second keeps its t
   expect(await onServer()).toMatchObject([{ note: 'three' }]);
 });
 
-test('field case 16: a record whose photo file is gone is sent with the rest', async () => {
+test('a record whose photo file is gone is sent with the rest', async () => {
   const { tablet } = school;
   tablet.setOnline(false);
   await tablet.report({}, 2);

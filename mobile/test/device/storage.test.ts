@@ -30,7 +30,7 @@ async function queueOffline(world) {
   return photo;
 }
 
-test('field case 15: a queued photo shows and uploads after the folder moves and caches are emptied', async () => {
+test('a queued photo shows and uploads after the folder moves and caches are emptied', async () => {
   const world = createWorld();
   const photo = await queueOffline(world);
   disk.moveContainer();

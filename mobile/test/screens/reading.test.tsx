@@ -109,7 +109,7 @@ describe('an area', () => {
     await see('You are in: Example Bend');
   });
 
-  test('field case 33: "finished" twice plays English once, and late never after another tap', async () => {
+  test('"finished" twice plays English once, and late never after another tap', async () => {
     await press(/Example Bend/);
     await see('Test translation');
     await playPlaceName();

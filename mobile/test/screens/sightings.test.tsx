@@ -60,7 +60,7 @@ test('from a species page with a fix, a report is two taps', async () => {
   await see('Beaver × 1');
 });
 
-test('field cases 17 and 19: Submit waits for a photo, which is stored upright, small and bare', async () => {
+test('Submit waits for a photo, which is stored upright, small and bare', async () => {
   await openForm();
   let finishDecoding!: () => void;
   camera.decoded = new Promise((resolve) => (finishDecoding = resolve));
@@ -80,7 +80,7 @@ test('field cases 17 and 19: Submit waits for a photo, which is stored upright, 
   expect(bytes.length).toBeLessThanOrEqual(1_000_000);
 });
 
-test('field case 18: killed with the camera open, the form comes back with its photos', async () => {
+test('killed with the camera open, the form comes back with its photos', async () => {
   const { app } = await openForm();
   await type('Habitat note', 'Under the bridge');
   await press('Choose photo');
@@ -112,7 +112,7 @@ test('a denied camera or an unreadable photo is explained, and the sighting can 
   expect(await submitted()).toMatchObject({ photoUrls: [] });
 });
 
-test('field case 11: a full disk is named, and the form keeps what was typed', async () => {
+test('a full disk is named, and the form keeps what was typed', async () => {
   await openForm();
   await type('Habitat note', 'Still here');
   storedValues.set('other data', 'x'.repeat(6_000_000));
@@ -122,7 +122,7 @@ test('field case 11: a full disk is named, and the form keeps what was typed', a
   expect(await submitted()).toMatchObject({ note: 'Still here' });
 });
 
-test('field case 22: the best fix is kept, and a pin is never moved', async () => {
+test('the best fix is kept, and a pin is never moved', async () => {
   await openForm(false);
   await fix(ELSEWHERE, 1500);
   await see(/only sure to within 1500 m/);
@@ -134,7 +134,7 @@ test('field case 22: the best fix is kept, and a pin is never moved', async () =
   expect(await submitted()).toMatchObject({ lat: expect.closeTo(RIVER.lat), accuracyM: null });
 });
 
-test('field cases 23 and 25: a new report takes neither the last fix nor 0, 0', async () => {
+test('a new report takes neither the last fix nor 0, 0', async () => {
   await openForm();
   await submitted();
   await press('Report sighting');
@@ -155,7 +155,7 @@ test('with location denied, the place of the last report is one tap', async () =
   expect(await submitted(2)).toMatchObject({ ...ELSEWHERE, accuracyM: null });
 });
 
-test("field case 20: a time is read on the reservation's clock, and tomorrow is refused", async () => {
+test("a time is read on the reservation's clock, and tomorrow is refused", async () => {
   await openForm();
   async function choose(reading: string) {
     if (Platform.OS === 'android') await press(/\d, 20\d\d$/);
@@ -174,7 +174,7 @@ test("field case 20: a time is read on the reservation's clock, and tomorrow is 
   expect((await submitted()).observedAt).toMatch(new RegExp(`^${dayFromNow(-3)}T1[89]:00`));
 });
 
-test('field case 24: a rejected sighting mended at home keeps its point and area', async () => {
+test('a rejected sighting mended at home keeps its point and area', async () => {
   const area = world.addArea();
   const { id, edits } = world.addSighting();
   world.store.review(id, world.reviewer, {
