@@ -55,16 +55,16 @@ test('thumbnails come first, and a dropped link and a kill cost no finished file
 
 test('an update fetches only what changed, and removes what was withdrawn', async () => {
   const { tablet, reviewer } = school;
-  const [kept, withdrawn] = await addSpecies(2);
+  const [remaining, withdrawn] = await addSpecies(2);
   await tablet.sync();
   await expect.poll(storedFiles).toHaveLength(6);
   tablet.requests = [];
-  await reviewer.save('species', { ...kept, description: 'Rewritten.' });
+  await reviewer.save('species', { ...remaining, description: 'Rewritten.' });
   await reviewer.save('species', { ...withdrawn, published: false });
   await tablet.sync();
   await expect.poll(storedFiles).toHaveLength(3);
   expect(tablet.device.guide.store.getState().species).toMatchObject([
-    { id: kept.id, description: 'Rewritten.' },
+    { id: remaining.id, description: 'Rewritten.' },
   ]);
   expect(fetchedFiles()).toEqual([]);
 

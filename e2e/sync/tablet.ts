@@ -66,7 +66,7 @@ export class Tablet {
         uriOf: async (name) => (files.has(name) ? `memory:${name}` : null),
         asUpload: async (name) =>
           files.has(name) ? { uri: '', name, file: blobs.get(files.get(name)!) } : null,
-        lend: async (name) => ({ uri: `lent:${name}`, release() {} }),
+        openBytes: async (name) => ({ uri: `bytes:${name}`, release() {} }),
       },
     };
   }
@@ -169,7 +169,7 @@ export class Tablet {
     const { accounts } = this.device;
     if (this.session.user) await accounts.handOver();
     await accounts.unlock(
-      this.session.held.find((held) => held.displayName === displayName)!.key,
+      this.session.switchable.find((student) => student.displayName === displayName)!.key,
       PIN,
     );
   }

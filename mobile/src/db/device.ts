@@ -4,13 +4,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAccounts } from './accounts/accounts';
 import { createOnlineApi } from './accounts/onlineApi';
-import { createRegister } from './accounts/register';
+import { createAccountList } from './accounts/accountList';
 import { createConnection } from './connection';
 import type { Context } from './context';
 import { createGuide } from './guide/guide';
 import type { Ports } from './ports';
 import { createPreferences } from './preferences';
-import { createLedgers } from './records/ledgers';
+import { createDataByAccount } from './records/dataByAccount';
 import { createPhotos } from './records/photos';
 import { createRecords } from './records/records';
 import type { RecordView } from './records/views';
@@ -38,16 +38,16 @@ export function createDevice(ports: Ports) {
   const startup = createStore<Startup>(() => ({ ready: false, problem: null }));
   const session = createSessionStore();
   const updateSession = (): void =>
-    session.setState((old) => deriveSession(old, register, ledgers), true);
+    session.setState((old) => deriveSession(old, accountList, dataByAccount), true);
 
   const preferences = createPreferences(context);
   const connection = createConnection(context);
-  const ledgers = createLedgers(context, updateSession);
-  const register = createRegister(context, connection, ledgers);
-  const guide = createGuide(context, { connection, register, preferences });
-  const parts = { connection, register, ledgers };
+  const dataByAccount = createDataByAccount(context, updateSession);
+  const accountList = createAccountList(context, connection, dataByAccount);
+  const guide = createGuide(context, { connection, accountList, preferences });
+  const parts = { connection, accountList, dataByAccount };
   const scheduler = createScheduler(context, { ...parts, updateGuide: guide.update });
-  register.store.subscribe(updateSession);
+  accountList.store.subscribe(updateSession);
   connection.server.subscribe(updateSession);
 
   let starting: Promise<void> | undefined;
@@ -56,12 +56,12 @@ export function createDevice(ports: Ports) {
   async function open() {
     await checkStoreVersion(ports.values);
     await Promise.all([preferences.load(), connection.load()]);
-    await Promise.all([register.refresh(), guide.load()]);
+    await Promise.all([accountList.refresh(), guide.load()]);
     stoppers = [context.sections.followPeers(), await scheduler.start(), guide.start()];
     startup.setState({ ready: true });
 
     // The first screen does not wait for other people's queues to be counted.
-    for (const { key } of register.onThisServer()) ledgers.of(key).refresh().catch(ignore);
+    for (const { key } of accountList.onThisServer()) dataByAccount.of(key).refresh().catch(ignore);
     void scheduler.run();
   }
 
@@ -76,9 +76,9 @@ export function createDevice(ports: Ports) {
     session.getState().records[kind];
 
   /** A form may keep itself once more as it closes, after its author has signed out. */
-  async function keep(key: string, value: unknown) {
-    const account = register.active();
-    if (account) await ledgers.of(account.key).keep(key, value);
+  async function setScreenState(key: string, value: unknown) {
+    const account = accountList.active();
+    if (account) await dataByAccount.of(account.key).setScreenState(key, value);
   }
 
   return {
@@ -90,7 +90,7 @@ export function createDevice(ports: Ports) {
     preferences: { store: preferences.store, set: preferences.set },
     server: { store: connection.server, link: connection.link, connect: connection.connect },
     accounts: createAccounts(context, { ...parts, requestSync: () => void scheduler.run() }),
-    api: createOnlineApi(register),
+    api: createOnlineApi(accountList),
     records: {
       ...createRecords(context, {
         ...parts,
@@ -101,11 +101,11 @@ export function createDevice(ports: Ports) {
       get: <Kind extends RecordKind>(kind: Kind, id: string) =>
         list(kind).find(({ record }) => record.id === id),
     },
-    photos: createPhotos(context, register, ledgers),
-    kept: {
-      get: <Value>(key: string) => session.getState().kept.get(key) as Value | undefined,
-      set: keep,
-      remove: (key: string) => keep(key, undefined),
+    photos: createPhotos(context, accountList, dataByAccount),
+    screenState: {
+      get: <Value>(key: string) => session.getState().screenState.get(key) as Value | undefined,
+      set: setScreenState,
+      remove: (key: string) => setScreenState(key, undefined),
     },
     sync: { store: scheduler.store, now: scheduler.now, whenDue: scheduler.run },
     guide: {

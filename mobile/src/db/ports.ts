@@ -15,7 +15,7 @@ export interface Values {
 }
 
 /** Something to show or play, which may hold memory until it is released. */
-export interface Loan {
+export interface OpenFile {
   uri: string;
   release(): void;
 }
@@ -33,7 +33,7 @@ export interface Files {
   uriOf(name: string): Promise<string | null>;
   asUpload(name: string): Promise<PickedFile | null>;
   /** Gives bytes a URI without keeping them. The name only tells their type. */
-  lend(name: string, bytes: Uint8Array): Promise<Loan>;
+  openBytes(name: string, bytes: Uint8Array): Promise<OpenFile>;
 }
 
 /** Other browser tabs over the same storage. */

@@ -2,11 +2,11 @@ import { RECORD_KINDS, type User } from '@field-guide/core';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Register } from './accounts/register';
-import type { Ledgers } from './records/ledgers';
+import type { AccountList } from './accounts/accountList';
+import type { DataByAccount } from './records/dataByAccount';
 import { listViews, type RecordLists, type RecordView } from './records/views';
 
-export interface HeldStudent {
+export interface SwitchableStudent {
   key: string;
   displayName: string;
   pending: number;
@@ -17,16 +17,16 @@ export interface Session {
   user: User | null;
   hasPin: boolean;
   refusedEmail: string | null;
-  held: HeldStudent[];
+  switchable: SwitchableStudent[];
   records: RecordLists;
   waiting: RecordView[];
   pending: number;
   failed: number;
   othersPending: number;
-  kept: ReadonlyMap<string, unknown>;
+  screenState: ReadonlyMap<string, unknown>;
 }
 
-const NOTHING_KEPT = new Map<string, unknown>();
+const NO_SCREEN_STATE = new Map<string, unknown>();
 
 export function createSessionStore() {
   const { lists, waiting } = listViews(null, null);
@@ -34,47 +34,51 @@ export function createSessionStore() {
     user: null,
     hasPin: false,
     refusedEmail: null,
-    held: [],
+    switchable: [],
     records: lists,
     waiting,
     pending: 0,
     failed: 0,
     othersPending: 0,
-    kept: NOTHING_KEPT,
+    screenState: NO_SCREEN_STATE,
   }));
 }
 
 const reuse = <Value>(old: Value, fresh: Value) => (shallow(old, fresh) ? old : fresh);
 
 /** Parts that have not changed keep their identity, so that their screens do not redraw. */
-export function deriveSession(old: Session, register: Register, ledgers: Ledgers): Session {
-  const active = register.active();
-  const state = active ? ledgers.of(active.key).store.getState() : null;
+export function deriveSession(
+  old: Session,
+  accountList: AccountList,
+  dataByAccount: DataByAccount,
+): Session {
+  const active = accountList.active();
+  const state = active ? dataByAccount.of(active.key).store.getState() : null;
   const user = active?.user ?? null;
   const { lists, waiting } = listViews(state, user);
   const records = Object.fromEntries(
     RECORD_KINDS.map((kind) => [kind, reuse<unknown>(old.records[kind], lists[kind])]),
   ) as RecordLists;
 
-  const queueLength = (key: string) => ledgers.of(key).store.getState().changes.size;
-  const others = register.onThisServer().filter((account) => account !== active);
-  const held = others
+  const queueLength = (key: string) => dataByAccount.of(key).store.getState().changes.size;
+  const others = accountList.onThisServer().filter((account) => account !== active);
+  const switchable = others
     .filter(({ token }) => token)
     .map(({ key, user: { displayName } }) => ({ key, displayName, pending: queueLength(key) }))
     .sort((a, b) => a.displayName.localeCompare(b.displayName))
-    .map((student, index) => reuse(old.held[index], student)!);
+    .map((student, index) => reuse(old.switchable[index], student)!);
   const failed = waiting.filter(({ sync }) => sync === 'failed').length;
 
   return {
     user: reuse(old.user, user),
     hasPin: Boolean(active?.pin),
-    refusedEmail: register.store.getState().refusedEmail,
-    held: reuse(old.held, held),
+    refusedEmail: accountList.store.getState().refusedEmail,
+    switchable: reuse(old.switchable, switchable),
     records,
     waiting: reuse(old.waiting, waiting),
     pending: (state?.changes.size ?? 0) - failed,
     failed,
     othersPending: others.reduce((sum, { key }) => sum + queueLength(key), 0),
-    kept: state?.kept ?? NOTHING_KEPT,
+    screenState: state?.screenState ?? NO_SCREEN_STATE,
   };
 }

@@ -9,10 +9,10 @@ export const PICKING_FOR = 'pickingFor';
 
 /** Reopens the form that was waiting for a photo when the system killed the app. */
 export function useInterruptedForm() {
-  const { kept } = useDevice();
+  const { screenState } = useDevice();
   useEffect(() => {
-    const href = kept.get<Href>(PICKING_FOR);
+    const href = screenState.get<Href>(PICKING_FOR);
     // A browser comes back to the form's own address.
     if (href && Platform.OS !== 'web') router.push(href);
-  }, [kept]);
+  }, [screenState]);
 }

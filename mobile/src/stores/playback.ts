@@ -1,7 +1,7 @@
 import type { FileRef } from '@field-guide/core';
 import { create } from 'zustand';
 
-import type { Loan } from '~/db/ports';
+import type { OpenFile } from '~/db/ports';
 import { playFile } from '~/lib/audio/playFile';
 
 interface Playback {
@@ -27,7 +27,7 @@ export function stopPlaying(): void {
 export async function playClips(
   owner: string,
   files: FileRef[],
-  open: (file: FileRef) => Promise<Loan | null>,
+  open: (file: FileRef) => Promise<OpenFile | null>,
 ) {
   stopPlaying();
   let isStopped = false;
@@ -39,7 +39,7 @@ export async function playClips(
   usePlayback.setState({ owner });
 
   /** A promise settles once, so a second or late "finished" starts nothing. */
-  const play = (loan: Loan, index: number) =>
+  const play = (opened: OpenFile, index: number) =>
     new Promise<boolean>((resolve) => {
       let isOver = false;
       const end = (wentWell: boolean) => {
@@ -48,7 +48,7 @@ export async function playClips(
         stop();
         resolve(wentWell);
       };
-      const stop = playFile(loan.uri, {
+      const stop = playFile(opened.uri, {
         onProgress: (share) =>
           !isOver && usePlayback.setState({ share: (index + share) / files.length }),
         onEnd: () => end(true),
@@ -59,9 +59,9 @@ export async function playClips(
 
   let wentWell = files.length > 0;
   for (const [index, file] of files.entries()) {
-    const loan = await open(file);
-    wentWell = loan !== null && !isStopped && (await play(loan, index).catch(() => false));
-    loan?.release();
+    const opened = await open(file);
+    wentWell = opened !== null && !isStopped && (await play(opened, index).catch(() => false));
+    opened?.release();
     if (!wentWell) break;
   }
   if (!isStopped) usePlayback.setState(wentWell ? SILENT : { owner, failed: true, share: 0 });

@@ -20,8 +20,8 @@ export const disk = {
   /** As an iOS update does: the app's folder gets a new path, and its caches are emptied. */
   moveContainer() {
     const [from, to] = [this.container, `${this.container}-moved`];
-    const kept = [...this.files].filter(([uri]) => !uri.startsWith(`${from}/cache`));
-    this.files = new Map(kept.map(([uri, bytes]) => [uri.replace(from, to), bytes]));
+    const surviving = [...this.files].filter(([uri]) => !uri.startsWith(`${from}/cache`));
+    this.files = new Map(surviving.map(([uri, bytes]) => [uri.replace(from, to), bytes]));
     this.folders = new Set([...this.folders].map((uri) => uri.replace(from, to)));
     this.container = to;
   },

@@ -6,7 +6,7 @@ import { OwnSighting } from '~/components/sightings/OwnSighting';
 import { SightingForm } from '~/components/sightings/SightingForm';
 import { NotFound } from '~/components/ui/NotFound';
 import { useRecord } from '~/hooks/device';
-import { useUnfinishedForms } from '~/hooks/useKeptForm';
+import { useUnfinishedForms } from '~/hooks/useAutosavedForm';
 
 export default function EditSightingScreen() {
   // As it was on opening: a review or a delete from elsewhere must not take the typing away.

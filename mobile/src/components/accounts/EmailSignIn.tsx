@@ -14,7 +14,7 @@ import { EMAIL_INPUT } from './fields';
 export function EmailSignIn() {
   const { t } = useTranslation();
   const { accounts } = useDevice();
-  const { refusedEmail, held } = useAccounts();
+  const { refusedEmail, switchable } = useAccounts();
   const { invite } = useLocalSearchParams<{ invite?: string }>();
   const [email, setEmail] = useState(refusedEmail ?? '');
   const [sent, setSent] = useState(false);
@@ -26,7 +26,7 @@ export function EmailSignIn() {
   }
 
   return (
-    <Section title={held.length > 0 ? t('accounts.someoneElse') : undefined}>
+    <Section title={switchable.length > 0 ? t('accounts.someoneElse') : undefined}>
       {refusedEmail && <Notice tone="warn" message={t('accounts.refused')} />}
       {invite && <Notice tone="accent" message={t('accounts.invited')} />}
       {sent ? (

@@ -16,7 +16,7 @@ import { toastError } from '~/stores/toasts';
 
 import { DemoSignIn } from './DemoSignIn';
 import { EmailSignIn } from './EmailSignIn';
-import { HeldStudents } from './HeldStudents';
+import { SwitchableStudents } from './SwitchableStudents';
 
 function Welcome() {
   const { t } = useTranslation();
@@ -92,7 +92,7 @@ function Steps() {
   }
   return (
     <>
-      <HeldStudents />
+      <SwitchableStudents />
       {health?.demo && <DemoSignIn />}
       <EmailSignIn />
       {!isFixed && (

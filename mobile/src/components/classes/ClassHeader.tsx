@@ -16,7 +16,7 @@ import { NewClassForm } from './NewClassForm';
 /** The class's name, with the ways to rename it, to choose another and to make another. */
 export function ClassHeader({ schoolClass }: { schoolClass: SchoolClass }) {
   const { t } = useTranslation();
-  const { records, kept } = useDevice();
+  const { records, screenState } = useDevice();
   const classes = useRecords('classes');
   const [open, setOpen] = useState<'classes' | 'name' | null>(null);
   const close = () => setOpen(null);
@@ -43,7 +43,7 @@ export function ClassHeader({ schoolClass }: { schoolClass: SchoolClass }) {
               key={record.id}
               title={record.name}
               selected={record.id === schoolClass.id}
-              onPress={() => kept.set(CHOSEN_CLASS, record.id).then(close, toastError)}
+              onPress={() => screenState.set(CHOSEN_CLASS, record.id).then(close, toastError)}
             />
           ))}
           <View className="p-4">

@@ -16,7 +16,7 @@ export function NewClassForm({ onMade }: { onMade?: () => void }) {
 
   async function make(name: string) {
     await device.api.put(`/classes/${id}`, { name, edits: chain.extend() });
-    await device.kept.set(CHOSEN_CLASS, id);
+    await device.screenState.set(CHOSEN_CLASS, id);
     await device.sync.now();
     onMade?.();
   }

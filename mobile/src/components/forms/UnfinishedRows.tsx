@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/components/ui/IconButton';
 import { Row } from '~/components/ui/Row';
 import { useDevice } from '~/hooks/device';
-import { forgetForm, useUnfinishedForms } from '~/hooks/useKeptForm';
+import { forgetForm, useUnfinishedForms } from '~/hooks/useAutosavedForm';
 import { askToDiscard } from '~/hooks/useLeaveGuard';
 
 /** The way back to each form under `path` that was left half filled in. */

@@ -18,7 +18,7 @@ import { Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useDevice, type RecordView } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
-import { useKeptForm } from '~/hooks/useKeptForm';
+import { useAutosavedForm } from '~/hooks/useAutosavedForm';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { goBack } from '~/lib/navigation';
 import { askThen } from '~/stores/questions';
@@ -69,7 +69,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
   const stored = view?.record;
-  const { keeper, values, isRestored } = useKeptForm<EntryValues>(
+  const { autosave, values, isRestored } = useAutosavedForm<EntryValues>(
     `/entry/${stored?.id ?? 'new'}`,
     () =>
       stored
@@ -84,20 +84,20 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
             photoUrls: [],
           },
   );
-  const photos = usePhotoPicker(keeper, 1);
+  const photos = usePhotoPicker(autosave, 1);
   const { attempt, busy, problem } = useAttempt();
   const errorOf = (name: 'title' | 'body') =>
     problem && journalEntryFields.shape[name].safeParse(values[name]).error?.issues[0]?.message;
 
   async function leave() {
-    await keeper.close();
+    await autosave.close();
     goBack();
   }
 
   const save = () =>
     attempt(async () => {
       if (!(await photos.settled())) throw new Error(t('sightings.photos.notAdded'));
-      const latest = keeper.latest();
+      const latest = autosave.latest();
       const fields = { ...latest, photoUrl: latest.photoUrls[0] ?? null };
       await records.save('journal-entries', latest.id, fields, { basedOn: latest.edits });
       await leave();
@@ -136,13 +136,13 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
       )}
       <Section>
         {isRestored && (
-          <RestoredNotice message={t('journal.restored')} onStartOver={keeper.startOver} />
+          <RestoredNotice message={t('journal.restored')} onStartOver={autosave.startOver} />
         )}
         <TextField
           label={t('journal.title')}
           value={values.title}
           error={errorOf('title')}
-          onChangeText={(title) => keeper.change({ title })}
+          onChangeText={(title) => autosave.change({ title })}
         />
         <TextField
           multiline
@@ -154,17 +154,17 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
           })}
           value={values.body}
           error={errorOf('body')}
-          onChangeText={(body) => keeper.change({ body })}
+          onChangeText={(body) => autosave.change({ body })}
         />
         <PhotoField label={t('journal.photo')} urls={values.photoUrls} picker={photos} />
         <SpeciesLinks
           ids={values.speciesIds}
-          onChange={(speciesIds) => keeper.change({ speciesIds })}
+          onChange={(speciesIds) => autosave.change({ speciesIds })}
         />
         <AreaChoice
           label={t('journal.area')}
           value={values.areaId}
-          onChange={(areaId) => keeper.change({ areaId })}
+          onChange={(areaId) => autosave.change({ areaId })}
         />
         {stored && <Button variant="danger" label={t('journal.delete')} onPress={remove} />}
       </Section>

@@ -4,25 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '~/hooks/device';
 import { PICKING_FOR } from '~/hooks/useInterruptedForm';
-import type { FormKeeper } from '~/hooks/useKeptForm';
+import type { FormAutosave } from '~/hooks/useAutosavedForm';
 import { messageOf } from '~/lib/messageOf';
 import { pickPhotos, recoverPhotos, type PhotoSource, type Picked } from '~/lib/photos/picker';
 import { shrinkPhoto } from '~/lib/photos/shrink';
 
 /** Takes and chooses a form's photos, and stores each one shrunk. */
 export function usePhotoPicker<Values extends { photoUrls: string[] }>(
-  keeper: FormKeeper<Values>,
+  autosave: FormAutosave<Values>,
   most: number,
 ) {
   const { t } = useTranslation();
-  const { photos, kept } = useDevice();
+  const { photos, screenState } = useDevice();
   const [working, setWorking] = useState(0);
   const [isDenied, setDenied] = useState(false);
   const [problem, setProblem] = useState<string>();
   const queue = useRef(Promise.resolve(true));
 
-  const urls = () => keeper.latest().photoUrls;
-  const setUrls = (photoUrls: string[]) => keeper.change({ photoUrls } as Partial<Values>);
+  const urls = () => autosave.latest().photoUrls;
+  const setUrls = (photoUrls: string[]) => autosave.change({ photoUrls } as Partial<Values>);
 
   async function store({ uri, fileName }: Picked[number]): Promise<boolean> {
     if (urls().length >= most) {
@@ -54,7 +54,7 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     setProblem(undefined);
     // Not awaited: a browser opens its picker only straight after a tap.
     void setUrls(urls());
-    kept.set(PICKING_FOR, keeper.href).catch(() => undefined);
+    screenState.set(PICKING_FOR, autosave.href).catch(() => undefined);
     const picked = await pickPhotos(source, most - urls().length - working).catch(
       (error: unknown) => {
         setProblem(messageOf(error));
@@ -63,12 +63,12 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     );
     setDenied(picked === 'denied');
     if (picked !== 'denied') add(picked);
-    await kept.remove(PICKING_FOR);
+    await screenState.remove(PICKING_FOR);
   }
 
   const recover = useEffectEvent(async () => {
-    if (kept.get(PICKING_FOR) !== keeper.href) return;
-    await kept.remove(PICKING_FOR);
+    if (screenState.get(PICKING_FOR) !== autosave.href) return;
+    await screenState.remove(PICKING_FOR);
     add(await recoverPhotos());
   });
   useEffect(() => void recover(), []);

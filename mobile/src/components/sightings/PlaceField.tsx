@@ -77,7 +77,7 @@ export function PlaceField({ values, gps, error }: Props) {
         summary={t('sightings.place.map')}
         // A fix from far away, as in a demo, would show a map with nothing to go by.
         fit={point && !outside ? boxAround([point], NEARBY_DEGREES) : box}
-        viewKey={gps.turn}
+        viewKey={gps.recenterCount}
         areas={areas}
         pin={point}
         onPin={gps.pin}

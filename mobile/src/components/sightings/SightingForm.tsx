@@ -29,7 +29,7 @@ import {
   type SightingProblems,
 } from '~/hooks/sightings/values';
 import { useAttempt } from '~/hooks/useAttempt';
-import { useKeptForm } from '~/hooks/useKeptForm';
+import { useAutosavedForm } from '~/hooks/useAutosavedForm';
 import { askToDiscard } from '~/hooks/useLeaveGuard';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { successFeedback } from '~/lib/haptics';
@@ -49,12 +49,12 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   const nameOf = useSpeciesName();
   // Each species has an unfinished report of its own, so one never turns into another's.
   const newHref = speciesId ? (`/sighting/new?speciesId=${speciesId}` as const) : '/sighting/new';
-  const { keeper, values, isRestored } = useKeptForm(
+  const { autosave, values, isRestored } = useAutosavedForm(
     stored ? `/sighting/${stored.id}/edit` : newHref,
     () => (stored ? valuesOf(stored) : blankValues(newId(), speciesId ?? null)),
   );
-  const gps = useGpsPlace(keeper, !stored && !isRestored);
-  const photos = usePhotoPicker(keeper, LIMITS.photosPerSighting);
+  const gps = useGpsPlace(autosave, !stored && !isRestored);
+  const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting);
   const { attempt, busy, problem } = useAttempt();
   const [picking, setPicking] = useState(false);
   const [goal, setGoal] = useState<Goal | null>(null);
@@ -66,18 +66,18 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
     attempt(async () => {
       setGoal(state);
       if (!(await photos.settled())) throw new Error(t('sightings.photos.notAdded'));
-      const latest = keeper.latest();
+      const latest = autosave.latest();
       if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
       const fields = { ...fieldsOf(latest, settings.timeZone), state };
       await records.save('sightings', latest.id, fields, { basedOn: latest.edits });
-      await keeper.close();
+      await autosave.close();
       successFeedback();
       toast(t(`sightings.saved.${state}`));
       goToTab('/sightings');
     });
 
   async function startOver() {
-    await keeper.startOver();
+    await autosave.startOver();
     setGoal(null);
     if (!stored) gps.follow();
   }
@@ -88,7 +88,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
       <Button
         variant="danger"
         label={t('sync.discard')}
-        onPress={async () => (await askToDiscard()) && keeper.close().then(goBack)}
+        onPress={async () => (await askToDiscard()) && autosave.close().then(goBack)}
       />
     </>
   );
@@ -145,7 +145,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
             min={LIMITS.countMin}
             max={LIMITS.countMax}
             invalid={Boolean(problems.count)}
-            onChange={(count) => keeper.change({ count })}
+            onChange={(count) => autosave.change({ count })}
           />
         </Field>
         <DateTimeField
@@ -153,7 +153,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
           label={t('sightings.when')}
           value={readingOf(values, settings.timeZone)}
           error={problems.observedAt}
-          onChange={(reading) => keeper.change({ reading })}
+          onChange={(reading) => autosave.change({ reading })}
         />
         <PhotoField
           label={t('sightings.photos.label', { most: photos.most })}
@@ -175,11 +175,11 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
           hint={t('sightings.noteHint', { length: values.note.length, limit: LIMITS.noteLength })}
           value={values.note}
           error={problems.note}
-          onChangeText={(note) => keeper.change({ note })}
+          onChangeText={(note) => autosave.change({ note })}
         />
       </Section>
       <Section>
-        <Consent values={values} onChange={(publicConsent) => keeper.change({ publicConsent })} />
+        <Consent values={values} onChange={(publicConsent) => autosave.change({ publicConsent })} />
       </Section>
     </>
   );
@@ -194,7 +194,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
       {picking && (
         <SpeciesPicker
           noneLabel={t('common.unknownSpecies')}
-          onPick={(picked) => keeper.change({ speciesId: picked })}
+          onPick={(picked) => autosave.change({ speciesId: picked })}
           onClose={() => setPicking(false)}
         />
       )}

@@ -16,23 +16,23 @@ import type { ApiRequest } from '~/lib/api/types';
 
 import type { Connection } from '../connection';
 import type { Context } from '../context';
-import type { Ledgers } from '../records/ledgers';
+import type { DataByAccount } from '../records/dataByAccount';
 import { SYNC_LOCK } from '../sync/syncAccounts';
 import { validate } from '../validate';
 import { checkPinWait, makePin, pinMatches } from './pin';
-import { withAccount, withSignedOut, type Register } from './register';
+import { withAccount, withSignedOut, type AccountList } from './accountList';
 
 const KEY_LENGTH = 24;
 
 interface Parts {
   connection: Connection;
-  register: Register;
-  ledgers: Ledgers;
+  accountList: AccountList;
+  dataByAccount: DataByAccount;
   requestSync: () => void;
 }
 
 export function createAccounts(context: Context, parts: Parts) {
-  const { connection, register, ledgers, requestSync } = parts;
+  const { connection, accountList, dataByAccount, requestSync } = parts;
 
   async function signIn(path: string, body: unknown): Promise<User> {
     const answer = await connection.attempt({ method: 'POST', path, body });
@@ -41,7 +41,7 @@ export function createAccounts(context: Context, parts: Parts) {
     const hash = await context.sha256(new TextEncoder().encode(`${server}\n${user.email}`));
     const key = hash.slice(0, KEY_LENGTH);
 
-    await register.update((state) => {
+    await accountList.update((state) => {
       const oldPin = state.accounts.find((account) => account.key === key)?.pin;
       const pin = oldPin ? { ...oldPin, wrongTries: 0 } : null;
       const others = state.accounts.filter((account) => account.key !== key);
@@ -57,14 +57,14 @@ export function createAccounts(context: Context, parts: Parts) {
   }
 
   async function changeUser(request: ApiRequest) {
-    const account = register.requireActive();
-    const user = expectShape(userSchema, await register.senderFor(account)(request));
-    await register.noteUser(account, user);
+    const account = accountList.requireActive();
+    const user = expectShape(userSchema, await accountList.senderFor(account)(request));
+    await accountList.noteUser(account, user);
     requestSync();
   }
 
   async function release(key: string) {
-    await register.update((state) => withSignedOut(state, key));
+    await accountList.update((state) => withSignedOut(state, key));
     requestSync();
   }
 
@@ -90,12 +90,12 @@ export function createAccounts(context: Context, parts: Parts) {
     },
 
     async deleteAccount() {
-      const account = register.requireActive();
+      const account = accountList.requireActive();
       // No sync may run meanwhile, as it would write the records back.
       await context.lock(SYNC_LOCK, async () => {
-        await register.senderFor(account)({ method: 'DELETE', path: '/me' });
-        await ledgers.of(account.key).erase();
-        await register.update((state) => ({
+        await accountList.senderFor(account)({ method: 'DELETE', path: '/me' });
+        await dataByAccount.of(account.key).erase();
+        await accountList.update((state) => ({
           ...state,
           accounts: state.accounts.filter(({ key }) => key !== account.key),
           activeKey: state.activeKey === account.key ? null : state.activeKey,
@@ -104,30 +104,30 @@ export function createAccounts(context: Context, parts: Parts) {
       });
     },
 
-    signOut: async () => release(register.requireActive().key),
+    signOut: async () => release(accountList.requireActive().key),
 
     release,
 
     async setPin(digits: string) {
-      const { key, user } = register.requireActive();
+      const { key, user } = accountList.requireActive();
       if (user.role !== 'student') {
         throw new Refusal(403, 'forbidden', 'Only students take turns by PIN. Sign out instead.');
       }
       const pin = await makePin(context, digits);
-      await register.update((state) => withAccount(state, key, { pin }));
+      await accountList.update((state) => withAccount(state, key, { pin }));
     },
 
     async handOver() {
-      if (!register.requireActive().pin) {
+      if (!accountList.requireActive().pin) {
         throw new Refusal(400, 'no_pin', 'Choose a PIN first, so that you can get back in.');
       }
-      await register.update((state) => ({ ...state, activeKey: null }));
+      await accountList.update((state) => ({ ...state, activeKey: null }));
     },
 
     async unlock(key: string, digits: string) {
       let isRight = false;
-      await register.update(async (state) => {
-        const pin = register.signedIn().find((account) => account.key === key)?.pin;
+      await accountList.update(async (state) => {
+        const pin = accountList.signedIn().find((account) => account.key === key)?.pin;
         if (!pin) throw new Refusal(401, 'signed_out', 'Sign in again with your e-mail address.');
         const now = context.clock.now();
         checkPinWait(pin, now);

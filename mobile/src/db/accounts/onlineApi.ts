@@ -1,13 +1,13 @@
 import type { ApiRequest, PickedFile, Query } from '~/lib/api/types';
 
-import type { Register } from './register';
+import type { AccountList } from './accountList';
 
 const TRANSFER_TIMEOUT_MS = 30 * 60_000;
 
 /** Calls as the signed-in user, for the tools that need a connection. */
-export function createOnlineApi(register: Register) {
+export function createOnlineApi(accountList: AccountList) {
   async function send<Answer>(request: ApiRequest) {
-    return (await register.senderFor(register.requireActive())(request)) as Answer;
+    return (await accountList.senderFor(accountList.requireActive())(request)) as Answer;
   }
   const transfer = { timeoutMs: TRANSFER_TIMEOUT_MS };
 

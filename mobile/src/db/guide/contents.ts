@@ -70,10 +70,10 @@ export function applyUpdate(old: GuideContent | undefined, update: GuideUpdate):
     const before: { id: string }[] = base[kind];
     const changed: { id: string }[] = update.changed[kind];
     const outdated = new Set([...update.removed, ...changed.map(({ id }) => id)]);
-    const kept = before.filter(({ id }) => !outdated.has(id));
-    if (changed.length === 0 && kept.length === before.length) return [kind, before];
+    const unchanged = before.filter(({ id }) => !outdated.has(id));
+    if (changed.length === 0 && unchanged.length === before.length) return [kind, before];
     const order = orderOf[kind] as Order<{ id: string }>;
-    return [kind, [...kept, ...changed].sort((a, b) => order(a, b) || (a.id < b.id ? -1 : 1))];
+    return [kind, [...unchanged, ...changed].sort((a, b) => order(a, b) || (a.id < b.id ? -1 : 1))];
   });
   return Object.fromEntries(lists) as GuideContent;
 }

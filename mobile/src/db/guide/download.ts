@@ -78,9 +78,9 @@ export function createDownload({ clock }: Context, parts: Parts) {
   }
 
   async function outcomeOf(target: Guide): Promise<Partial<GuideDownload>> {
-    const held = await guideFiles.prune();
+    const stored = await guideFiles.prune();
     const wanted = guideFiles.wanted();
-    const missing = [...wanted].flatMap(([name, ref]) => (held.has(name) ? [] : ref));
+    const missing = [...wanted].flatMap(([name, ref]) => (stored.has(name) ? [] : ref));
     const bytesTotal = sizeOf([...wanted.values()]);
     store.setState({
       bytesTotal,

@@ -5,7 +5,7 @@ import { expectShape } from '~/lib/api/answers';
 import { noConnection } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
 
-import type { Register } from '../accounts/register';
+import type { AccountList } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
@@ -19,22 +19,22 @@ const TEXT_TIMEOUT_MS = 120_000;
 
 interface Parts {
   connection: Connection;
-  register: Register;
+  accountList: AccountList;
   preferences: PreferenceStore;
 }
 
 /** The one copy of the guide that everyone on this device shares. */
-export function createGuide(context: Context, { connection, register, preferences }: Parts) {
+export function createGuide(context: Context, { connection, accountList, preferences }: Parts) {
   const store = createStore<Guide>(() => indexGuide(null));
   const serverUrl = () => connection.server.getState().url;
-  const reader = () => register.active() ?? register.signedIn()[0];
+  const reader = () => accountList.active() ?? accountList.signedIn()[0];
   let text: GuideText | null = null;
   let isStarted = false;
 
   const send: Send = async (request) => {
     const account = reader();
     if (!account) throw noConnection();
-    return register.senderFor(account)(request);
+    return accountList.senderFor(account)(request);
   };
   const guide = store.getState;
   const guideFiles = createGuideFiles(context, guide, send);

@@ -4,7 +4,7 @@ import { ignore } from '@field-guide/core/tasks';
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
-import type { Loan } from '../ports';
+import type { OpenFile } from '../ports';
 import { isStorageFull, storing } from '../storage/storage';
 import { filesOf, type Guide } from './contents';
 
@@ -73,24 +73,24 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
 
     /** Removes what was withdrawn, and gives the names of the files that stay. */
     async prune(): Promise<Set<string>> {
-      const held = new Set(await files.list(FOLDER));
-      for (const name of held) {
+      const stored = new Set(await files.list(FOLDER));
+      for (const name of stored) {
         if (wanted().has(name)) continue;
         await files.remove(name);
-        held.delete(name);
+        stored.delete(name);
       }
-      return held;
+      return stored;
     },
 
     /** Null when the file is neither here nor to be had from the server. */
-    async open(ref: FileRef): Promise<Loan | null> {
+    async open(ref: FileRef): Promise<OpenFile | null> {
       const name = fileNameOf(ref);
       try {
         const uri = await files.uriOf(name);
         if (uri) return { uri, release: ignore };
         const bytes = await fetchToShow(ref);
-        const kept = await files.uriOf(name);
-        return kept ? { uri: kept, release: ignore } : await files.lend(name, bytes);
+        const storedUri = await files.uriOf(name);
+        return storedUri ? { uri: storedUri, release: ignore } : await files.openBytes(name, bytes);
       } catch {
         return null;
       }

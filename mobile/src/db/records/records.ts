@@ -15,26 +15,26 @@ import {
 } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
-import type { Register } from '../accounts/register';
+import type { AccountList } from '../accounts/accountList';
 import type { Context } from '../context';
 import type { Guide } from '../guide/contents';
 import { validate } from '../validate';
 import { fieldsOf, isOverruled, recordKey, UNTRIED, type Change } from './change';
-import type { LedgerState, LedgerWriter } from './ledger';
-import type { Ledgers } from './ledgers';
-import { sweepPhotos, withHeldPhotos } from './photoFiles';
+import type { AccountDataState, AccountDataWriter } from './accountData';
+import type { DataByAccount } from './dataByAccount';
+import { sweepPhotos, withLocalPhotos } from './photoFiles';
 import { liveRecordOf, viewOf } from './views';
 
 interface Parts {
-  register: Register;
-  ledgers: Ledgers;
+  accountList: AccountList;
+  dataByAccount: DataByAccount;
   guide: () => Guide;
   onWrite: (kind: RecordKind) => void;
 }
 
-interface Turn {
-  writer: LedgerWriter;
-  state: LedgerState;
+interface RecordWrite {
+  writer: AccountDataWriter;
+  state: AccountDataState;
   author: User;
   key: string;
   change: Change | undefined;
@@ -43,26 +43,33 @@ interface Turn {
 }
 
 /** Every write of a student or a teacher: decided by the rules at once, and queued. */
-export function createRecords(context: Context, { register, ledgers, guide, onWrite }: Parts) {
-  async function act<Result>(kind: RecordKind, id: string, task: (turn: Turn) => Promise<Result>) {
-    const account = register.requireActive();
-    const ledger = ledgers.of(account.key);
+export function createRecords(
+  context: Context,
+  { accountList, dataByAccount, guide, onWrite }: Parts,
+) {
+  async function act<Result>(
+    kind: RecordKind,
+    id: string,
+    task: (write: RecordWrite) => Promise<Result>,
+  ) {
+    const account = accountList.requireActive();
+    const accountData = dataByAccount.of(account.key);
     const key = recordKey(kind, id);
     let released: string[] = [];
-    const result = await ledger.write(async (writer, state) => {
+    const result = await accountData.write(async (writer, state) => {
       const change = state.changes.get(key);
       const shown = viewOf(state, key)?.record;
       const outcome = await task({ writer, state, author: account.user, key, change, shown });
-      if (!ledger.store.getState().changes.has(key)) released = photosOf(change?.record ?? {});
+      if (!accountData.store.getState().changes.has(key)) released = photosOf(change?.record ?? {});
       return outcome;
     });
-    if (released.length > 0) await sweepPhotos(context, ledger, released).catch(ignore);
+    if (released.length > 0) await sweepPhotos(context, accountData, released).catch(ignore);
     onWrite(kind);
     return result;
   }
 
   /** The edits of the next change. An edit that never left the device is rewritten, not added to. */
-  function nextEdits({ state, key, change }: Turn, basedOn?: string[]) {
+  function nextEdits({ state, key, change }: RecordWrite, basedOn?: string[]) {
     if (change && !isOverruled(change)) {
       const { edits, sentEdits } = change;
       return { edits: sentEdits < edits.length ? edits : [...edits, context.newId()], sentEdits };
@@ -73,8 +80,14 @@ export function createRecords(context: Context, { register, ledgers, guide, onWr
     return { edits: [...base, context.newId()], sentEdits: base.length };
   }
 
-  function settle(turn: Turn, kind: RecordKind, id: string, edits: string[], input: unknown) {
-    const { state, author, shown } = turn;
+  function buildRecord(
+    write: RecordWrite,
+    kind: RecordKind,
+    id: string,
+    edits: string[],
+    input: unknown,
+  ) {
+    const { state, author, shown } = write;
     const fields = validate(RECORDS[kind].fields, input) as RecordFields<RecordKind>;
     const record = settleRecord(kind, { id, edits, fields }, shown, {
       author,
@@ -88,31 +101,41 @@ export function createRecords(context: Context, { register, ledgers, guide, onWr
         author.role === 'teacher' && viewOf(state, recordKey('classes', classId)) !== null,
       newJoinCode: () => null,
     });
-    return withHeldPhotos(state.confirmed, record);
+    return withLocalPhotos(state.confirmed, record);
   }
 
   /** A second tap on Submit, for one. */
-  function changesNothing({ state, change, shown }: Turn, kind: RecordKind, record: AnyRecord) {
+  function changesNothing(
+    { state, change, shown }: RecordWrite,
+    kind: RecordKind,
+    record: AnyRecord,
+  ) {
     if (!shown || change?.failed || change?.deleting) return false;
     if ('state' in shown && shown.state === 'rejected') return false;
-    const before = fieldsOf(kind, withHeldPhotos(state.confirmed, shown));
+    const before = fieldsOf(kind, withLocalPhotos(state.confirmed, shown));
     return JSON.stringify(before) === JSON.stringify(fieldsOf(kind, record));
   }
 
-  async function put(turn: Turn, kind: RecordKind, id: string, input: unknown, basedOn?: string[]) {
-    const { edits, sentEdits } = nextEdits(turn, basedOn);
-    const { shown } = turn;
+  async function put(
+    write: RecordWrite,
+    kind: RecordKind,
+    id: string,
+    input: unknown,
+    basedOn?: string[],
+  ) {
+    const { edits, sentEdits } = nextEdits(write, basedOn);
+    const { shown } = write;
     if (shown && 'state' in shown && shown.state === 'approved') shouldApply('put', edits, shown);
-    const record = settle(turn, kind, id, edits, input);
-    if (changesNothing(turn, kind, record)) return shown!;
+    const record = buildRecord(write, kind, id, edits, input);
+    if (changesNothing(write, kind, record)) return shown!;
     const stamp = context.newId();
     const change = { kind, id, record, deleting: false, edits, sentEdits, stamp, ...UNTRIED };
-    await turn.writer.queue(change);
+    await write.writer.queue(change);
     return record;
   }
 
-  async function erase(turn: Turn, kind: RecordKind, id: string) {
-    const { writer, state, key, change, shown } = turn;
+  async function erase(write: RecordWrite, kind: RecordKind, id: string) {
+    const { writer, state, key, change, shown } = write;
     if (!shown) return;
     if ('state' in shown && !canDeleteSighting(shown.state)) {
       const message = `This sighting has been ${shown.state}, so it can no longer be deleted.`;
@@ -122,7 +145,7 @@ export function createRecords(context: Context, { register, ledgers, guide, onWr
     const serverHasNone = item ? !liveRecordOf(item) : change?.sentEdits === 0;
     if (serverHasNone) return writer.dequeue(key);
     const deletion = { kind, id, record: shown, deleting: true, stamp: context.newId() };
-    await writer.queue({ ...deletion, ...nextEdits(turn), ...UNTRIED });
+    await writer.queue({ ...deletion, ...nextEdits(write), ...UNTRIED });
   }
 
   return {
@@ -132,9 +155,9 @@ export function createRecords(context: Context, { register, ledgers, guide, onWr
       id: string,
       input: RecordInput<Kind>,
       { basedOn }: { basedOn?: string[] } = {},
-    ) => act(kind, id, (turn) => put(turn, kind, id, input, basedOn)) as Promise<RecordOf<Kind>>,
+    ) => act(kind, id, (write) => put(write, kind, id, input, basedOn)) as Promise<RecordOf<Kind>>,
 
-    remove: (kind: RecordKind, id: string) => act(kind, id, (turn) => erase(turn, kind, id)),
+    remove: (kind: RecordKind, id: string) => act(kind, id, (write) => erase(write, kind, id)),
 
     retry: (kind: RecordKind, id: string) =>
       act(kind, id, async ({ writer, change }) => {
@@ -147,27 +170,27 @@ export function createRecords(context: Context, { register, ledgers, guide, onWr
         if (change?.failed) await writer.dequeue(key);
       }),
 
-    /** Settles a conflict by putting this device's version on top of the server's. */
+    /** Ends a conflict by putting this device's version on top of the server's. */
     keepMine: (kind: RecordKind, id: string) =>
-      act(kind, id, async (turn) => {
-        const { change } = turn;
+      act(kind, id, async (write) => {
+        const { change } = write;
         if (!change?.failed) return;
-        if (change.deleting) await erase(turn, kind, id);
-        else await put(turn, kind, id, fieldsOf(kind, change.record!));
+        if (change.deleting) await erase(write, kind, id);
+        else await put(write, kind, id, fieldsOf(kind, change.record!));
       }),
 
     /** Rescues a failed change as a record of its own, and gives the new id. */
     saveAsNew: (kind: RecordKind, id: string) =>
-      act(kind, id, async (turn) => {
-        const { change, writer, key } = turn;
+      act(kind, id, async (write) => {
+        const { change, writer, key } = write;
         if (!change?.failed || change.deleting) {
           throw new Refusal(404, 'not_found', 'There is no unsent version to save.');
         }
         // The stamp as the id makes this safe to repeat if the app is killed before the dequeue.
         const newId = change.stamp;
         const newKey = recordKey(kind, newId);
-        if (!viewOf(turn.state, newKey)) {
-          const fresh = { ...turn, key: newKey, change: undefined, shown: undefined };
+        if (!viewOf(write.state, newKey)) {
+          const fresh = { ...write, key: newKey, change: undefined, shown: undefined };
           await put(fresh, kind, newId, fieldsOf(kind, change.record!));
         }
         await writer.dequeue(key);

@@ -10,7 +10,7 @@ import {
 } from '@field-guide/core';
 
 import { isOverruled, type Change, type Problem } from './change';
-import type { LedgerState } from './ledger';
+import type { AccountDataState } from './accountData';
 
 /** A record as its screens show it. */
 export interface RecordView<Kind extends RecordKind = RecordKind> {
@@ -47,7 +47,7 @@ function buildView(item: SyncItem | undefined, change: Change | undefined): Reco
 const cachedViews = new WeakMap<object, { item?: SyncItem; view: RecordView | null }>();
 
 /** The same object while nothing in it changes, so that lists redraw only the rows that did. */
-export function viewOf({ confirmed, changes }: LedgerState, key: string): RecordView | null {
+export function viewOf({ confirmed, changes }: AccountDataState, key: string): RecordView | null {
   const item = confirmed.items[key];
   const change = changes.get(key);
   const source = change ?? item;
@@ -68,7 +68,7 @@ function newestFirst({ record: a }: RecordView, { record: b }: RecordView): numb
   return a.createdAt < b.createdAt ? 1 : -1;
 }
 
-export function listViews(state: LedgerState | null, user: User | null) {
+export function listViews(state: AccountDataState | null, user: User | null) {
   const lists = {} as Record<RecordKind, RecordView[]>;
   for (const kind of RECORD_KINDS) lists[kind] = [];
   const waiting: RecordView[] = [];

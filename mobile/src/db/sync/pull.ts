@@ -13,8 +13,13 @@ import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
 import { recordKey, UNTRIED, type Change } from '../records/change';
-import type { Confirmed, Ledger, LedgerState, LedgerWriter } from '../records/ledger';
-import { withHeldPhotos } from '../records/photoFiles';
+import type {
+  Confirmed,
+  AccountData,
+  AccountDataState,
+  AccountDataWriter,
+} from '../records/accountData';
+import { withLocalPhotos } from '../records/photoFiles';
 import { liveRecordOf } from '../records/views';
 
 async function fetchNews(send: Send, cursor: string | null): Promise<SyncPage> {
@@ -38,8 +43,8 @@ function covers(theirs: SyncItem | undefined, mine: { edits: string[]; deleting:
 /** Absence never means deletion: what a restored server lacks goes back into the queue. */
 async function requeueLost(
   context: Context,
-  writer: LedgerWriter,
-  { confirmed, changes }: LedgerState,
+  writer: AccountDataWriter,
+  { confirmed, changes }: AccountDataState,
   restored: Confirmed['items'],
   user: User,
 ) {
@@ -55,7 +60,7 @@ async function requeueLost(
     const change: Change = {
       kind: item.kind,
       id,
-      record: record && withHeldPhotos(confirmed, record),
+      record: record && withLocalPhotos(confirmed, record),
       deleting: !record,
       edits,
       sentEdits: edits.length,
@@ -77,16 +82,16 @@ function merge(items: Confirmed['items'], { items: news, user }: SyncPage): Conf
   return merged;
 }
 
-/** Brings the ledger up to date with the server. Gives the user as the server has them. */
-export async function pull(context: Context, ledger: Ledger, send: Send, userId: string) {
-  const before = ledger.store.getState().confirmed;
+/** Brings the account's data up to date with the server. Gives the user as the server has them. */
+export async function pull(context: Context, accountData: AccountData, send: Send, userId: string) {
+  const before = accountData.store.getState().confirmed;
   const isSameUser = before.userId === userId;
   const news = await fetchNews(send, isSameUser ? before.cursor : null);
   const { epoch, cursor, user } = news;
   const isSameEpoch = epoch === before.epoch;
   if (isSameUser && isSameEpoch && news.items.length === 0) return { user, changed: false };
 
-  await ledger.write(async (writer, state) => {
+  await accountData.write(async (writer, state) => {
     // A new id in the same epoch means that the old account was deleted, records and all.
     const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news);
     if (!isSameEpoch) await requeueLost(context, writer, state, items, user);

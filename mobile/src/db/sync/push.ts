@@ -8,7 +8,7 @@ import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
 import { fieldsOf, recordKey, stillQueued, type Change, type Problem } from '../records/change';
-import type { Ledger, LedgerState } from '../records/ledger';
+import type { AccountData, AccountDataState } from '../records/accountData';
 import { createReceipts } from './receipts';
 import { isDue, retryDelay } from './retries';
 import { uploadPhotos, type Pushing } from './uploadPhotos';
@@ -25,21 +25,21 @@ function problemOf(error: unknown): Problem {
 }
 
 /** The server would refuse a trip of a class that it has not heard of. */
-function waitsForItsClass({ record }: Change, { confirmed, changes }: LedgerState): boolean {
+function waitsForItsClass({ record }: Change, { confirmed, changes }: AccountDataState): boolean {
   if (!record || !('classId' in record) || !record.classId) return false;
   const key = recordKey('classes', record.classId);
   return !confirmed.items[key] && changes.get(key)?.failed === false;
 }
 
 async function pushChange(pushing: Pushing, change: Change) {
-  const { context, ledger, send, receipts } = pushing;
+  const { context, accountData, send, receipts } = pushing;
   const { kind, id, edits, record } = change;
   const key = recordKey(kind, id);
   const path = `/${kind}/${id}`;
 
   /** Stored before the request leaves: from here on, a save has to add an edit of its own. */
   const markSent = () =>
-    ledger.write(async (writer, state) => {
+    accountData.write(async (writer, state) => {
       const queued = stillQueued(change, state.changes);
       if (queued && queued.sentEdits < edits.length) {
         await writer.queue({ ...queued, sentEdits: edits.length });
@@ -62,7 +62,7 @@ async function pushChange(pushing: Pushing, change: Change) {
   }
 
   const noteFailure = (error: unknown) =>
-    ledger.write(async (writer, state) => {
+    accountData.write(async (writer, state) => {
       const failed = isRefused(error) && !isMediaMissing(error);
       if (failed && answerSchema.safeParse(error.current).success) {
         const item = { kind, record: error.current } as SyncItem;
@@ -75,7 +75,7 @@ async function pushChange(pushing: Pushing, change: Change) {
       await writer.queue({ ...queued, failed, problem: problemOf(error), tries, nextTryAt });
     });
 
-  if (!stillQueued(change, ledger.store.getState().changes)) return;
+  if (!stillQueued(change, accountData.store.getState().changes)) return;
   try {
     await deliver(false).catch((error: unknown) => {
       if (!isMediaMissing(error)) throw error;
@@ -89,20 +89,25 @@ async function pushChange(pushing: Pushing, change: Change) {
 }
 
 /** Sends the changes that are due, or all that have not failed. Tells whether there were any. */
-export async function push(context: Context, ledger: Ledger, send: Send, ignoreTimers: boolean) {
+export async function push(
+  context: Context,
+  accountData: AccountData,
+  send: Send,
+  ignoreTimers: boolean,
+) {
   const now = context.clock.now();
-  const due = [...ledger.store.getState().changes.values()].filter(
+  const due = [...accountData.store.getState().changes.values()].filter(
     (change) => !change.failed && (ignoreTimers || isDue(change, now)),
   );
-  const receipts = createReceipts(context, ledger);
+  const receipts = createReceipts(context, accountData);
   const sendAll = (changes: Change[]) =>
     forEachInParallel(changes, RECORDS_AT_ONCE, (change) =>
-      pushChange({ context, ledger, send, receipts }, change),
+      pushChange({ context, accountData, send, receipts }, change),
     ).finally(receipts.save);
 
   const isNewsOfClass = ({ kind, deleting }: Change) => kind === 'classes' && !deleting;
   await sendAll(due.filter(isNewsOfClass));
-  const state = ledger.store.getState();
+  const state = accountData.store.getState();
   await sendAll(due.filter((change) => !isNewsOfClass(change) && !waitsForItsClass(change, state)));
   return due.length > 0;
 }

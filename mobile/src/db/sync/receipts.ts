@@ -3,7 +3,7 @@ import { coalesce, ignore } from '@field-guide/core/tasks';
 
 import type { Context } from '../context';
 import { recordKey, stillQueued, type Change } from '../records/change';
-import type { Ledger } from '../records/ledger';
+import type { AccountData } from '../records/accountData';
 
 const SAVE_AFTER_MS = 1000;
 
@@ -11,7 +11,7 @@ const SAVE_AFTER_MS = 1000;
  * What the server has accepted during one push. Saving it rewrites all of the account's confirmed
  * records, so it is saved once a second. A kill before then costs a repeated request, and no more.
  */
-export function createReceipts({ clock }: Context, ledger: Ledger) {
+export function createReceipts({ clock }: Context, accountData: AccountData) {
   const uploads: [local: string, url: string][] = [];
   const answers: { change: Change; item: SyncItem }[] = [];
   let cancelTimer: (() => void) | null = null;
@@ -20,7 +20,7 @@ export function createReceipts({ clock }: Context, ledger: Ledger) {
     cancelTimer?.();
     cancelTimer = null;
     if (uploads.length + answers.length === 0) return;
-    await ledger.write(async (writer, { confirmed, changes }) => {
+    await accountData.write(async (writer, { confirmed, changes }) => {
       const photoUrls = { ...confirmed.photoUrls, ...Object.fromEntries(uploads.splice(0)) };
       const answered = answers.splice(0);
       const keyOf = ({ kind, id }: Change) => recordKey(kind, id);

@@ -19,7 +19,7 @@ interface Parts extends SyncParts {
 
 /** Decides when to sync. */
 export function createScheduler(context: Context, parts: Parts) {
-  const { connection, register, ledgers, updateGuide } = parts;
+  const { connection, accountList, dataByAccount, updateGuide } = parts;
   const { clock } = context;
   const store = createStore(() => ({ syncing: false, nextTryAt: null as number | null }));
   let isRunning = false;
@@ -37,9 +37,9 @@ export function createScheduler(context: Context, parts: Parts) {
   }
 
   function nextWake(lastStart: number): number | null {
-    const retries = register
+    const retries = accountList
       .signedIn()
-      .flatMap(({ key }) => [...ledgers.of(key).store.getState().changes.values()])
+      .flatMap(({ key }) => [...dataByAccount.of(key).store.getState().changes.values()])
       .flatMap(({ nextTryAt }) => (nextTryAt && nextTryAt > lastStart ? nextTryAt : []));
     if (badRuns > 0) retries.push(clock.now() + retryDelay(badRuns));
     if (inForeground) retries.push(clock.now() + POLL_MS);
@@ -51,7 +51,7 @@ export function createScheduler(context: Context, parts: Parts) {
     const { hasNetwork, serverAnswers } = connection.link.getState();
     if (!url || (!hasNetwork && !urgent)) return true;
     // With nobody signed in, no other request would notice that the server is back.
-    if (!health || !hasNetwork || (!serverAnswers && !register.active())) {
+    if (!health || !hasNetwork || (!serverAnswers && !accountList.active())) {
       await connection.checkHealth();
     }
     const [wentWell] = await Promise.all([

@@ -1,9 +1,9 @@
 import { isNoConnection, isUnauthorized } from '~/lib/api/ApiError';
 
-import type { Register, SignedInAccount } from '../accounts/register';
+import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
-import type { Ledgers } from '../records/ledgers';
+import type { DataByAccount } from '../records/dataByAccount';
 import { sweepPhotos } from '../records/photoFiles';
 import { pull } from './pull';
 import { push } from './push';
@@ -12,17 +12,17 @@ export const SYNC_LOCK = 'sync';
 
 export interface SyncParts {
   connection: Connection;
-  register: Register;
-  ledgers: Ledgers;
+  accountList: AccountList;
+  dataByAccount: DataByAccount;
 }
 
-async function revokeTokens({ connection, register }: SyncParts) {
-  for (const { server, token } of register.store.getState().toRevoke) {
+async function revokeTokens({ connection, accountList }: SyncParts) {
+  for (const { server, token } of accountList.store.getState().toRevoke) {
     if (server !== connection.server.getState().url) continue;
     await connection.send({ method: 'POST', path: '/auth/sign-out' }, token).catch((error) => {
       if (!isUnauthorized(error)) throw error;
     });
-    await register.update((state) => ({
+    await accountList.update((state) => ({
       ...state,
       toRevoke: state.toRevoke.filter((other) => other.token !== token),
     }));
@@ -31,34 +31,34 @@ async function revokeTokens({ connection, register }: SyncParts) {
 
 async function syncAccount(
   context: Context,
-  { register, ledgers }: SyncParts,
+  { accountList, dataByAccount }: SyncParts,
   account: SignedInAccount,
   ignoreTimers: boolean,
 ) {
-  const ledger = ledgers.of(account.key);
-  await ledger.refresh();
-  const hasWork = [...ledger.store.getState().changes.values()].some(({ failed }) => !failed);
-  if (!hasWork && account.key !== register.active()?.key) return;
+  const accountData = dataByAccount.of(account.key);
+  await accountData.refresh();
+  const hasWork = [...accountData.store.getState().changes.values()].some(({ failed }) => !failed);
+  if (!hasWork && account.key !== accountList.active()?.key) return;
 
-  // Reading comes first. It settles lost replies and notices a restore, and while the server is out
+  // Reading comes first. It makes up for lost replies and notices a restore, and while the server is out
   // of reach no change counts as sent, so that edits go on being merged into one.
-  const send = register.senderFor(account);
-  const { user, changed } = await pull(context, ledger, send, account.user.id);
-  await register.noteUser(account, user);
-  const pushed = await push(context, ledger, send, ignoreTimers);
-  if (changed || pushed) await sweepPhotos(context, ledger);
+  const send = accountList.senderFor(account);
+  const { user, changed } = await pull(context, accountData, send, account.user.id);
+  await accountList.noteUser(account, user);
+  const pushed = await push(context, accountData, send, ignoreTimers);
+  if (changed || pushed) await sweepPhotos(context, accountData);
 }
 
 /** Syncs everyone who is signed in here, each under their own token. Tells whether all went well. */
 export function syncAccounts(context: Context, parts: SyncParts, ignoreTimers: boolean) {
-  const { register } = parts;
+  const { accountList } = parts;
   return context.lock(SYNC_LOCK, async () => {
-    await register.refresh();
-    const isActive = ({ key }: SignedInAccount) => Number(key === register.active()?.key);
-    const accounts = register.signedIn().sort((a, b) => isActive(b) - isActive(a));
+    await accountList.refresh();
+    const isActive = ({ key }: SignedInAccount) => Number(key === accountList.active()?.key);
+    const accounts = accountList.signedIn().sort((a, b) => isActive(b) - isActive(a));
     const steps = [
       ...accounts.map(({ key }) => async () => {
-        const account = register.signedIn().find((current) => current.key === key);
+        const account = accountList.signedIn().find((current) => current.key === key);
         if (account) await syncAccount(context, parts, account, ignoreTimers);
       }),
       () => revokeTokens(parts),

@@ -5,8 +5,8 @@ import { isRefused } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
-import type { Ledger } from '../records/ledger';
-import { heldNameOf, isLocalPhoto, photoFile } from '../records/photoFiles';
+import type { AccountData } from '../records/accountData';
+import { localNameOf, isLocalPhoto, photoFile } from '../records/photoFiles';
 import type { Receipts } from './receipts';
 
 const PHOTO_TIMEOUT_MS = 120_000;
@@ -14,7 +14,7 @@ const PHOTO_TIMEOUT_MS = 120_000;
 /** All that one push works with. */
 export interface Pushing {
   context: Context;
-  ledger: Ledger;
+  accountData: AccountData;
   send: Send;
   receipts: Receipts;
 }
@@ -24,7 +24,7 @@ export interface Pushing {
  * gone from both sides gets none. With `distrust`, earlier uploads are not counted on.
  */
 export async function uploadPhotos(
-  { context: { files }, ledger, send, receipts }: Pushing,
+  { context: { files }, accountData, send, receipts }: Pushing,
   names: string[],
   distrust: boolean,
 ): Promise<Map<string, string>> {
@@ -39,17 +39,18 @@ export async function uploadPhotos(
   }
 
   async function urlOf(name: string): Promise<string | undefined> {
-    const { confirmed } = ledger.store.getState();
+    const { confirmed } = accountData.store.getState();
     const known = isLocalPhoto(name) ? confirmed.photoUrls[name] : name;
     if (known && !distrust) return known;
 
-    const held = heldNameOf(confirmed, name);
-    const upload = isLocalPhoto(held) && (await files.asUpload(photoFile(ledger, held)));
+    const nameHere = localNameOf(confirmed, name);
+    const upload =
+      isLocalPhoto(nameHere) && (await files.asUpload(photoFile(accountData, nameHere)));
     if (!upload) return known && (await serverHas(known)) ? known : undefined;
 
     const request = { method: 'POST', path: '/media', timeoutMs: PHOTO_TIMEOUT_MS } as const;
     const { url } = expectShape(uploadSchema, await send({ ...request, upload }));
-    receipts.notePhoto(held, url);
+    receipts.notePhoto(nameHere, url);
     return url;
   }
 

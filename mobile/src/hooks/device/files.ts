@@ -1,7 +1,7 @@
 import type { FileRef } from '@field-guide/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Loan } from '~/db/ports';
+import type { OpenFile } from '~/db/ports';
 
 import { useDevice } from './DeviceProvider';
 import { useOnline } from './state';
@@ -41,14 +41,14 @@ function useLoaded<Value>(
   return current ? { value: current.value, state: 'ready' } : { value: null, state: 'loading' };
 }
 
-function useLoan(key: string | null | undefined, open: () => Promise<Loan | null>) {
-  const { value, state } = useLoaded(key, open, (loan) => loan.release());
+function useOpenFile(key: string | null | undefined, open: () => Promise<OpenFile | null>) {
+  const { value, state } = useLoaded(key, open, (opened) => opened.release());
   return { uri: value?.uri ?? null, state };
 }
 
 export function useGuideFile(ref: FileRef | null | undefined) {
   const { guide } = useDevice();
-  return useLoan(ref?.sha256, () => guide.open(ref!));
+  return useOpenFile(ref?.sha256, () => guide.open(ref!));
 }
 
 export function useGuideJson<Data>(ref: FileRef | null | undefined) {
@@ -60,5 +60,5 @@ export function useGuideJson<Data>(ref: FileRef | null | undefined) {
 /** Takes a photo's URL on the server, or the name that `device.photos.add` gave. */
 export function usePhotoSource(name: string | null | undefined) {
   const { photos } = useDevice();
-  return useLoan(name, () => photos.open(name!));
+  return useOpenFile(name, () => photos.open(name!));
 }

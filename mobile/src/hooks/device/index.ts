@@ -3,7 +3,7 @@ export type { Guide } from '~/db/guide/contents';
 export type { GuideDownload } from '~/db/guide/download';
 export type { Preferences } from '~/db/preferences';
 export type { RecordView } from '~/db/records/views';
-export type { HeldStudent } from '~/db/session';
+export type { SwitchableStudent } from '~/db/session';
 export type { PickedFile, Query } from '~/lib/api/types';
 
 export * from './DeviceProvider';

@@ -23,7 +23,11 @@ export const useUser = () => useSession(({ user }) => user);
 
 export function useAccounts() {
   return useSession(
-    useShallow(({ held, hasPin, refusedEmail }: Session) => ({ held, hasPin, refusedEmail })),
+    useShallow(({ switchable, hasPin, refusedEmail }: Session) => ({
+      switchable,
+      hasPin,
+      refusedEmail,
+    })),
   );
 }
 
@@ -38,8 +42,8 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null
   );
 }
 
-export function useKept<Value>(key: string): Value | undefined {
-  return useSession(({ kept }) => kept.get(key) as Value | undefined);
+export function useScreenState<Value>(key: string): Value | undefined {
+  return useSession(({ screenState }) => screenState.get(key) as Value | undefined);
 }
 
 export function useOnline(): boolean {

@@ -2,7 +2,7 @@ import { localDate, type SchoolClass, type Trip } from '@field-guide/core';
 import { isRunning } from '@field-guide/core/rules/trips';
 import { useEffect, useState } from 'react';
 
-import { useGuide, useKept, useRecords, useUser } from '~/hooks/device';
+import { useGuide, useScreenState, useRecords, useUser } from '~/hooks/device';
 
 export const CHOSEN_CLASS = 'chosenClass';
 
@@ -20,7 +20,7 @@ export function useToday(): string {
 /** A student's class, or the one that a teacher last chose. */
 export function useCurrentClass(): SchoolClass | undefined {
   const user = useUser();
-  const chosenId = useKept<string>(CHOSEN_CLASS);
+  const chosenId = useScreenState<string>(CHOSEN_CLASS);
   const classes = useRecords('classes').map(({ record }) => record);
   if (user?.role !== 'teacher') return classes.find(({ id }) => id === user?.classId);
   return classes.find(({ id }) => id === chosenId) ?? classes[0];

@@ -2,7 +2,7 @@ import type { Point } from '@field-guide/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useLocation } from '~/hooks/location/useLocation';
-import type { FormKeeper } from '~/hooks/useKeptForm';
+import type { FormAutosave } from '~/hooks/useAutosavedForm';
 import type { Fix } from '~/lib/location/positioning';
 
 import type { SightingValues } from './values';
@@ -14,9 +14,9 @@ const REFINING_MS = 90_000;
  * Keeps the best fix as the form's place. It starts by itself only in a new report: a pin is never
  * moved, and neither is the place of a report that is finished or mended later, at home.
  */
-export function useGpsPlace(keeper: FormKeeper<SightingValues>, isFresh: boolean) {
+export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boolean) {
   const [isFollowing, setFollowing] = useState(isFresh);
-  const [turn, setTurn] = useState(0);
+  const [recenterCount, setRecenterCount] = useState(0);
   const location = useLocation({ ask: true, enabled: isFollowing });
   const best = useRef<{ accuracyM: number; since: number } | null>(null);
 
@@ -24,26 +24,26 @@ export function useGpsPlace(keeper: FormKeeper<SightingValues>, isFresh: boolean
     const { accuracyM = Infinity, since = Date.now() } = best.current ?? {};
     if (fix.accuracyM >= accuracyM || Date.now() - since > REFINING_MS) return;
     best.current = { accuracyM: fix.accuracyM, since };
-    void keeper.fill(fix);
+    void autosave.fill(fix);
   });
   useEffect(() => {
     if (isFollowing && location.fix) consider(location.fix);
-  }, [isFollowing, location.fix, turn]);
+  }, [isFollowing, location.fix, recenterCount]);
 
   return {
     ...location,
     isFollowing,
     /** Changes when the map should go back to the place. */
-    turn,
+    recenterCount,
     follow() {
       best.current = null;
       setFollowing(true);
-      setTurn(turn + 1);
+      setRecenterCount(recenterCount + 1);
     },
     pin({ lat, lng }: Point, showIt = false) {
       setFollowing(false);
-      if (showIt) setTurn(turn + 1);
-      void keeper.change({ lat, lng, accuracyM: null });
+      if (showIt) setRecenterCount(recenterCount + 1);
+      void autosave.change({ lat, lng, accuracyM: null });
     },
   };
 }

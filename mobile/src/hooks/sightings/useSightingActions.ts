@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
-import { forgetForm } from '~/hooks/useKeptForm';
+import { forgetForm } from '~/hooks/useAutosavedForm';
 import { askThen } from '~/stores/questions';
 
 /** What its author may still do to a sighting. */

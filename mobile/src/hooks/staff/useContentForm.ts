@@ -45,8 +45,8 @@ function merge(opened: Values, mine: Values, theirs: Values, fields: string[]) {
   const clashes = changedByMe
     .filter((field) => !same(theirs[field], opened[field]) && !same(theirs[field], mine[field]))
     .map((field) => ({ field, theirs: theirs[field] }));
-  const kept = Object.fromEntries(changedByMe.map((field) => [field, mine[field]]));
-  return { values: { ...theirs, ...kept }, clashes };
+  const myChanges = Object.fromEntries(changedByMe.map((field) => [field, mine[field]]));
+  return { values: { ...theirs, ...myChanges }, clashes };
 }
 
 /** The form behind every editor of guide content, checked by the schema that the server uses. */

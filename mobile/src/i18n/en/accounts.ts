@@ -32,7 +32,7 @@ export default {
     teacher: 'Try as a teacher',
     reviewer: 'Try as a reviewer',
   },
-  held: {
+  switchable: {
     title: 'Whose turn is it?',
     pending_one: '1 record waiting to be sent',
     pending_other: '{{count}} records waiting to be sent',

@@ -85,7 +85,7 @@ export const files: Files = {
     return uri ? { uri, name: baseNameOf(name), mimeType: mediaTypeOf(name) } : null;
   },
 
-  async lend(name, bytes) {
+  async openBytes(name, bytes) {
     const mediaType = mediaTypeOf(name);
     // A child's photo must not stay on someone else's disk. Only the audio player needs a file.
     if (mediaType.startsWith('image/')) return { uri: dataUriOf(mediaType, bytes), release() {} };

@@ -58,7 +58,7 @@ export const files: Files = {
     return { uri: name, name: baseNameOf(name), file: blobOf(name, content) };
   },
 
-  async lend(name, bytes) {
+  async openBytes(name, bytes) {
     const uri = URL.createObjectURL(blobOf(name, bytes));
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },

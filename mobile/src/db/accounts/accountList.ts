@@ -7,7 +7,7 @@ import type { Send } from '~/lib/api/types';
 
 import type { Connection } from '../connection';
 import type { Context } from '../context';
-import type { Ledgers } from '../records/ledgers';
+import type { DataByAccount } from '../records/dataByAccount';
 import type { Pin } from './pin';
 
 export interface Account {
@@ -22,7 +22,7 @@ export interface Account {
 
 export type SignedInAccount = Account & { token: string };
 
-export interface RegisterState {
+export interface AccountListState {
   accounts: Account[];
   activeKey: string | null;
   refusedEmail: string | null;
@@ -31,14 +31,14 @@ export interface RegisterState {
 }
 
 const KEY = 'accounts';
-const EMPTY: RegisterState = { accounts: [], activeKey: null, refusedEmail: null, toRevoke: [] };
+const EMPTY: AccountListState = { accounts: [], activeKey: null, refusedEmail: null, toRevoke: [] };
 
-export function withAccount(state: RegisterState, key: string, changes: Partial<Account>) {
+export function withAccount(state: AccountListState, key: string, changes: Partial<Account>) {
   const accounts = state.accounts.map((old) => (old.key === key ? { ...old, ...changes } : old));
   return { ...state, accounts };
 }
 
-export function withSignedOut(state: RegisterState, key: string): RegisterState {
+export function withSignedOut(state: AccountListState, key: string): AccountListState {
   const { server, token } = state.accounts.find((account) => account.key === key) ?? {};
   return {
     ...withAccount(state, key, { token: null, pin: null }),
@@ -48,7 +48,7 @@ export function withSignedOut(state: RegisterState, key: string): RegisterState 
 }
 
 /** Only a student with a PIN stays signed in while someone else has the device. */
-function withOnlyStudentsHeld(state: RegisterState): RegisterState {
+function withOnlySwitchableSignedIn(state: AccountListState): AccountListState {
   return state.accounts
     .filter(({ key, token }) => token && key !== state.activeKey)
     .filter(({ user, pin }) => user.role !== 'student' || !pin)
@@ -56,26 +56,30 @@ function withOnlyStudentsHeld(state: RegisterState): RegisterState {
 }
 
 /** Everyone who has signed in on this device, and who is using it now. */
-export function createRegister(context: Context, connection: Connection, ledgers: Ledgers) {
-  const store = createStore<RegisterState>(() => EMPTY);
+export function createAccountList(
+  context: Context,
+  connection: Connection,
+  dataByAccount: DataByAccount,
+) {
+  const store = createStore<AccountListState>(() => EMPTY);
 
   /** The user's records are loaded first, so that no screen sees one without the other. */
-  async function publish(state: RegisterState) {
-    if (state.activeKey) await ledgers.of(state.activeKey).refresh();
+  async function publish(state: AccountListState) {
+    if (state.activeKey) await dataByAccount.of(state.activeKey).refresh();
     store.setState(state, true);
   }
 
   const section = context.sections.define(KEY, async () => {
-    const stored = await context.storage.read<RegisterState>(
+    const stored = await context.storage.read<AccountListState>(
       KEY,
       ({ accounts, toRevoke }) => accounts?.every(({ user }) => user.id) && Array.isArray(toRevoke),
     );
     await publish(stored ?? EMPTY);
   });
 
-  function update(edit: (state: RegisterState) => RegisterState | Promise<RegisterState>) {
+  function update(edit: (state: AccountListState) => AccountListState | Promise<AccountListState>) {
     return section.change(async () => {
-      const state = withOnlyStudentsHeld(await edit(store.getState()));
+      const state = withOnlySwitchableSignedIn(await edit(store.getState()));
       await context.storage.write(KEY, state);
       await publish(state);
     });
@@ -96,7 +100,7 @@ export function createRegister(context: Context, connection: Connection, ledgers
   }
 
   /** An answer to an old token says nothing about a newer sign-in. */
-  function updateIfCurrent(account: Account, edit: (state: RegisterState) => RegisterState) {
+  function updateIfCurrent(account: Account, edit: (state: AccountListState) => AccountListState) {
     const isCurrent = ({ key, token }: Account) => key === account.key && token === account.token;
     return update((state) => (state.accounts.some(isCurrent) ? edit(state) : state));
   }
@@ -141,4 +145,4 @@ export function createRegister(context: Context, connection: Connection, ledgers
   };
 }
 
-export type Register = ReturnType<typeof createRegister>;
+export type AccountList = ReturnType<typeof createAccountList>;

@@ -6,25 +6,25 @@ import { OneFieldSheet } from '~/components/forms/OneFieldForm';
 import { IconButton } from '~/components/ui/IconButton';
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
-import { useAccounts, useDevice, type HeldStudent } from '~/hooks/device';
+import { useAccounts, useDevice, type SwitchableStudent } from '~/hooks/device';
 import { askThen } from '~/stores/questions';
 
 import { PIN_INPUT } from './fields';
 
 /** The students who share this device, each of whom can take a turn with no signal. */
-export function HeldStudents() {
+export function SwitchableStudents() {
   const { t } = useTranslation();
   const { accounts } = useDevice();
-  const { held } = useAccounts();
-  const [chosen, setChosen] = useState<HeldStudent | null>(null);
-  if (held.length === 0) return null;
+  const { switchable } = useAccounts();
+  const [chosen, setChosen] = useState<SwitchableStudent | null>(null);
+  if (switchable.length === 0) return null;
 
-  const release = ({ key, displayName: name }: HeldStudent) =>
+  const release = ({ key, displayName: name }: SwitchableStudent) =>
     askThen(
       {
-        title: t('accounts.held.remove', { name }),
-        message: t('accounts.held.removeMessage', { name }),
-        confirmLabel: t('accounts.held.removeConfirm'),
+        title: t('accounts.switchable.remove', { name }),
+        message: t('accounts.switchable.removeMessage', { name }),
+        confirmLabel: t('accounts.switchable.removeConfirm'),
         destructive: true,
       },
       () => accounts.release(key),
@@ -32,19 +32,21 @@ export function HeldStudents() {
 
   return (
     <>
-      <ListHeading title={t('accounts.held.title')} />
-      {held.map((student) => (
+      <ListHeading title={t('accounts.switchable.title')} />
+      {switchable.map((student) => (
         <Row
           key={student.key}
           icon="person-circle-outline"
           title={student.displayName}
-          detail={student.pending ? t('accounts.held.pending', { count: student.pending }) : ''}
+          detail={
+            student.pending ? t('accounts.switchable.pending', { count: student.pending }) : ''
+          }
           onPress={() => setChosen(student)}
           actions={
             <IconButton
               icon="log-out-outline"
               color="muted"
-              label={t('accounts.held.remove', { name: student.displayName })}
+              label={t('accounts.switchable.remove', { name: student.displayName })}
               onPress={() => release(student)}
             />
           }

@@ -15,23 +15,23 @@ export interface Confirmed {
   photoUrls: Record<string, string>;
 }
 
-export interface LedgerState {
+export interface AccountDataState {
   confirmed: Confirmed;
   /** The queue, by `recordKey`. Each change is a stored value of its own. */
   changes: ReadonlyMap<string, Change>;
-  kept: ReadonlyMap<string, unknown>;
+  screenState: ReadonlyMap<string, unknown>;
 }
 
-export interface LedgerWriter {
+export interface AccountDataWriter {
   queue(change: Change): Promise<void>;
   dequeue(...keys: string[]): Promise<void>;
   confirm(confirmed: Partial<Confirmed>): Promise<void>;
 }
 
-const EMPTY: LedgerState = {
+const EMPTY: AccountDataState = {
   confirmed: { epoch: null, userId: null, cursor: null, items: {}, photoUrls: {} },
   changes: new Map(),
-  kept: new Map(),
+  screenState: new Map(),
 };
 
 function edited<Value>(map: ReadonlyMap<string, Value>, key: string, value: Value | undefined) {
@@ -42,17 +42,21 @@ function edited<Value>(map: ReadonlyMap<string, Value>, key: string, value: Valu
 }
 
 /** All that the device stores for one account. */
-export function createLedger({ storage, sections, values, files }: Context, accountKey: string) {
+export function createAccountData(
+  { storage, sections, values, files }: Context,
+  accountKey: string,
+) {
   const root = `accounts/${accountKey}`;
   const confirmedFile = `${root}/confirmed.json`;
   const queuePrefix = `${root}/queue/`;
-  const keptPrefix = `${root}/kept/`;
+  // The stored name is older than the name in the code.
+  const screenStatePrefix = `${root}/kept/`;
   const photoFolder = `${root}/photos`;
-  const store = createStore<LedgerState>(() => EMPTY);
-  let hasReadKept = false;
+  const store = createStore<AccountDataState>(() => EMPTY);
+  let hasReadScreenState = false;
 
   const section = sections.define(root, async () => {
-    const [confirmed, changes, kept] = await Promise.all([
+    const [confirmed, changes, screenState] = await Promise.all([
       storage.readFile<Confirmed>(confirmedFile, (value) => value.items && value.photoUrls),
       storage.readAll<Change>(
         queuePrefix,
@@ -60,14 +64,18 @@ export function createLedger({ storage, sections, values, files }: Context, acco
           kind && kind in RECORDS && Array.isArray(edits) && (deleting || record?.createdAt),
       ),
       // Another tab's half-typed form must not replace this one's.
-      hasReadKept ? null : storage.readAll<unknown>(keptPrefix, () => true),
+      hasReadScreenState ? null : storage.readAll<unknown>(screenStatePrefix, () => true),
     ]);
-    hasReadKept = true;
-    store.setState({ confirmed: confirmed ?? EMPTY.confirmed, changes, ...(kept && { kept }) });
+    hasReadScreenState = true;
+    store.setState({
+      confirmed: confirmed ?? EMPTY.confirmed,
+      changes,
+      ...(screenState && { screenState }),
+    });
   });
 
   // Memory follows storage, so a screen never shows as saved what a restart would lose.
-  const writer: LedgerWriter = {
+  const writer: AccountDataWriter = {
     async queue(change) {
       const key = recordKey(change.kind, change.id);
       await storage.write(queuePrefix + key, change);
@@ -96,21 +104,22 @@ export function createLedger({ storage, sections, values, files }: Context, acco
     photoFolder,
     refresh: section.refresh,
 
-    write: <Result>(task: (writer: LedgerWriter, state: LedgerState) => Promise<Result>) =>
-      section.change(() => task(writer, store.getState())),
+    write: <Result>(
+      task: (writer: AccountDataWriter, state: AccountDataState) => Promise<Result>,
+    ) => section.change(() => task(writer, store.getState())),
 
     /** Undefined removes the value. */
-    keep(key: string, value: unknown): Promise<void> {
-      store.setState(({ kept }) => ({ kept: edited(kept, key, value) }));
-      if (value === undefined) return values.remove(keptPrefix + key);
-      return storage.write(keptPrefix + key, value);
+    setScreenState(key: string, value: unknown): Promise<void> {
+      store.setState(({ screenState }) => ({ screenState: edited(screenState, key, value) }));
+      if (value === undefined) return values.remove(screenStatePrefix + key);
+      return storage.write(screenStatePrefix + key, value);
     },
 
     /** Every text outside the records that may name a photo: any tab's forms, and damaged values. */
     async looseTexts(): Promise<string[]> {
-      const stored = (await values.getAll(keptPrefix)).map(([, text]) => text);
+      const stored = (await values.getAll(screenStatePrefix)).map(([, text]) => text);
       const setAside = (await storage.readSetAside()).map(({ text }) => text);
-      return [...stored, ...setAside, JSON.stringify([...store.getState().kept.values()])];
+      return [...stored, ...setAside, JSON.stringify([...store.getState().screenState.values()])];
     },
 
     erase: () =>
@@ -124,4 +133,4 @@ export function createLedger({ storage, sections, values, files }: Context, acco
   };
 }
 
-export type Ledger = ReturnType<typeof createLedger>;
+export type AccountData = ReturnType<typeof createAccountData>;

@@ -7,21 +7,24 @@ import { toastError } from '~/stores/toasts';
 
 const PREFIX = 'form/';
 
-interface KeptForm<Values> {
+interface UnfinishedForm<Values> {
   values: Values;
   /** The screen that shows it. */
   href: Href & string;
 }
 
 export const forgetForm = (device: Device, href: string) =>
-  device.kept.remove(PREFIX + href).catch(toastError);
+  device.screenState.remove(PREFIX + href).catch(toastError);
 
 function openForm<Values extends object>(device: Device, href: Href & string, blank: () => Values) {
   const key = PREFIX + href;
   const authorId = device.session.getState().user?.id;
-  const kept = device.kept.get<KeptForm<Values>>(key);
-  const store = createStore(() => ({ values: kept?.values ?? blank(), isRestored: Boolean(kept) }));
-  let isTouched = Boolean(kept);
+  const restored = device.screenState.get<UnfinishedForm<Values>>(key);
+  const store = createStore(() => ({
+    values: restored?.values ?? blank(),
+    isRestored: Boolean(restored),
+  }));
+  let isTouched = Boolean(restored);
   let isClosed = false;
 
   function write(changes: Partial<Values>) {
@@ -30,7 +33,7 @@ function openForm<Values extends object>(device: Device, href: Href & string, bl
     // A photo may finish after the device has changed hands.
     const isAuthors = device.session.getState().user?.id === authorId;
     return isTouched && !isClosed && isAuthors
-      ? device.kept.set(key, { values, href }).catch(toastError)
+      ? device.screenState.set(key, { values, href }).catch(toastError)
       : Promise.resolve();
   }
 
@@ -57,19 +60,19 @@ function openForm<Values extends object>(device: Device, href: Href & string, bl
   };
 }
 
-export type FormKeeper<Values extends object> = ReturnType<typeof openForm<Values>>;
+export type FormAutosave<Values extends object> = ReturnType<typeof openForm<Values>>;
 
 /** A form that is stored as it is filled in, so that it outlasts Back, a kill and a flat battery. */
-export function useKeptForm<Values extends object>(href: Href & string, blank: () => Values) {
+export function useAutosavedForm<Values extends object>(href: Href & string, blank: () => Values) {
   const device = useDevice();
-  const [keeper] = useState(() => openForm(device, href, blank));
-  return { keeper, ...useStore(keeper.store) };
+  const [autosave] = useState(() => openForm(device, href, blank));
+  return { autosave, ...useStore(autosave.store) };
 }
 
 /** The forms under a path that were left unfinished. */
-export function useUnfinishedForms<Values>(path: string): KeptForm<Values>[] {
-  const kept = useStore(useDevice().session, (session) => session.kept);
-  return [...kept].flatMap(([key, form]) =>
-    key.startsWith(PREFIX + path) ? (form as KeptForm<Values>) : [],
+export function useUnfinishedForms<Values>(path: string): UnfinishedForm<Values>[] {
+  const screenState = useStore(useDevice().session, (session) => session.screenState);
+  return [...screenState].flatMap(([key, form]) =>
+    key.startsWith(PREFIX + path) ? (form as UnfinishedForm<Values>) : [],
   );
 }
