@@ -1,0 +1,6 @@
+import { errorLog } from './errorLog';
+import { logStore } from './logStore';
+import { logUncaughtErrors } from './uncaught';
+
+errorLog.storeIn(logStore);
+logUncaughtErrors();
