@@ -1,0 +1,22 @@
+import { exportRequestSchema } from '../schemas/exports';
+import { declareRoutes } from './route';
+
+export const exportsApi = declareRoutes('exports', {
+  sightings: {
+    method: 'GET',
+    path: '/exports/sightings',
+    summary: 'Approved sightings, as Darwin Core CSV or GeoJSON',
+    access: 'reviewer',
+    query: exportRequestSchema,
+    answer: 'bytes',
+    slow: true,
+  },
+  guide: {
+    method: 'GET',
+    path: '/exports/guide',
+    summary: 'The guide folder, as a zip',
+    access: 'reviewer',
+    answer: 'bytes',
+    slow: true,
+  },
+});

@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+import { uploadSchema } from '../schemas/envelopes';
+import { declareRoutes } from './route';
+
+export const mediaApi = declareRoutes('media', {
+  upload: {
+    method: 'POST',
+    path: '/media',
+    summary: 'Upload a photo, or as a reviewer a drawing or recording, in the field "file"',
+    access: 'signedIn',
+    answer: uploadSchema,
+    upload: true,
+    slow: true,
+  },
+  read: {
+    method: 'GET',
+    path: '/media/:name',
+    summary: 'A photo or recording',
+    access: 'signedIn',
+    params: z.object({ name: z.string() }),
+    answer: 'bytes',
+  },
+});

@@ -1,0 +1,28 @@
+import { pageOf } from '../schemas/envelopes';
+import {
+  creditedSightingSchema,
+  reviewRequestSchema,
+  sightingFiltersSchema,
+} from '../schemas/review';
+import { declareRoutes, idParams, pageQuery } from './route';
+
+export const sightingsApi = declareRoutes('sightings', {
+  list: {
+    method: 'GET',
+    path: '/sightings',
+    summary: 'List those that you may read: submitted ones oldest first, others newest first',
+    access: 'signedIn',
+    query: sightingFiltersSchema.extend(pageQuery.shape),
+    answer: pageOf(creditedSightingSchema),
+  },
+  review: {
+    method: 'POST',
+    path: '/sightings/:id/review',
+    summary: 'Approve, reject or take down',
+    access: 'reviewer',
+    params: idParams,
+    body: reviewRequestSchema,
+    answer: creditedSightingSchema,
+    conflict: creditedSightingSchema,
+  },
+});
