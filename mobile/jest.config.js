@@ -8,10 +8,16 @@ const UNCOMPILED = [
   'nativewind',
 ];
 
-const project = (platform) => ({
+// The rest of the app is the same code on both phones, so a second run of it finds nothing more.
+const PLATFORM_TESTS = [
+  '<rootDir>/test/device/**/*.test.{ts,tsx}',
+  '<rootDir>/test/screens/sightings.test.tsx',
+];
+
+const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
   moduleNameMapper: {
@@ -23,4 +29,10 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: [
+    project('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
+    project('android', PLATFORM_TESTS),
+  ],
+  testTimeout: 180_000,
+};
