@@ -8,6 +8,8 @@ import { DeviceProvider } from '~/hooks/device';
 import { getDevice } from '~/lib/platform/device';
 import { AppTheme } from '~/theme/AppTheme';
 
+export { AppCrashed as ErrorBoundary } from '~/components/shell/AppCrashed';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {

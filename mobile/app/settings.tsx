@@ -5,6 +5,7 @@ import { DownloadStatus } from '~/components/guide/DownloadStatus';
 import { FieldReadiness } from '~/components/guide/FieldReadiness';
 import { AccountRows } from '~/components/settings/AccountRows';
 import { Appearance } from '~/components/settings/Appearance';
+import { ErrorLogRow } from '~/components/settings/ErrorLogRow';
 import { Leaving } from '~/components/settings/Leaving';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
@@ -27,6 +28,7 @@ export default function SettingsScreen() {
         title={t('settings.credits.title')}
         onPress={() => router.push('/credits')}
       />
+      <ErrorLogRow />
       <Leaving />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { healthSchema, Refusal, type Health } from '@field-guide/core';
 import { createStore } from 'zustand/vanilla';
 
 import { expectShape } from '~/lib/api/answers';
-import { isNoConnection, noConnection } from '~/lib/api/ApiError';
+import { isNoConnection, isUnexpectedAnswer, noConnection } from '~/lib/api/ApiError';
 import type { ApiRequest } from '~/lib/api/types';
 
 import type { Context } from './context';
@@ -76,12 +76,13 @@ export function createConnection({ api, fixedServer, storage }: Context) {
 
     async connect(address: string) {
       const url = serverUrlOf(address);
-      const answer = await api({ server: url }, healthRequest).catch(() => null);
-      const health = healthSchema.safeParse(answer).data;
-      if (!health) {
-        const message = `No field guide answered at ${url}. Check the address and your connection.`;
-        throw new Refusal(404, 'no_server', message);
-      }
+      const health = await api({ server: url }, healthRequest)
+        .then((answer) => expectShape(healthSchema, answer))
+        .catch((cause: unknown) => {
+          if (isUnexpectedAnswer(cause)) throw cause;
+          const message = `No field guide answered at ${url}. Check the address and your connection.`;
+          throw Object.assign(new Refusal(404, 'no_server', message), { cause });
+        });
       await storage.write(SERVER_KEY, { url });
       server.setState({ url, health });
       link.setState({ hasNetwork: true, serverAnswers: true });

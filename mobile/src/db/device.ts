@@ -1,6 +1,7 @@
 import { Refusal, type RecordKind } from '@field-guide/core';
-import { ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
+
+import { logAs, logError } from '~/lib/errors/errorLog';
 
 import { createAccounts } from './accounts/accounts';
 import { createOnlineApi } from './accounts/onlineApi';
@@ -61,14 +62,16 @@ export function createDevice(ports: Ports) {
     startup.setState({ ready: true });
 
     // The first screen does not wait for other people's queues to be counted.
-    for (const { key } of accountList.onThisServer()) dataByAccount.of(key).refresh().catch(ignore);
+    for (const { key } of accountList.onThisServer())
+      dataByAccount.of(key).refresh().catch(logAs('storage.read'));
     void scheduler.run();
   }
 
   function start(): Promise<void> {
-    starting ??= open().catch((error: unknown) =>
-      startup.setState({ problem: error instanceof Refusal ? error.message : CANNOT_OPEN }),
-    );
+    starting ??= open().catch((error: unknown) => {
+      logError('app.start', error);
+      startup.setState({ problem: error instanceof Refusal ? error.message : CANNOT_OPEN });
+    });
     return starting;
   }
 

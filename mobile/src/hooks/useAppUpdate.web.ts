@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 import type * as Native from './useAppUpdate';
 
 const CHECK_EVERY_MS = 30 * 60_000;
@@ -32,7 +34,8 @@ async function watchForRelease(onWaiting: (worker: ServiceWorker) => void) {
 
   const check = () => {
     // A check that fails is simply made again later.
-    if (navigator.onLine && !document.hidden) registration.update().catch(() => undefined);
+    if (navigator.onLine && !document.hidden)
+      registration.update().catch(logAs('app.checkForUpdate'));
   };
   setInterval(check, CHECK_EVERY_MS);
   document.addEventListener('visibilitychange', check);
@@ -44,7 +47,7 @@ export const useAppUpdate: typeof Native.useAppUpdate = () => {
   useEffect(() => {
     if (__DEV__ || !('serviceWorker' in navigator)) return;
     // Without a worker the app still runs, and the readiness line says that it is not cached.
-    watchForRelease(setWaiting).catch(() => undefined);
+    watchForRelease(setWaiting).catch(logAs('app.checkForUpdate'));
   }, []);
   return waiting && (() => activate(waiting));
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { logError } from '~/lib/errors/errorLog';
 import { messageOf } from '~/lib/messageOf';
 
 /** Runs work that may fail, and keeps whether it is under way and why it failed. */
@@ -10,7 +11,10 @@ export function useAttempt() {
   async function attempt(work: () => Promise<unknown>) {
     setBusy(true);
     setProblem(undefined);
-    await work().catch((error: unknown) => setProblem(messageOf(error)));
+    await work().catch((error: unknown) => {
+      logError('action', error);
+      setProblem(messageOf(error));
+    });
     setBusy(false);
   }
 

@@ -6,6 +6,7 @@ import activities from './en/activities';
 import areas from './en/areas';
 import classes from './en/classes';
 import common from './en/common';
+import errorLog from './en/errorLog';
 import imports from './en/imports';
 import journal from './en/journal';
 import map from './en/map';
@@ -22,6 +23,7 @@ const english = {
   areas,
   classes,
   common,
+  errorLog,
   imports,
   journal,
   map,

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import type { OpenFile } from '~/db/ports';
 import { playFile } from '~/lib/audio/playFile';
+import { logAs, logError } from '~/lib/errors/errorLog';
 
 interface Playback {
   /** The button that was last pressed, while it plays or once it has failed. */
@@ -52,7 +53,10 @@ export async function playClips(
         onProgress: (share) =>
           !isOver && usePlayback.setState({ share: (index + share) / files.length }),
         onEnd: () => end(true),
-        onFailure: () => end(false),
+        onFailure(cause) {
+          if (!isOver) logError('audio.play', cause);
+          end(false);
+        },
       });
       stopClip = () => end(false);
     });
@@ -60,7 +64,10 @@ export async function playClips(
   let wentWell = files.length > 0;
   for (const [index, file] of files.entries()) {
     const opened = await open(file);
-    wentWell = opened !== null && !isStopped && (await play(opened, index).catch(() => false));
+    wentWell =
+      opened !== null &&
+      !isStopped &&
+      (await play(opened, index).catch(logAs('audio.play', false)));
     opened?.release();
     if (!wentWell) break;
   }

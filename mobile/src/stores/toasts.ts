@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import type { Action } from '~/components/ui/Button';
+import { logError } from '~/lib/errors/errorLog';
 import { messageOf } from '~/lib/messageOf';
 
 export interface Toast {
@@ -19,6 +20,9 @@ function show(next: Toast) {
 
 export const toast = (message: string, action?: Action) => show({ message, action });
 
-export const toastError = (error: unknown) => show({ message: messageOf(error), failed: true });
+export function toastError(error: unknown): void {
+  logError('action', error);
+  show({ message: messageOf(error), failed: true });
+}
 
 export const clearToast = () => useToastStore.setState({ toast: null });

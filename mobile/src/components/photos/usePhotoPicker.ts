@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '~/hooks/device';
 import { PICKING_FOR } from '~/hooks/useInterruptedForm';
 import type { FormAutosave } from '~/hooks/useAutosavedForm';
+import { logAs, logError } from '~/lib/errors/errorLog';
 import { messageOf } from '~/lib/messageOf';
 import { pickPhotos, recoverPhotos, type PhotoSource, type Picked } from '~/lib/photos/picker';
 import { shrinkPhoto } from '~/lib/photos/shrink';
@@ -31,6 +32,7 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     }
     const name = fileName ?? t('sightings.photos.thatOne');
     const url = await shrinkPhoto(uri, photos.add).catch((error: unknown) => {
+      logError('photo.add', error);
       setProblem(
         error instanceof Refusal ? error.message : t('sightings.photos.unreadable', { name }),
       );
@@ -54,9 +56,10 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     setProblem(undefined);
     // Not awaited: a browser opens its picker only straight after a tap.
     void setUrls(urls());
-    screenState.set(PICKING_FOR, autosave.href).catch(() => undefined);
+    screenState.set(PICKING_FOR, autosave.href).catch(logAs('storage.write'));
     const picked = await pickPhotos(source, most - urls().length - working).catch(
       (error: unknown) => {
+        logError('photo.pick', error);
         setProblem(messageOf(error));
         return [];
       },

@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Screen } from '~/components/ui/Screen';
+import { logError } from '~/lib/errors/errorLog';
 import { goToTab } from '~/lib/navigation';
 
 interface Props {
@@ -17,6 +18,10 @@ class CrashGuard extends Component<Props, { crashed: boolean }> {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    logError('app.render', error);
   }
 
   leave = () => {

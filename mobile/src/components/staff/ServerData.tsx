@@ -1,5 +1,7 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+
+import { logAs } from '~/lib/errors/errorLog';
 
 /** Wraps the tools that need a connection. What they fetched goes when they close. */
 export function ServerData({ children }: { children: ReactNode }) {
@@ -7,6 +9,7 @@ export function ServerData({ children }: { children: ReactNode }) {
     () =>
       // With no connection these tools say so at once; they never wait or send later.
       new QueryClient({
+        queryCache: new QueryCache({ onError: logAs('server.fetch') }),
         defaultOptions: {
           queries: { networkMode: 'always', retry: false },
           mutations: { networkMode: 'always' },

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { Fetched } from '~/components/ui/Fetched';
 import { noConnection } from '~/lib/api/ApiError';
+import { logError } from '~/lib/errors/errorLog';
 
 import type * as Screens from './screens';
 import type * as Native from './staffScreen';
@@ -13,7 +14,10 @@ const useScreens = create<{ data?: typeof Screens; error?: Error }>(() => ({}));
 function load() {
   import('./screens').then(
     (data) => useScreens.setState({ data }),
-    () => useScreens.setState({ error: noConnection() }),
+    (error: unknown) => {
+      logError('app.loadScreens', error);
+      useScreens.setState({ error: noConnection(error) });
+    },
   );
 }
 

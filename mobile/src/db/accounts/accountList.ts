@@ -1,9 +1,9 @@
 import { Refusal, type User } from '@field-guide/core';
-import { ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import { isUnauthorized } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { Connection } from '../connection';
 import type { Context } from '../context';
@@ -121,7 +121,7 @@ export function createAccountList(
       try {
         return await connection.send(request, account.token);
       } catch (error) {
-        if (isUnauthorized(error)) await dropToken(account).catch(ignore);
+        if (isUnauthorized(error)) await dropToken(account).catch(logAs('storage.write'));
         throw error;
       }
     };

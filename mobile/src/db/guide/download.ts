@@ -1,12 +1,13 @@
 import { Refusal, type FileRef } from '@field-guide/core';
-import { coalesce, forEachInParallel, ignore } from '@field-guide/core/tasks';
+import { coalesce, forEachInParallel } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
 import { isRefused } from '~/lib/api/ApiError';
+import { logAs, logError } from '~/lib/errors/errorLog';
 
 import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
-import { isStorageFull } from '../storage/storage';
+import { isStorageFull, isWriteFailure } from '../storage/writeFailures';
 import type { Guide } from './contents';
 import type { GuideFiles } from './guideFiles';
 
@@ -23,8 +24,16 @@ export interface GuideDownload {
 const FILES_AT_ONCE = 3;
 const PROGRESS_EVERY_MS = 250;
 
-export const NO_ROOM_FOR_GUIDE =
+const NO_ROOM_FOR_GUIDE =
   "The guide does not fit, because the device's storage is full. Free some space and try again.";
+
+const NOT_SAVED =
+  'The guide could not be saved on this device. Try again. If it keeps failing, share the error log from Settings.';
+
+export const afterFailedWrite = (error: unknown): Partial<GuideDownload> => ({
+  state: 'failed',
+  problem: isStorageFull(error) ? NO_ROOM_FOR_GUIDE : NOT_SAVED,
+});
 
 const sizeOf = (refs: FileRef[]) => refs.reduce((sum, { bytes }) => sum + bytes, 0);
 
@@ -62,6 +71,7 @@ export function createDownload({ clock }: Context, parts: Parts) {
           await guideFiles.download(ref);
         } catch (error) {
           if (!isBadFile(error)) throw error;
+          logError('guide.download', error);
           badFiles += 1;
           return;
         }
@@ -104,7 +114,8 @@ export function createDownload({ clock }: Context, parts: Parts) {
 
   const run = coalesce(async () => {
     const outcome = await outcomeOf(guide()).catch((error: unknown): Partial<GuideDownload> => {
-      if (isStorageFull(error)) return { state: 'failed', problem: NO_ROOM_FOR_GUIDE };
+      logError('guide.download', error);
+      if (isWriteFailure(error)) return afterFailedWrite(error);
       return { state: isPaused() ? 'paused' : 'waiting' };
     });
     store.setState({ problem: null, ...outcome });
@@ -115,12 +126,12 @@ export function createDownload({ clock }: Context, parts: Parts) {
     run,
 
     pause() {
-      preferences.set({ guidePaused: true }).catch(ignore);
+      preferences.set({ guidePaused: true }).catch(logAs('storage.write'));
       if (store.getState().state !== 'complete') store.setState({ state: 'paused' });
     },
 
     resume() {
-      preferences.set({ guidePaused: false }).catch(ignore);
+      preferences.set({ guidePaused: false }).catch(logAs('storage.write'));
       return run();
     },
   };

@@ -9,9 +9,9 @@ import type { AccountList } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
-import { isStorageFull } from '../storage/storage';
+import { isWriteFailure } from '../storage/writeFailures';
 import { applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
-import { createDownload, NO_ROOM_FOR_GUIDE } from './download';
+import { afterFailedWrite, createDownload } from './download';
 import { createGuideFiles } from './guideFiles';
 
 const TEXT_FILE = 'guide/text.json';
@@ -88,8 +88,8 @@ export function createGuide(context: Context, { connection, accountList, prefere
     try {
       await fetchText();
     } catch (error) {
-      if (!isStorageFull(error)) throw error;
-      download.store.setState({ state: 'failed', problem: NO_ROOM_FOR_GUIDE });
+      if (!isWriteFailure(error)) throw error;
+      download.store.setState(afterFailedWrite(error));
     }
     checkFiles();
   }

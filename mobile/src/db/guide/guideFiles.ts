@@ -2,10 +2,11 @@ import { Refusal, type FileRef } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
 import type { Send } from '~/lib/api/types';
+import { logAs, logError } from '~/lib/errors/errorLog';
 
 import type { Context } from '../context';
 import type { OpenFile } from '../ports';
-import { isStorageFull, storing } from '../storage/storage';
+import { storing } from '../storage/writeFailures';
 import { filesOf, type Guide } from './contents';
 
 const FOLDER = 'guide/files';
@@ -57,9 +58,7 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
 
   async function fetchToShow(ref: FileRef): Promise<Uint8Array> {
     const bytes = await fetchOnce(ref);
-    await keepIfWanted(fileNameOf(ref), bytes).catch((error: unknown) => {
-      if (!isStorageFull(error)) throw error;
-    });
+    await keepIfWanted(fileNameOf(ref), bytes).catch(logAs('storage.write'));
     return bytes;
   }
 
@@ -91,7 +90,8 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
         const bytes = await fetchToShow(ref);
         const storedUri = await files.uriOf(name);
         return storedUri ? { uri: storedUri, release: ignore } : await files.openBytes(name, bytes);
-      } catch {
+      } catch (error) {
+        logError('guide.openFile', error);
         return null;
       }
     },
@@ -100,7 +100,8 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
       try {
         const stored = await files.readText(fileNameOf(ref));
         return JSON.parse(stored ?? new TextDecoder().decode(await fetchToShow(ref))) as Data;
-      } catch {
+      } catch (error) {
+        logError('guide.openFile', error);
         return null;
       }
     },

@@ -1,10 +1,12 @@
 import { photosOf } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Context } from '../context';
 import type { OpenFile } from '../ports';
-import { storing } from '../storage/storage';
+import { storing } from '../storage/writeFailures';
 import type { AccountData } from './accountData';
 import type { DataByAccount } from './dataByAccount';
 import { localNameOf, isLocalPhoto, newLocalPhoto, photoFile } from './photoFiles';
@@ -40,7 +42,7 @@ export function createPhotos(
     const isOwn = Object.values(confirmed.items).some(({ record }) =>
       photosOf(record).includes(url),
     );
-    if (isOwn) await adopt(accountData, url, bytes).catch(ignore);
+    if (isOwn) await adopt(accountData, url, bytes).catch(logAs('photo.store'));
     return files.openBytes('photo.jpg', bytes);
   }
 
@@ -56,7 +58,7 @@ export function createPhotos(
     /** Null when it is neither here nor to be had from the server. */
     async open(name: string): Promise<OpenFile | null> {
       const account = accountList.active();
-      return account ? open(account, name).catch(() => null) : null;
+      return account ? open(account, name).catch(logAs('photo.open', null)) : null;
     },
   };
 }

@@ -13,7 +13,8 @@ import {
   type RecordOf,
   type User,
 } from '@field-guide/core';
-import { ignore } from '@field-guide/core/tasks';
+
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { AccountList } from '../accounts/accountList';
 import type { Context } from '../context';
@@ -63,7 +64,8 @@ export function createRecords(
       if (!accountData.store.getState().changes.has(key)) released = photosOf(change?.record ?? {});
       return outcome;
     });
-    if (released.length > 0) await sweepPhotos(context, accountData, released).catch(ignore);
+    if (released.length > 0)
+      await sweepPhotos(context, accountData, released).catch(logAs('photo.sweep'));
     onWrite(kind);
     return result;
   }

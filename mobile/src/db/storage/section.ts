@@ -1,7 +1,9 @@
 import { ignore } from '@field-guide/core/tasks';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 import type { Ports } from '../ports';
-import { storing } from './storage';
+import { storing } from './writeFailures';
 
 export interface Section {
   /** Loads it, if it was never loaded or another tab has changed it. */
@@ -42,7 +44,8 @@ export function createSections({ values, lock, peers, newId }: Ports) {
   }
 
   const followPeers = () =>
-    peers?.listen((name) => void sections.get(name)?.refresh().catch(ignore)) ?? ignore;
+    peers?.listen((name) => void sections.get(name)?.refresh().catch(logAs('storage.read'))) ??
+    ignore;
 
   return { define, followPeers };
 }

@@ -1,25 +1,14 @@
-import { Refusal } from '@field-guide/core';
+import { logError } from '~/lib/errors/errorLog';
 
 import type { Ports } from '../ports';
+import { storing } from './writeFailures';
+
+export { isStorageFull, storing } from './writeFailures';
 
 const SET_ASIDE_FOLDER = 'set-aside';
 
 /** Tells a stored value from a damaged one. It runs at every start, so it has to be cheap. */
 export type Check<Value> = (value: Partial<Value>) => unknown;
-
-export const isStorageFull = (error: unknown) =>
-  error instanceof Refusal && error.code === 'storage_full';
-
-/** Platforms report a full disk in many ways, and it is by far the likeliest cause. */
-export async function storing<Result>(write: Promise<Result>): Promise<Result> {
-  try {
-    return await write;
-  } catch (cause) {
-    const message =
-      "This could not be saved, because the device's storage is full. Free some space and try again.";
-    throw Object.assign(new Refusal(507, 'storage_full', message), { cause });
-  }
-}
 
 /** JSON over the platform's values and files. What cannot be read is set aside, never overwritten. */
 export function createStorage({ values, files, newId }: Ports) {
@@ -33,8 +22,9 @@ export function createStorage({ values, files, newId }: Ports) {
     try {
       const value = JSON.parse(text) as Value;
       if (check(value)) return value;
-    } catch {
-      // Handled below, like a value of the wrong shape.
+      logError('storage.damaged', new Error('A value has an unexpected format.'));
+    } catch (error) {
+      logError('storage.damaged', error);
     }
     await storing(files.write(`${SET_ASIDE_FOLDER}/${newId()}.txt`, `${name}\n${text}`));
     await remove(name);

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { expectShape } from '~/lib/api/answers';
 import { isNoConnection, isRefused, isUnauthorized } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
+import { logError } from '~/lib/errors/errorLog';
 
 import type { Context } from '../context';
 import { fieldsOf, recordKey, stillQueued, type Change, type Problem } from '../records/change';
@@ -82,6 +83,7 @@ async function pushChange(pushing: Pushing, change: Change) {
       return deliver(true);
     });
   } catch (error) {
+    logError('sync.send', error);
     if (isUnauthorized(error)) throw error;
     await noteFailure(error);
     if (isNoConnection(error)) throw error;

@@ -1,5 +1,7 @@
 import type { SyncItem } from '@field-guide/core';
-import { coalesce, ignore } from '@field-guide/core/tasks';
+import { coalesce } from '@field-guide/core/tasks';
+
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { Context } from '../context';
 import { recordKey, stillQueued, type Change } from '../records/change';
@@ -33,7 +35,7 @@ export function createReceipts({ clock }: Context, accountData: AccountData) {
   });
 
   function saveSoon() {
-    cancelTimer ??= clock.after(SAVE_AFTER_MS, () => void save().catch(ignore));
+    cancelTimer ??= clock.after(SAVE_AFTER_MS, () => void save().catch(logAs('storage.write')));
   }
 
   return {

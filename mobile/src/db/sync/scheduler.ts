@@ -2,6 +2,8 @@ import type { RecordKind } from '@field-guide/core';
 import { coalesce, ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 import type { Context } from '../context';
 import { retryDelay } from './retries';
 import { syncAccounts, type SyncParts } from './syncAccounts';
@@ -56,7 +58,7 @@ export function createScheduler(context: Context, parts: Parts) {
     }
     const [wentWell] = await Promise.all([
       syncAccounts(context, parts, urgent),
-      updateGuide().catch(ignore),
+      updateGuide().catch(logAs('guide.update')),
     ]);
     return wentWell;
   }
@@ -67,7 +69,7 @@ export function createScheduler(context: Context, parts: Parts) {
     const start = clock.now();
     isUrgent = false;
     store.setState({ syncing: urgent || connection.link.getState().hasNetwork });
-    const wentWell = await syncEverything(urgent).catch(() => false);
+    const wentWell = await syncEverything(urgent).catch(logAs('sync.run', false));
     badRuns = wentWell ? 0 : badRuns + 1;
     wakeAt(nextWake(start));
     store.setState({ syncing: false });

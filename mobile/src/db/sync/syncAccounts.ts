@@ -1,4 +1,5 @@
 import { isNoConnection, isUnauthorized } from '~/lib/api/ApiError';
+import { logError } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Connection } from '../connection';
@@ -69,6 +70,7 @@ export function syncAccounts(context: Context, parts: SyncParts, ignoreTimers: b
       try {
         await step();
       } catch (error) {
+        logError('sync.account', error);
         // One person's trouble must not hold up the others' work.
         wentWell = false;
         if (isNoConnection(error)) break;

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { logAs } from '~/lib/errors/errorLog';
 import { locationPermission, type LocationPermission } from '~/lib/location/positioning';
 
-const check = (ask: boolean) => locationPermission(ask).catch((): LocationPermission => 'denied');
+const check = (ask: boolean) =>
+  locationPermission(ask).catch(logAs<LocationPermission>('location.permission', 'denied'));
 
 /** Null until it is known. It is read again on return, as it may have changed in Settings. */
 export function useLocationPermission(askAtOnce = false) {

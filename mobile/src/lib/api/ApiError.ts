@@ -17,15 +17,25 @@ export class ApiError extends Refusal {
   }
 }
 
-export function noConnection(): ApiError {
+export function noConnection(cause?: unknown): ApiError {
   const message = 'The server cannot be reached. Check your connection and try again.';
-  return new ApiError(NO_CONNECTION, 'no_connection', message);
+  return Object.assign(new ApiError(NO_CONNECTION, 'no_connection', message), { cause });
 }
 
 export function timedOut(): ApiError {
   const message = 'The server took too long to answer. Check your connection and try again.';
   return new ApiError(NO_CONNECTION, 'timeout', message);
 }
+
+/** The server answered, in a shape that this app cannot read. It is retried, like a 5xx. */
+export function unexpectedAnswer(cause: unknown): ApiError {
+  const message =
+    "The app cannot read the server's answer. Update the app, or tell whoever runs the server.";
+  return Object.assign(new ApiError(502, 'unexpected_answer', message), { cause });
+}
+
+export const isUnexpectedAnswer = (error: unknown) =>
+  error instanceof ApiError && error.code === 'unexpected_answer';
 
 export const isNoConnection = (error: unknown) => error instanceof ApiError && error.noConnection;
 

@@ -24,8 +24,8 @@ async function formWith({ uri, name, mimeType, file }: PickedFile): Promise<Form
 function jsonOf(data: string | ArrayBuffer): unknown {
   try {
     return JSON.parse(typeof data === 'string' ? data : new TextDecoder().decode(data));
-  } catch {
-    throw noConnection();
+  } catch (error) {
+    throw noConnection(error);
   }
 }
 
@@ -33,8 +33,8 @@ function answerOf(response: AxiosResponse<string | ArrayBuffer>, wantsBytes: boo
   const { status, data, headers } = response;
   if (status === 204 || status === 304) return undefined;
   if (status >= 300) {
-    const refusal = errorSchema.safeParse(jsonOf(data)).data;
-    if (!refusal) throw noConnection();
+    const { data: refusal, error } = errorSchema.safeParse(jsonOf(data));
+    if (!refusal) throw noConnection(error);
     throw new ApiError(status, refusal.code, refusal.message, refusal.current);
   }
   if (!wantsBytes) return jsonOf(data);
@@ -67,7 +67,7 @@ export const httpClient: ApiClient = async ({ server, token }, request) => {
     })
     .catch((error: unknown) => {
       const isTimeout = isAxiosError(error) && TIMEOUT_CODES.includes(error.code ?? '');
-      throw isTimeout ? timedOut() : noConnection();
+      throw isTimeout ? timedOut() : noConnection(error);
     });
   return answerOf(response, wantsBytes);
 };

@@ -9,7 +9,7 @@ export const playFile: typeof Native.playFile = (uri, { onProgress, onEnd, onFai
   audio.src = uri;
   audio.ontimeupdate = () => onProgress(audio.currentTime / audio.duration);
   audio.onended = onEnd;
-  audio.onerror = onFailure;
+  audio.onerror = () => onFailure(audio.error);
   audio.play().catch(onFailure);
   return () => audio.pause();
 };

@@ -22,7 +22,6 @@ export type ErrorEvent =
   | 'photo.pick'
   | 'photo.store'
   | 'photo.sweep'
-  | 'server.connect'
   | 'server.fetch'
   | 'storage.damaged'
   | 'storage.read'

@@ -1,10 +1,12 @@
-import { File, Paths } from 'expo-file-system';
-
+import { replace, settled } from '../platform/files';
 import type { LogStore } from './errorLog';
 
-const logFile = () => new File(Paths.document, 'error-log.json');
+const LOG_FILE = 'error-log.json';
 
 export const logStore: LogStore = {
-  read: () => (logFile().exists ? logFile().textSync() : null),
-  write: (text) => logFile().write(text),
+  read() {
+    const file = settled(LOG_FILE);
+    return file.exists ? file.textSync() : null;
+  },
+  write: (text) => replace(LOG_FILE, (partial) => partial.write(text)),
 };

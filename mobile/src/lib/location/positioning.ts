@@ -1,6 +1,8 @@
 import type { Point } from '@field-guide/core';
 import * as Location from 'expo-location';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 export type Fix = Point & { accuracyM: number };
 
@@ -27,6 +29,6 @@ export function watchPosition(onFix: (fix: Fix) => void): () => void {
       accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M,
     });
     // With location switched off no fix comes, and the screens say so when the wait is over.
-  }).catch(() => null);
+  }).catch(logAs('location.watch'));
   return () => void watching.then((subscription) => subscription?.remove());
 }

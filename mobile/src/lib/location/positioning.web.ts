@@ -1,3 +1,5 @@
+import { logAs } from '~/lib/errors/errorLog';
+
 import type * as Native from './positioning';
 
 // expo-location's web watcher mixes up its own ids with the browser's, and then drops its fixes.
@@ -20,7 +22,7 @@ export const watchPosition: typeof Native.watchPosition = (onFix) => {
   const id = navigator.geolocation.watchPosition(
     ({ coords }) =>
       onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
-    null,
+    logAs('location.watch'),
     { enableHighAccuracy: true, maximumAge: 0 },
   );
   return () => navigator.geolocation.clearWatch(id);

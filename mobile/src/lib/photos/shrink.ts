@@ -1,6 +1,6 @@
 import { LIMITS } from '@field-guide/core';
 
-import { storing } from '~/db/storage/storage';
+import { storing } from '~/db/storage/writeFailures';
 
 import { openImage } from './openImage';
 

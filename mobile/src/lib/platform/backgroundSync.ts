@@ -1,6 +1,7 @@
-import { ignore } from '@field-guide/core/tasks';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+
+import { logAs } from '~/lib/errors/errorLog';
 
 import { getDevice } from './device';
 
@@ -20,4 +21,4 @@ defineTask(TASK, async () => {
 });
 
 // Where background work is not allowed, the queue is sent when the app is next opened.
-registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(ignore);
+registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(logAs('sync.background'));

@@ -10,6 +10,8 @@ import { baseNameOf, mediaTypeOf } from './mediaTypes';
 const PARTIAL = '.part';
 const WHOLE = '.next';
 
+const FULL_BELOW_BYTES = 1_000_000;
+
 /** Resolved at each use, because iOS moves the documents folder when the app is updated. */
 const at = (name: string) => new File(Paths.document, name);
 
@@ -18,7 +20,7 @@ function removeIfThere(file: File) {
 }
 
 /** Finishes a replacement that a kill has interrupted. */
-function settled(name: string): File {
+export function settled(name: string): File {
   const whole = at(name + WHOLE);
   if (whole.exists) {
     removeIfThere(at(name));
@@ -27,15 +29,17 @@ function settled(name: string): File {
   return at(name);
 }
 
-function replace(name: string, fill: (partial: File) => void) {
+export function replace(name: string, fill: (partial: File) => void) {
   const partial = at(name + PARTIAL);
   settled(name).parentDirectory.create({ intermediates: true, idempotent: true });
   removeIfThere(partial);
   try {
     fill(partial);
   } catch (error) {
+    // iOS gives the reason only in the device's language, so the disk is asked too.
+    const isFull = Paths.availableDiskSpace < FULL_BELOW_BYTES;
     removeIfThere(partial);
-    throw error;
+    throw isFull ? new Error('No space left on device', { cause: error }) : error;
   }
   partial.move(at(name + WHOLE));
   settled(name);

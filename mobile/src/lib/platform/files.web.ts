@@ -1,9 +1,10 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, del, get, promisifyRequest } from 'idb-keyval';
 
 import type { Files } from '~/db/ports';
 
 import { keysStartingWith } from './keyRange';
 import { baseNameOf, mediaTypeOf } from './mediaTypes';
+import { putInTable } from './putInTable';
 
 const store = createStore('field-guide-files', 'files');
 
@@ -25,7 +26,7 @@ export const files: Files = {
   },
 
   write: (name, content) =>
-    set(name, typeof content === 'string' ? content : blobOf(name, content), store),
+    putInTable(store, name, typeof content === 'string' ? content : blobOf(name, content)),
 
   async copyIn(uri, name) {
     const response = await fetch(uri);

@@ -3,6 +3,8 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
+import { logAs } from '~/lib/errors/errorLog';
+
 import { hexOf } from './hex';
 import type { System } from './types';
 
@@ -15,7 +17,7 @@ export const system: System = {
   peers: null,
 
   hasNetwork: {
-    read: () => getNetworkStateAsync().then(isConnected, () => true),
+    read: () => getNetworkStateAsync().then(isConnected, logAs('network.read', true)),
     watch(listener) {
       const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
       return () => subscription.remove();

@@ -1,14 +1,15 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, del, get, promisifyRequest } from 'idb-keyval';
 
 import type { Values } from '~/db/ports';
 
 import { keysStartingWith } from './keyRange';
+import { putInTable } from './putInTable';
 
 const store = createStore('field-guide-values', 'values');
 
 export const values: Values = {
   get: async (key) => (await get<string>(key, store)) ?? null,
-  set: (key, text) => set(key, text, store),
+  set: (key, text) => putInTable(store, key, text),
   remove: (key) => del(key, store),
 
   getAll: (keyPrefix) =>
