@@ -67,7 +67,7 @@ test('wrong PINs slow down, and staff are never held for switching', async () =>
   const { tablet } = school;
   const { accounts } = tablet.device;
   await tablet.signIn('teacher@example.org', { role: 'teacher' });
-  const [{ key }] = tablet.session.held;
+  const [{ key }] = tablet.session.switchable;
   for (const guess of ['0000', '0001', '0002'])
     await expect(accounts.unlock(key, guess)).rejects.toThrow('not right');
   await expect(accounts.unlock(key, PIN)).rejects.toThrow('Too many wrong tries');

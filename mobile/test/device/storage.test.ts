@@ -13,6 +13,8 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: async () => {},
 }));
 
+afterEach(() => jest.useRealTimers());
+
 const sighting = (fields = {}) => ({
   count: 1,
   observedAt: new Date().toISOString(),
@@ -84,6 +86,8 @@ test('a file is wholly old or wholly new, wherever a kill or a full disk stops i
 });
 
 test('a store of version 1 opens whole, and its queue is sent', async () => {
+  // A sighting over a year old is refused, so it is the day on which the store was written.
+  jest.useFakeTimers({ now: new Date('2027-01-06T09:00:00Z'), advanceTimers: true });
   const world = createWorld();
   const fixture = require('../fixtures/store-1.json');
   for (const [key, text] of Object.entries<string>(fixture.values)) storedValues.set(key, text);
@@ -106,7 +110,9 @@ test('a store of version 1 opens whole, and its queue is sent', async () => {
     ['synced', 'synced'],
   ]);
   expect(device.guide.store.getState().species).toMatchObject([{ commonName: 'Beaver' }]);
-  expect(device.kept.get('form//entry/new')).toMatchObject({ values: { title: 'Half written' } });
+  expect(device.screenState.get('form//entry/new')).toMatchObject({
+    values: { title: 'Half written' },
+  });
   expect(device.preferences.store.getState().theme).toBe('dark');
 
   sensors.setConnected(true);
