@@ -6,6 +6,7 @@ export * from './refusal';
 export * from './rules/access';
 export * from './rules/areas';
 export * from './rules/content';
+export * from './rules/contentAfterSave';
 export * from './rules/edits';
 export * from './rules/photos';
 export * from './rules/publicSighting';

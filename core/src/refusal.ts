@@ -11,3 +11,6 @@ export class Refusal extends Error {
     this.name = 'Refusal';
   }
 }
+
+export const mediaMissing = () =>
+  new Refusal(400, 'media_missing', 'The server does not have that file. Upload it again.');

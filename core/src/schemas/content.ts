@@ -55,7 +55,7 @@ export const speciesFields = z.object({
     })
     .nullable()
     .default(null),
-  /** When left out, it follows the conservation status. */
+  /** When left out, it stays on if it was on, and otherwise follows the conservation status. */
   sensitiveLocation: flag('Sensitive location').optional(),
   unchecked: flag('Unchecked').default(false),
   published: flag('Published').default(false),
@@ -122,6 +122,7 @@ export const mapLayerFields = z.object({
 export const mapLayerSchema = mapLayerFields.extend(stored);
 
 export type Species = z.infer<typeof speciesSchema>;
+export type SpeciesField = keyof typeof speciesFields.shape;
 export type MediaAsset = z.infer<typeof mediaAssetSchema>;
 export type CulturalNote = z.infer<typeof culturalNoteSchema>;
 export type Area = z.infer<typeof areaSchema>;

@@ -1,3 +1,5 @@
+import speciesFields, { OPEN_TO_ALL } from './speciesFields';
+
 export default {
   title: 'Guide editors and tools',
   name: 'Name',
@@ -6,8 +8,7 @@ export default {
   shape: 'Shape',
   published: 'Published',
   unpublished: 'Unpublished',
-  openToAll:
-    'What you publish is open to everyone who signs in, and anyone can sign in as a teacher.',
+  openToAll: OPEN_TO_ALL,
   hub: {
     guide: 'The guide',
     species: 'Species, media and cultural notes',
@@ -75,31 +76,10 @@ export default {
     add: 'Add species',
     new: 'New species',
     names: 'Names',
-    group: 'Group',
-    commonName: 'Common name',
-    scientificName: 'Scientific name',
-    nameSalish: 'Salish name',
-    nameKootenai: 'Kootenai name',
-    aliases: 'Other names',
-    aliasesHint: 'One to a line. Search and imports match these too.',
-    gbif: 'GBIF taxon key',
     account: 'About the animal',
-    descriptionHint: 'How to know it, where and when to look, and what it is mistaken for.',
-    status: 'Conservation status (global)',
-    localStatus: 'Local status',
-    localStatusHint: 'Shown beside the global status, which alone can mislead.',
-    climate: 'Climate sensitivity',
-    reason: 'Climate reason',
-    climateSource: 'Source of the climate rating',
     range: 'Range',
-    rangeShape: 'Range shape',
-    rangeNote: 'Source of the range',
     publishing: 'Publishing',
-    sensitive: 'Sensitive location',
-    sensitiveHint:
-      'The public sees only the species, count and month, and maps use coarse squares.',
-    unchecked: 'Text not checked yet',
-    uncheckedHint: 'Readers are told that it is a draft.',
+    fields: speciesFields,
     saveFirst: 'Save the species, then add its photos, sounds and cultural notes.',
     preview: 'Preview',
     previewTitle: 'As a student sees it',

@@ -20,13 +20,16 @@ export const taxonKey: CellReader = (cell, sheet) => {
   return Number.isSafeInteger(value) ? value : cell;
 };
 
-export const list: CellReader = (cell) =>
-  (cell.match(/(?:\\.|[^|])+/gs) ?? [])
-    .map((item) => item.replace(/\\([\\|])/g, '$1').trim())
-    .filter(Boolean);
+export function listOf(readItem: CellReader): CellReader {
+  return (cell, sheet) =>
+    (cell.match(/(?:\\.|[^|])+/gs) ?? [])
+      .map((item) => item.replace(/\\([\\|])/g, '$1').trim())
+      .filter(Boolean)
+      .map((item) => readItem(item, sheet));
+}
 
-export const joinList = (items: string[]) =>
-  items.map((item) => item.replace(/[\\|]/g, '\\$&')).join('|');
+export const joinList = (items: unknown[]) =>
+  items.map((item) => String(item).replace(/[\\|]/g, '\\$&')).join('|');
 
 /** One of `values` in any letter case, in the plural, spelled out, or as "Spelled out (CODE)". */
 export function oneOf(values: readonly string[], spelledOut: Record<string, string> = {}) {

@@ -1,21 +1,24 @@
 import {
-  ACTIVITY_KINDS,
+  activityFields,
+  areaFields,
   CLIMATE_LEVELS,
   CONSERVATION_STATUSES,
+  culturalNoteFields,
   GROUPS,
-  LAYER_KINDS,
+  mapLayerFields,
   MEDIA_KINDS,
-  NATIONS,
+  mediaAssetFields,
+  speciesFields,
   type ContentKind,
 } from '@field-guide/core';
 
-import { flag, list, number, oneOf, taxonKey, text, type CellReader } from './cells';
+import { oneOf, taxonKey } from './cells';
+import { columnsOf, NO_COLUMN, REFERENCE, type Columns } from './columns';
 
 interface SheetLayout {
   /** The file's or tab's name. Exports use the first. */
   names: [string, ...string[]];
-  /** In the order that exports write them. Null marks a column that is no plain field. */
-  columns: Record<string, CellReader | null>;
+  columns: Columns;
   /** Other headings that people give a column. */
   headings: Record<string, string>;
 }
@@ -42,25 +45,14 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
   species: {
     names: ['species'],
     columns: {
-      group: oneOf(GROUPS, { fishes: 'fish' }),
-      commonName: text,
-      scientificName: text,
-      nameSalish: text,
-      nameKootenai: text,
-      aliases: list,
-      description: text,
-      conservationStatus: oneOf(CONSERVATION_STATUSES, STATUS_WORDS),
-      localStatusNote: text,
-      climateSensitivity: oneOf(CLIMATE_LEVELS, { medium: 'moderate' }),
-      climateNote: text,
-      climateSource: text,
-      rangePolygon: null,
-      rangeNote: text,
-      gbifTaxonKey: taxonKey,
-      sensitiveLocation: flag,
-      unchecked: flag,
-      published: flag,
-      id: null,
+      ...columnsOf(speciesFields, {
+        group: oneOf(GROUPS, { fishes: 'fish' }),
+        conservationStatus: oneOf(CONSERVATION_STATUSES, STATUS_WORDS),
+        climateSensitivity: oneOf(CLIMATE_LEVELS, { medium: 'moderate' }),
+        rangePolygon: REFERENCE,
+        gbifTaxonKey: taxonKey,
+      }),
+      id: REFERENCE,
     },
     headings: {
       ...SPECIES_HEADINGS,
@@ -74,63 +66,50 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
   },
   areas: {
     names: ['areas'],
-    columns: {
-      name: text,
-      nameSalish: text,
-      translation: text,
-      acres: number,
-      polygon: null,
-      description: text,
-      published: flag,
-      id: null,
-    },
+    columns: { ...columnsOf(areaFields, { polygon: REFERENCE }), id: REFERENCE },
     headings: { 'Salish name': 'nameSalish', acreage: 'acres', shape: 'polygon' },
   },
   'media-assets': {
     names: ['media', 'media-assets'],
     columns: {
-      file: null,
-      scientificName: null,
-      area: null,
-      kind: oneOf(MEDIA_KINDS, MEDIA_WORDS),
-      caption: text,
-      credit: text,
-      position: number,
-      trackSizeMm: number,
-      gaitNote: text,
-      speciesId: null,
-      areaId: null,
-      id: null,
+      file: REFERENCE,
+      scientificName: REFERENCE,
+      area: REFERENCE,
+      ...columnsOf(mediaAssetFields, {
+        kind: oneOf(MEDIA_KINDS, MEDIA_WORDS),
+        url: NO_COLUMN,
+        durationSec: NO_COLUMN,
+        speciesId: NO_COLUMN,
+        areaId: NO_COLUMN,
+      }),
+      // Ids come last, out of a reader's way.
+      speciesId: REFERENCE,
+      areaId: REFERENCE,
+      id: REFERENCE,
     },
     headings: { ...SPECIES_HEADINGS, commonName: 'scientificName', 'file name': 'file' },
   },
   'cultural-notes': {
     names: ['cultural-notes', 'notes'],
     columns: {
-      scientificName: null,
-      nation: oneOf(NATIONS),
-      body: text,
-      approvedBy: text,
-      speciesId: null,
-      id: null,
+      scientificName: REFERENCE,
+      ...columnsOf(culturalNoteFields, { speciesId: NO_COLUMN }),
+      speciesId: REFERENCE,
+      id: REFERENCE,
     },
     headings: { ...SPECIES_HEADINGS, commonName: 'scientificName', note: 'body' },
   },
   activities: {
     names: ['activities'],
-    columns: {
-      kind: oneOf(ACTIVITY_KINDS),
-      title: text,
-      instructions: text,
-      gradeBand: text,
-      items: list,
-      id: null,
-    },
+    columns: { ...columnsOf(activityFields, {}), id: REFERENCE },
     headings: {},
   },
   'map-layers': {
     names: ['map-layers', 'layers'],
-    columns: { name: text, kind: oneOf(LAYER_KINDS), geometry: null, credit: text, id: null },
+    columns: {
+      ...columnsOf(mapLayerFields, { geometry: REFERENCE, labels: NO_COLUMN }),
+      id: REFERENCE,
+    },
     headings: { shape: 'geometry' },
   },
 };

@@ -17,7 +17,7 @@ import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 import { StoredInRoute } from '../editing/Stored';
 import { NoteRows } from './NoteRows';
-import { Account, Names, Publishing, Range } from './SpeciesFields';
+import { SpeciesFields } from './SpeciesFields';
 
 function partsOf({ speciesById, mediaBySpecies, notesBySpecies }: Guide, id: string) {
   return {
@@ -90,14 +90,14 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
       first={
         <>
           {stored && <Attachments id={stored.id} />}
-          <Names control={control} />
+          <SpeciesFields section="names" control={control} />
         </>
       }
       second={
         <>
-          <Account control={control} />
-          <Range control={control} />
-          <Publishing control={control} />
+          <SpeciesFields section="account" control={control} />
+          <SpeciesFields section="range" control={control} />
+          <SpeciesFields section="publishing" control={control} />
           {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}
           {stored && previewing && (
             <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />

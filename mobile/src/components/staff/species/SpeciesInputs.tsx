@@ -1,0 +1,94 @@
+import {
+  CLIMATE_LEVELS,
+  CONSERVATION_STATUSES,
+  GROUPS,
+  startsSensitive,
+  type ContentFields,
+  type ContentInput,
+  type SpeciesField,
+} from '@field-guide/core';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice, FormText } from '~/components/forms/bound';
+import { TextField } from '~/components/forms/TextField';
+import { ToggleField } from '~/components/forms/ToggleField';
+import { ShapeField } from '~/components/imports/ShapeField';
+import type { FieldWords } from '~/i18n/en/speciesFields';
+
+export type SpeciesControl = Control<ContentInput<'species'>, unknown, ContentFields<'species'>>;
+
+export interface InputProps<Field extends SpeciesField = SpeciesField> extends FieldWords {
+  control: SpeciesControl;
+  name: Field;
+}
+
+// A keyboard's corrections would change names that must be stored exactly as typed.
+const AS_TYPED = { autoCorrect: false, autoCapitalize: 'none', spellCheck: false } as const;
+
+export function ExactText(props: InputProps) {
+  return <FormText {...props} {...AS_TYPED} />;
+}
+
+export function LongText(props: InputProps) {
+  return <FormText {...props} multiline />;
+}
+
+export function GroupChoice(props: InputProps<'group'>) {
+  const { t } = useTranslation();
+  const options = GROUPS.map((value) => ({ value, label: t(`common.group.${value}`) }));
+  return <FormChoice {...props} options={options} />;
+}
+
+export function StatusChoice(props: InputProps<'conservationStatus'>) {
+  const { t } = useTranslation();
+  const options = CONSERVATION_STATUSES.map((value) => ({
+    value,
+    label: t(`common.status.${value}`),
+  }));
+  return <FormChoice {...props} options={options} />;
+}
+
+export function ClimateChoice(props: InputProps<'climateSensitivity'>) {
+  const { t } = useTranslation();
+  const options = CLIMATE_LEVELS.map((value) => ({ value, label: t(`common.climate.${value}`) }));
+  return <FormChoice {...props} options={options} />;
+}
+
+export function GbifKey({ control, name, ...words }: InputProps<'gbifTaxonKey'>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...words}
+      value={String(field.value ?? '')}
+      onChangeText={(text) => field.onChange(/^[1-9]\d*$/.test(text) ? Number(text) : text || null)}
+      error={fieldState.error?.message}
+      {...AS_TYPED}
+    />
+  );
+}
+
+export function RangeShape({ control, name, label }: InputProps<'rangePolygon'>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <ShapeField
+      label={label}
+      purpose="range"
+      value={field.value ?? null}
+      onChange={(shape) => field.onChange(shape)}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function SensitiveToggle({ control, name, ...words }: InputProps<'sensitiveLocation'>) {
+  const status = useWatch({ control, name: 'conservationStatus' });
+  const { field } = useController({ control, name });
+  return (
+    <ToggleField
+      {...words}
+      value={field.value ?? startsSensitive(status)}
+      onChange={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { SpeciesField } from '@field-guide/core';
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+}
+
+export const OPEN_TO_ALL =
+  'What you publish is open to everyone who signs in, and anyone can sign in as a teacher.';
+
+/** The words of each row of the species editor. */
+export default {
+  group: { label: 'Group' },
+  commonName: { label: 'Common name' },
+  scientificName: { label: 'Scientific name' },
+  nameSalish: { label: 'Salish name' },
+  nameKootenai: { label: 'Kootenai name' },
+  aliases: { label: 'Other names', hint: 'One to a line. Search and imports match these too.' },
+  gbifTaxonKey: { label: 'GBIF taxon key' },
+  description: {
+    label: 'Description',
+    hint: 'How to know it, where and when to look, and what it is mistaken for.',
+  },
+  conservationStatus: { label: 'Conservation status (global)' },
+  localStatusNote: {
+    label: 'Local status',
+    hint: 'Shown beside the global status, which alone can mislead.',
+  },
+  climateSensitivity: { label: 'Climate sensitivity' },
+  climateNote: { label: 'Climate reason' },
+  climateSource: { label: 'Source of the climate rating' },
+  rangePolygon: { label: 'Range shape' },
+  rangeNote: { label: 'Source of the range' },
+  sensitiveLocation: {
+    label: 'Sensitive location',
+    hint: 'The public sees only the species, count and month, and maps use coarse squares.',
+  },
+  unchecked: { label: 'Text not checked yet', hint: 'Readers are told that it is a draft.' },
+  published: { label: 'Published', hint: OPEN_TO_ALL },
+} satisfies Record<SpeciesField, FieldWords>;
