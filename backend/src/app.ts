@@ -5,9 +5,11 @@ import rateLimit from '@fastify/rate-limit';
 import { LIMITS, Refusal } from '@field-guide/core';
 import Fastify, { type RouteOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 
 import { authRoutes } from './api/auth';
 import { classRoutes } from './api/classes';
+import { serializerOf } from './api/declaredFields';
 import { demoRoutes } from './api/demo';
 import { addDocs } from './api/docs';
 import { answerBrokenRequest, errorHandler, unknownRoute } from './api/errors';
@@ -19,7 +21,8 @@ import { accountRoutes } from './api/me';
 import { mediaRoutes } from './api/media';
 import { publishingRoutes } from './api/publishing';
 import { contentRoutes, recordRoutes } from './api/resources';
-import { authenticate, reviewersOnly, type App, type Routes } from './api/routing';
+import type { App } from './api/routing';
+import { createServe, type Routes } from './api/serve';
 import { sightingRoutes } from './api/sightings';
 import { pausingRoutes, studentPageRoutes } from './api/studentPage';
 import { syncRoutes } from './api/sync';
@@ -29,14 +32,12 @@ import type { Context } from './context';
 import { startHousekeeping } from './services/housekeeping';
 import { followSettings } from './services/sightings/followGuide';
 
-const OPEN_ROUTES: Routes[] = [
+const ROUTES: Routes[] = [
   healthRoutes,
   authRoutes,
   demoRoutes,
   studentPageRoutes,
   webAppRoutes,
-];
-const SIGNED_IN_ROUTES: Routes[] = [
   accountRoutes,
   guideRoutes,
   syncRoutes,
@@ -45,8 +46,6 @@ const SIGNED_IN_ROUTES: Routes[] = [
   recordRoutes,
   sightingRoutes,
   classRoutes,
-];
-const REVIEWER_ROUTES: Routes[] = [
   userRoutes,
   publishingRoutes,
   importRoutes,
@@ -72,8 +71,7 @@ function createServer(context: Context): App {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(unknownRoute);
   app.setValidatorCompiler(validatorCompiler);
-  // Response schemas are for the docs and the types. Parsing each answer again would double its cost.
-  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  app.setSerializerCompiler<ZodType>(({ schema }) => serializerOf(schema));
 
   // Some clients label every request as JSON, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -81,17 +79,6 @@ function createServer(context: Context): App {
     body === '' ? done(null) : parseJson(request, body as string, done),
   );
   return app;
-}
-
-function needToken(scope: App, context: Context): void {
-  scope.addHook('onRoute', (route) => {
-    route.schema = { ...route.schema, security: [{ token: [] }] };
-  });
-  scope.addHook('onRequest', async (request, reply) => {
-    // Classes share devices, so nothing of one student's may stay in the browser's cache.
-    reply.header('cache-control', 'no-store');
-    authenticate(context, request);
-  });
 }
 
 export interface AppOptions {
@@ -125,11 +112,9 @@ export async function buildApp(context: Context, { onRoute }: AppOptions = {}): 
   });
   await addDocs(app);
 
-  for (const routes of [...OPEN_ROUTES, ...SIGNED_IN_ROUTES, ...REVIEWER_ROUTES]) {
+  for (const routes of ROUTES) {
     await app.register(async (scope: App) => {
-      if (!OPEN_ROUTES.includes(routes)) needToken(scope, context);
-      if (REVIEWER_ROUTES.includes(routes)) scope.addHook('onRequest', reviewersOnly);
-      await routes(scope, context);
+      await routes({ serve: createServe(scope, context), app: scope }, context);
     });
   }
 

@@ -1,28 +1,26 @@
 import { Readable } from 'node:stream';
 
-import {
-  EXPORT_TYPES,
-  exportFileName,
-  exportRequestSchema,
-} from '@field-guide/core/schemas/exports';
+import { exportsApi } from '@field-guide/core/api/exports';
+import { EXPORT_TYPES, exportFileName } from '@field-guide/core/schemas/exports';
 
 import { exportSightings } from '../services/exports/sightings';
-import type { Routes } from './routing';
+import { zipGuide } from '../services/imports/guide/exportGuide';
+import type { Routes } from './serve';
 
-export const exportRoutes: Routes = (app, context) => {
-  app.get(
-    '/exports/sightings',
-    {
-      schema: {
-        tags: ['exports'],
-        summary: 'Approved sightings, as Darwin Core CSV or GeoJSON',
-        querystring: exportRequestSchema,
-      },
-    },
-    ({ query }, reply) =>
+export const exportRoutes: Routes = ({ serve }, context) => {
+  serve(exportsApi.sightings, ({ query, reply }) =>
+    reply
+      .type(`${EXPORT_TYPES[query.format]}; charset=utf-8`)
+      .header('content-disposition', `attachment; filename="${exportFileName(query)}"`)
+      .send(Readable.from(exportSightings(context, query), { objectMode: false })),
+  );
+  serve(
+    exportsApi.guide,
+    ({ reply }) =>
       reply
-        .type(`${EXPORT_TYPES[query.format]}; charset=utf-8`)
-        .header('content-disposition', `attachment; filename="${exportFileName(query)}"`)
-        .send(Readable.from(exportSightings(context, query), { objectMode: false })),
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="guide.zip"')
+        .send(zipGuide(context)),
+    { compress: false },
   );
 };

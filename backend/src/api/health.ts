@@ -1,12 +1,12 @@
-import { healthSchema } from '@field-guide/core';
+import { healthApi } from '@field-guide/core/api/health';
 
 import { VERSION } from '../installation';
-import { answers, type Routes } from './routing';
+import type { Routes } from './serve';
 
-export const healthRoutes: Routes = (app, context) => {
-  app.get(
-    '/health',
-    { schema: { tags: ['server'], summary: 'Check the server', response: answers(healthSchema) } },
-    () => ({ ok: true as const, version: VERSION, demo: context.demo !== null }),
-  );
+export const healthRoutes: Routes = ({ serve }, context) => {
+  serve(healthApi.check, () => ({
+    ok: true as const,
+    version: VERSION,
+    demo: context.demo !== null,
+  }));
 };

@@ -2,25 +2,13 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import multipart from '@fastify/multipart';
-import { pageOf } from '@field-guide/core';
-import {
-  applyGuideSchema,
-  guidePlanSchema,
-  IMPORT_LIMITS,
-  importedShapeSchema,
-  importUploadSchema,
-  occurrenceImportSchema,
-  SHAPE_PURPOSES,
-  shapeChoiceSchema,
-  shapeFileSchema,
-} from '@field-guide/core/imports';
-import { choice } from '@field-guide/core/schemas/fields';
+import { importsApi } from '@field-guide/core/api/imports';
+import { DONE } from '@field-guide/core/api/route';
+import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import type { FastifyRequest } from 'fastify';
-import * as z from 'zod';
 
 import type { Context } from '../context';
 import { tooLarge } from '../services/imports/files/refusals';
-import { zipGuide } from '../services/imports/guide/exportGuide';
 import { withFolderOf } from '../services/imports/guide/folder';
 import { importGuide, loadStarter, planGuide } from '../services/imports/guide/importGuide';
 import { Incoming } from '../services/imports/incoming';
@@ -32,10 +20,8 @@ import {
 import { chooseShape } from '../services/imports/shapes/choose';
 import { readLayers } from '../services/imports/shapes/layers';
 import { invalid } from '../services/refusals';
-import { answers, DONE, doneSchema, idParams, type App, type Routes } from './routing';
+import type { Routes, Serve } from './serve';
 
-const tags = ['imports'];
-const consumes = ['multipart/form-data'];
 /** Room for the multipart wrapping around a file of the largest size. */
 const WRAPPING_BYTES = 10_000;
 
@@ -51,119 +37,51 @@ async function receive(request: FastifyRequest, incoming: Incoming, limitBytes: 
   return incoming.save(part.filename, part.file, limitBytes);
 }
 
-function uploadRoutes(app: App, context: Context, incoming: Incoming): void {
-  const url = '/imports/uploads/:id';
-  const keyOf = (request: { user: { id: string }; params: { id: string } }) =>
-    `${request.user.id}/${request.params.id}`;
-  const about = <Body extends z.ZodType>(summary: string, body: Body) => ({
-    tags,
-    summary,
-    params: idParams,
-    response: answers(body),
+function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void {
+  const keyOf = (user: { id: string }, uploadId: string) => `${user.id}/${uploadId}`;
+  const filesOf = (user: { id: string }, uploadId: string) =>
+    incoming.filesOf(keyOf(user, uploadId));
+
+  serve(importsApi.addFile, async ({ user, params, request }) => {
+    const file = await receive(request, incoming, IMPORT_LIMITS.guideBytes);
+    const files = await incoming.add(keyOf(user, params.id), file);
+    return { files: files.length, bytes: files.reduce((sum, { bytes }) => sum + bytes, 0) };
   });
-  const querystring = z.object({ purpose: choice('purpose', SHAPE_PURPOSES) });
-
-  app.post(
-    url,
-    { schema: { ...about('Add a file to an upload', importUploadSchema), consumes } },
-    async (request) => {
-      const file = await receive(request, incoming, IMPORT_LIMITS.guideBytes);
-      const files = await incoming.add(keyOf(request), file);
-      return { files: files.length, bytes: files.reduce((sum, { bytes }) => sum + bytes, 0) };
-    },
+  serve(importsApi.listLayers, async ({ user, params, query }) => {
+    const layers = await readLayers(filesOf(user, params.id)[0]!, query.purpose);
+    const named = (layer: (typeof layers)[number]) => layer.features.map(({ name }) => name);
+    return { layers: layers.map((layer) => ({ ...layer, features: named(layer) })) };
+  });
+  serve(importsApi.chooseShape, async ({ user, params, query, body }) => {
+    const layers = await readLayers(filesOf(user, params.id)[0]!, query.purpose);
+    return chooseShape(layers, body, query.purpose);
+  });
+  serve(importsApi.planGuide, ({ user, params, body }) =>
+    withFolderOf(filesOf(user, params.id), (folder) => planGuide(context, folder, body)),
   );
-  app.get(
-    `${url}/layers`,
-    { schema: { ...about("A shape file's layers and features", shapeFileSchema), querystring } },
-    async (request) => {
-      const layers = await readLayers(incoming.filesOf(keyOf(request))[0]!, request.query.purpose);
-      const named = (layer: (typeof layers)[number]) => layer.features.map(({ name }) => name);
-      return { layers: layers.map((layer) => ({ ...layer, features: named(layer) })) };
-    },
-  );
-  app.post(
-    `${url}/shape`,
-    {
-      schema: {
-        ...about('The chosen features as one shape, sized for phones', importedShapeSchema),
-        querystring,
-        body: shapeChoiceSchema,
-      },
-    },
-    async (request) => {
-      const { purpose } = request.query;
-      const layers = await readLayers(incoming.filesOf(keyOf(request))[0]!, purpose);
-      return chooseShape(layers, request.body, purpose);
-    },
-  );
-  for (const [step, run, summary] of [
-    ['plan', planGuide, 'What importing guide files would change'],
-    ['apply', importGuide, 'Import guide files, all or nothing'],
-  ] as const) {
-    app.post(
-      `${url}/${step}`,
-      { schema: { ...about(summary, guidePlanSchema), body: applyGuideSchema } },
-      (request) =>
-        withFolderOf(incoming.filesOf(keyOf(request)), (folder) =>
-          run(context, folder, request.body),
-        ),
-    );
-  }
-}
-
-function occurrenceRoutes(app: App, context: Context, incoming: Incoming): void {
-  const url = '/imports/occurrences';
-  const response = answers(occurrenceImportSchema);
-  app.post(
-    url,
-    { schema: { tags, summary: 'Import a table of occurrences', consumes, response } },
-    async (request) => {
-      const file = await receive(request, incoming, IMPORT_LIMITS.occurrenceBytes);
-      return importOccurrences(context, file).finally(() => rm(file.path, { force: true }));
-    },
-  );
-  app.get(
-    url,
-    {
-      schema: { tags, summary: 'Past imports', response: answers(pageOf(occurrenceImportSchema)) },
-    },
-    () => ({ items: listOccurrenceImports(context), next: null }),
-  );
-  app.delete(
-    `${url}/:id`,
-    {
-      schema: { tags, summary: 'Undo an import', params: idParams, response: answers(doneSchema) },
-    },
-    ({ params }) => undoOccurrenceImport(context, params.id).then(() => DONE),
+  serve(importsApi.applyGuide, ({ user, params, body }) =>
+    withFolderOf(filesOf(user, params.id), (folder) => importGuide(context, folder, body)),
   );
 }
 
-export const importRoutes: Routes = async (app, context) => {
+function occurrenceRoutes(serve: Serve, context: Context, incoming: Incoming): void {
+  serve(importsApi.addOccurrences, async ({ request }) => {
+    const file = await receive(request, incoming, IMPORT_LIMITS.occurrenceBytes);
+    return importOccurrences(context, file).finally(() => rm(file.path, { force: true }));
+  });
+  serve(importsApi.listOccurrences, () => ({ items: listOccurrenceImports(context), next: null }));
+  serve(importsApi.undoOccurrences, ({ params }) =>
+    undoOccurrenceImport(context, params.id).then(() => DONE),
+  );
+}
+
+export const importRoutes: Routes = async ({ serve, app }, context) => {
   const incoming = new Incoming(join(context.settings.dataDir, 'incoming'));
   await incoming.clear();
   app.addHook('onClose', () => incoming.clear());
   await app.register(multipart);
 
-  uploadRoutes(app, context, incoming);
-  occurrenceRoutes(app, context, incoming);
-  app.post(
-    '/imports/starter',
-    {
-      schema: {
-        tags,
-        summary: 'Load the starter guide, unpublished',
-        response: answers(guidePlanSchema),
-      },
-    },
-    () => loadStarter(context, false),
-  );
-  app.get(
-    '/exports/guide',
-    { compress: false, schema: { tags: ['exports'], summary: 'The guide folder, as a zip' } },
-    (_request, reply) =>
-      reply
-        .type('application/zip')
-        .header('content-disposition', 'attachment; filename="guide.zip"')
-        .send(zipGuide(context)),
-  );
+  uploadRoutes(serve, context, incoming);
+  occurrenceRoutes(serve, context, incoming);
+  serve(importsApi.loadStarter, () => loadStarter(context, false));
 };

@@ -1,17 +1,16 @@
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
-import { LIMITS, uploadSchema } from '@field-guide/core';
+import { LIMITS } from '@field-guide/core';
+import { mediaApi } from '@field-guide/core/api/media';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import * as z from 'zod';
 
 import { canReadMedia } from '../services/media/access';
 import { mediaUrlOf } from '../services/media/files';
 import { prepareMedia, registerMedia, tooLarge } from '../services/media/uploads';
 import { invalid, notFound } from '../services/refusals';
 import { transactWithOthers } from '../services/transaction';
-import { answers, authenticate, type Routes } from './routing';
-
-const tags = ['media'];
+import { authenticate } from './routing';
+import type { Routes } from './serve';
 
 const rateLimit = {
   max: 600,
@@ -30,23 +29,14 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   throw invalid('Send one whole file, as multipart/form-data in a field named "file".');
 }
 
-export const mediaRoutes: Routes = async (app, context) => {
+export const mediaRoutes: Routes = async ({ serve, app }, context) => {
   await app.register(multipart, { limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 5 } });
   await app.register(fastifyStatic, { root: context.mediaDir, serve: false, cacheControl: false });
 
-  app.post(
-    '/media',
-    {
-      config: { rateLimit },
-      schema: {
-        tags,
-        summary: 'Upload a photo, or as a reviewer a drawing or recording, in the field "file"',
-        consumes: ['multipart/form-data'],
-        response: answers(uploadSchema),
-      },
-    },
-    async (request) => {
-      const uploader = { ownerId: request.user.id, forGuide: request.user.role === 'reviewer' };
+  serve(
+    mediaApi.upload,
+    async ({ user, request }) => {
+      const uploader = { ownerId: user.id, forGuide: user.role === 'reviewer' };
       const prepared = await prepareMedia(context, await uploadedBytes(request), uploader);
       const url = await transactWithOthers(context, () => {
         // The account may have been deleted while the file was on its way.
@@ -55,17 +45,15 @@ export const mediaRoutes: Routes = async (app, context) => {
       });
       return { url, durationSec: prepared.durationSec ?? undefined };
     },
+    { config: { rateLimit } },
   );
 
-  app.get(
-    '/media/:name',
-    {
-      compress: false,
-      schema: { tags, summary: 'A photo or recording', params: z.object({ name: z.string() }) },
-    },
-    ({ user, params }, reply) => {
+  serve(
+    mediaApi.read,
+    ({ user, params, reply }) => {
       if (!canReadMedia(context.db, mediaUrlOf(params.name), user)) throw notFound('That file');
       return reply.sendFile(params.name);
     },
+    { compress: false },
   );
 };

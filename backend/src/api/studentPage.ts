@@ -1,25 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import { GROUPS } from '@field-guide/core';
-import { choice, flag } from '@field-guide/core/schemas/fields';
-import * as z from 'zod';
+import { studentPageApi } from '@field-guide/core/api/studentPage';
 
-import { FEED_CURSOR, readFeed } from '../services/public/feed';
+import { readFeed } from '../services/public/feed';
 import { renderStudentPage } from '../services/public/page';
 import { STYLE } from '../services/public/style';
 import { isStudentPagePaused, setStudentPagePaused } from '../services/serverState';
-import { answers, type Routes } from './routing';
-
-const tags = ['student page'];
-
-const querystring = z.object({
-  group: choice('group', GROUPS).optional(),
-  after: z
-    .string()
-    .regex(FEED_CURSOR, 'after must come from an earlier page.')
-    .or(z.literal(''))
-    .optional(),
-});
+import type { Routes } from './serve';
 
 const helmet = {
   // The Tribes' website shows the page in a frame.
@@ -35,43 +22,36 @@ const helmet = {
   },
 };
 
-export const studentPageRoutes: Routes = (app, context) => {
+export const studentPageRoutes: Routes = ({ serve, app }, context) => {
   app.addHook('onSend', async (_request, reply) => {
     // A take-down must show within a minute, even through a proxy's cache and then a browser's.
     reply.headers({ 'cache-control': 'public, max-age=20', 'x-robots-tag': 'noindex, nofollow' });
   });
-  app.get(
-    '/students',
-    { helmet, schema: { tags, summary: 'The public page', querystring } },
-    ({ query }, reply) =>
-      reply
-        .type('text/html; charset=utf-8')
-        .send(
-          renderStudentPage(readFeed(context, query), { ...query, demo: context.demo !== null }),
-        ),
+  serve(
+    studentPageApi.page,
+    ({ query, reply }) => {
+      const page = renderStudentPage(readFeed(context, query), {
+        ...query,
+        demo: context.demo !== null,
+      });
+      return reply.type('text/html; charset=utf-8').send(page);
+    },
+    { helmet },
   );
-  app.get(
-    '/students.json',
-    { helmet, schema: { tags, summary: "The public page's lines and totals", querystring } },
-    ({ query }, reply) =>
-      reply.header('access-control-allow-origin', '*').send(readFeed(context, query)),
+  serve(
+    studentPageApi.feed,
+    ({ query, reply }) => {
+      reply.header('access-control-allow-origin', '*');
+      return readFeed(context, query);
+    },
+    { helmet },
   );
 };
 
-export const pausingRoutes: Routes = (app, { db }) => {
-  const body = z.object({ paused: flag('paused') });
-  const response = answers(body);
-  app.get(
-    '/student-page',
-    { schema: { tags, summary: 'Whether the page is paused, as it is after a restore', response } },
-    () => ({ paused: isStudentPagePaused(db) }),
-  );
-  app.put(
-    '/student-page',
-    { schema: { tags, summary: 'Pause or reopen the page', body, response } },
-    (request) => {
-      setStudentPagePaused(db, request.body.paused);
-      return request.body;
-    },
-  );
+export const pausingRoutes: Routes = ({ serve }, { db }) => {
+  serve(studentPageApi.readPause, () => ({ paused: isStudentPagePaused(db) }));
+  serve(studentPageApi.setPause, ({ body }) => {
+    setStudentPagePaused(db, body.paused);
+    return body;
+  });
 };

@@ -1,19 +1,8 @@
-import { syncPageSchema } from '@field-guide/core';
+import { devicesApi } from '@field-guide/core/api/devices';
 
 import { readSyncPage } from '../services/records/sync';
-import { answers, pageQuery, type Routes } from './routing';
+import type { Routes } from './serve';
 
-export const syncRoutes: Routes = (app, context) => {
-  app.get(
-    '/sync',
-    {
-      schema: {
-        tags: ['devices'],
-        summary: 'Your changed records and deletions',
-        querystring: pageQuery,
-        response: answers(syncPageSchema),
-      },
-    },
-    ({ user, query }) => readSyncPage(context.db, user, query.after),
-  );
+export const syncRoutes: Routes = ({ serve }, context) => {
+  serve(devicesApi.sync, ({ user, query }) => readSyncPage(context.db, user, query.after));
 };

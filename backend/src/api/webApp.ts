@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import * as z from 'zod';
 
-import type { Routes } from './routing';
+import type { Routes } from './serve';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;
 const schema = { hide: true };
@@ -27,7 +27,7 @@ const helmet = {
   },
 };
 
-export const webAppRoutes: Routes = async (app, { settings }) => {
+export const webAppRoutes: Routes = async ({ app }, { settings }) => {
   await app.register(fastifyStatic, {
     root: settings.webDir,
     serve: false,
