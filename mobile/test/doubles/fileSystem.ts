@@ -83,7 +83,9 @@ export class File extends Entry {
     return disk.files.get(this.uri)!;
   }
 
-  text = async () => Buffer.from(this.bytesSync()).toString();
+  textSync = () => Buffer.from(this.bytesSync()).toString();
+
+  text = async () => this.textSync();
 
   create = () => this.write('');
 
@@ -115,6 +117,9 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return disk.isFull ? 0 : 1e9;
+  },
   get document() {
     return new Directory(disk.container, 'documents');
   },

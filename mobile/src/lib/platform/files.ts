@@ -36,8 +36,8 @@ export function replace(name: string, fill: (partial: File) => void) {
   try {
     fill(partial);
   } catch (error) {
-    // iOS gives the reason only in the device's language, so the disk is asked too.
-    const isFull = Paths.availableDiskSpace < FULL_BELOW_BYTES;
+    // iOS gives the reason only in the device's language, so the disk is asked too. It may say null.
+    const isFull = (Paths.availableDiskSpace ?? Infinity) < FULL_BELOW_BYTES;
     removeIfThere(partial);
     throw isFull ? new Error('No space left on device', { cause: error }) : error;
   }
