@@ -16,6 +16,7 @@ import { appointReviewer } from '../../backend/src/services/accounts/users';
 import {
   areaFields,
   makePhoto,
+  makeRecording,
   sightingFields,
   speciesFields,
   square,
@@ -50,6 +51,10 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, open) => {
       call,
       put,
       get: (path, query?) => call('GET', path, { query }),
+      upload: async (name: string, bytes): Promise<string> =>
+        (await call('POST', '/media', { upload: { uri: '', name, file: new Blob([bytes]) } })).url,
+      remove: (kind, { id, edits }) =>
+        call('DELETE', `/${kind}/${id}`, { query: { edits: [...edits, randomUUID()].join() } }),
       post: (path, body?) => call('POST', path, { body }),
     };
   }
@@ -148,16 +153,57 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, open) => {
 
   test('stores a photo once, and wants it before the record that names it', async () => {
     const bytes = await makePhoto();
-    const upload = () =>
-      student.call('POST', '/media', {
-        upload: { uri: '', name: 'a.jpg', file: new Blob([bytes]) },
-      });
-    const { url } = await upload();
-    expect(await upload()).toEqual({ url });
+    const url = await student.upload('a.jpg', bytes);
+    expect(await student.upload('a.jpg', bytes)).toBe(url);
     expect(Buffer.from(await student.call('GET', url, { wantsBytes: true }))).toEqual(bytes);
     await expect(
       student.put('sightings', sightingFields({ photoUrls: ['/media/gone.jpg'] })),
     ).rejects.toEqual(refusal(400, 'media_missing'));
+  });
+
+  test('refuses media and notes that do not suit their species, area or file', async () => {
+    const bird = await reviewer.put('species', speciesFields({ group: 'bird' }));
+    const area = await reviewer.put('areas', areaFields());
+    const picture = await reviewer.upload('a.jpg', await makePhoto());
+    const recording = await reviewer.upload('a.wav', makeRecording(1));
+    const childsPhoto = await student.upload('b.jpg', await makePhoto());
+    const addMedia = (changes) =>
+      reviewer.put('media-assets', { speciesId: bird.id, kind: 'photo', url: picture, ...changes });
+
+    for (const [changes, message] of [
+      [{ kind: 'track' }, 'A track does not suit a bird.'],
+      [{ speciesId: null, areaId: area.id }, 'A photo does not suit an area.'],
+      [{ areaId: area.id }, 'A file belongs to one species or to one area.'],
+      [{ speciesId: randomUUID() }, 'That species is not in the guide.'],
+      [{ speciesId: null, areaId: randomUUID() }, 'That area is not in the guide.'],
+      [{ kind: 'song' }, 'A song needs a recording, and this file is not one.'],
+      [{ url: recording }, 'A photo needs an image, and this file is not one.'],
+      [{ url: childsPhoto }, 'The server does not have that file. Upload it again.'],
+    ]) {
+      await expect(addMedia(changes)).rejects.toMatchObject({ status: 400, message });
+    }
+    const note = { speciesId: area.id, nation: 'salish', body: 'Test text.', approvedBy: 'Tester' };
+    await expect(reviewer.put('cultural-notes', note)).rejects.toEqual(
+      refusal(400, 'species_missing'),
+    );
+
+    expect(await addMedia({ kind: 'song', url: recording })).toMatchObject({ durationSec: 1 });
+    await expect(reviewer.put('species', { ...bird, group: 'fish' })).rejects.toThrow(
+      'A song does not suit a fish. Remove it before changing the group.',
+    );
+  });
+
+  test('deletes a species with its media, unless it has sightings', async () => {
+    const species = await reviewer.put('species', speciesFields());
+    const url = await reviewer.upload('a.jpg', await makePhoto());
+    await reviewer.put('media-assets', { speciesId: species.id, kind: 'track', url });
+    const sighting = await student.put('sightings', sightingFields({ speciesId: species.id }));
+    await expect(reviewer.remove('species', species)).rejects.toEqual(
+      refusal(409, 'species_in_use'),
+    );
+    await student.remove('sightings', sighting);
+    await reviewer.remove('species', species);
+    expect((await reviewer.get('/media-assets')).items).toEqual([]);
   });
 
   test('gives devices the published guide, and nothing when it is unchanged', async () => {

@@ -114,7 +114,10 @@ export function createStandIn(
       'GET sync': () => store.sync(user, query.after as string),
       'GET guide': () =>
         query.drafts ? asReviewer(user, () => readGuide(store, query)) : readGuide(store, query),
-      'POST media': async () => ({ url: store.addFile(user.id, await readUpload(upload!)).url }),
+      'POST media': async () => {
+        const extension = upload!.name.split('.').at(-1);
+        return { url: store.addFile(user.id, await readUpload(upload!), extension).url };
+      },
       'GET media :id': () => store.files.get(path)?.bytes ?? Promise.reject(notFound()),
       'GET sightings': () =>
         page(matching(store.readable('sightings', user)).map((each) => store.credit(each))),

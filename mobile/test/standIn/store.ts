@@ -5,20 +5,24 @@ import {
   canRead,
   classAsSeenBy,
   CONTENT,
+  contentAfterSave,
   DEFAULT_SETTINGS,
   editsSchema,
   firstNameOf,
   isDeletion,
+  mediaMissing,
   ownerOf,
   photosOf,
   RECORDS,
   Refusal,
+  requireDeletable,
   settleRecord,
   shouldApply,
-  startsSensitive,
 } from '@field-guide/core';
 
 import { validate } from '~/db/validate';
+
+import { contentContextOf } from './contentContext';
 
 export const sha256 = (content) => createHash('sha256').update(content).digest('hex');
 export const notFound = () => new Refusal(404, 'not_found', 'That was not found.');
@@ -81,16 +85,8 @@ export class Store {
     if (!shouldApply('put', edits, stored)) return stored;
 
     if (kind in CONTENT) {
-      const updatedAt = new Date().toISOString();
-      if (kind === 'species')
-        fields.sensitiveLocation ??= startsSensitive(fields.conservationStatus);
-      return this.put(kind, null, {
-        ...fields,
-        id,
-        edits,
-        createdAt: stored?.createdAt ?? updatedAt,
-        updatedAt,
-      });
+      const write = { id, edits, fields, authorId: user.id };
+      return this.put(kind, null, contentAfterSave(kind, write, stored, contentContextOf(this)));
     }
     const record = settleRecord(kind, { id, edits, fields }, stored, {
       author: user,
@@ -104,16 +100,28 @@ export class Store {
       newJoinCode: () => randomUUID().slice(0, 6).toUpperCase(),
     });
     if (photosOf(record).some((url) => this.files.get(url)?.ownerId !== user.id)) {
-      throw new Refusal(400, 'media_missing', 'The server does not have that file.');
+      throw mediaMissing();
     }
     return this.put(kind, user.id, record);
   }
 
-  remove(kind: string, id: string, user, edits: string[]) {
+  remove(kind: any, id: string, user, edits: string[]) {
     const stored = this.ownRow(kind, id, user);
     if (!shouldApply('delete', edits, stored)) return stored;
+    if (kind in CONTENT) {
+      requireDeletable(kind, id, contentContextOf(this));
+      this.removeAttachments(id, user);
+    }
     for (const url of stored ? photosOf(stored) : []) this.files.delete(url);
     return this.put(kind, kind in CONTENT ? null : user.id, { id, edits, deleted: true });
+  }
+
+  private removeAttachments(parentId: string, user) {
+    for (const { kind, body } of this.rows.values()) {
+      if (kind in CONTENT && (body.speciesId ?? body.areaId) === parentId) {
+        this.remove(kind, body.id, user, [...body.edits, randomUUID()]);
+      }
+    }
   }
 
   credit(sighting) {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { isImageKind } from '@field-guide/core';
+
 import { createDevice, type Device } from '~/db/device';
 import { getDevice } from '~/lib/platform/device';
 import { platformPorts } from '~/lib/platform/ports';
@@ -80,7 +82,11 @@ export function createWorld() {
       }),
     addMedia: (fields) =>
       save('media-assets', reviewer, {
-        url: store.addFile(null, Buffer.from(randomUUID())).url,
+        url: store.addFile(
+          null,
+          Buffer.from(randomUUID()),
+          isImageKind(fields.kind) ? 'jpg' : 'wav',
+        ).url,
         ...fields,
       }),
     addSighting: (fields = {}) =>
