@@ -17,6 +17,7 @@ export * from './schemas/envelopes';
 export { editsSchema, fileRefSchema, type FileRef } from './schemas/fields';
 export * from './schemas/guide';
 export * from './schemas/people';
+export * from './schemas/reading';
 export * from './schemas/records';
 export * from './schemas/review';
 export * from './time';

@@ -18,7 +18,7 @@ import type { RecordView } from './records/views';
 import { createSessionStore, deriveSession } from './session';
 import { createSections } from './storage/section';
 import { createStorage } from './storage/storage';
-import { checkStoreVersion } from './storage/version';
+import { migrateStore } from './storage/version';
 import { createScheduler } from './sync/scheduler';
 
 export interface Startup {
@@ -55,7 +55,7 @@ export function createDevice(ports: Ports) {
   let stoppers: (() => void)[] = [];
 
   async function open() {
-    await checkStoreVersion(ports.values);
+    await migrateStore(context);
     await Promise.all([preferences.load(), connection.load()]);
     await Promise.all([accountList.refresh(), guide.load()]);
     stoppers = [context.sections.followPeers(), await scheduler.start(), guide.start()];

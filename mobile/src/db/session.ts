@@ -3,7 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AccountList } from './accounts/accountList';
+import type { Confirmed } from './records/accountData';
 import type { DataByAccount } from './records/dataByAccount';
+import { isUnreadable } from './records/items';
 import { listViews, type RecordLists, type RecordView } from './records/views';
 
 export interface SwitchableStudent {
@@ -23,6 +25,8 @@ export interface Session {
   pending: number;
   failed: number;
   othersPending: number;
+  /** Whether something of theirs is left out until the app is updated. */
+  needsNewerApp: boolean;
   screenState: ReadonlyMap<string, unknown>;
 }
 
@@ -40,9 +44,13 @@ export function createSessionStore() {
     pending: 0,
     failed: 0,
     othersPending: 0,
+    needsNewerApp: false,
     screenState: NO_SCREEN_STATE,
   }));
 }
+
+const holdsUnreadable = ({ isUserUnreadable, items }: Confirmed) =>
+  Boolean(isUserUnreadable) || Object.values(items).some(isUnreadable);
 
 const reuse = <Value>(old: Value, fresh: Value) => (shallow(old, fresh) ? old : fresh);
 
@@ -79,6 +87,7 @@ export function deriveSession(
     pending: (state?.changes.size ?? 0) - failed,
     failed,
     othersPending: others.reduce((sum, { key }) => sum + queueLength(key), 0),
+    needsNewerApp: state !== null && holdsUnreadable(state.confirmed),
     screenState: state?.screenState ?? NO_SCREEN_STATE,
   };
 }

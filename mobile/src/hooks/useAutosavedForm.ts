@@ -21,7 +21,8 @@ function openForm<Values extends object>(device: Device, href: Href & string, bl
   const authorId = device.session.getState().user?.id;
   const restored = device.screenState.get<UnfinishedForm<Values>>(key);
   const store = createStore(() => ({
-    values: restored?.values ?? blank(),
+    // The form may have gained fields since it was left.
+    values: { ...blank(), ...restored?.values },
     isRestored: Boolean(restored),
   }));
   let isTouched = Boolean(restored);

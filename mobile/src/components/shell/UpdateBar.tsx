@@ -3,18 +3,20 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { Text } from '~/components/ui/Text';
+import { useNeedsNewerApp } from '~/hooks/device';
 import { useAppUpdate } from '~/hooks/useAppUpdate';
 
 export function UpdateBar() {
   const { t } = useTranslation();
   const update = useAppUpdate();
-  if (!update) return null;
+  const needsNewerApp = useNeedsNewerApp();
+  if (!update && !needsNewerApp) return null;
   return (
     <View role="status" className="flex-row items-center bg-accent-soft pl-4">
-      <Text size="sm" color="accent-ink" className="flex-1">
-        {t('common.update.ready')}
+      <Text size="sm" color="accent-ink" className="flex-1 py-2 pr-4">
+        {t(needsNewerApp ? 'common.update.needed' : 'common.update.ready')}
       </Text>
-      <Button pill variant="plain" label={t('common.update.start')} onPress={update} />
+      {update && <Button pill variant="plain" label={t('common.update.start')} onPress={update} />}
     </View>
   );
 }

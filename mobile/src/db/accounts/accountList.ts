@@ -1,4 +1,4 @@
-import { Refusal, type User } from '@field-guide/core';
+import { Refusal, userSchema, withDefaults, type User } from '@field-guide/core';
 import { createStore } from 'zustand/vanilla';
 
 import { isUnauthorized } from '~/lib/api/ApiError';
@@ -74,7 +74,12 @@ export function createAccountList(
       KEY,
       ({ accounts, toRevoke }) => accounts?.every(({ user }) => user.id) && Array.isArray(toRevoke),
     );
-    await publish(stored ?? EMPTY);
+    const state = stored ?? EMPTY;
+    const accounts = state.accounts.map((account) => ({
+      ...account,
+      user: withDefaults(userSchema, account.user),
+    }));
+    await publish({ ...state, accounts });
   });
 
   function update(edit: (state: AccountListState) => AccountListState | Promise<AccountListState>) {

@@ -2,6 +2,9 @@ import {
   ACTIVITY_KINDS,
   CONTENT_KINDS,
   DEFAULT_SETTINGS,
+  guideUpdateSchema,
+  serviceSettingsSchema,
+  withDefaults,
   type FileRef,
   type GuideActivity,
   type GuideArea,
@@ -10,21 +13,25 @@ import {
   type GuideMedia,
   type GuideNote,
   type GuideSpecies,
-  type GuideUpdate,
   type ServiceSettings,
 } from '@field-guide/core';
 
+import { SETTINGS_ID, type ReadUpdate } from './updates';
+
 /** The guide's text as it is stored: already sorted, so that a start only has to index it. */
 export interface GuideText {
-  server: string;
   version: string;
   settings: ServiceSettings;
   content: GuideContent;
+  /** What the server has, and this release cannot read. */
+  skippedIds: string[];
 }
 
 export interface Guide {
   /** Null until the text has been downloaded. */
   version: string | null;
+  /** Whether part of it is left out until the app is updated. */
+  needsNewerApp: boolean;
   settings: ServiceSettings;
   species: GuideSpecies[];
   areas: GuideArea[];
@@ -63,18 +70,52 @@ function orders(): { [Kind in keyof GuideContent]: Order<GuideContent[Kind][numb
 }
 
 /** A kind that the update does not touch keeps its array. */
-export function applyUpdate(old: GuideContent | undefined, update: GuideUpdate): GuideContent {
-  const base = (!update.full && old) || NO_CONTENT;
+function updatedContent(base: GuideContent, update: ReadUpdate): GuideContent {
+  const gone = [...update.removed, ...update.skippedIds];
   const orderOf = orders();
   const lists = CONTENT_KINDS.map((kind) => {
     const before: { id: string }[] = base[kind];
     const changed: { id: string }[] = update.changed[kind];
-    const outdated = new Set([...update.removed, ...changed.map(({ id }) => id)]);
+    const outdated = new Set([...gone, ...changed.map(({ id }) => id)]);
     const unchanged = before.filter(({ id }) => !outdated.has(id));
     if (changed.length === 0 && unchanged.length === before.length) return [kind, before];
     const order = orderOf[kind] as Order<{ id: string }>;
     return [kind, [...unchanged, ...changed].sort((a, b) => order(a, b) || (a.id < b.id ? -1 : 1))];
   });
+  return Object.fromEntries(lists) as GuideContent;
+}
+
+export function applyUpdate(old: GuideText | null, update: ReadUpdate): GuideText {
+  const base = update.full ? null : old;
+  const readIds = CONTENT_KINDS.flatMap((kind) => update.changed[kind].map(({ id }) => id));
+  const mentioned = new Set([SETTINGS_ID, ...readIds, ...update.removed, ...update.skippedIds]);
+  const stillSkipped = base?.skippedIds.filter((id) => !mentioned.has(id)) ?? [];
+  const isSame = old && JSON.stringify(old.settings) === JSON.stringify(update.settings);
+  return {
+    version: update.version,
+    settings: isSame ? old.settings : update.settings,
+    content: updatedContent(base?.content ?? NO_CONTENT, update),
+    skippedIds: [...stillSkipped, ...update.skippedIds],
+  };
+}
+
+/** A text that another release stored, with the kinds and fields that it lacks. */
+export function adoptText<Text extends GuideText>(text: Text): Text {
+  return {
+    ...text,
+    settings: withDefaults(serviceSettingsSchema, text.settings),
+    content: withDefaults(guideUpdateSchema.shape.changed, { ...NO_CONTENT, ...text.content }),
+    skippedIds: text.skippedIds ?? [],
+  };
+}
+
+/** What belongs to a skipped species or area stays stored, as the server will not send it again. */
+function shownContent({ content, skippedIds }: GuideText): GuideContent {
+  if (skippedIds.length === 0) return content;
+  const skipped = new Set<unknown>(skippedIds);
+  const isShown = ({ speciesId, areaId }: Record<string, unknown>) =>
+    !skipped.has(speciesId) && !skipped.has(areaId);
+  const lists = CONTENT_KINDS.map((kind) => [kind, content[kind].filter(isShown)]);
   return Object.fromEntries(lists) as GuideContent;
 }
 
@@ -90,11 +131,12 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
   return groups;
 }
 
-export function indexGuide(text: Omit<GuideText, 'server'> | null): Guide {
-  const content = text?.content ?? NO_CONTENT;
+export function indexGuide(text: GuideText | null): Guide {
+  const content = text ? shownContent(text) : NO_CONTENT;
   const { species, areas, activities, 'media-assets': media, 'cultural-notes': notes } = content;
   return {
     version: text?.version ?? null,
+    needsNewerApp: Boolean(text?.skippedIds.length),
     settings: text?.settings ?? DEFAULT_SETTINGS,
     species,
     areas,

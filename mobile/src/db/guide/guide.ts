@@ -1,7 +1,5 @@
-import { CONTENT_KINDS, guideUpdateSchema } from '@field-guide/core';
 import { createStore } from 'zustand/vanilla';
 
-import { expectShape } from '~/lib/api/answers';
 import { noConnection } from '~/lib/api/ApiError';
 import type { Send } from '~/lib/api/types';
 
@@ -9,13 +7,21 @@ import type { AccountList } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
+import { schemaStamp } from '../storage/schemaStamp';
 import { isWriteFailure } from '../storage/writeFailures';
-import { applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
+import { adoptText, applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
 import { afterFailedWrite, createDownload } from './download';
 import { createGuideFiles } from './guideFiles';
+import { readGuideUpdate } from './updates';
 
 const TEXT_FILE = 'guide/text.json';
 const TEXT_TIMEOUT_MS = 120_000;
+
+interface StoredText extends GuideText {
+  server: string;
+  /** The `schemaStamp` under which it was fetched. */
+  schemas?: string;
+}
 
 interface Parts {
   connection: Connection;
@@ -28,7 +34,7 @@ export function createGuide(context: Context, { connection, accountList, prefere
   const store = createStore<Guide>(() => indexGuide(null));
   const serverUrl = () => connection.server.getState().url;
   const reader = () => accountList.active() ?? accountList.signedIn()[0];
-  let text: GuideText | null = null;
+  let text: StoredText | null = null;
   let isStarted = false;
 
   const send: Send = async (request) => {
@@ -41,37 +47,37 @@ export function createGuide(context: Context, { connection, accountList, prefere
   const canFetch = () => isStarted && connection.link.getState().hasNetwork && Boolean(reader());
   const download = createDownload(context, { guide, guideFiles, preferences, canFetch });
 
-  function show(next: GuideText | null) {
+  function show(next: StoredText | null) {
     text = next?.server === serverUrl() ? next : null;
     store.setState(indexGuide(text), true);
     if (isStarted) void download.run();
   }
 
   const section = context.sections.define('guide', async () => {
-    const stored = await context.storage.readFile<GuideText>(
+    const stored = await context.storage.readFile<StoredText>(
       TEXT_FILE,
       ({ content, settings }) =>
-        settings && CONTENT_KINDS.every((kind) => content?.[kind].length !== undefined),
+        settings && content && Object.values(content).every(Array.isArray),
     );
-    show(stored);
+    const isOwn = stored?.schemas === (await schemaStamp(context));
+    show(stored && !isOwn ? adoptText(stored) : stored);
   });
 
   async function fetchText() {
     await section.refresh();
     const server = serverUrl()!;
-    const after = text?.version;
+    const schemas = await schemaStamp(context);
+    const before = text?.version;
+    const after = text?.schemas === schemas ? before : undefined;
     const request = { method: 'GET', path: '/guide', timeoutMs: TEXT_TIMEOUT_MS } as const;
     const answer = await send({ ...request, query: { after } });
     if (answer === undefined) return;
-    const update = expectShape(guideUpdateSchema, answer);
+    const update = readGuideUpdate(answer, text?.settings);
 
     await section.change(async () => {
       // Another tab has been quicker, and this update may be the older one.
-      if (text?.version !== after) return;
-      const isSame = text && JSON.stringify(text.settings) === JSON.stringify(update.settings);
-      const settings = isSame ? text!.settings : update.settings;
-      const content = applyUpdate(text?.content, update);
-      const next = { server, version: update.version, settings, content };
+      if (text?.version !== before) return;
+      const next = { ...applyUpdate(text, update), server, schemas };
       await context.storage.writeFile(TEXT_FILE, next);
       show(next);
     });

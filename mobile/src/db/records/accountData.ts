@@ -1,16 +1,21 @@
-import { RECORDS, type SyncItem } from '@field-guide/core';
 import { createStore } from 'zustand/vanilla';
 
 import type { Context } from '../context';
+import { schemaStamp } from '../storage/schemaStamp';
 import { recordKey, type Change } from './change';
+import { adoptItem, isRecordKind, recordWithDefaults, type StoredItem } from './items';
 
 /** What the server has confirmed. It grows for years, so it is a file. */
 export interface Confirmed {
   epoch: string | null;
   userId: string | null;
   cursor: string | null;
+  /** The `schemaStamp` under which all up to the cursor was fetched. */
+  schemas?: string;
+  /** The server describes the user in terms that this release does not know. */
+  isUserUnreadable?: boolean;
   /** By `recordKey`. Deletions stay, to be sent again after a restore. */
-  items: Record<string, SyncItem>;
+  items: Record<string, StoredItem>;
   /** The server's URL for each photo on this device that it has been sent. */
   photoUrls: Record<string, string>;
 }
@@ -41,11 +46,28 @@ function edited<Value>(map: ReadonlyMap<string, Value>, key: string, value: Valu
   return copy;
 }
 
+function adoptConfirmed(confirmed: Confirmed): Confirmed {
+  const items = Object.entries(confirmed.items).map(([key, item]) => [key, adoptItem(item)] as const);
+  return { ...confirmed, items: Object.fromEntries(items) };
+}
+
+/** A change may have waited through an update. One of an unknown kind stays stored, unsent. */
+function adoptQueue(stored: Map<string, Change>): Map<string, Change> {
+  const changes = new Map<string, Change>();
+  for (const [key, change] of stored) {
+    const { kind, record } = change;
+    if (!isRecordKind(kind)) continue;
+    changes.set(key, { ...change, record: record && recordWithDefaults(kind, record) });
+  }
+  return changes;
+}
+
 /** All that the device stores for one account. */
 export function createAccountData(
-  { storage, sections, values, files }: Context,
+  context: Context,
   accountKey: string,
 ) {
+  const { storage, sections, values, files } = context;
   const root = `accounts/${accountKey}`;
   const confirmedFile = `${root}/confirmed.json`;
   const queuePrefix = `${root}/queue/`;
@@ -56,17 +78,20 @@ export function createAccountData(
   let hasReadScreenState = false;
 
   const section = sections.define(root, async () => {
-    const [confirmed, changes, screenState] = await Promise.all([
+    const [stored, queue, screenState] = await Promise.all([
       storage.readFile<Confirmed>(confirmedFile, (value) => value.items && value.photoUrls),
       storage.readAll<Change>(
         queuePrefix,
         ({ kind, edits, record, deleting }) =>
-          kind && kind in RECORDS && Array.isArray(edits) && (deleting || record?.createdAt),
+          kind && Array.isArray(edits) && (deleting || record?.createdAt),
       ),
       // Another tab's half-typed form must not replace this one's.
       hasReadScreenState ? null : storage.readAll<unknown>(screenStatePrefix, () => true),
     ]);
     hasReadScreenState = true;
+    const isOwn = stored?.schemas === (await schemaStamp(context));
+    const confirmed = stored && !isOwn ? adoptConfirmed(stored) : stored;
+    const changes = adoptQueue(queue);
     store.setState({
       confirmed: confirmed ?? EMPTY.confirmed,
       changes,
@@ -115,9 +140,9 @@ export function createAccountData(
       return storage.write(screenStatePrefix + key, value);
     },
 
-    /** Every text outside the records that may name a photo: any tab's forms, and damaged values. */
+    /** Every text outside the records that may name a photo: forms, unread changes, damaged values. */
     async looseTexts(): Promise<string[]> {
-      const stored = (await values.getAll(screenStatePrefix)).map(([, text]) => text);
+      const stored = (await values.getAll(`${root}/`)).map(([, text]) => text);
       const setAside = (await storage.readSetAside()).map(({ text }) => text);
       return [...stored, ...setAside, JSON.stringify([...store.getState().screenState.values()])];
     },

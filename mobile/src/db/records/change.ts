@@ -1,4 +1,4 @@
-import { RECORDS, type AnyRecord, type RecordKind } from '@field-guide/core';
+import { RECORDS, withUnknownFields, type AnyRecord, type RecordKind } from '@field-guide/core';
 
 export interface Problem {
   code: string;
@@ -26,7 +26,7 @@ export interface Change {
 
 export const UNTRIED = { failed: false, problem: null, tries: 0, nextTryAt: null } as const;
 
-export const recordKey = (kind: RecordKind, id: string) => `${kind}/${id}`;
+export const recordKey = (kind: string, id: string) => `${kind}/${id}`;
 
 /** The change as it is stored now, unless its author has replaced or dropped it since. */
 export function stillQueued({ kind, id, stamp }: Change, queue: ReadonlyMap<string, Change>) {
@@ -39,12 +39,12 @@ export function isOverruled({ failed, problem }: Change): boolean {
   return failed && (problem?.code === 'conflict' || problem?.code === 'approved');
 }
 
-/** The part of a record that its author writes. */
+/** The part of a record that its author writes, which may include any field unknown here. */
 export function fieldsOf(kind: RecordKind, record: AnyRecord): Record<string, unknown> {
   const all: Record<string, unknown> = record;
   const names = Object.keys(RECORDS[kind].fields.shape);
   const fields = Object.fromEntries(names.map((name) => [name, all[name]]));
   // A review is not the author's to send, even to a server that has lost it.
   if (fields.state === 'approved' || fields.state === 'rejected') fields.state = 'submitted';
-  return fields;
+  return withUnknownFields(RECORDS[kind].record, fields, record);
 }

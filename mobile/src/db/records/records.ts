@@ -1,11 +1,13 @@
 import {
   canDeleteSighting,
   compareEdits,
+  isDeletion,
   photosOf,
   RECORDS,
   Refusal,
   settleRecord,
   shouldApply,
+  withUnknownFields,
   type AnyRecord,
   type RecordFields,
   type RecordInput,
@@ -19,12 +21,14 @@ import { logAs } from '~/lib/errors/errorLog';
 import type { AccountList } from '../accounts/accountList';
 import type { Context } from '../context';
 import type { Guide } from '../guide/contents';
+import { needsNewerApp } from '../needsNewerApp';
 import { validate } from '../validate';
 import { fieldsOf, isOverruled, recordKey, UNTRIED, type Change } from './change';
 import type { AccountDataState, AccountDataWriter } from './accountData';
 import type { DataByAccount } from './dataByAccount';
+import { isUnreadable } from './items';
 import { sweepPhotos, withLocalPhotos } from './photoFiles';
-import { liveRecordOf, viewOf } from './views';
+import { viewOf } from './views';
 
 interface Parts {
   accountList: AccountList;
@@ -41,6 +45,8 @@ interface RecordWrite {
   change: Change | undefined;
   /** The version that the user sees. */
   shown: AnyRecord | undefined;
+  /** For a new record that starts as a copy of another. */
+  original?: AnyRecord;
 }
 
 /** Every write of a student or a teacher: decided by the rules at once, and queued. */
@@ -89,7 +95,7 @@ export function createRecords(
     edits: string[],
     input: unknown,
   ) {
-    const { state, author, shown } = write;
+    const { state, author, shown, original = shown } = write;
     const fields = validate(RECORDS[kind].fields, input) as RecordFields<RecordKind>;
     const record = settleRecord(kind, { id, edits, fields }, shown, {
       author,
@@ -103,7 +109,8 @@ export function createRecords(
         author.role === 'teacher' && viewOf(state, recordKey('classes', classId)) !== null,
       newJoinCode: () => null,
     });
-    return withLocalPhotos(state.confirmed, record);
+    const whole = withUnknownFields(RECORDS[kind].record, record, original);
+    return withLocalPhotos(state.confirmed, whole);
   }
 
   /** A second tap on Submit, for one. */
@@ -126,7 +133,10 @@ export function createRecords(
     basedOn?: string[],
   ) {
     const { edits, sentEdits } = nextEdits(write, basedOn);
-    const { shown } = write;
+    const { state, key, shown } = write;
+    // It would replace a version that nobody here has seen.
+    const isBuiltOnUnseen = !write.change || isOverruled(write.change);
+    if (isBuiltOnUnseen && isUnreadable(state.confirmed.items[key])) throw needsNewerApp();
     if (shown && 'state' in shown && shown.state === 'approved') shouldApply('put', edits, shown);
     const record = buildRecord(write, kind, id, edits, input);
     if (changesNothing(write, kind, record)) return shown!;
@@ -144,7 +154,7 @@ export function createRecords(
       throw new Refusal(409, shown.state, message);
     }
     const item = state.confirmed.items[key];
-    const serverHasNone = item ? !liveRecordOf(item) : change?.sentEdits === 0;
+    const serverHasNone = item ? isDeletion(item.record) : change?.sentEdits === 0;
     if (serverHasNone) return writer.dequeue(key);
     const deletion = { kind, id, record: shown, deleting: true, stamp: context.newId() };
     await writer.queue({ ...deletion, ...nextEdits(write), ...UNTRIED });
@@ -193,7 +203,7 @@ export function createRecords(
         const newKey = recordKey(kind, newId);
         if (!viewOf(write.state, newKey)) {
           const fresh = { ...write, key: newKey, change: undefined, shown: undefined };
-          await put(fresh, kind, newId, fieldsOf(kind, change.record!));
+          await put({ ...fresh, original: change.record! }, kind, newId, fieldsOf(kind, change.record!));
         }
         await writer.dequeue(key);
         return newId;

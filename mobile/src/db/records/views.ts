@@ -5,12 +5,12 @@ import {
   type AnyRecord,
   type RecordKind,
   type RecordOf,
-  type SyncItem,
   type User,
 } from '@field-guide/core';
 
 import { isOverruled, type Change, type Problem } from './change';
 import type { AccountDataState } from './accountData';
+import { isUnreadable, type StoredItem } from './items';
 
 /** A record as its screens show it. */
 export interface RecordView<Kind extends RecordKind = RecordKind> {
@@ -26,15 +26,16 @@ export interface RecordView<Kind extends RecordKind = RecordKind> {
 
 export type RecordLists = { [Kind in RecordKind]: RecordView<Kind>[] };
 
-export function liveRecordOf(item: SyncItem | undefined): AnyRecord | null {
-  return item && !isDeletion(item.record) ? item.record : null;
+function shownRecordOf(item: StoredItem | undefined): AnyRecord | null {
+  return item && !isUnreadable(item) && !isDeletion(item.record) ? item.record : null;
 }
 
-function buildView(item: SyncItem | undefined, change: Change | undefined): RecordView | null {
-  const theirs = liveRecordOf(item);
+function buildView(item: StoredItem | undefined, change: Change | undefined): RecordView | null {
+  const theirs = shownRecordOf(item);
   const plain = { problem: null, nextTryAt: null, unsentVersion: null, deleting: false };
   if (!change) {
-    return item && theirs ? { ...plain, kind: item.kind, record: theirs, sync: 'synced' } : null;
+    if (!item || isUnreadable(item)) return null;
+    return theirs && { ...plain, kind: item.kind, record: theirs, sync: 'synced' };
   }
   const { kind, deleting, problem, nextTryAt } = change;
   const showsTheirs = theirs !== null && (deleting || isOverruled(change));
@@ -44,7 +45,7 @@ function buildView(item: SyncItem | undefined, change: Change | undefined): Reco
   return record && { kind, record, sync, problem, nextTryAt, unsentVersion, deleting };
 }
 
-const cachedViews = new WeakMap<object, { item?: SyncItem; view: RecordView | null }>();
+const cachedViews = new WeakMap<object, { item?: StoredItem; view: RecordView | null }>();
 
 /** The same object while nothing in it changes, so that lists redraw only the rows that did. */
 export function viewOf({ confirmed, changes }: AccountDataState, key: string): RecordView | null {

@@ -3,6 +3,7 @@ import { ignore } from '@field-guide/core/tasks';
 import { logAs } from '~/lib/errors/errorLog';
 
 import type { Ports } from '../ports';
+import { readStoreVersion } from './version';
 import { storing } from './writeFailures';
 
 export interface Section {
@@ -16,8 +17,18 @@ export interface Section {
 export function createSections({ values, lock, peers, newId }: Ports) {
   const sections = new Map<string, Section>();
 
+  const revisionKeyOf = (name: string) => `revision/${name}`;
+
+  /** For a migration, which writes a part without loading it. Other tabs then load it afresh. */
+  function changeStored(name: string, task: () => Promise<void>) {
+    return lock(name, async () => {
+      if (peers) await storing(values.set(revisionKeyOf(name), newId()));
+      await task();
+    });
+  }
+
   function define(name: string, load: () => Promise<void>): Section {
-    const revisionKey = `revision/${name}`;
+    const revisionKey = revisionKeyOf(name);
     let loadedRevision: string | null | undefined;
 
     async function catchUp() {
@@ -31,6 +42,8 @@ export function createSections({ values, lock, peers, newId }: Ports) {
       refresh: () => lock(name, catchUp),
       change: (task) =>
         lock(name, async () => {
+          // A newer release in another tab may have migrated the store.
+          if (peers) await readStoreVersion(values);
           await catchUp();
           if (!peers) return task();
           // Written first, so that a tab closed halfway through still makes the others reload.
@@ -47,7 +60,7 @@ export function createSections({ values, lock, peers, newId }: Ports) {
     peers?.listen((name) => void sections.get(name)?.refresh().catch(logAs('storage.read'))) ??
     ignore;
 
-  return { define, followPeers };
+  return { define, changeStored, followPeers };
 }
 
 export type Sections = ReturnType<typeof createSections>;

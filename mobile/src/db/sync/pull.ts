@@ -2,11 +2,13 @@ import {
   compareEdits,
   isDeletion,
   ownerOf,
+  readKnown,
   syncPageSchema,
-  type SyncItem,
-  type SyncPage,
+  userSchema,
+  type AnyRecord,
   type User,
 } from '@field-guide/core';
+import * as z from 'zod';
 
 import { expectShape } from '~/lib/api/answers';
 import type { Send } from '~/lib/api/types';
@@ -19,22 +21,29 @@ import type {
   AccountDataState,
   AccountDataWriter,
 } from '../records/accountData';
+import { isRecordKind, readItem, sentRecordSchema, type StoredItem } from '../records/items';
 import { withLocalPhotos } from '../records/photoFiles';
-import { liveRecordOf } from '../records/views';
+import { schemaStamp } from '../storage/schemaStamp';
 
-async function fetchNews(send: Send, cursor: string | null): Promise<SyncPage> {
-  const items: SyncItem[] = [];
+/** The part of `GET /sync` that every release sends alike. */
+const envelopeSchema = syncPageSchema.extend({
+  user: z.looseObject({ id: z.string() }),
+  items: z.array(z.object({ kind: z.string(), record: sentRecordSchema })),
+});
+
+async function fetchNews(send: Send, cursor: string | null) {
+  const items: StoredItem[] = [];
   for (let after = cursor ?? undefined; ;) {
     const answer = await send({ method: 'GET', path: '/sync', query: { after } });
-    const page = expectShape(syncPageSchema, answer) as SyncPage;
-    items.push(...page.items);
+    const page = expectShape(envelopeSchema, answer);
+    items.push(...page.items.map(readItem));
     if (page.next === null) return { ...page, items };
     after = page.next;
   }
 }
 
 /** Whether the server's copy holds a write with these edits, or makes it pointless. */
-function covers(theirs: SyncItem | undefined, mine: { edits: string[]; deleting: boolean }) {
+function covers(theirs: StoredItem | undefined, mine: { edits: string[]; deleting: boolean }) {
   if (!theirs) return false;
   if (mine.deleting) return isDeletion(theirs.record);
   return compareEdits(theirs.record.edits, mine.edits) === 'known';
@@ -53,12 +62,15 @@ async function requeueLost(
     if (change.failed) await writer.queue({ ...change, ...UNTRIED });
   }
   for (const [key, item] of Object.entries(confirmed.items)) {
-    const record = liveRecordOf(item);
+    const { kind } = item;
+    if (!isRecordKind(kind)) continue;
+    // One with an unknown value goes back as it came.
+    const record = isDeletion(item.record) ? null : (item.record as AnyRecord);
     const { id, edits } = item.record;
     const isOwn = !record || [confirmed.userId, user.id].includes(ownerOf(record));
     if (!isOwn || changes.has(key) || covers(restored[key], { edits, deleting: !record })) continue;
     const change: Change = {
-      kind: item.kind,
+      kind,
       id,
       record: record && withLocalPhotos(confirmed, record),
       deleting: !record,
@@ -71,31 +83,38 @@ async function requeueLost(
   }
 }
 
-function merge(items: Confirmed['items'], { items: news, user }: SyncPage): Confirmed['items'] {
+function merge(items: Confirmed['items'], news: StoredItem[], user: User): Confirmed['items'] {
   const merged = { ...items };
   for (const item of news) {
     const key = recordKey(item.kind, item.record.id);
     const isTeachers = user.role === 'student' && ['classes', 'trips'].includes(item.kind);
-    if (isTeachers && isDeletion(item.record)) delete merged[key];
+    const isNeverResent = isTeachers || !isRecordKind(item.kind);
+    if (isNeverResent && isDeletion(item.record)) delete merged[key];
     else merged[key] = item;
   }
   return merged;
 }
 
 /** Brings the account's data up to date with the server. Gives the user as the server has them. */
-export async function pull(context: Context, accountData: AccountData, send: Send, userId: string) {
+export async function pull(context: Context, accountData: AccountData, send: Send, knownUser: User) {
   const before = accountData.store.getState().confirmed;
-  const isSameUser = before.userId === userId;
-  const news = await fetchNews(send, isSameUser ? before.cursor : null);
-  const { epoch, cursor, user } = news;
+  const isSameUser = before.userId === knownUser.id;
+  const schemas = await schemaStamp(context);
+  const goesOn = isSameUser && before.schemas === schemas;
+  const news = await fetchNews(send, goesOn ? before.cursor : null);
+  const { epoch, cursor } = news;
+  const sentUser = readKnown(userSchema, news.user);
+  const user = sentUser ?? { ...knownUser, id: news.user.id };
+  const isUserUnreadable = sentUser === null;
   const isSameEpoch = epoch === before.epoch;
-  if (isSameUser && isSameEpoch && news.items.length === 0) return { user, changed: false };
+  const isQuiet = news.items.length === 0 && isUserUnreadable === before.isUserUnreadable;
+  if (goesOn && isSameEpoch && isQuiet) return { user, changed: false };
 
   await accountData.write(async (writer, state) => {
     // A new id in the same epoch means that the old account was deleted, records and all.
-    const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news);
+    const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news.items, user);
     if (!isSameEpoch) await requeueLost(context, writer, state, items, user);
-    await writer.confirm({ epoch, cursor, userId: user.id, items });
+    await writer.confirm({ epoch, cursor, schemas, userId: user.id, isUserUnreadable, items });
     const arrived = [...state.changes].filter(([key, change]) => covers(items[key], change));
     await writer.dequeue(...arrived.map(([key]) => key));
   });

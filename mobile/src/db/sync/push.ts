@@ -1,6 +1,5 @@
-import { editsSchema, photosOf, Refusal, renamePhotos, type SyncItem } from '@field-guide/core';
+import { photosOf, Refusal, renamePhotos } from '@field-guide/core';
 import { forEachInParallel } from '@field-guide/core/tasks';
-import * as z from 'zod';
 
 import { expectShape } from '~/lib/api/answers';
 import { isNoConnection, isRefused, isUnauthorized } from '~/lib/api/ApiError';
@@ -10,13 +9,12 @@ import { logError } from '~/lib/errors/errorLog';
 import type { Context } from '../context';
 import { fieldsOf, recordKey, stillQueued, type Change, type Problem } from '../records/change';
 import type { AccountData, AccountDataState } from '../records/accountData';
+import { readItem, sentRecordSchema } from '../records/items';
 import { createReceipts } from './receipts';
 import { isDue, retryDelay } from './retries';
 import { uploadPhotos, type Pushing } from './uploadPhotos';
 
 const RECORDS_AT_ONCE = 4;
-
-const answerSchema = z.object({ id: z.string(), edits: editsSchema });
 
 const isMediaMissing = (error: unknown) => isRefused(error) && error.code === 'media_missing';
 
@@ -58,15 +56,15 @@ async function pushChange(pushing: Pushing, change: Change) {
         ? { method: 'DELETE', path, query: { edits: edits.join(',') } }
         : { method: 'PUT', path, body: { ...fields, edits } },
     );
-    expectShape(answerSchema, answer);
-    receipts.noteAnswer(change, answer);
+    receipts.noteAnswer(change, expectShape(sentRecordSchema, answer));
   }
 
   const noteFailure = (error: unknown) =>
     accountData.write(async (writer, state) => {
       const failed = isRefused(error) && !isMediaMissing(error);
-      if (failed && answerSchema.safeParse(error.current).success) {
-        const item = { kind, record: error.current } as SyncItem;
+      const current = failed && sentRecordSchema.safeParse(error.current).data;
+      if (current) {
+        const item = readItem({ kind, record: current });
         await writer.confirm({ items: { ...state.confirmed.items, [key]: item } });
       }
       const queued = stillQueued(change, state.changes);

@@ -1,4 +1,3 @@
-import type { SyncItem } from '@field-guide/core';
 import { coalesce } from '@field-guide/core/tasks';
 
 import { logAs } from '~/lib/errors/errorLog';
@@ -6,6 +5,7 @@ import { logAs } from '~/lib/errors/errorLog';
 import type { Context } from '../context';
 import { recordKey, stillQueued, type Change } from '../records/change';
 import type { AccountData } from '../records/accountData';
+import { readItem, type SentItem, type StoredItem } from '../records/items';
 
 const SAVE_AFTER_MS = 1000;
 
@@ -15,7 +15,7 @@ const SAVE_AFTER_MS = 1000;
  */
 export function createReceipts({ clock }: Context, accountData: AccountData) {
   const uploads: [local: string, url: string][] = [];
-  const answers: { change: Change; item: SyncItem }[] = [];
+  const answers: { change: Change; item: StoredItem }[] = [];
   let cancelTimer: (() => void) | null = null;
 
   const save = coalesce(async () => {
@@ -44,8 +44,8 @@ export function createReceipts({ clock }: Context, accountData: AccountData) {
       uploads.push([local, url]);
       saveSoon();
     },
-    noteAnswer(change: Change, record: unknown) {
-      answers.push({ change, item: { kind: change.kind, record } as SyncItem });
+    noteAnswer(change: Change, record: SentItem['record']) {
+      answers.push({ change, item: readItem({ kind: change.kind, record }) });
       saveSoon();
     },
   };

@@ -1,4 +1,4 @@
-import { isNoConnection, isUnauthorized } from '~/lib/api/ApiError';
+import { isNoConnection, isUnauthorized, isUnexpectedAnswer } from '~/lib/api/ApiError';
 import { logError } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
@@ -44,7 +44,13 @@ async function syncAccount(
   // Reading comes first. It makes up for lost replies and notices a restore, and while the server is out
   // of reach no change counts as sent, so that edits go on being merged into one.
   const send = accountList.senderFor(account);
-  const { user, changed } = await pull(context, accountData, send, account.user.id);
+  const { user, changed } = await pull(context, accountData, send, account.user).catch(
+    async (error: unknown) => {
+      // The queue does not wait for an app that can read the server again.
+      if (isUnexpectedAnswer(error)) await push(context, accountData, send, ignoreTimers);
+      throw error;
+    },
+  );
   await accountList.noteUser(account, user);
   const pushed = await push(context, accountData, send, ignoreTimers);
   if (changed || pushed) await sweepPhotos(context, accountData);

@@ -68,6 +68,13 @@ export function useGuide<Slice>(selector: (guide: Guide) => Slice): Slice {
   return useStore(useDevice().guide.store, selector);
 }
 
+/** Whether the server has sent something that this release cannot show. */
+export function useNeedsNewerApp(): boolean {
+  const forGuide = useGuide(({ needsNewerApp }) => needsNewerApp);
+  const forRecords = useSession(({ needsNewerApp }) => needsNewerApp);
+  return forGuide || forRecords;
+}
+
 export function useGuideDownload() {
   const { guide } = useDevice();
   useEffect(() => guide.checkFiles(), [guide]);

@@ -1,6 +1,7 @@
 import {
   CONTENT,
   Refusal,
+  withUnknownFields,
   type ContentFields,
   type ContentInput,
   type ContentKind,
@@ -11,6 +12,7 @@ import { useState } from 'react';
 import { useForm, useFormState, type DefaultValues, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { readToEdit } from '~/db/needsNewerApp';
 import { useDevice } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useEditChain } from '~/hooks/useEditChain';
@@ -80,7 +82,7 @@ export function useContentForm<Kind extends ContentKind>(
 
   function mergeConflict(error: unknown): null {
     if (!(error instanceof Refusal) || error.code !== 'conflict') throw error;
-    const theirs = error.current as ContentOf<Kind>;
+    const theirs = readToEdit(kind, error.current);
     const merged = merge(opened, form.getValues(), theirs, Object.keys(schema.shape));
     adopt(theirs);
     form.reset(merged.values as Input, { keepDefaultValues: true });
@@ -90,11 +92,12 @@ export function useContentForm<Kind extends ContentKind>(
 
   async function send(fields: ContentFields<Kind>, onSaved: (id: string) => void) {
     setClashes(null);
+    const whole = withUnknownFields(CONTENT[kind].record, fields, opened);
     const saved = await api
-      .put<ContentOf<Kind>>(path, { ...fields, edits: chain.extend() })
+      .put<ContentOf<Kind>>(path, { ...whole, edits: chain.extend() })
       .catch(mergeConflict);
     if (!saved) return;
-    adopt(saved);
+    adopt(readToEdit(kind, saved));
     await refresh();
     toast(t('common.saved'));
     onSaved(id);

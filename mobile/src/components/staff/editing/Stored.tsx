@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fetched } from '~/components/ui/Fetched';
 import { Screen } from '~/components/ui/Screen';
+import { readToEdit } from '~/db/needsNewerApp';
 import { useDevice } from '~/hooks/device';
 
 export const NEW = 'new';
@@ -24,7 +25,7 @@ export function Stored<Kind extends ContentKind>({ kind, id, frame, children }: 
   const { api } = useDevice();
   const query = useQuery({
     queryKey: [kind, id, useId()],
-    queryFn: () => api.get<ContentOf<Kind>>(`/${kind}/${encodeURIComponent(id)}`),
+    queryFn: async () => readToEdit(kind, await api.get(`/${kind}/${encodeURIComponent(id)}`)),
     enabled: id !== NEW,
     staleTime: 'static',
   });

@@ -1,0 +1,5 @@
+import { completeQueuedEdits } from './002-completeQueuedEdits';
+import type { StoreStep } from './step';
+
+/** In order. A new kind, or a new field with a default, needs no step. */
+export const STORE_STEPS: StoreStep[] = [completeQueuedEdits];
