@@ -1,7 +1,8 @@
 import { CONTENT, readKnown, Refusal, type ContentKind, type ContentOf } from '@field-guide/core';
 
 export function needsNewerApp(): Refusal {
-  const message = 'Update the app to change this. It holds something that this version does not know.';
+  const message =
+    'Update the app to change this. It holds something that this version does not know.';
   return new Refusal(409, 'needs_newer_app', message);
 }
 

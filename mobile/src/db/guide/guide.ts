@@ -56,8 +56,7 @@ export function createGuide(context: Context, { connection, accountList, prefere
   const section = context.sections.define('guide', async () => {
     const stored = await context.storage.readFile<StoredText>(
       TEXT_FILE,
-      ({ content, settings }) =>
-        settings && content && Object.values(content).every(Array.isArray),
+      ({ content, settings }) => settings && content && Object.values(content).every(Array.isArray),
     );
     const isOwn = stored?.schemas === (await schemaStamp(context));
     show(stored && !isOwn ? adoptText(stored) : stored);

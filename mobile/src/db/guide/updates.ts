@@ -27,7 +27,8 @@ export interface ReadUpdate extends GuideUpdate {
   skippedIds: string[];
 }
 
-const isKnownKind = (kind: string): kind is ContentKind => CONTENT_KINDS.some((one) => one === kind);
+const isKnownKind = (kind: string): kind is ContentKind =>
+  CONTENT_KINDS.some((one) => one === kind);
 
 /** Reads each item by itself, so that an unknown one holds up neither the rest nor the removals. */
 export function readGuideUpdate(answer: unknown, oldSettings = DEFAULT_SETTINGS): ReadUpdate {

@@ -47,7 +47,9 @@ function edited<Value>(map: ReadonlyMap<string, Value>, key: string, value: Valu
 }
 
 function adoptConfirmed(confirmed: Confirmed): Confirmed {
-  const items = Object.entries(confirmed.items).map(([key, item]) => [key, adoptItem(item)] as const);
+  const items = Object.entries(confirmed.items).map(
+    ([key, item]) => [key, adoptItem(item)] as const,
+  );
   return { ...confirmed, items: Object.fromEntries(items) };
 }
 
@@ -63,10 +65,7 @@ function adoptQueue(stored: Map<string, Change>): Map<string, Change> {
 }
 
 /** All that the device stores for one account. */
-export function createAccountData(
-  context: Context,
-  accountKey: string,
-) {
+export function createAccountData(context: Context, accountKey: string) {
   const { storage, sections, values, files } = context;
   const root = `accounts/${accountKey}`;
   const confirmedFile = `${root}/confirmed.json`;

@@ -29,7 +29,8 @@ export type StoredItem = SyncItem | UnreadableItem;
 export const isUnreadable = (item: StoredItem | undefined): item is UnreadableItem =>
   item !== undefined && 'unreadable' in item;
 
-export const isRecordKind = (kind: string): kind is RecordKind => RECORD_KINDS.some((one) => one === kind);
+export const isRecordKind = (kind: string): kind is RecordKind =>
+  RECORD_KINDS.some((one) => one === kind);
 
 /** Every record from the server passes through here. */
 export function readItem({ kind, record }: SentItem): StoredItem {

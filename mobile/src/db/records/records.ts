@@ -203,7 +203,12 @@ export function createRecords(
         const newKey = recordKey(kind, newId);
         if (!viewOf(write.state, newKey)) {
           const fresh = { ...write, key: newKey, change: undefined, shown: undefined };
-          await put({ ...fresh, original: change.record! }, kind, newId, fieldsOf(kind, change.record!));
+          await put(
+            { ...fresh, original: change.record! },
+            kind,
+            newId,
+            fieldsOf(kind, change.record!),
+          );
         }
         await writer.dequeue(key);
         return newId;

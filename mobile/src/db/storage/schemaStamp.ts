@@ -15,7 +15,11 @@ let stamp: string | undefined;
  * items, so it gets its defaults as it is loaded, and is fetched whole at the next sync.
  */
 export async function schemaStamp({ sha256 }: Pick<Ports, 'sha256'>): Promise<string> {
-  const schemas = [guideUpdateSchema, userSchema, ...RECORD_KINDS.map((kind) => RECORDS[kind].record)];
+  const schemas = [
+    guideUpdateSchema,
+    userSchema,
+    ...RECORD_KINDS.map((kind) => RECORDS[kind].record),
+  ];
   stamp ??= await sha256(new TextEncoder().encode(describeSchemas(schemas)));
   return stamp;
 }

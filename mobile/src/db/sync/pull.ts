@@ -96,7 +96,12 @@ function merge(items: Confirmed['items'], news: StoredItem[], user: User): Confi
 }
 
 /** Brings the account's data up to date with the server. Gives the user as the server has them. */
-export async function pull(context: Context, accountData: AccountData, send: Send, knownUser: User) {
+export async function pull(
+  context: Context,
+  accountData: AccountData,
+  send: Send,
+  knownUser: User,
+) {
   const before = accountData.store.getState().confirmed;
   const isSameUser = before.userId === knownUser.id;
   const schemas = await schemaStamp(context);

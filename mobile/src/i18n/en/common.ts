@@ -34,7 +34,11 @@ export default {
     hint: 'Everything you saved is still on this device.',
   },
   notFound: { title: 'Nothing here', hint: 'This page has moved or was removed.' },
-  update: { ready: 'A new version is ready. Your saved work is kept.', needed: 'Update the app to see everything. You can still save and send your work.', start: 'Update' },
+  update: {
+    ready: 'A new version is ready. Your saved work is kept.',
+    needed: 'Update the app to see everything. You can still save and send your work.',
+    start: 'Update',
+  },
   goHome: 'Go to the guide',
   tabs: {
     species: 'Species',
