@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -6,6 +8,33 @@ const forbid = (files, group, message) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
+
+const NOT_THE_APP = {
+  group: ['**/mobile/**', '~/*'],
+  message: 'The server never imports the app.',
+};
+
+/** From the top down. Each imports only from those below it. */
+const SERVICES = [
+  ...['demo', 'imports', 'exports', 'public', 'backup'],
+  ...['accounts', 'review', 'records', 'school', 'content'],
+  'derived',
+  ...['sources', 'media'],
+];
+
+function importsOnly(files, services) {
+  const others = readdirSync(new URL('backend/src/services', import.meta.url))
+    .filter((name) => !name.includes('.') && !services.includes(name))
+    .concat('api', 'app', 'cli', 'startup');
+  const above = {
+    regex: `^(\\./services/|(\\.\\./)+(services/)?)(${others.join('|')})(/|$)`,
+    message: 'A service imports only from those below it. The order is in eslint.config.js.',
+  };
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NOT_THE_APP, above] }] },
+  };
+}
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data/', 'mobile/{ios,android}/']),
@@ -53,7 +82,11 @@ export default defineConfig([
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   forbid(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*'], 'core has no React or I/O.'),
-  forbid(['backend/src/**'], ['**/mobile/**', '~/*'], 'The server never imports the app.'),
+  forbid(['backend/src/**'], NOT_THE_APP.group, NOT_THE_APP.message),
+  importsOnly(['backend/src/{models,services}/**', 'backend/src/context.ts'], []),
+  ...SERVICES.map((name, rank) =>
+    importsOnly([`backend/src/services/${name}/**`], SERVICES.slice(rank)),
+  ),
   forbid(
     ['mobile/{app,src}/**'],
     ['**/backend/**', '**/test/**'],

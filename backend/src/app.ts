@@ -29,8 +29,8 @@ import { syncRoutes } from './api/sync';
 import { userRoutes } from './api/users';
 import { webAppRoutes } from './api/webApp';
 import type { Context } from './context';
-import { startHousekeeping } from './services/housekeeping';
-import { followSettings } from './services/sightings/followGuide';
+import { followSettings } from './services/derived/rebuild';
+import { startHousekeeping } from './startup/housekeeping';
 
 const ROUTES: Routes[] = [
   healthRoutes,

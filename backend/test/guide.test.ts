@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { deleteContent } from '../src/services/content/write';
 import { sha256 } from '../src/services/hash';
-import { transact } from '../src/services/transaction';
+import { transact } from '../src/services/sources/transaction';
 import { makeRecording, OUTSIDE_AREAS, square } from './harness';
 import { useSchool } from './useSchool';
 

@@ -8,10 +8,11 @@ import type { InjectOptions, RouteOptions } from 'fastify';
 
 import type { App } from '../src/api/routing';
 import { buildApp } from '../src/app';
-import { openStore, type Context, type StoreOptions } from '../src/context';
+import type { Context } from '../src/context';
 import { DATABASE_FILE } from '../src/installation';
 import { appointReviewer } from '../src/services/accounts/users';
 import { readSettings } from '../src/settings';
+import { openStore, type StoreOptions } from '../src/startup/openStore';
 import { areaFields, formWith, makePhoto, sightingFields, speciesFields } from './samples';
 
 export * from './samples';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sightingSchema, syncPageSchema } from '@field-guide/core';
 import { describe, expect, test } from 'vitest';
 
-import { renewEpoch } from '../src/services/serverState';
+import { renewEpoch } from '../src/services/sources/serverState';
 import { makePhoto, sightingFields } from './harness';
 import { useSchool } from './useSchool';
 

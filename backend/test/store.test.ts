@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
 
-import { openStore } from '../src/context';
 import { DATABASE_FILE } from '../src/installation';
 import { SCHEMA_VERSION } from '../src/models/database';
 import { readSettings } from '../src/settings';
+import { openStore } from '../src/startup/openStore';
 import { IN_AREA, sightingFields } from './harness';
 import { useSchool } from './useSchool';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { createBackup } from '../../backend/src/services/backup/create';
-import { restoreBackup } from '../../backend/src/services/backup/restore';
+import { restoreBackup } from '../../backend/src/startup/restore';
 import { PIN } from './tablet';
 import { useTablet } from './useTablet';
 
@@ -73,7 +73,7 @@ test('wrong PINs slow down, and staff are never held for switching', async () =>
   await expect(accounts.unlock(key, PIN)).rejects.toThrow('Too many wrong tries');
   await tablet.wait(31_000);
   await accounts.unlock(key, PIN);
-  expect(tablet.session).toMatchObject({ user: { role: 'student' }, held: [] });
+  expect(tablet.session).toMatchObject({ user: { role: 'student' }, switchable: [] });
 });
 
 test('deleting an account leaves nothing of it on the device or the server', async () => {

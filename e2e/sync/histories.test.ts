@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { ApiError, timedOut } from '~/lib/api/ApiError';
 
+import { expectRebuildToChangeNothing } from '../../backend/test/derived';
 import { startServer, type TestServer } from '../../backend/test/harness';
 import { Tablet } from './tablet';
 
@@ -257,5 +258,6 @@ test(
       },
     );
     await fc.assert(property, { seed: SEED, numRuns: HISTORIES, endOnFailure: true });
+    expectRebuildToChangeNothing(server.context);
   },
 );

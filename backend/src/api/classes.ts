@@ -1,7 +1,7 @@
 import { classesApi } from '@field-guide/core/api/classes';
 import { DONE } from '@field-guide/core/api/route';
 
-import { listRoster, removePupil, renewJoinCode } from '../services/records/roster';
+import { listRoster, removePupil, renewJoinCode } from '../services/school/roster';
 import type { Routes } from './serve';
 
 export const classRoutes: Routes = ({ serve }, context) => {

@@ -1,6 +1,6 @@
 import { devicesApi } from '@field-guide/core/api/devices';
 
-import { guideVersion, readGuide, readGuideFile } from '../services/guide/updates';
+import { guideVersion, readGuide, readGuideFile } from '../services/content/guideUpdates';
 import { reviewersOnly } from './routing';
 import type { Routes } from './serve';
 

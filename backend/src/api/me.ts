@@ -3,7 +3,8 @@ import { DONE } from '@field-guide/core/api/route';
 
 import { joinClass } from '../services/accounts/signIn';
 import { revokeToken } from '../services/accounts/tokens';
-import { deleteUser, updateUser } from '../services/accounts/users';
+import { deleteUser } from '../services/accounts/users';
+import { updateUser } from '../services/sources/people';
 import { tokenOf } from './routing';
 import type { Routes } from './serve';
 

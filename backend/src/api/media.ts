@@ -4,11 +4,11 @@ import { LIMITS } from '@field-guide/core';
 import { mediaApi } from '@field-guide/core/api/media';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-import { canReadMedia } from '../services/media/access';
 import { mediaUrlOf } from '../services/media/files';
 import { prepareMedia, registerMedia, tooLarge } from '../services/media/uploads';
+import { canReadMedia } from '../services/records/mediaAccess';
 import { invalid, notFound } from '../services/refusals';
-import { transactWithOthers } from '../services/transaction';
+import { transactWithOthers } from '../services/sources/transaction';
 import { authenticate } from './routing';
 import type { Routes } from './serve';
 
@@ -51,7 +51,7 @@ export const mediaRoutes: Routes = async ({ serve, app }, context) => {
   serve(
     mediaApi.read,
     ({ user, params, reply }) => {
-      if (!canReadMedia(context.db, mediaUrlOf(params.name), user)) throw notFound('That file');
+      if (!canReadMedia(context, mediaUrlOf(params.name), user)) throw notFound('That file');
       return reply.sendFile(params.name);
     },
     { compress: false },

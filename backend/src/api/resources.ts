@@ -1,13 +1,12 @@
-import { CONTENT_KINDS, isDeletion, RECORD_KINDS } from '@field-guide/core';
+import { CONTENT_KINDS, RECORD_KINDS } from '@field-guide/core';
 import { contentApi, recordApi } from '@field-guide/core/api/resources';
 
-import { requireUser } from '../services/accounts/users';
-import { findContentRow, isReadableBy, listContent, readContent } from '../services/content/read';
+import { listContent, showContent } from '../services/content/read';
 import { deleteContent, saveContent } from '../services/content/write';
 import { listRecords, readRecord } from '../services/records/read';
 import { deleteRecord, saveRecord } from '../services/records/write';
-import { notFound } from '../services/refusals';
-import { transactWithOthers } from '../services/transaction';
+import { requireUser } from '../services/sources/people';
+import { transactWithOthers } from '../services/sources/transaction';
 import type { Routes } from './serve';
 
 /** Room for a layer with the most points allowed, each written to full precision. */
@@ -32,16 +31,10 @@ export const recordRoutes: Routes = ({ serve }, context) => {
 };
 
 export const contentRoutes: Routes = ({ serve }, context) => {
-  const { db } = context;
   for (const kind of CONTENT_KINDS) {
     const api = contentApi(kind);
-    serve(api.list, ({ user, query }) => listContent(db, kind, user, query.after));
-    serve(api.read, ({ user, params }) => {
-      const row = findContentRow(db, params.id);
-      const found = row?.kind === kind && isReadableBy(row, user) && readContent(db, kind, row.id);
-      if (!found || isDeletion(found)) throw notFound('That part of the guide');
-      return found;
-    });
+    serve(api.list, ({ user, query }) => listContent(context, kind, user, query.after));
+    serve(api.read, ({ user, params }) => showContent(context, kind, params.id, user));
     serve(
       api.save,
       ({ user, params, body: { edits, ...fields } }) =>

@@ -1,7 +1,7 @@
 import { sightingsApi } from '@field-guide/core/api/sightings';
 
-import { listSightings } from '../services/sightings/list';
-import { reviewSighting } from '../services/sightings/review';
+import { reviewSighting } from '../services/review/decide';
+import { listSightings } from '../services/review/list';
 import type { Routes } from './serve';
 
 export const sightingRoutes: Routes = ({ serve }, context) => {

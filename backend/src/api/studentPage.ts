@@ -5,7 +5,7 @@ import { studentPageApi } from '@field-guide/core/api/studentPage';
 import { readFeed } from '../services/public/feed';
 import { renderStudentPage } from '../services/public/page';
 import { STYLE } from '../services/public/style';
-import { isStudentPagePaused, setStudentPagePaused } from '../services/serverState';
+import { isStudentPagePaused, setStudentPagePaused } from '../services/sources/serverState';
 import type { Routes } from './serve';
 
 const helmet = {

@@ -2,13 +2,8 @@ import { peopleApi } from '@field-guide/core/api/people';
 import { DONE } from '@field-guide/core/api/route';
 
 import { revokeTokensOf } from '../services/accounts/tokens';
-import {
-  appointReviewer,
-  changeRole,
-  deleteUser,
-  listUsers,
-  requireUser,
-} from '../services/accounts/users';
+import { appointReviewer, changeRole, deleteUser, listUsers } from '../services/accounts/users';
+import { requireUser } from '../services/sources/people';
 import type { Routes } from './serve';
 
 export const userRoutes: Routes = ({ serve }, context) => {

@@ -6,8 +6,8 @@ import Database from 'better-sqlite3';
 import { DATABASE_FILE } from '../installation';
 import { checkSchemaVersion } from '../models/database';
 import { createBackup } from '../services/backup/create';
-import { restoreBackup } from '../services/backup/restore';
 import { readSettings, SetupError } from '../settings';
+import { restoreBackup } from '../startup/restore';
 
 export async function backup(file: string): Promise<void> {
   const { dataDir } = readSettings(process.env);

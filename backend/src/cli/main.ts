@@ -1,11 +1,12 @@
 import { emailSchema, Refusal } from '@field-guide/core';
 import { Command } from 'commander';
 
-import { openStore, type Context } from '../context';
+import type { Context } from '../context';
 import { VERSION } from '../installation';
 import { appointReviewer } from '../services/accounts/users';
 import { exportGuide } from '../services/imports/guide/exportGuide';
 import { readSettings, SetupError } from '../settings';
+import { openStore } from '../startup/openStore';
 import { backup, restore } from './backups';
 import { importPath } from './importPath';
 import { demo, serve } from './serve';

@@ -4,10 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { buildApp } from '../app';
-import { openStore, type Context } from '../context';
+import type { Context } from '../context';
 import { createInvitePath } from '../services/accounts/signIn';
 import { DEMO_POSITION, seedDemo } from '../services/demo/seed';
 import { readSettings, SetupError } from '../settings';
+import { openStore } from '../startup/openStore';
 
 const GRACE_MS = 10_000;
 

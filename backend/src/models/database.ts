@@ -2,15 +2,12 @@ import { existsSync } from 'node:fs';
 
 import Database from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-import { MIGRATIONS_DIR } from '../installation';
 import { SetupError } from '../settings';
+import { STEPS } from './migrations';
 
-const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
-
-/** The number of migrations that this release has. A database keeps its own in `user_version`. */
-export const SCHEMA_VERSION = migrations.length;
+/** The number of steps that this release has. A database keeps its own in `user_version`. */
+export const SCHEMA_VERSION = STEPS.length;
 
 const withDrizzle = (client: Database.Database) => drizzle({ client, casing: 'snake_case' });
 export type Db = ReturnType<typeof withDrizzle>;
@@ -44,9 +41,7 @@ export function checkSchemaVersion(file: string): number {
 function migrate(client: Database.Database): void {
   const applyAll = client.transaction(() => {
     // Read under the lock, as another command may be starting on the same folder.
-    for (const migration of migrations.slice(versionOf(client))) {
-      for (const statement of migration.sql) client.exec(statement);
-    }
+    for (const step of STEPS.slice(versionOf(client))) step(client);
     client.pragma(`user_version = ${SCHEMA_VERSION}`);
   });
   applyAll.immediate();

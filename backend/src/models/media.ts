@@ -1,6 +1,6 @@
 import type { FileRef } from '@field-guide/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** A stored photo or recording. The last part of a URL is the file's name in the media folder. */
 export const media = sqliteTable(
@@ -23,20 +23,5 @@ export const media = sqliteTable(
     index('media_released')
       .on(table.url)
       .where(sql`released = 1`),
-  ],
-);
-
-/** Which record or media asset names which file. */
-export const mediaUses = sqliteTable(
-  'media_uses',
-  {
-    url: text()
-      .notNull()
-      .references(() => media.url),
-    usedBy: text().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.url, table.usedBy] }),
-    index('media_uses_by_user').on(table.usedBy),
   ],
 );

@@ -1,4 +1,3 @@
-import type { DensityGrid } from '@field-guide/core';
 import type { OccurrenceReport } from '@field-guide/core/imports';
 import { blob, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -28,12 +27,3 @@ export const occurrenceBlocks = sqliteTable(
     index('occurrence_blocks_import').on(table.importId),
   ],
 );
-
-/** A species' records counted both ways, since it can become sensitive at any time. */
-export const occurrenceGrids = sqliteTable('occurrence_grids', {
-  speciesId: text('species_id').primaryKey(),
-  /** The service box that the cells were sized by. */
-  serviceBox: text('service_box').notNull(),
-  ordinary: text('ordinary', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
-  sensitive: text('sensitive', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
-});

@@ -1,5 +1,10 @@
-import type { AnyRecord, Deletion, RecordKind } from '@field-guide/core';
+import type { AnyRecord, Byline, Deletion, RecordKind } from '@field-guide/core';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** What is fixed when a reviewer approves a sighting, and is not part of the author's record. */
+export interface Approval {
+  byline: Byline;
+}
 
 /** What students and teachers write, of every kind. */
 export const records = sqliteTable(
@@ -14,21 +19,10 @@ export const records = sqliteTable(
     seq: integer().notNull(),
     deleted: integer({ mode: 'boolean' }).notNull(),
     body: text({ mode: 'json' }).$type<AnyRecord | Deletion>().notNull(),
+    approval: text({ mode: 'json' }).$type<Approval | null>(),
   },
   (table) => [
     index('records_by_owner').on(table.ownerId, table.seq),
     index('records_by_class').on(table.classId, table.kind, table.seq),
   ],
-);
-
-/** The live classes in `records`, by what they are looked up by. */
-export const classes = sqliteTable(
-  'classes',
-  {
-    id: text().primaryKey(),
-    teacherId: text().notNull(),
-    name: text().notNull(),
-    joinCode: text().notNull().unique(),
-  },
-  (table) => [index('classes_by_teacher').on(table.teacherId)],
 );

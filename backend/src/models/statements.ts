@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './database';
@@ -42,4 +42,23 @@ export function rowWriter<Table extends SQLiteTable>(table: Table, key: SQLiteCo
       .prepare();
   });
   return (db: Db, row: Table['$inferSelect']) => void statement(db).run(row);
+}
+
+const BATCH_SIZE = 2000;
+
+/** Reads in batches, which keeps memory flat and lets the caller write as it goes. */
+export function* rowsWhere<Table extends SQLiteTable>(db: Db, table: Table, condition?: SQL) {
+  const rowid = sql<number>`rowid`;
+  for (let after = 0; ;) {
+    const batch = db
+      .select({ rowid, row: table as SQLiteTable })
+      .from(table as SQLiteTable)
+      .where(and(condition, gt(rowid, after)))
+      .orderBy(rowid)
+      .limit(BATCH_SIZE)
+      .all();
+    for (const { row } of batch) yield row as Table['$inferSelect'];
+    if (batch.length < BATCH_SIZE) return;
+    after = batch.at(-1)!.rowid;
+  }
 }

@@ -1,5 +1,5 @@
 import { densityCell, type Cell } from '../geometry/grid';
-import type { Point } from '../geometry/types';
+import type { Box, Point } from '../geometry/types';
 import type { Area, Species } from '../schemas/content';
 import type { ServiceSettings } from '../schemas/guide';
 import type { Sighting } from '../schemas/records';
@@ -43,6 +43,26 @@ export function isSensitive(species: Pick<Species, 'published' | 'sensitiveLocat
   return species.sensitiveLocation || !species.published;
 }
 
+type Protection = Pick<Species, 'published' | 'sensitiveLocation'> | null;
+
+const hidesPlace = (species: Protection) => species !== null && isSensitive(species);
+
+export const isPublic = ({ state, withdrawnAt }: Pick<Sighting, 'state' | 'withdrawnAt'>) =>
+  state === 'approved' && !withdrawnAt;
+
+/** The square in which a map may show this species at this point. */
+export function publicCellOf(point: Point, species: Protection, serviceBox: Box): Cell {
+  return densityCell(point, hidesPlace(species), serviceBox);
+}
+
+/** The area, if it may be said that this species was seen there. */
+export function publicAreaOf<Place extends Pick<Area, 'published'>>(
+  area: Place | null,
+  species: Protection,
+): Place | null {
+  return area?.published && !hidesPlace(species) ? area : null;
+}
+
 /** Only the first word, in case a child typed a full name. */
 export function firstNameOf(displayName: string): string {
   return displayName.trim().split(/\s+/)[0] ?? '';
@@ -57,12 +77,11 @@ function roundedPlace({ lat, lng }: Point): string {
 export function toPublicSighting(sources: PublicSightingSources): PublicSighting | null {
   const { sighting, species, byline, settings } = sources;
   const point = pointOf(sighting);
-  if (sighting.state !== 'approved' || sighting.withdrawnAt || !point) return null;
+  if (!isPublic(sighting) || !point) return null;
 
-  const sensitive = species !== null && isSensitive(species);
-  const area = !sensitive && sources.area?.published ? sources.area : null;
+  const area = publicAreaOf(sources.area, species);
   const date = localDate(sighting.observedAt, settings.timeZone);
-  const particulars = sensitive
+  const particulars = hidesPlace(species)
     ? { date: date.slice(0, 'YYYY-MM'.length), place: null, firstName: null, className: null }
     : {
         date,
@@ -79,7 +98,7 @@ export function toPublicSighting(sources: PublicSightingSources): PublicSighting
   return {
     line: sighting.publicConsent ? line : null,
     areaId: area?.id ?? null,
-    cell: densityCell(point, sensitive, settings.serviceBox),
+    cell: publicCellOf(point, species, settings.serviceBox),
   };
 }
 

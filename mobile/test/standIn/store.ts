@@ -53,13 +53,16 @@ export class Store {
     return { url, sha256: sha256(bytes), bytes: bytes.length };
   }
 
-  teaches = (user) => (classId: string) => this.find('classes', classId)?.teacherId === user.id;
+  taughtBy = (user): string[] =>
+    this.live('classes').flatMap(({ id, teacherId }) => (teacherId === user.id ? id : []));
+
+  teaches = (user) => (classId: string) => this.taughtBy(user).includes(classId);
 
   readable(kind: any, user): any[] {
     if (kind in CONTENT)
       return this.live(kind).filter((body) => user.role === 'reviewer' || this.isPublished(body));
     return this.live(kind)
-      .filter((body) => canRead(kind, body, { user, teaches: this.teaches(user) }))
+      .filter((body) => canRead(kind, body, { user, taughtClassIds: this.taughtBy(user) }))
       .map((body) => (kind === 'classes' ? classAsSeenBy(body, user) : body));
   }
 

@@ -1,12 +1,11 @@
 import { Refusal } from '@field-guide/core';
 import { createTransport } from 'nodemailer';
 
+import type { SendCode } from '../../context';
 import type { Settings } from '../../settings';
 
 export const CODE_MINUTES = 10;
 const SMTP_TIMEOUT_MS = 10_000;
-
-export type SendCode = (email: string, code: string) => Promise<void>;
 
 /** Sends codes by mail or, on a server with no mail set up, prints them for the operator. */
 export function createCodeSender(mail: Settings['mail'], print: (line: string) => void): SendCode {

@@ -6,22 +6,17 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { signInCodes } from '../../models/accounts';
 import { rowFinder, rowWriter } from '../../models/statements';
+import { findClassByCode } from '../derived/classes';
 import { sha256 } from '../hash';
-import { findClassByCode } from '../records/classes';
 import { forbidden } from '../refusals';
-import { readState, writeState } from '../serverState';
-import { transact } from '../transaction';
+import { placeInClass } from '../school/roster';
+import { findUserByEmail, updateUser } from '../sources/people';
+import { readState, writeState } from '../sources/serverState';
+import { transact } from '../sources/transaction';
 import { checkAttempts, countAttempt } from './attempts';
 import { CODE_MINUTES } from './mail';
 import { issueToken, newSecret } from './tokens';
-import {
-  changeRole,
-  createUser,
-  findUserByEmail,
-  hasReviewer,
-  placeInClass,
-  updateUser,
-} from './users';
+import { changeRole, createUser, hasReviewer } from './users';
 
 const TRIES_PER_CODE = 5;
 

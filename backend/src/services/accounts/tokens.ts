@@ -8,7 +8,7 @@ import { signInCodes, tokens } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { rowFinder } from '../../models/statements';
 import { sha256 } from '../hash';
-import { findUser } from './users';
+import { findUser } from '../sources/people';
 
 const DAY_MS = 86_400_000;
 const IDLE_DAYS = 365;

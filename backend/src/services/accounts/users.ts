@@ -4,25 +4,14 @@ import { Refusal, type Page, type Role, type User } from '@field-guide/core';
 import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { memberships, signInCodes, users } from '../../models/accounts';
+import { signInCodes, users } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { media } from '../../models/media';
-import { records } from '../../models/records';
-import { rowFinder } from '../../models/statements';
 import { PAGE_SIZE, toPage } from '../paging';
-import { eraseRecord } from '../records/store';
-import { notFound } from '../refusals';
-import { writeState } from '../serverState';
-import { transact } from '../transaction';
-
-export const findUser = rowFinder(users, users.id);
-export const findUserByEmail = rowFinder(users, users.email);
-
-export function requireUser(db: Db, id: string): User {
-  const user = findUser(db, id);
-  if (!user) throw notFound('That person');
-  return user;
-}
+import { eraseRecordsOf } from '../records/write';
+import { findUser, findUserByEmail, requireUser, updateUser } from '../sources/people';
+import { writeState } from '../sources/serverState';
+import { transact } from '../sources/transaction';
 
 export function createUser(
   { db, now }: Context,
@@ -30,19 +19,6 @@ export function createUser(
 ): User {
   const user = { id: randomUUID(), email, displayName, role, createdAt: now().toISOString() };
   return db.insert(users).values(user).returning().get();
-}
-
-export function updateUser(db: Db, id: string, changes: Partial<User>): User {
-  requireUser(db, id);
-  return db.update(users).set(changes).where(eq(users.id, id)).returning().get();
-}
-
-export function placeInClass(context: Context, userId: string, classId: string): User {
-  return transact(context, () => {
-    const user = updateUser(context.db, userId, { classId });
-    context.db.insert(memberships).values({ userId, classId }).onConflictDoNothing().run();
-    return user;
-  });
 }
 
 export function hasReviewer(db: Db, besidesId = ''): boolean {
@@ -85,9 +61,7 @@ export function deleteUser(context: Context, id: string): void {
   transact(context, () => {
     const user = requireUser(db, id);
     keepLastReviewer(db, user);
-    for (const row of db.select().from(records).where(eq(records.ownerId, id)).all()) {
-      eraseRecord(context, row);
-    }
+    eraseRecordsOf(context, id);
     db.update(media).set({ ownerId: null, released: true }).where(eq(media.ownerId, id)).run();
     db.delete(signInCodes).where(eq(signInCodes.email, user.email)).run();
     db.delete(users).where(eq(users.id, id)).run();

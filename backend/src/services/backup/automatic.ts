@@ -5,7 +5,7 @@ import type Database from 'better-sqlite3';
 
 import { createBackup } from './create';
 
-const KEPT_OF_EACH = 3;
+const NEWEST_OF_EACH = 3;
 
 export const timeStamp = () => new Date().toISOString().replace(/[:.]/g, '-');
 
@@ -23,6 +23,6 @@ export async function backUpAutomatically(
   const made = (await readdir(folder)).filter(
     (name) => name.startsWith(prefix) && name.endsWith('.zip'),
   );
-  for (const name of made.sort().slice(0, -KEPT_OF_EACH))
+  for (const name of made.sort().slice(0, -NEWEST_OF_EACH))
     await rm(join(folder, name), { force: true });
 }

@@ -13,7 +13,7 @@ const ALL_PAGES = 0x7fffffff;
 const TRIES = 3;
 
 /** A second name keeps a file's bytes even if the server deletes it while the backup runs. */
-async function hold(names: string[], from: string, to: string): Promise<void> {
+async function linkFiles(names: string[], from: string, to: string): Promise<void> {
   for (const name of names) {
     await link(join(from, name), join(to, name)).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== 'EEXIST' && error.code !== 'ENOENT') throw error;
@@ -21,19 +21,19 @@ async function hold(names: string[], from: string, to: string): Promise<void> {
   }
 }
 
-/** Copies the database as it is at one instant, and holds every file that the copy names. */
+/** Copies the database as it is at one instant, and links every file that the copy names. */
 async function snapshot(client: Database.Database, mediaDir: string, stage: string) {
-  const held = join(stage, MEDIA_FOLDER);
-  await mkdir(held, { recursive: true });
-  await hold(await readdir(mediaDir), mediaDir, held);
+  const linked = join(stage, MEDIA_FOLDER);
+  await mkdir(linked, { recursive: true });
+  await linkFiles(await readdir(mediaDir), mediaDir, linked);
   // In one step, since a copy made in several starts over at each write by the server.
   await client.backup(join(stage, DATABASE_FILE), { progress: () => ALL_PAGES });
 
   const copy = new Database(join(stage, DATABASE_FILE));
   const names = filesNamedBy(copy).map(({ name }) => name);
   copy.close();
-  await hold(names, mediaDir, held);
-  return { names, missing: names.filter((name) => !existsSync(join(held, name))) };
+  await linkFiles(names, mediaDir, linked);
+  return { names, missing: names.filter((name) => !existsSync(join(linked, name))) };
 }
 
 async function writeZip(stage: string, names: string[], manifest: Manifest, file: string) {

@@ -1,8 +1,8 @@
 import { ACTIVITY_KINDS, type ActivityKind, type ContentFields } from '@field-guide/core';
 
 import type { Context } from '../../context';
-import { transact } from '../transaction';
-import { findContentRow } from './read';
+import { findContentRow } from '../sources/content';
+import { transact } from '../sources/transaction';
 import { saveContent } from './write';
 
 type Wording = Pick<ContentFields<'activities'>, 'title' | 'gradeBand' | 'instructions'>;

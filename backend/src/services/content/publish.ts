@@ -2,8 +2,8 @@ import { isDeletion } from '@field-guide/core';
 
 import type { Context } from '../../context';
 import { notFound } from '../refusals';
-import { transact } from '../transaction';
-import { readContent } from './read';
+import { readContent } from '../sources/content';
+import { transact } from '../sources/transaction';
 import { saveContent } from './write';
 
 /** All or nothing. Tells how many species changed. */

@@ -13,7 +13,7 @@ import {
 import type { Db } from '../../models/database';
 import { findMedia, mediaMissing, usersOf } from '../media/uses';
 import { invalid } from '../refusals';
-import { childrenOf, findArea, findContentRow, findSpeciesFacts } from './read';
+import { childrenOf, findArea, findContentRow, findSpeciesFacts } from '../sources/content';
 
 export interface ContentWrite<Kind extends ContentKind> {
   id: string;

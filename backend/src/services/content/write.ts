@@ -8,32 +8,20 @@ import {
   type ContentKind,
   type ContentOf,
   type Deletion,
-  type MediaAsset,
 } from '@field-guide/core';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { content } from '../../models/content';
 import type { Db } from '../../models/database';
-import { sightings } from '../../models/sightings';
-import { rowWriter } from '../../models/statements';
-import { setMediaUses } from '../media/uses';
-import { findRecordRow } from '../records/store';
+import { sightings } from '../../models/derived';
+import { indexContent } from '../derived/follow';
 import { idTaken } from '../refusals';
-import { writeState } from '../serverState';
-import { followArea, followSpecies } from '../sightings/followGuide';
-import { transact } from '../transaction';
-import {
-  childrenOf,
-  findContentRow,
-  readContent,
-  type ContentRow,
-  type SpeciesFacts,
-} from './read';
+import { childrenOf, readContent } from '../sources/content';
+import { deletionOf, findRecordRow } from '../sources/records';
+import { storeContent, storeContentDeletion } from '../sources/storeContent';
+import { transact } from '../sources/transaction';
+import { placeSightings } from './placeSightings';
 import { settleContent, type ContentWrite } from './rules';
-import { splitShape, writeGuideFile } from './shapes';
-
-const writeRow = rowWriter(content, [content.id]);
 
 const oneMoreEdit = (stored?: { edits: string[] }) => [...(stored?.edits ?? []), randomUUID()];
 
@@ -42,37 +30,11 @@ function readForWriting<Kind extends ContentKind>(db: Db, kind: Kind, id: string
   return readContent(db, kind, id);
 }
 
-function replaceRow(db: Db, row: ContentRow): void {
-  writeRow(db, row);
-  if (row.kind === 'species') writeState(db, 'speciesStamp', randomUUID());
-  if (row.kind === 'areas') writeState(db, 'areasStamp', randomUUID());
-}
-
-function store(db: Db, kind: ContentKind, record: ContentOf<ContentKind>): void {
-  const { id } = record;
-  const { speciesId, areaId, url } = record as Partial<MediaAsset>;
-  const parentId = speciesId ?? areaId ?? null;
-  const isPublished = !('published' in record) || record.published;
-  const visible = parentId ? findContentRow(db, parentId)!.visible : isPublished;
-  const { body, shape } = splitShape(kind, record);
-  replaceRow(db, { id, kind, parentId, deleted: false, visible, stale: true, body });
-  writeGuideFile(db, id, 'shape', shape);
-  setMediaUses(db, id, url ? [url] : []);
-  if ('published' in record) {
-    db.update(content).set({ visible, stale: true }).where(eq(content.parentId, id)).run();
+function erase(context: Context, kind: ContentKind, deletion: Deletion): void {
+  for (const child of childrenOf(context.db, deletion.id)) {
+    erase(context, child.kind, deletionOf(child.body as ContentOf<ContentKind>));
   }
-}
-
-function erase(db: Db, kind: ContentKind, body: Deletion): void {
-  const { id } = body;
-  for (const child of childrenOf(db, id)) {
-    const edits = oneMoreEdit(child.body as { edits: string[] });
-    erase(db, child.kind, { id: child.id, edits, deleted: true });
-  }
-  replaceRow(db, { id, kind, parentId: null, deleted: true, visible: false, stale: true, body });
-  writeGuideFile(db, id, 'shape', null);
-  writeGuideFile(db, id, 'density', null);
-  setMediaUses(db, id, []);
+  indexContent(context, storeContentDeletion(context.db, kind, deletion));
 }
 
 /** Creates or replaces guide content. `fields` has been through its kind's schema. */
@@ -97,11 +59,8 @@ export function saveContent<Kind extends ContentKind>(
       updatedAt,
     };
     const record = { ...settleContent(db, kind, write), ...bookkeeping } as ContentOf<Kind>;
-    store(db, kind, record);
-    if (kind === 'areas') followArea(context, stored as Area | undefined, record as Area);
-    if (kind === 'species' && stored) {
-      followSpecies(context, stored as SpeciesFacts, record as SpeciesFacts);
-    }
+    indexContent(context, storeContent(db, kind, record), stored);
+    if (kind === 'areas') placeSightings(db, stored as Area | undefined, record as Area);
     return record;
   });
 }
@@ -127,9 +86,9 @@ export function deleteContent<Kind extends ContentKind>(
       throw new Refusal(409, 'species_in_use', message);
     }
     const deletion: Deletion = { id, edits, deleted: true };
-    erase(db, kind, deletion);
+    erase(context, kind, deletion);
     if (kind === 'areas' && stored && !isDeletion(stored)) {
-      followArea(context, stored as Area, undefined);
+      placeSightings(db, stored as Area, undefined);
     }
     return deletion;
   });

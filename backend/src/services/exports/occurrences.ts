@@ -2,11 +2,11 @@ import { localDate, localTime, type Sighting } from '@field-guide/core';
 import type { ExportRequest } from '@field-guide/core/schemas/exports';
 
 import type { Context } from '../../context';
-import type { SightingRow } from '../../models/sightings';
-import { findArea, findSpeciesFacts } from '../content/read';
+import type { SightingRow } from '../../models/derived';
+import { publicFormOf } from '../derived/sightings';
 import { sha256 } from '../hash';
-import { publicFormOf } from '../public/feed';
-import { findRecordRow } from '../records/store';
+import { findArea, findSpeciesFacts } from '../sources/content';
+import { findRecordRow } from '../sources/records';
 
 /** Darwin Core terms, in the order of the columns. None of them names a person. */
 export const TERMS = [

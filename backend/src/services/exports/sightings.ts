@@ -4,7 +4,7 @@ import type { ExportRequest } from '@field-guide/core/schemas/exports';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { sightings, type SightingRow } from '../../models/sightings';
+import { sightings, type SightingRow } from '../../models/derived';
 import { BYTE_ORDER_MARK, csvRows } from './csv';
 import { TERMS, toOccurrence, type Occurrence } from './occurrences';
 

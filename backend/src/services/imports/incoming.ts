@@ -11,7 +11,7 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import { tooLarge, unreadable } from './files/refusals';
 import { diskFile, type DiskFile } from './files/sourceFile';
 
-const KEPT_MS = 60 * 60_000;
+const EXPIRY_MS = 60 * 60_000;
 
 interface Upload {
   files: Map<string, DiskFile>;
@@ -49,7 +49,7 @@ export class Incoming {
     const upload: Upload = this.uploads.get(key) ?? { files: new Map() };
     this.uploads.set(key, upload);
     clearTimeout(upload.expiry);
-    upload.expiry = setTimeout(() => void this.discard(key), KEPT_MS).unref();
+    upload.expiry = setTimeout(() => void this.discard(key), EXPIRY_MS).unref();
     const replaced = upload.files.get(file.name);
     upload.files.set(file.name, file);
     if (replaced) await rm(replaced.path, { force: true });

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { media, mediaUses } from '../../models/media';
+import { mediaUses } from '../../models/derived';
+import { media } from '../../models/media';
 import { perDatabase } from '../../models/statements';
 import { mediaPath, mediaUrlOf, thumbnailUrlOf } from './files';
 import { findMedia } from './uses';

@@ -2,7 +2,8 @@ import { Refusal } from '@field-guide/core';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
-import { media, mediaUses } from '../../models/media';
+import { mediaUses } from '../../models/derived';
+import { media } from '../../models/media';
 import { perDatabase, rowFinder } from '../../models/statements';
 
 export const findMedia = rowFinder(media, media.url);

@@ -1,11 +1,11 @@
-import { GROUPS, toPublicSighting, type Group, type PublicLine } from '@field-guide/core';
+import { GROUPS, type Group, type PublicLine } from '@field-guide/core';
 import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { pageTotals, sightings, type SightingRow } from '../../models/sightings';
-import { findArea, findSpeciesFacts } from '../content/read';
-import { isStudentPagePaused } from '../serverState';
-import { NO_BYLINE } from '../sightings/indexing';
+import { pageTotals, sightings } from '../../models/derived';
+import { publicFormOf } from '../derived/sightings';
+import { findSpeciesFacts } from '../sources/content';
+import { isStudentPagePaused } from '../sources/serverState';
 
 const LINES_A_PAGE = 50;
 
@@ -24,17 +24,6 @@ export interface Feed {
   totals: Totals;
   sightingsByGroup: Record<Group, number>;
   paused: boolean;
-}
-
-/** The public form of a stored sighting, by its species and area as they are now. */
-export function publicFormOf({ db, settings }: Context, row: SightingRow) {
-  return toPublicSighting({
-    sighting: row,
-    species: findSpeciesFacts(db, row.speciesId),
-    area: findArea(db, row.areaId),
-    byline: row.byline ?? NO_BYLINE,
-    settings,
-  });
 }
 
 /** Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. */

@@ -2,11 +2,13 @@ import {
   canRead,
   classAsSeenBy,
   isDeletion,
+  readableScopes,
   type AnyRecord,
   type Page,
   type RecordKind,
   type RecordOf,
   type SchoolClass,
+  type Scope,
   type User,
 } from '@field-guide/core';
 import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
@@ -15,8 +17,8 @@ import type { Db } from '../../models/database';
 import { records } from '../../models/records';
 import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
-import { taughtClassIds, viewerOf } from './classes';
-import { findRecordRow, type RecordRow } from './store';
+import { viewerOf } from '../school/classes';
+import { findRecordRow, type RecordRow } from '../sources/records';
 
 /** The kinds that a class's students receive from its teacher. */
 export const CLASS_KINDS: RecordKind[] = ['classes', 'trips'];
@@ -38,28 +40,25 @@ export function readRecord<Kind extends RecordKind>(
   return bodyAsSeenBy(row, user) as RecordOf<Kind>;
 }
 
-/** The classes whose records of this kind the user may be able to read. */
-function classesInView(db: Db, kind: RecordKind, user: User): string[] {
-  if (CLASS_KINDS.includes(kind)) return user.classId ? [user.classId] : [];
-  return taughtClassIds(db, user);
-}
-
 export function listRecords(
   db: Db,
   kind: RecordKind,
   user: User,
   { after = '', classId, tripDate }: { after?: string; classId?: string; tripDate?: string },
 ): Page<AnyRecord> {
-  const isOfKind = eq(records.kind, kind);
+  const viewer = viewerOf(db, user);
+  const isInScope = (scope: Scope) =>
+    and(
+      eq(records.kind, kind),
+      scope.ownerId === undefined ? undefined : eq(records.ownerId, scope.ownerId),
+      scope.classIds && inArray(records.classId, scope.classIds),
+    );
   const rows = db
     .select()
     .from(records)
     .where(
       and(
-        or(
-          and(eq(records.ownerId, user.id), isOfKind),
-          and(inArray(records.classId, classesInView(db, kind, user)), isOfKind),
-        ),
+        or(...readableScopes(kind, viewer).map(isInScope)),
         eq(records.deleted, false),
         classId ? eq(records.classId, classId) : undefined,
         tripDate ? sql`${records.body} ->> 'tripDate' = ${tripDate}` : undefined,
@@ -70,7 +69,6 @@ export function listRecords(
     .orderBy(sql`+${records.id}`)
     .limit(PAGE_SIZE + 1)
     .all();
-  const viewer = viewerOf(db, user);
   const page = toPage(rows, (row) => row.id);
   const bodies = page.items.map((row) => bodyAsSeenBy(row, user) as AnyRecord);
   return { ...page, items: bodies.filter((record) => canRead(kind, record, viewer)) };

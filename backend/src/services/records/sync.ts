@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
 import { records } from '../../models/records';
-import { currentEpoch } from '../serverState';
+import { currentEpoch } from '../sources/serverState';
 import { bodyAsSeenBy, CLASS_KINDS } from './read';
 
 const SYNC_PAGE_SIZE = 200;

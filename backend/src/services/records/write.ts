@@ -10,19 +10,31 @@ import {
   type User,
   type WriteContext,
 } from '@field-guide/core';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
-import { allAreas, findContentRow, findSpeciesFacts } from '../content/read';
+import { records } from '../../models/records';
+import { rowsWhere } from '../../models/statements';
+import { indexRecord } from '../derived/follow';
 import { findMedia, mediaMissing } from '../media/uses';
 import { forbidden, idTaken, invalid } from '../refusals';
-import { transact } from '../transaction';
-import { newJoinCode, viewerOf, wasEverIn } from './classes';
-import { findRecordRow, storeDeletion, storeRecord } from './store';
+import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
+import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
+import { wasEverIn } from '../sources/people';
+import {
+  deletionOf,
+  findRecordRow,
+  storeDeletion,
+  storeRecord,
+  type RecordRow,
+} from '../sources/records';
+import { transact } from '../sources/transaction';
 
 function writeContextOf(context: Context, author: User): WriteContext {
   const { db } = context;
-  const { teaches } = viewerOf(db, author);
+  const { taughtClassIds } = viewerOf(db, author);
+  const teaches = (classId: string) => taughtClassIds.includes(classId);
   return {
     author,
     now: context.now(),
@@ -67,9 +79,25 @@ export function saveRecord<Kind extends RecordKind>(
 
     const record = settleRecord(kind, write, stored, writeContextOf(context, author));
     checkPhotos(context.db, photosOf(record), author);
-    storeRecord(context, kind, record);
+    indexRecord(context, storeRecord(context.db, kind, record));
     return record;
   });
+}
+
+function erase(
+  context: Context,
+  row: Pick<RecordRow, 'kind' | 'ownerId' | 'classId'>,
+  deletion: Deletion,
+): void {
+  indexRecord(context, storeDeletion(context.db, row, deletion));
+  if (row.kind === 'classes') dissolveClass(context, deletion.id);
+}
+
+export function eraseRecordsOf(context: Context, ownerId: string): void {
+  const isLive = and(eq(records.ownerId, ownerId), eq(records.deleted, false));
+  for (const row of rowsWhere(context.db, records, isLive)) {
+    erase(context, row, deletionOf(row.body));
+  }
 }
 
 export function deleteRecord<Kind extends RecordKind>(
@@ -83,7 +111,7 @@ export function deleteRecord<Kind extends RecordKind>(
     const deletion: Deletion = { id, edits, deleted: true };
     if (row && isDeletion(row.body) && row.ownerId !== author.id) return deletion;
     if (!shouldApply('delete', edits, row?.body)) return row!.body as RecordOf<Kind> | Deletion;
-    storeDeletion(context, row ?? { kind, ownerId: author.id, classId: null }, deletion);
+    erase(context, row ?? { kind, ownerId: author.id, classId: null }, deletion);
     return deletion;
   });
 }

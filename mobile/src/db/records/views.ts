@@ -79,7 +79,7 @@ export function listViews(state: AccountDataState | null, user: User | null) {
   const isCurrent = ({ kind, record, sync }: RecordView) =>
     sync !== 'synced' ||
     (kind !== 'classes' && kind !== 'trips') ||
-    canRead(kind, record, { user, teaches: () => false });
+    canRead(kind, record, { user, taughtClassIds: [] });
 
   const keys = new Set([...Object.keys(state.confirmed.items), ...state.changes.keys()]);
   const views = [...keys].flatMap((key) => viewOf(state, key) ?? []);

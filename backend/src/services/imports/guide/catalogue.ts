@@ -4,8 +4,8 @@ import { CONTENT_KINDS, type ContentKind, type Species } from '@field-guide/core
 import * as z from 'zod';
 
 import type { Db } from '../../../models/database';
-import { allContent, findContentRow } from '../../content/read';
 import { findMedia } from '../../media/uses';
+import { allContent, findContentRow } from '../../sources/content';
 import { unreadable } from '../files/refusals';
 import { keyOf } from '../files/text';
 import { SpeciesIndex } from '../speciesIndex';

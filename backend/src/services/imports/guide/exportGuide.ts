@@ -5,10 +5,10 @@ import { CONTENT_KINDS, type ContentKind, type Geometry } from '@field-guide/cor
 import { ZipFile } from 'yazl';
 
 import type { Context } from '../../../context';
-import { allContent, findArea, findSpeciesFacts } from '../../content/read';
 import { BYTE_ORDER_MARK, csvRows } from '../../exports/csv';
 import { mediaPath } from '../../media/files';
 import { invalid } from '../../refusals';
+import { allContent, findArea, findSpeciesFacts } from '../../sources/content';
 import type { Entry } from './catalogue';
 import { joinList } from './cells';
 import { SHEETS } from './layout';

@@ -1,16 +1,14 @@
-import { join } from 'node:path';
-
 import { Refusal } from '@field-guide/core';
 import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
 
 import type { Context } from '../../../context';
-import { PACKAGE_ROOT } from '../../../installation';
+import { STARTER_DIR } from '../../../installation';
 import { backUpAutomatically } from '../../backup/automatic';
-import { findContentRow } from '../../content/read';
 import { saveContent } from '../../content/write';
 import { sha256 } from '../../hash';
 import { registerMedia } from '../../media/uploads';
-import { transact } from '../../transaction';
+import { findContentRow } from '../../sources/content';
+import { transact } from '../../sources/transaction';
 import { Catalogue } from './catalogue';
 import { findSheets } from './findSheets';
 import { folderOnDisk, type GuideFolder } from './folder';
@@ -105,6 +103,6 @@ export async function importGuide(context: Context, folder: GuideFolder, options
 }
 
 export async function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {
-  const folder = await folderOnDisk(join(PACKAGE_ROOT, 'starter'));
+  const folder = await folderOnDisk(STARTER_DIR);
   return importGuide(context, folder, { publish, onlyNew: true });
 }

@@ -2,11 +2,11 @@ import { boxContains, densityCell, isSensitive } from '@field-guide/core';
 import { IMPORT_LIMITS, type SkipReason } from '@field-guide/core/imports';
 
 import type { Context } from '../../../context';
-import { allSpeciesFacts, type SpeciesFacts } from '../../content/read';
+import { allSpeciesFacts, type SpeciesFacts } from '../../sources/content';
+import { BlockBuilder, isTooVague, shardOf, SHARDS } from '../../sources/occurrences';
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
 import { SpeciesIndex } from '../speciesIndex';
-import { isTooVague, Pile, shardOf, SHARDS } from './blocks';
 import { locateColumns } from './columns';
 import { OccurrenceRow } from './rows';
 import { columnsLackedBy, withTables } from './tables';
@@ -23,7 +23,7 @@ export class Findings {
   withCoordinates = 0;
   inServiceBox = 0;
   readonly skipped = new Map<SkipReason, { count: number; firstRow: number | null }>();
-  readonly piles = new Map<SpeciesFacts, Pile[]>();
+  readonly shards = new Map<SpeciesFacts, BlockBuilder[]>();
   private readonly unknown = new Map<string, number>();
   private readonly speciesByName = new Map<string, SpeciesFacts | undefined>();
   private readonly index: SpeciesIndex<SpeciesFacts>;
@@ -64,14 +64,14 @@ export class Findings {
     const cell = densityCell(point, isSensitive(species), serviceBox);
     if (isTooVague(uncertaintyM, cell)) return 'tooVague';
 
-    if (!this.piles.has(species)) {
-      this.piles.set(
+    if (!this.shards.has(species)) {
+      this.shards.set(
         species,
-        Array.from({ length: SHARDS }, () => new Pile()),
+        Array.from({ length: SHARDS }, () => new BlockBuilder()),
       );
     }
     const key = row.key(point);
-    this.piles.get(species)![shardOf(key)]!.add({ key, point, uncertaintyM });
+    this.shards.get(species)![shardOf(key)]!.add({ key, point, uncertaintyM });
     return null;
   }
 

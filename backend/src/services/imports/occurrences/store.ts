@@ -13,18 +13,23 @@ import type { Context } from '../../../context';
 import { occurrenceBlocks, occurrenceImports } from '../../../models/occurrences';
 import { perDatabase } from '../../../models/statements';
 import { backUpAutomatically } from '../../backup/automatic';
-import { markStale } from '../../guide/stale';
+import {
+  distinctRecords,
+  gridCounter,
+  saveGrids,
+  type GridRow,
+} from '../../derived/occurrenceGrids';
 import { notFound } from '../../refusals';
-import { transact } from '../../transaction';
+import { blocksOf, SHARDS } from '../../sources/occurrences';
+import { transact } from '../../sources/transaction';
 import type { SourceFile } from '../files/sourceFile';
-import { SHARDS } from './blocks';
-import { blocksOf, distinctRecords, gridCounter, writeGrid, type GridRow } from './grids';
-import { readOccurrences, type Findings } from './read';
+import { Findings, readOccurrences } from './read';
 
 const lockOf = perDatabase(createLocalLock);
 
 /** Grids are counted between other requests, so two imports must not count at once. */
-const inTurn = <Result>({ db }: Context, work: () => Promise<Result>) => lockOf(db)('grids', work);
+const oneAtATime = <Result>({ db }: Context, work: () => Promise<Result>) =>
+  lockOf(db)('grids', work);
 
 const insertBlock = perDatabase((db) => {
   const { placeholder } = sql;
@@ -33,33 +38,25 @@ const insertBlock = perDatabase((db) => {
   return db.insert(occurrenceBlocks).values(values).prepare();
 });
 
-function saveGrids({ db }: Context, grids: GridRow[]): void {
-  for (const grid of grids) writeGrid(db, grid);
-  markStale(
-    db,
-    grids.map(({ speciesId }) => speciesId),
-  );
-}
-
 /** Joins the findings to what is stored, in memory, and tells how many of them are new. */
 async function combine({ db, settings }: Context, findings: Findings, importId: string) {
   const blocks: (typeof occurrenceBlocks.$inferInsert)[] = [];
   const grids: GridRow[] = [];
   const species: OccurrenceReport['species'] = [];
   let repeats = 0;
-  for (const [{ id: speciesId, commonName }, piles] of findings.piles) {
+  for (const [{ id: speciesId, commonName }, shards] of findings.shards) {
     const counter = gridCounter(speciesId, settings.serviceBox);
     let count = 0;
-    for (const [shard, pile] of piles.entries()) {
+    for (const [shard, builder] of shards.entries()) {
       const stored = blocksOf(db, speciesId, shard).map(({ records }) => records);
-      const records = pile.block();
+      const records = builder.block();
       const all = distinctRecords([...stored, records]);
       const added = all.length - distinctRecords(stored).length;
       count += added;
-      repeats += pile.size - added;
+      repeats += builder.size - added;
       counter.add(all);
       // Repeats are kept too, so that undoing the import that brought them first leaves them.
-      if (pile.size > 0) blocks.push({ importId, speciesId, shard, records });
+      if (builder.size > 0) blocks.push({ importId, speciesId, shard, records });
       await letOthersRun();
     }
     grids.push(counter.row());
@@ -69,7 +66,7 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
 }
 
 export function importOccurrences(context: Context, file: SourceFile): Promise<OccurrenceImport> {
-  return inTurn(context, async () => {
+  return oneAtATime(context, async () => {
     const id = randomUUID();
     const findings = await readOccurrences(context, file);
     const { blocks, grids, repeats, species } = await combine(context, findings, id);
@@ -94,7 +91,7 @@ export function importOccurrences(context: Context, file: SourceFile): Promise<O
     transact(context, () => {
       context.db.insert(occurrenceImports).values(summary).run();
       for (const block of blocks) insertBlock(context.db).run(block);
-      saveGrids(context, grids);
+      saveGrids(context.db, grids);
     });
     return summary;
   });
@@ -106,7 +103,7 @@ export function listOccurrenceImports({ db }: Context): OccurrenceImport[] {
 
 export function undoOccurrenceImport(context: Context, id: string): Promise<void> {
   const { db, settings } = context;
-  return inTurn(context, async () => {
+  return oneAtATime(context, async () => {
     const isItsBlock = eq(occurrenceBlocks.importId, id);
     const touched = db
       .selectDistinct({ speciesId: occurrenceBlocks.speciesId })
@@ -128,7 +125,7 @@ export function undoOccurrenceImport(context: Context, id: string): Promise<void
     transact(context, () => {
       db.delete(occurrenceBlocks).where(isItsBlock).run();
       db.delete(occurrenceImports).where(eq(occurrenceImports.id, id)).run();
-      saveGrids(context, grids);
+      saveGrids(db, grids);
     });
   });
 }

@@ -40,11 +40,11 @@ const LONGEST_ROW = 2_000_000;
 
 async function* textOf(file: SourceFile): AsyncGenerator<string> {
   const decoder = iconv.getDecoder(encodingOf(await readHead(file)));
-  let held = '';
+  let carriageReturn = '';
   for await (const bytes of await file.open()) {
-    const text: string = held + decoder.write(bytes);
-    held = text.endsWith('\r') ? '\r' : '';
-    yield unifyLineEnds(held ? text.slice(0, -1) : text);
+    const text: string = carriageReturn + decoder.write(bytes);
+    carriageReturn = text.endsWith('\r') ? '\r' : '';
+    yield unifyLineEnds(carriageReturn ? text.slice(0, -1) : text);
   }
 }
 

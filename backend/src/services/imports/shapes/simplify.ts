@@ -32,12 +32,12 @@ const round = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
 
 function thinPath(runs: Vertex[][], tolerance: number, fewest: number): Position[] {
   const join = (pieces: Vertex[][]) => pieces.flatMap((run, index) => run.slice(index ? 1 : 0));
-  let kept = join(runs.map((run) => simplify(run, tolerance)));
+  let thinned = join(runs.map((run) => simplify(run, tolerance)));
   // A thin ring collapses to a line. One more point from each side keeps it a ring.
-  if (kept.length < fewest) {
-    kept = join(runs.map((run) => [...new Set([run[0]!, run[run.length >> 1]!, run.at(-1)!])]));
+  if (thinned.length < fewest) {
+    thinned = join(runs.map((run) => [...new Set([run[0]!, run[run.length >> 1]!, run.at(-1)!])]));
   }
-  return kept.map(({ x, y }) => [round(x), round(y)]);
+  return thinned.map(({ x, y }) => [round(x), round(y)]);
 }
 
 /**

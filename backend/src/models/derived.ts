@@ -1,0 +1,141 @@
+import type { Byline, ContentKind, DensityGrid, Group, SightingState } from '@field-guide/core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { jsonFileTable } from './content';
+import { media } from './media';
+
+// Only `services/derived` writes these, and it can rebuild them all from the other tables.
+
+/** The live sightings in `records`, by what they are filtered, sorted and published by. */
+export const sightings = sqliteTable(
+  'sightings',
+  {
+    id: text().primaryKey(),
+    userId: text().notNull(),
+    classId: text(),
+    speciesId: text(),
+    speciesGroup: text().$type<Group>(),
+    areaId: text(),
+    state: text().$type<SightingState>().notNull(),
+    observedAt: text().notNull(),
+    count: integer().notNull(),
+    lat: real(),
+    lng: real(),
+    publicConsent: integer({ mode: 'boolean' }).notNull(),
+    withdrawnAt: text(),
+    byline: text({ mode: 'json' }).$type<Byline | null>(),
+    /** The date on its public line (a month for a sensitive species), or null if it has none. */
+    pageDate: text(),
+  },
+  (table) => {
+    const inOrder = [table.state, table.observedAt, table.id] as const;
+    const onPage = sql`page_date is not null`;
+    return [
+      index('sightings_by_state').on(...inOrder),
+      index('sightings_by_user').on(table.userId, ...inOrder),
+      index('sightings_by_class').on(table.classId, ...inOrder),
+      index('sightings_by_species').on(table.speciesId, ...inOrder),
+      index('sightings_by_group').on(table.speciesGroup, ...inOrder),
+      index('sightings_by_area').on(table.areaId, ...inOrder),
+      index('sightings_on_page').on(table.pageDate, table.id).where(onPage),
+      index('sightings_on_page_by_group')
+        .on(table.speciesGroup, table.pageDate, table.id)
+        .where(onPage),
+    ];
+  },
+);
+export type SightingRow = typeof sightings.$inferSelect;
+
+/**
+ * Running counts of a species' approved sightings, by finest cell and area ('' for none). They are
+ * private: the guide makes its grids and area lists from them by the public rules.
+ */
+export const sightingCells = sqliteTable(
+  'sighting_cells',
+  {
+    speciesId: text().notNull(),
+    areaId: text().notNull(),
+    west: real().notNull(),
+    south: real().notNull(),
+    sightings: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.speciesId, table.areaId, table.west, table.south] }),
+    index('sighting_cells_by_area').on(table.areaId, table.speciesId),
+  ],
+);
+
+/** Running totals of the student page, by species ('' for Unknown). */
+export const pageTotals = sqliteTable('page_totals', {
+  speciesId: text().primaryKey(),
+  lines: integer().notNull(),
+  animals: integer().notNull(),
+});
+
+/** The live classes in `records`, by what they are looked up by. */
+export const classes = sqliteTable(
+  'classes',
+  {
+    id: text().primaryKey(),
+    teacherId: text().notNull(),
+    name: text().notNull(),
+    joinCode: text().notNull().unique(),
+  },
+  (table) => [index('classes_by_teacher').on(table.teacherId)],
+);
+
+/** Which record or media asset names which file. */
+export const mediaUses = sqliteTable(
+  'media_uses',
+  {
+    url: text()
+      .notNull()
+      .references(() => media.url),
+    usedBy: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.url, table.usedBy] }),
+    index('media_uses_by_user').on(table.usedBy),
+  ],
+);
+
+/** A species' records counted both ways, since it can become sensitive at any time. */
+export const occurrenceGrids = sqliteTable('occurrence_grids', {
+  speciesId: text('species_id').primaryKey(),
+  ordinary: text('ordinary', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
+  sensitive: text('sensitive', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
+});
+
+/** Content as a device holds it. */
+export const guideEntries = sqliteTable(
+  'guide_entries',
+  {
+    id: text().primaryKey(),
+    kind: text().$type<ContentKind>().notNull(),
+    visible: integer({ mode: 'boolean' }).notNull(),
+    /** When what everyone sees of it last changed; 0 if they never saw it. */
+    seq: integer().notNull(),
+    /** Null once deleted. */
+    json: text(),
+  },
+  (table) => [index('guide_entries_by_change').on(table.seq)],
+);
+
+/** The guide entries that have to be worked out again before the guide is read. */
+export const staleEntries = sqliteTable('stale_entries', { id: text().primaryKey() });
+
+/** Each species' public density grid. */
+export const densityFiles = jsonFileTable('density_files');
+
+export const DERIVED_TABLES = [
+  sightings,
+  sightingCells,
+  pageTotals,
+  classes,
+  mediaUses,
+  occurrenceGrids,
+  guideEntries,
+  staleEntries,
+  densityFiles,
+];

@@ -1,0 +1,28 @@
+import { photosOf, type MediaAsset } from '@field-guide/core';
+
+import type { Context } from '../../context';
+import { setMediaUses } from '../media/uses';
+import { childIdsOf, type ContentRow, type SpeciesFacts } from '../sources/content';
+import type { RecordRow } from '../sources/records';
+import { indexClass } from './classes';
+import { followSpecies, indexSighting } from './sightings';
+import { markStale } from './stale';
+
+// Whoever writes a source calls one of these in the same transaction.
+
+export function indexRecord(context: Context, row: RecordRow): void {
+  setMediaUses(context.db, row.id, photosOf(row.body));
+  if (row.kind === 'sightings') indexSighting(context, row);
+  if (row.kind === 'classes') indexClass(context.db, row);
+}
+
+/** `before` is the body that the row replaced, if it replaced one. */
+export function indexContent(context: Context, row: ContentRow, before?: object): void {
+  const { db } = context;
+  const { url } = row.body as Partial<MediaAsset>;
+  setMediaUses(db, row.id, url ? [url] : []);
+  markStale(db, [row.id, ...childIdsOf(db, row.id)]);
+  if (row.kind === 'species' && before && !row.deleted) {
+    followSpecies(context, before as SpeciesFacts, row.body as SpeciesFacts);
+  }
+}

@@ -1,0 +1,94 @@
+import {
+  isDeletion,
+  isSensitive,
+  toPublicSighting,
+  type Byline,
+  type Sighting,
+} from '@field-guide/core';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import type { Db } from '../../models/database';
+import { sightings, type SightingRow } from '../../models/derived';
+import { perDatabase, rowFinder, rowsWhere, rowWriter } from '../../models/statements';
+import { allAreas, findArea, findSpeciesFacts, type SpeciesFacts } from '../sources/content';
+import type { RecordRow } from '../sources/records';
+import { markStale } from './stale';
+import { addToCell, addToTotals } from './totals';
+
+// Keeps the index of sightings in step with `records`, so that no request has to read them all.
+
+const NO_BYLINE: Byline = { firstName: '', className: null };
+
+const findSightingRow = rowFinder(sightings, sightings.id);
+const writeSightingRow = rowWriter(sightings, [sightings.id]);
+
+const statements = perDatabase((db) => {
+  const isIt = eq(sightings.id, sql.placeholder('id'));
+  const set = (column: 'areaId' | 'pageDate') =>
+    db
+      .update(sightings)
+      .set({ [column]: sql`${sql.placeholder(column)}` })
+      .where(isIt)
+      .prepare();
+  return {
+    setArea: set('areaId'),
+    setPageDate: set('pageDate'),
+    remove: db.delete(sightings).where(isIt).prepare(),
+  };
+});
+
+/** The public form of a sighting, by its species and area as they are now. */
+export function publicFormOf({ db, settings }: Context, row: Omit<SightingRow, 'pageDate'>) {
+  return toPublicSighting({
+    sighting: row,
+    species: findSpeciesFacts(db, row.speciesId),
+    area: findArea(db, row.areaId),
+    byline: row.byline ?? NO_BYLINE,
+    settings,
+  });
+}
+
+const pageDateOf = (context: Context, row: Omit<SightingRow, 'pageDate'>) =>
+  publicFormOf(context, row)?.line?.date ?? null;
+
+export function indexSighting(context: Context, { id, body, approval }: RecordRow): void {
+  const { db } = context;
+  addToTotals(db, findSightingRow(db, id), -1);
+  if (isDeletion(body)) return void statements(db).remove.run({ id });
+
+  const sighting = body as Sighting;
+  const facts = {
+    ...sighting,
+    speciesGroup: findSpeciesFacts(db, sighting.speciesId)?.group ?? null,
+    byline: approval?.byline ?? null,
+  };
+  const row = { ...facts, pageDate: pageDateOf(context, facts) };
+  writeSightingRow(db, row);
+  addToTotals(db, row, 1);
+}
+
+/** Far cheaper than `indexSighting`, for when an area is redrawn around many. */
+export function indexNewArea(db: Db, row: SightingRow, areaId: string | null): void {
+  addToCell(db, row, -1);
+  statements(db).setArea.run({ id: row.id, areaId });
+  addToCell(db, { ...row, areaId }, 1);
+}
+
+export function followSpecies(context: Context, before: SpeciesFacts, after: SpeciesFacts): void {
+  const { db } = context;
+  const isOfSpecies = eq(sightings.speciesId, after.id);
+  if (before.group !== after.group) {
+    db.update(sightings).set({ speciesGroup: after.group }).where(isOfSpecies).run();
+  }
+  if (isSensitive(before) === isSensitive(after)) return;
+  markStale(
+    db,
+    allAreas(db).map(({ id }) => id),
+  );
+  // A species gives no sighting a public line, so those without one are skipped.
+  for (const row of rowsWhere(db, sightings, and(isOfSpecies, isNotNull(sightings.pageDate)))) {
+    const pageDate = pageDateOf(context, row);
+    if (pageDate !== row.pageDate) statements(db).setPageDate.run({ id: row.id, pageDate });
+  }
+}

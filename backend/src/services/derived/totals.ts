@@ -1,0 +1,56 @@
+import { CELL_DEGREES, cellAt, isPublic, pointOf } from '@field-guide/core';
+import { sql } from 'drizzle-orm';
+
+import type { Db } from '../../models/database';
+import { pageTotals, sightingCells, type SightingRow } from '../../models/derived';
+import { perDatabase } from '../../models/statements';
+import { markStale } from './stale';
+
+// Running totals of the approved sightings. A total that falls to nothing stays, as 0.
+
+const statements = perDatabase((db) => {
+  const { placeholder } = sql;
+  const speciesId = placeholder('speciesId');
+  const cell = {
+    areaId: placeholder('areaId'),
+    west: placeholder('west'),
+    south: placeholder('south'),
+  };
+  const cells = sightingCells;
+  return {
+    cell: db
+      .insert(cells)
+      .values({ speciesId, ...cell, sightings: placeholder('sign') })
+      .onConflictDoUpdate({
+        target: [cells.speciesId, cells.areaId, cells.west, cells.south],
+        set: { sightings: sql`sightings + excluded.sightings` },
+      })
+      .prepare(),
+    page: db
+      .insert(pageTotals)
+      .values({ speciesId, lines: placeholder('sign'), animals: placeholder('animals') })
+      .onConflictDoUpdate({
+        target: pageTotals.speciesId,
+        set: { lines: sql`lines + excluded.lines`, animals: sql`animals + excluded.animals` },
+      })
+      .prepare(),
+  };
+});
+
+export function addToCell(db: Db, row: SightingRow, sign: 1 | -1): void {
+  const { speciesId, areaId } = row;
+  const point = pointOf(row);
+  if (!speciesId || !point || !isPublic(row)) return;
+  const cell = cellAt(point, CELL_DEGREES.fine);
+  statements(db).cell.run({ speciesId, areaId: areaId ?? '', ...cell, sign });
+  markStale(db, [areaId]);
+}
+
+export function addToTotals(db: Db, row: SightingRow | undefined, sign: 1 | -1): void {
+  if (!row || !isPublic(row)) return;
+  const { speciesId, pageDate, count } = row;
+  if (pageDate)
+    statements(db).page.run({ speciesId: speciesId ?? '', sign, animals: sign * count });
+  addToCell(db, row, sign);
+  markStale(db, [speciesId]);
+}

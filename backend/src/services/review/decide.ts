@@ -1,0 +1,57 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  applyReview,
+  firstNameOf,
+  Refusal,
+  type CreditedSighting,
+  type ReviewRequest,
+  type Sighting,
+  type User,
+} from '@field-guide/core';
+
+import type { Context } from '../../context';
+import type { Db } from '../../models/database';
+import { findClass } from '../derived/classes';
+import { indexRecord } from '../derived/follow';
+import { readRecord } from '../records/read';
+import { findSpeciesFacts } from '../sources/content';
+import { findUser } from '../sources/people';
+import { findRecordRow, storeRecord } from '../sources/records';
+import { transact } from '../sources/transaction';
+
+/** An approved sighting keeps the byline that its reviewer saw; others follow the present names. */
+export function credit(db: Db, sighting: Sighting): CreditedSighting {
+  const stored = findRecordRow(db, sighting.id)?.approval?.byline;
+  const byline = stored ?? {
+    firstName: firstNameOf(findUser(db, sighting.userId)?.displayName ?? ''),
+    className: (sighting.classId && findClass(db, sighting.classId)?.name) ?? null,
+  };
+  return { ...sighting, byline };
+}
+
+export function reviewSighting(
+  context: Context,
+  id: string,
+  reviewer: User,
+  review: ReviewRequest,
+): CreditedSighting {
+  const { db } = context;
+  return transact(context, () => {
+    const current = credit(db, readRecord(db, 'sightings', id, reviewer));
+    const reviewed = applyReview(current, review, reviewer.id, context.now());
+    const { byline, ...sighting } = reviewed as CreditedSighting;
+    if (review.decision === 'approve') {
+      if (review.byline && !isDeepStrictEqual({ ...review.byline }, byline)) {
+        const message = "The student's name or class has changed. Look at the public line again.";
+        throw new Refusal(409, 'byline_changed', message, current);
+      }
+      if (sighting.speciesId && !findSpeciesFacts(db, sighting.speciesId)) {
+        throw new Refusal(400, 'species_missing', 'That species is not in the guide.');
+      }
+    }
+    const approval = sighting.state === 'approved' ? { byline } : null;
+    indexRecord(context, storeRecord(db, 'sightings', sighting, approval));
+    return { ...sighting, byline };
+  });
+}

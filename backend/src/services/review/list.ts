@@ -1,0 +1,82 @@
+import {
+  readableScopes,
+  SIGHTING_STATES,
+  type CreditedSighting,
+  type Page,
+  type Scope,
+  type Sighting,
+  type SightingFilters,
+  type SightingState,
+  type User,
+} from '@field-guide/core';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
+
+import type { Db } from '../../models/database';
+import { sightings } from '../../models/derived';
+import { toPage } from '../paging';
+import { viewerOf } from '../school/classes';
+import { findRecordRow } from '../sources/records';
+import { credit } from './decide';
+
+const SIGHTINGS_PER_PAGE = 50;
+
+/** From the one that narrows the most to the one that narrows the least. */
+const COLUMNS = {
+  userId: sightings.userId,
+  classId: sightings.classId,
+  speciesId: sightings.speciesId,
+  areaId: sightings.areaId,
+  group: sightings.speciesGroup,
+};
+
+/** A run of sightings that one index holds in order, so a page of it costs the same at any size. */
+type Run = SightingFilters & { state: SightingState; userId?: string };
+
+function runsOf(scope: Scope, wanted: Run): Run[] {
+  const run = { ...wanted, userId: scope.ownerId };
+  if (!scope.classIds) return [run];
+  return scope.classIds
+    .filter((classId) => classId === (wanted.classId ?? classId))
+    .map((classId) => ({ ...run, classId }));
+}
+
+/** The keys (`observedAt_id`) of a run's next sightings. Keys sort as the sightings do. */
+function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefined): string[] {
+  const matches = Object.entries(COLUMNS)
+    .map(([name, column]) => ({ column, value: run[name as keyof typeof COLUMNS] }))
+    .filter(({ value }) => value !== undefined)
+    // A leading + keeps SQLite from choosing a later column's index.
+    .map(({ column, value }, rank) => eq(rank === 0 ? sql`${column}` : sql`+${column}`, value));
+  if (after) {
+    const [observedAt, id = ''] = after.split('_');
+    const beyond = sql.raw(oldestFirst ? '>' : '<');
+    matches.push(sql`(${sightings.observedAt}, ${sightings.id}) ${beyond} (${observedAt}, ${id})`);
+  }
+  const order = oldestFirst ? asc : desc;
+  return db
+    .select({ observedAt: sightings.observedAt, id: sightings.id })
+    .from(sightings)
+    .where(and(eq(sightings.state, run.state), ...matches))
+    .orderBy(order(sightings.observedAt), order(sightings.id))
+    .limit(SIGHTINGS_PER_PAGE + 1)
+    .all()
+    .map(({ observedAt, id }) => `${observedAt}_${id}`);
+}
+
+export function listSightings(
+  db: Db,
+  user: User,
+  { after, ...filters }: SightingFilters & { after?: string },
+): Page<CreditedSighting> {
+  const oldestFirst = filters.state === 'submitted';
+  const viewer = viewerOf(db, user);
+  const found = (filters.state ? [filters.state] : SIGHTING_STATES).flatMap((state) =>
+    readableScopes('sightings', viewer, state)
+      .flatMap((scope) => runsOf(scope, { ...filters, state }))
+      .flatMap((run) => nextKeys(db, run, oldestFirst, after)),
+  );
+  const keys = [...new Set(found)].sort();
+  const page = toPage(oldestFirst ? keys : keys.reverse(), (key) => key, SIGHTINGS_PER_PAGE);
+  const read = (key: string) => findRecordRow(db, key.split('_')[1]!)!.body as Sighting;
+  return { ...page, items: page.items.map((key) => credit(db, read(key))) };
+}

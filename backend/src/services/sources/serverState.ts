@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Db } from '../../models/database';
+import { meta } from '../../models/meta';
+import { rowFinder, rowWriter } from '../../models/statements';
+
+type Key =
+  | 'epoch'
+  | 'seq'
+  | 'inviteHash'
+  | 'studentPagePaused'
+  | 'speciesStamp'
+  | 'areasStamp'
+  | 'releaseStamp'
+  | 'publicSettings';
+
+const findRow = rowFinder(meta, meta.key);
+const writeRow = rowWriter(meta, [meta.key]);
+
+export const readState = (db: Db, key: Key) => findRow(db, key)?.value ?? '';
+
+export const writeState = (db: Db, key: Key, value: string) => writeRow(db, { key, value });
+
+export function nextSeq(db: Db): number {
+  const seq = Number(readState(db, 'seq')) + 1;
+  writeState(db, 'seq', String(seq));
+  return seq;
+}
+
+/** Makes every device's sync cursor and guide version void, as a restore must. */
+export function renewEpoch(db: Db): string {
+  const epoch = randomBytes(8).toString('hex');
+  writeState(db, 'epoch', epoch);
+  return epoch;
+}
+
+export const currentEpoch = (db: Db) => readState(db, 'epoch') || renewEpoch(db);
+
+export const isStudentPagePaused = (db: Db) => readState(db, 'studentPagePaused') === 'true';
+
+export function setStudentPagePaused(db: Db, paused: boolean): void {
+  writeState(db, 'studentPagePaused', String(paused));
+}
