@@ -10,7 +10,7 @@ import { startServer } from '../e2e/support/server';
 
 const IMAGES = path.join(import.meta.dirname, '../docs/images');
 const GAP = 16;
-const SETTLE_MS = 1500;
+const DRAWING_MS = 1500;
 
 const server = await startServer('demo');
 const browser = await chromium.launch(launchOptions);
@@ -26,7 +26,7 @@ async function openAs(role: string, options: BrowserContextOptions) {
 
 async function shoot(page: Page) {
   await page.evaluate('document.activeElement.blur()');
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(DRAWING_MS);
   return page.screenshot();
 }
 

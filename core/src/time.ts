@@ -70,7 +70,7 @@ export function localTime(instant: Instant, timeZone: string): string {
 export function instantOfWallClock(reading: string, timeZone: string): string {
   const target = dayjs.utc(reading).valueOf();
   const correct = (guess: number) => target - offsetAt(guess, timeZone);
-  // The second pass settles readings near a daylight-saving change.
+  // The second pass corrects readings near a daylight-saving change.
   return new Date(correct(correct(target))).toISOString();
 }
 

@@ -16,6 +16,6 @@ function search(all: GuideSpecies[], query: string): SpeciesMatch[] {
 
 /** All of them, in their order, while nothing is typed. */
 export function useSpeciesSearch(all: GuideSpecies[] | undefined, query: string): SpeciesMatch[] {
-  const settled = useDeferredValue(query);
-  return all ? search(all, settled) : [];
+  const deferredQuery = useDeferredValue(query);
+  return all ? search(all, deferredQuery) : [];
 }

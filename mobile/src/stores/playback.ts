@@ -39,7 +39,7 @@ export async function playClips(
   };
   usePlayback.setState({ owner });
 
-  /** A promise settles once, so a second or late "finished" starts nothing. */
+  /** A promise resolves once, so a second or late "finished" starts nothing. */
   const play = (opened: OpenFile, index: number) =>
     new Promise<boolean>((resolve) => {
       let isOver = false;

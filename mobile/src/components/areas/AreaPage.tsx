@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ClipButton } from '~/components/audio/ClipButton';
 import { FieldMap } from '~/components/map/FieldMap';
-import { Credit } from '~/components/species/Credit';
+import { SourceLine } from '~/components/species/SourceLine';
 import { NativeName } from '~/components/species/NativeName';
 import { SpeciesRow } from '~/components/species/SpeciesRow';
 import { Columns } from '~/components/ui/Columns';
@@ -45,7 +45,7 @@ export function AreaPage({ area }: { area: GuideArea }) {
     <>
       <Section title={t('areas.placeName')}>
         <ClipButton label={t('areas.playName')} files={clips.map(({ file }) => file)}>
-          <Credit of={clips[0]} />
+          <SourceLine text={clips[0]?.credit} />
         </ClipButton>
         {transcript ? (
           <NativeName size="lg">{transcript}</NativeName>

@@ -96,7 +96,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
 
   const save = () =>
     attempt(async () => {
-      if (!(await photos.settled())) throw new Error(t('sightings.photos.notAdded'));
+      if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
       const latest = autosave.latest();
       const fields = { ...latest, photoUrl: latest.photoUrls[0] ?? null };
       await records.save('journal-entries', latest.id, fields, { basedOn: latest.edits });

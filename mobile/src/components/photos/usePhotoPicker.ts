@@ -84,7 +84,7 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     pick,
     remove: (url: string) => setUrls(urls().filter((each) => each !== url)),
     /** Waits for photos that are being shrunk. False if the last could not be added. */
-    settled: () => (working > 0 ? queue.current : Promise.resolve(true)),
+    whenAdded: () => (working > 0 ? queue.current : Promise.resolve(true)),
   };
 }
 

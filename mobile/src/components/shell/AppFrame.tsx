@@ -18,13 +18,13 @@ void SplashScreen.preventAutoHideAsync();
 export function AppFrame() {
   const { ready, problem } = useStartup();
   const { top, left, right } = useSafeAreaInsets();
-  const settled = useIconsReady() && (ready || problem !== null);
+  const canShow = useIconsReady() && (ready || problem !== null);
 
   useEffect(() => {
-    if (settled) SplashScreen.hide();
-  }, [settled]);
+    if (canShow) SplashScreen.hide();
+  }, [canShow]);
 
-  if (!settled) return null;
+  if (!canShow) return null;
   return (
     <View
       className="flex-1 bg-surface"

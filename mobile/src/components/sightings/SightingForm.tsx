@@ -65,7 +65,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   const save = (state: Goal) =>
     attempt(async () => {
       setGoal(state);
-      if (!(await photos.settled())) throw new Error(t('sightings.photos.notAdded'));
+      if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
       const latest = autosave.latest();
       if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
       const fields = { ...fieldsOf(latest, settings.timeZone), state };

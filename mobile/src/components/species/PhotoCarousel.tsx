@@ -9,7 +9,7 @@ import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 
-import { Credit } from './Credit';
+import { SourceLine } from './SourceLine';
 import { GuideImage } from './GuideImage';
 
 export function PhotoCarousel({ name, photos }: { name: string; photos: GuideMedia[] }) {
@@ -60,7 +60,7 @@ export function PhotoCarousel({ name, photos }: { name: string; photos: GuideMed
       )}
       <View aria-live="polite" className="gap-0.5 px-4 py-3">
         {photo.caption ? <Text size="sm">{photo.caption}</Text> : null}
-        <Credit of={photo} />
+        <SourceLine text={photo.credit} />
       </View>
       {zoomed && (
         <PhotoViewer title={name} caption={photo.caption} onClose={() => setZoomed(false)}>

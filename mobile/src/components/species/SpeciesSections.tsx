@@ -15,7 +15,7 @@ import { Text } from '~/components/ui/Text';
 import { useTheme } from '~/theme/theme';
 
 import { ClimateMeter } from './ClimateMeter';
-import { Credit } from './Credit';
+import { SourceLine } from './SourceLine';
 import { NativeName } from './NativeName';
 import { StatusBadge } from './StatusBadge';
 import { spellTrackSize, TrackPicture } from './TrackPicture';
@@ -57,7 +57,7 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
                   {t('species.noName')}
                 </Text>
               )}
-              <Credit of={clip} />
+              <SourceLine text={clip.credit} />
             </ClipButton>
           );
         })}
@@ -122,7 +122,7 @@ export function Climate({ species: { climateSensitivity, climateNote, climateSou
         </Text>
       </View>
       {climateNote ? <Text color="body">{climateNote}</Text> : null}
-      <Credit of={{ credit: climateSource }} />
+      <SourceLine text={climateSource} />
     </Section>
   );
 }
@@ -144,7 +144,7 @@ export function Sounds({ species, media }: About & { media: GuideMedia[] }) {
               {clip.caption}
             </Text>
           ) : null}
-          <Credit of={clip} />
+          <SourceLine text={clip.credit} />
         </ClipButton>
       ))}
     </Section>
@@ -171,7 +171,7 @@ export function Tracks({ media }: { media: GuideMedia[] }) {
               <Text className="font-semibold">{t('species.tracks.gait')}</Text> {track.gaitNote}
             </Text>
           ) : null}
-          <Credit of={track} />
+          <SourceLine text={track.credit} />
         </View>
       ))}
     </Section>
@@ -191,7 +191,7 @@ export function CulturalNotes({ notes }: { notes: GuideNote[] }) {
         <View key={id} className="items-start gap-1">
           <Tag tone="accent" label={t(`common.nation.${nation}`)} />
           <NativeName color="body">{body}</NativeName>
-          <Credit of={{ credit: t('species.notes.approvedBy', { name: approvedBy }) }} />
+          <SourceLine text={t('species.notes.approvedBy', { name: approvedBy })} />
         </View>
       ))}
     </Section>

@@ -20,7 +20,7 @@ function removeIfThere(file: File) {
 }
 
 /** Finishes a replacement that a kill has interrupted. */
-export function settled(name: string): File {
+export function upToDate(name: string): File {
   const whole = at(name + WHOLE);
   if (whole.exists) {
     removeIfThere(at(name));
@@ -31,7 +31,7 @@ export function settled(name: string): File {
 
 export function replace(name: string, fill: (partial: File) => void) {
   const partial = at(name + PARTIAL);
-  settled(name).parentDirectory.create({ intermediates: true, idempotent: true });
+  upToDate(name).parentDirectory.create({ intermediates: true, idempotent: true });
   removeIfThere(partial);
   try {
     fill(partial);
@@ -42,7 +42,7 @@ export function replace(name: string, fill: (partial: File) => void) {
     throw isFull ? new Error('No space left on device', { cause: error }) : error;
   }
   partial.move(at(name + WHOLE));
-  settled(name);
+  upToDate(name);
 }
 
 function dataUriOf(mediaType: string, bytes: Uint8Array): string {
@@ -55,10 +55,10 @@ function dataUriOf(mediaType: string, bytes: Uint8Array): string {
 }
 
 export const files: Files = {
-  has: async (name) => settled(name).exists,
+  has: async (name) => upToDate(name).exists,
 
   async readText(name) {
-    const file = settled(name);
+    const file = upToDate(name);
     return file.exists ? file.text() : null;
   },
 
@@ -66,7 +66,7 @@ export const files: Files = {
 
   copyIn: async (uri, name) => replace(name, (partial) => new File(uri).copy(partial)),
 
-  remove: async (name) => removeIfThere(settled(name)),
+  remove: async (name) => removeIfThere(upToDate(name)),
 
   async list(folder) {
     const directory = new Directory(Paths.document, folder);
@@ -80,7 +80,7 @@ export const files: Files = {
   },
 
   async uriOf(name) {
-    const file = settled(name);
+    const file = upToDate(name);
     return file.exists ? file.uri : null;
   },
 
