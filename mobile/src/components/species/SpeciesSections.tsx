@@ -57,7 +57,7 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
                   {t('species.noName')}
                 </Text>
               )}
-              <SourceLine text={clip.credit} />
+              <SourceLine text={clip?.credit} />
             </ClipButton>
           );
         })}
