@@ -44,6 +44,8 @@ export class WriteList {
   readonly writes: Write[] = [];
   unchanged = 0;
   private readonly placeOfId = new Map<string, Place>();
+  /** What the sheets' rows stand for by giving an id. */
+  private readonly namedIds = new Set<string>();
 
   constructor(
     private readonly reading: Reading,
@@ -86,12 +88,20 @@ export class WriteList {
     );
   }
 
+  /** Two rows that each give an id of their own are two things, however alike they are. */
+  private findStored(kind: ContentKind, { cells }: SheetRow, { values, media }: RowValues) {
+    const { catalogue } = this.reading;
+    const named = catalogue.withId(kind, cells.id);
+    if (named) return named;
+    const alike = catalogue.like(kind, values, media?.sha256);
+    return alike && cells.id && this.namedIds.has(alike.id) ? undefined : alike;
+  }
+
   private add({ kind, file }: Sheet, row: SheetRow, read: RowValues): void {
     const { catalogue, report } = this.reading;
     const { values, media } = read;
     const place = { file, row: row.number };
-    const stored =
-      catalogue.withId(kind, row.cells.id) ?? catalogue.like(kind, values, media?.sha256);
+    const stored = this.findStored(kind, row, read);
 
     const earlier = stored && this.placeOfId.get(stored.id);
     if (earlier)
@@ -103,6 +113,7 @@ export class WriteList {
     }
     const id = stored?.id ?? catalogue.freeId(row.cells.id);
     this.placeOfId.set(id, place);
+    if (row.cells.id) this.namedIds.add(id);
     // Even a row at fault is remembered, so that rows which name it are not blamed too.
     const fields: Values = parsed.data ?? {
       commonName: '',
@@ -129,6 +140,7 @@ export class WriteList {
   private async addSheet(sheet: Sheet): Promise<void> {
     const { report } = this.reading;
     report.ignored.push(...sheet.ignoredColumns.map((column) => `${sheet.file}: ${column}`));
+    for (const { cells } of sheet.rows) if (cells.id) this.namedIds.add(cells.id);
     for (let start = 0; start < sheet.rows.length; start += ROWS_AT_ONCE) {
       const rows = sheet.rows.slice(start, start + ROWS_AT_ONCE);
       const reads = await Promise.all(
