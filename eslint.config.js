@@ -36,6 +36,20 @@ function importsOnly(files, services) {
   };
 }
 
+const KEEPS_CAUSE =
+  ':has(ThrowStatement, CallExpression[callee.name=/^(logError|toastError|remember)$/])';
+const CATCH = 'CallExpression[callee.property.name="catch"] > .arguments';
+const THEN = 'CallExpression[callee.property.name="then"] > .arguments:nth-child(2)';
+const swallowedErrors = [
+  'CatchClause[param=null]',
+  `CatchClause:not(${KEEPS_CAUSE})`,
+  ...[CATCH, THEN].flatMap((handler) => [
+    `${handler}[name="ignore"]`,
+    `${handler}:function[params.length=0]`,
+    `${handler}:function:not(${KEEPS_CAUSE})`,
+  ]),
+].map((selector) => ({ selector, message: 'Throw the error on, or log it (logError, logAs).' }));
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data/', 'mobile/{ios,android}/']),
   expo,
@@ -75,6 +89,10 @@ export default defineConfig([
     files: ['mobile/test/**/*.{ts,tsx}'],
     // A jest.mock factory can only load its double with require.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['mobile/{app,src}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...swallowedErrors] },
   },
   {
     files: ['e2e/**'],

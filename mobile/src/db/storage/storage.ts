@@ -3,8 +3,6 @@ import { logError } from '~/lib/errors/errorLog';
 import type { Ports } from '../ports';
 import { storing } from './writeFailures';
 
-export { isStorageFull, storing } from './writeFailures';
-
 const SET_ASIDE_FOLDER = 'set-aside';
 
 /** Tells a stored value from a damaged one. It runs at every start, so it has to be cheap. */
