@@ -10,7 +10,7 @@ export * from './rules/contentAfterSave';
 export * from './rules/edits';
 export * from './rules/photos';
 export * from './rules/publicSighting';
-export * from './rules/settle';
+export * from './rules/recordAfterSave';
 export * from './rules/sightings';
 export * from './schemas/content';
 export * from './schemas/envelopes';

@@ -206,6 +206,14 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, open) => {
     expect((await reviewer.get('/media-assets')).items).toEqual([]);
   });
 
+  test('keeps a location sensitive until a save says otherwise', async () => {
+    const marked = await reviewer.put('species', speciesFields({ sensitiveLocation: true }));
+    const saved = await reviewer.put('species', { ...marked, sensitiveLocation: undefined });
+    expect(saved.sensitiveLocation).toBe(true);
+    const cleared = await reviewer.put('species', { ...saved, sensitiveLocation: false });
+    expect(cleared.sensitiveLocation).toBe(false);
+  });
+
   test('gives devices the published guide, and nothing when it is unchanged', async () => {
     const range = square(-115, 47, 1);
     const { id } = await reviewer.put(

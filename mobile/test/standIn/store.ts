@@ -16,7 +16,7 @@ import {
   RECORDS,
   Refusal,
   requireDeletable,
-  settleRecord,
+  recordAfterSave,
   shouldApply,
 } from '@field-guide/core';
 
@@ -91,7 +91,7 @@ export class Store {
       const write = { id, edits, fields, authorId: user.id };
       return this.put(kind, null, contentAfterSave(kind, write, stored, contentContextOf(this)));
     }
-    const record = settleRecord(kind, { id, edits, fields }, stored, {
+    const record = recordAfterSave(kind, { id, edits, fields }, stored, {
       author: user,
       now: new Date(),
       serviceBox: DEFAULT_SETTINGS.serviceBox,

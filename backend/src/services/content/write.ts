@@ -1,27 +1,32 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  contentAfterSave,
   isDeletion,
-  Refusal,
+  requireDeletable,
   shouldApply,
   type Area,
   type ContentKind,
   type ContentOf,
+  type ContentWrite,
   type Deletion,
 } from '@field-guide/core';
-import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
-import { sightings } from '../../models/derived';
 import { indexContent } from '../derived/follow';
 import { idTaken } from '../refusals';
 import { childrenOf, readContent } from '../sources/content';
 import { deletionOf, findRecordRow } from '../sources/records';
 import { storeContent, storeContentDeletion } from '../sources/storeContent';
 import { transact } from '../sources/transaction';
+import { contentContextOf } from './contentContext';
 import { placeSightings } from './placeSightings';
-import { settleContent, type ContentWrite } from './rules';
+
+interface Write<Kind extends ContentKind> extends Omit<ContentWrite<Kind>, 'edits'> {
+  /** Left out, the write builds on whatever is stored, as an import does. */
+  edits?: string[];
+}
 
 const oneMoreEdit = (stored?: { edits: string[] }) => [...(stored?.edits ?? []), randomUUID()];
 
@@ -41,7 +46,7 @@ function erase(context: Context, kind: ContentKind, deletion: Deletion): void {
 export function saveContent<Kind extends ContentKind>(
   context: Context,
   kind: Kind,
-  write: ContentWrite<Kind>,
+  write: Write<Kind>,
 ): ContentOf<Kind> {
   const { db } = context;
   return transact(context, () => {
@@ -51,14 +56,7 @@ export function saveContent<Kind extends ContentKind>(
     const stored = found as ContentOf<Kind> | undefined;
     if (!applies) return stored!;
 
-    const updatedAt = context.now().toISOString();
-    const bookkeeping = {
-      id: write.id,
-      edits,
-      createdAt: stored?.createdAt ?? updatedAt,
-      updatedAt,
-    };
-    const record = { ...settleContent(db, kind, write), ...bookkeeping } as ContentOf<Kind>;
+    const record = contentAfterSave(kind, { ...write, edits }, stored, contentContextOf(context));
     indexContent(context, storeContent(db, kind, record), stored);
     if (kind === 'areas') placeSightings(db, stored as Area | undefined, record as Area);
     return record;
@@ -78,13 +76,7 @@ export function deleteContent<Kind extends ContentKind>(
     const edits = sentEdits ?? oneMoreEdit(stored);
     if (!shouldApply('delete', edits, stored)) return stored!;
 
-    if (
-      kind === 'species' &&
-      db.select().from(sightings).where(eq(sightings.speciesId, id)).get()
-    ) {
-      const message = 'This species has sightings, so it cannot be deleted. Unpublish it instead.';
-      throw new Refusal(409, 'species_in_use', message);
-    }
+    requireDeletable(kind, id, contentContextOf(context));
     const deletion: Deletion = { id, edits, deleted: true };
     erase(context, kind, deletion);
     if (kind === 'areas' && stored && !isDeletion(stored)) {

@@ -1,4 +1,3 @@
-import { Refusal } from '@field-guide/core';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
@@ -7,9 +6,6 @@ import { media } from '../../models/media';
 import { perDatabase, rowFinder } from '../../models/statements';
 
 export const findMedia = rowFinder(media, media.url);
-
-export const mediaMissing = () =>
-  new Refusal(400, 'media_missing', 'The server does not have that file. Upload it again.');
 
 const statements = perDatabase((db) => {
   const url = sql.placeholder('url');

@@ -1,7 +1,8 @@
 import {
   isDeletion,
+  mediaMissing,
   photosOf,
-  settleRecord,
+  recordAfterSave,
   shouldApply,
   type Deletion,
   type RecordFields,
@@ -17,7 +18,7 @@ import type { Db } from '../../models/database';
 import { records } from '../../models/records';
 import { rowsWhere } from '../../models/statements';
 import { indexRecord } from '../derived/follow';
-import { findMedia, mediaMissing } from '../media/uses';
+import { findMedia } from '../media/uses';
 import { forbidden, idTaken, invalid } from '../refusals';
 import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
 import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
@@ -77,7 +78,7 @@ export function saveRecord<Kind extends RecordKind>(
     const stored = found as RecordOf<Kind> | undefined;
     if (!applies) return stored!;
 
-    const record = settleRecord(kind, write, stored, writeContextOf(context, author));
+    const record = recordAfterSave(kind, write, stored, writeContextOf(context, author));
     checkPhotos(context.db, photosOf(record), author);
     indexRecord(context, storeRecord(context.db, kind, record));
     return record;

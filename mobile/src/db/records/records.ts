@@ -5,7 +5,7 @@ import {
   photosOf,
   RECORDS,
   Refusal,
-  settleRecord,
+  recordAfterSave,
   shouldApply,
   withUnknownFields,
   type AnyRecord,
@@ -97,7 +97,7 @@ export function createRecords(
   ) {
     const { state, author, shown, original = shown } = write;
     const fields = validate(RECORDS[kind].fields, input) as RecordFields<RecordKind>;
-    const record = settleRecord(kind, { id, edits, fields }, shown, {
+    const record = recordAfterSave(kind, { id, edits, fields }, shown, {
       author,
       now: new Date(context.clock.now()),
       serviceBox: guide().settings.serviceBox,

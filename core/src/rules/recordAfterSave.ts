@@ -20,7 +20,7 @@ export interface WriteContext {
 
 type Bookkeeping = Pick<AnyRecord, 'id' | 'edits' | 'createdAt' | 'updatedAt'>;
 
-type Settle<Kind extends RecordKind> = (
+type Rule<Kind extends RecordKind> = (
   sent: RecordFields<Kind> & Bookkeeping,
   stored: RecordOf<Kind> | undefined,
   context: WriteContext,
@@ -37,7 +37,7 @@ function classOf(
   return classId && context.belongedTo(classId) ? classId : null;
 }
 
-const settleSighting: Settle<'sightings'> = (sent, stored, context) => {
+const sightingRule: Rule<'sightings'> = (sent, stored, context) => {
   if (sent.state === 'approved') {
     throw new Refusal(403, 'forbidden', 'Only a reviewer can approve a sighting.');
   }
@@ -64,8 +64,8 @@ const settleSighting: Settle<'sightings'> = (sent, stored, context) => {
   };
 };
 
-const SETTLE: { [Kind in RecordKind]: Settle<Kind> } = {
-  sightings: settleSighting,
+const RULES: { [Kind in RecordKind]: Rule<Kind> } = {
+  sightings: sightingRule,
   counts: (sent, stored, context) => ({
     ...sent,
     userId: context.author.id,
@@ -95,7 +95,7 @@ const SETTLE: { [Kind in RecordKind]: Settle<Kind> } = {
 };
 
 /** The record that a save produces, with the fields that its author may not set. Throws a Refusal. */
-export function settleRecord<Kind extends RecordKind>(
+export function recordAfterSave<Kind extends RecordKind>(
   kind: Kind,
   write: { id: string; edits: string[]; fields: RecordFields<Kind> },
   stored: RecordOf<Kind> | undefined,
@@ -106,6 +106,6 @@ export function settleRecord<Kind extends RecordKind>(
   const madeAt =
     'createdAt' in fields && fields.createdAt ? new Date(fields.createdAt) : context.now;
   const createdAt = stored?.createdAt ?? madeAt.toISOString();
-  const settle: Settle<Kind> = SETTLE[kind];
-  return settle({ ...fields, id, edits, createdAt, updatedAt }, stored, context);
+  const rule: Rule<Kind> = RULES[kind];
+  return rule({ ...fields, id, edits, createdAt, updatedAt }, stored, context);
 }
