@@ -1,9 +1,10 @@
-import { healthSchema, Refusal, type Health } from '@field-guide/core';
+import { Refusal, type Health } from '@field-guide/core';
+import { healthApi } from '@field-guide/core/api/health';
 import { createStore } from 'zustand/vanilla';
 
-import { expectShape } from '~/lib/api/answers';
 import { isNoConnection, isUnexpectedAnswer, noConnection } from '~/lib/api/ApiError';
-import type { ApiRequest } from '~/lib/api/types';
+import { call } from '~/lib/api/calls';
+import type { ApiRequest, Send } from '~/lib/api/types';
 
 import type { Context } from './context';
 
@@ -56,7 +57,7 @@ export function createConnection({ api, fixedServer, storage }: Context) {
     return attempt(request, token);
   }
 
-  const healthRequest: ApiRequest = { method: 'GET', path: '/health', timeoutMs: 10_000 };
+  const askHealth = (sendOne: Send) => call(sendOne, healthApi.check, { timeoutMs: 10_000 });
 
   return {
     server,
@@ -71,18 +72,18 @@ export function createConnection({ api, fixedServer, storage }: Context) {
     },
 
     async checkHealth() {
-      server.setState({ health: expectShape(healthSchema, await attempt(healthRequest)) });
+      server.setState({ health: await askHealth(attempt) });
     },
 
     async connect(address: string) {
       const url = serverUrlOf(address);
-      const health = await api({ server: url }, healthRequest)
-        .then((answer) => expectShape(healthSchema, answer))
-        .catch((cause: unknown) => {
+      const health = await askHealth((request) => api({ server: url }, request)).catch(
+        (cause: unknown) => {
           if (isUnexpectedAnswer(cause)) throw cause;
           const message = `No field guide answered at ${url}. Check the address and your connection.`;
           throw Object.assign(new Refusal(404, 'no_server', message), { cause });
-        });
+        },
+      );
       await storage.write(SERVER_KEY, { url });
       server.setState({ url, health });
       link.setState({ hasNetwork: true, serverAnswers: true });

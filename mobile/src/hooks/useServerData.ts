@@ -1,31 +1,41 @@
-import type { Page } from '@field-guide/core';
+import type { Route } from '@field-guide/core/api/route';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
+import type { PagedRoute } from '~/db/accounts/onlineApi';
 import { useDevice } from '~/hooks/device';
+import type { InputArgument, InputOf } from '~/lib/api/calls';
 
-type Filters = Record<string, string | boolean | undefined>;
-
-// A covered screen stops listening, and fetches again when it is uncovered.
-
-export function useFetch<Data>(path: string, filters?: Filters) {
-  const { api } = useDevice();
-  return useQuery({
-    queryKey: [path, filters],
-    queryFn: () => api.get<Data>(path, filters),
-    subscribed: useIsFocused(),
-  });
+/** A covered screen stops listening, and fetches again when it is uncovered. */
+export function useServerQuery<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
+  return useQuery({ queryKey, queryFn, subscribed: useIsFocused() });
 }
 
-export function usePages<Item>(
-  path: string,
-  filters?: Filters,
-  order?: (a: Item, b: Item) => number,
+export function useFetch<Declared extends Route>(
+  route: Declared,
+  ...input: InputArgument<Declared>
 ) {
   const { api } = useDevice();
+  return useServerQuery([route.path, input], () => api.call(route, ...input));
+}
+
+export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function usePages<Declared extends Route, Item>(
+  route: Declared & PagedRoute<Item>,
+  input: NoInfer<InputOf<Declared>> & { query?: object },
+  order?: (a: Item, b: Item) => number,
+): Pages<Item> {
+  const { api } = useDevice();
   return useInfiniteQuery({
-    queryKey: [path, filters, 'pages'],
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...filters, after: pageParam }),
+    queryKey: [route.path, input, 'pages'],
+    queryFn: ({ pageParam }) =>
+      api.page<Item>(route, { ...input, query: { ...input.query, after: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next ?? undefined,
     select: ({ pages }) => {

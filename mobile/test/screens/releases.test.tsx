@@ -48,3 +48,15 @@ test('a form left before it gained a field opens with the text and the default',
     ]),
   );
 });
+
+test('a list from the server shows the items that it can read, and asks to be updated', async () => {
+  const world = createWorld();
+  await world.phoneOf(world.reviewer);
+  const reviewer = [...world.store.users.values()].find(({ role }) => role === 'reviewer')!;
+  const id = '5d0c1c0e-7c1b-4c57-9d0a-3f1f4a2b6c11';
+  world.store.users.set(id, { ...reviewer, id, email: 'ranger@example.org', role: 'ranger' });
+  await openApp('/staff/people');
+  await see(new RegExp(reviewer.email));
+  await see(/^Update the app to see everything/);
+  expect(screen.queryByText(/ranger@example.org/)).toBeNull();
+});

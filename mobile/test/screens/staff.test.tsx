@@ -1,3 +1,4 @@
+import { exportsApi } from '@field-guide/core/api/exports';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
@@ -143,11 +144,10 @@ test('activities and layers are edited, reviewers appointed, and files imported 
     await see('records.csv is over the limit of 4000 MB.');
   });
   await visit(/Export sightings/, async () => {
-    const download = jest.spyOn(device.api, 'download').mockResolvedValue(Buffer.from('rows'));
+    const download = jest.spyOn(device.api, 'call').mockResolvedValueOnce(Buffer.from('rows'));
     await press('Export');
-    expect(download).toHaveBeenCalledWith('/exports/sightings', {
-      format: 'csv',
-      precision: 'generalised',
+    expect(download).toHaveBeenCalledWith(exportsApi.sightings, {
+      query: { format: 'csv', precision: 'generalised' },
     });
     expect(await new File(jest.mocked(shareAsync).mock.lastCall![0]).text()).toBe('rows');
   });

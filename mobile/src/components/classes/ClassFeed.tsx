@@ -1,4 +1,5 @@
 import type { CreditedSighting } from '@field-guide/core';
+import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import { useSpeciesName } from '~/hooks/useSpeciesName';
 export function ClassFeed({ classId }: { classId: string }) {
   const { t } = useTranslation();
   const nameOf = useSpeciesName();
-  const sightings = usePages<CreditedSighting>('/sightings', { classId });
+  const sightings = usePages(sightingsApi.list, { query: { classId } });
   const [open, setOpen] = useState<CreditedSighting | null>(null);
   return (
     <>

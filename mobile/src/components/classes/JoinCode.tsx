@@ -1,4 +1,5 @@
 import type { SchoolClass } from '@field-guide/core';
+import { classesApi } from '@field-guide/core/api/classes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +20,7 @@ export function JoinCode({ schoolClass }: { schoolClass: SchoolClass }) {
         message: t('classes.code.renewMessage'),
         confirmLabel: t('classes.code.renew'),
       },
-      () => api.post(`/classes/${schoolClass.id}/join-code`).then(sync.now),
+      () => api.call(classesApi.renewJoinCode, { params: { id: schoolClass.id } }).then(sync.now),
     );
 
   return (

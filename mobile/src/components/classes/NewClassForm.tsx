@@ -1,4 +1,5 @@
 import { classFields } from '@field-guide/core';
+import { recordApi } from '@field-guide/core/api/resources';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,8 @@ export function NewClassForm({ onMade }: { onMade?: () => void }) {
   const chain = useEditChain([]);
 
   async function make(name: string) {
-    await device.api.put(`/classes/${id}`, { name, edits: chain.extend() });
+    const body = { name, edits: chain.extend() };
+    await device.api.call(recordApi('classes').save, { params: { id }, body });
     await device.screenState.set(CHOSEN_CLASS, id);
     await device.sync.now();
     onMade?.();

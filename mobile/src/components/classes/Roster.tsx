@@ -1,4 +1,5 @@
 import type { Pupil } from '@field-guide/core';
+import { classesApi } from '@field-guide/core/api/classes';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '~/components/ui/EmptyState';
@@ -15,8 +16,7 @@ export function Roster({ classId }: { classId: string }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  const path = `/classes/${classId}/roster`;
-  const pupils = usePages(path, undefined, byName);
+  const pupils = usePages(classesApi.roster, { params: { id: classId } }, byName);
 
   const remove = (id: string, name: string) =>
     askThen(
@@ -26,7 +26,8 @@ export function Roster({ classId }: { classId: string }) {
         confirmLabel: t('classes.roster.remove'),
         destructive: true,
       },
-      () => api.delete(`${path}/${id}`).then(refresh),
+      () =>
+        api.call(classesApi.removeStudent, { params: { id: classId, userId: id } }).then(refresh),
     );
 
   return (

@@ -1,4 +1,5 @@
-import type { Page, SpeciesCount, Trip } from '@field-guide/core';
+import type { SpeciesCount, Trip } from '@field-guide/core';
+import { recordApi } from '@field-guide/core/api/resources';
 import { totalCounts } from '@field-guide/core/rules/trips';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +14,14 @@ import { useSpeciesName } from '~/hooks/useSpeciesName';
 /** Counts join a trip by class and date, so a device need never have heard of the trip. */
 function useTripCounts({ classId, date: tripDate }: Trip) {
   const { api } = useDevice();
+  const { list } = recordApi('counts');
   return useQuery({
-    queryKey: ['/counts', classId, tripDate],
+    queryKey: [list.path, classId, tripDate],
     async queryFn() {
       const counts: SpeciesCount[] = [];
       let after: string | undefined;
       do {
-        const page = await api.get<Page<SpeciesCount>>('/counts', { classId, tripDate, after });
+        const page = await api.call(list, { query: { classId, tripDate, after } });
         counts.push(...page.items);
         after = page.next ?? undefined;
       } while (after);

@@ -1,3 +1,5 @@
+import { exportsApi } from '@field-guide/core/api/exports';
+import { importsApi } from '@field-guide/core/api/imports';
 import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +26,7 @@ export function GuideImport() {
   const [publish, setPublish] = useState(false);
   const [progress, setProgress] = useState('');
   const [planned, setPlanned] = useState<{
-    path: string;
+    uploadId: string;
     publish: boolean;
     plan: GuidePlan;
   } | null>(null);
@@ -32,24 +34,24 @@ export function GuideImport() {
   const { choose, busy, problem } = useFileChoice(
     { multiple: true, limitBytes: IMPORT_LIMITS.guideBytes },
     async (files) => {
-      const path = await sendFiles(device, files, (index) =>
+      const uploadId = await sendFiles(device, files, (index) =>
         setProgress(t('imports.sending', { number: index + 1, total: files.length })),
       );
       setProgress(t('imports.guide.checking'));
-      setPlanned({
-        path,
-        publish,
-        plan: await device.api.run<GuidePlan>(`${path}/plan`, { publish }),
+      const plan = await device.api.call(importsApi.planGuide, {
+        params: { id: uploadId },
+        body: { publish },
       });
+      setPlanned({ uploadId, publish, plan });
     },
   );
 
-  async function apply({ path, plan, ...options }: NonNullable<typeof planned>) {
-    const outcome = await device.api.run<GuidePlan>(`${path}/apply`, {
-      ...options,
-      fingerprint: plan.fingerprint,
+  async function apply({ uploadId, plan, ...options }: NonNullable<typeof planned>) {
+    const outcome = await device.api.call(importsApi.applyGuide, {
+      params: { id: uploadId },
+      body: { ...options, fingerprint: plan.fingerprint },
     });
-    if (outcome.faultCount > 0) return setPlanned({ path, ...options, plan: outcome });
+    if (outcome.faultCount > 0) return setPlanned({ uploadId, ...options, plan: outcome });
     setPlanned(null);
     toast(t('imports.guide.applied'));
     await refresh();
@@ -88,7 +90,7 @@ export function GuideExport() {
   const { t } = useTranslation();
   const { api } = useDevice();
   const save = async () =>
-    saveFile('guide.zip', 'application/zip', await api.download('/exports/guide'));
+    saveFile('guide.zip', 'application/zip', await api.call(exportsApi.guide));
   return (
     <Section title={t('imports.export.title')}>
       <Text size="sm" color="body">

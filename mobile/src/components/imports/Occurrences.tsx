@@ -1,4 +1,5 @@
 import { spellDateTime } from '@field-guide/core';
+import { importsApi } from '@field-guide/core/api/imports';
 import { IMPORT_LIMITS, type OccurrenceImport } from '@field-guide/core/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,6 @@ import { useFileChoice } from '~/hooks/staff/useFileChoice';
 import { usePages, useRefresh } from '~/hooks/useServerData';
 import { askThen } from '~/stores/questions';
 import { toast } from '~/stores/toasts';
-
-const PATH = '/imports/occurrences';
 
 function Counts({
   title,
@@ -52,7 +51,7 @@ function ReportSheet({
   const { api } = useDevice();
   const refresh = useRefresh();
   const { rows, used, withCoordinates, inServiceBox } = report;
-  const undo = () =>
+  const undo = (importId: string) =>
     askThen(
       {
         title: t('imports.occurrences.undoTitle'),
@@ -61,7 +60,7 @@ function ReportSheet({
         destructive: true,
       },
       async () => {
-        await api.delete(`${PATH}/${id}`);
+        await api.call(importsApi.undoOccurrences, { params: { id: importId } });
         onClose();
         toast(t('imports.occurrences.undone'));
         await refresh();
@@ -81,7 +80,9 @@ function ReportSheet({
       title={fileName}
       onClose={onClose}
       footer={
-        id && <Button variant="danger" label={t('imports.occurrences.undo')} onPress={undo} />
+        id && (
+          <Button variant="danger" label={t('imports.occurrences.undo')} onPress={() => undo(id)} />
+        )
       }
     >
       <Section title={t('imports.occurrences.used', { used, rows })}>
@@ -109,7 +110,7 @@ export function Occurrences() {
   const { choose, busy, problem } = useFileChoice(
     { limitBytes: IMPORT_LIMITS.occurrenceBytes },
     async ([file]) => {
-      setOpen(await api.upload<OccurrenceImport>(PATH, file));
+      setOpen(await api.call(importsApi.addOccurrences, { file }));
       await refresh();
     },
   );
@@ -128,7 +129,7 @@ export function Occurrences() {
         />
         {problem && <Notice tone="bad" message={problem} />}
       </Section>
-      <PagedRows query={usePages<OccurrenceImport>(PATH)} empty={null}>
+      <PagedRows query={usePages(importsApi.listOccurrences, {})} empty={null}>
         {(imported) => (
           <Row
             key={imported.id}

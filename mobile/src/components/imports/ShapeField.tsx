@@ -1,5 +1,6 @@
 import type { Geometry } from '@field-guide/core';
-import { IMPORT_LIMITS, type ShapeFile, type ShapePurpose } from '@field-guide/core/imports';
+import { importsApi } from '@field-guide/core/api/imports';
+import { IMPORT_LIMITS, type ShapePurpose } from '@field-guide/core/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,8 +30,12 @@ export function ShapeField({ label, purpose, value, error, onChange }: Props) {
     { limitBytes: IMPORT_LIMITS.shapeBytes },
     async (files) => {
       const [{ name }] = files;
-      const path = await sendFiles(device, files);
-      setFile({ name, path, ...(await device.api.get<ShapeFile>(`${path}/layers`, { purpose })) });
+      const uploadId = await sendFiles(device, files);
+      const { layers } = await device.api.call(importsApi.listLayers, {
+        params: { id: uploadId },
+        query: { purpose },
+      });
+      setFile({ name, uploadId, layers });
     },
   );
 

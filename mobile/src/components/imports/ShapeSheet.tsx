@@ -1,4 +1,5 @@
 import { boundsOf, countVertices, type Geometry } from '@field-guide/core';
+import { importsApi } from '@field-guide/core/api/imports';
 import type { ImportedShape, ShapeFile, ShapePurpose } from '@field-guide/core/imports';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,7 +21,7 @@ const FEATURES_LISTED = 60;
 
 export interface SentShapeFile extends ShapeFile {
   name: string;
-  path: string;
+  uploadId: string;
 }
 
 export function ShapePreview({
@@ -119,8 +120,13 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
   const names = file.layers[choice.layer]!.features;
   const isChosen = choice.features.length > 0;
   const shape = useQuery({
-    queryKey: [file.path, choice],
-    queryFn: () => api.post<ImportedShape>(`${file.path}/shape?purpose=${purpose}`, choice),
+    queryKey: [file.uploadId, choice],
+    queryFn: () =>
+      api.call(importsApi.chooseShape, {
+        params: { id: file.uploadId },
+        query: { purpose },
+        body: choice,
+      }),
     enabled: isChosen,
     staleTime: 'static',
   });

@@ -6,6 +6,7 @@ import {
   type GuideSpecies,
   type ReviewRequest,
 } from '@field-guide/core';
+import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -53,7 +54,7 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
   async function decide(review: ReviewRequest) {
     const lastEdit = sighting.edits[sighting.edits.length - 1];
     await api
-      .post<CreditedSighting>(`/sightings/${sighting.id}/review`, { ...review, lastEdit })
+      .call(sightingsApi.review, { params: { id: sighting.id }, body: { ...review, lastEdit } })
       .then(
         (answer) => {
           toast(t(`review.done.${review.decision}`, { name }));

@@ -1,4 +1,5 @@
 import type { CreditedSighting, SightingFilters } from '@field-guide/core';
+import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useEffect, useState } from 'react';
 
 import { usePages } from '~/hooks/useServerData';
@@ -7,7 +8,7 @@ const FETCH_AHEAD = 10;
 
 /** The listed sightings and which one is open. A decision opens the next without a wait. */
 export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
-  const query = usePages<CreditedSighting>('/sightings', filters);
+  const query = usePages(sightingsApi.list, { query: filters });
   const [openId, setOpenId] = useState<string | null>(null);
   // What the server answered since the list was fetched.
   const [answers, setAnswers] = useState<Record<string, CreditedSighting>>({});

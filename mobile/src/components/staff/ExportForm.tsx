@@ -1,3 +1,4 @@
+import { exportsApi } from '@field-guide/core/api/exports';
 import {
   EXPORT_FORMATS,
   EXPORT_PRECISIONS,
@@ -34,7 +35,7 @@ export function ExportForm() {
     saveFile(
       exportFileName(request),
       EXPORT_TYPES[format],
-      await api.download('/exports/sightings', request),
+      await api.call(exportsApi.sightings, { query: request }),
     );
 
   const footer = (

@@ -1,3 +1,4 @@
+import { importsApi } from '@field-guide/core/api/imports';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ export function FirstDay({ guide }: { guide: Guide }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  const loadStarter = () => api.run('/imports/starter').then(refresh);
+  const loadStarter = () => api.call(importsApi.loadStarter).then(refresh);
   const published = (item: { published: boolean }) => item.published;
   const steps = [
     { name: 'species', done: guide.species.length > 0, to: '/staff/species/new' },

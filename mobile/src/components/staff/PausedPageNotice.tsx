@@ -1,3 +1,4 @@
+import { studentPageApi } from '@field-guide/core/api/studentPage';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/ui/Notice';
@@ -10,8 +11,9 @@ export function PausedPageNotice() {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  if (!useFetch<{ paused: boolean }>('/student-page').data?.paused) return null;
-  const reopen = () => api.put('/student-page', { paused: false }).then(refresh, toastError);
+  if (!useFetch(studentPageApi.readPause).data?.paused) return null;
+  const reopen = () =>
+    api.call(studentPageApi.setPause, { body: { paused: false } }).then(refresh, toastError);
   return (
     <Notice
       tone="warn"

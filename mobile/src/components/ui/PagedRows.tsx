@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { usePages } from '~/hooks/useServerData';
+import type { Pages } from '~/hooks/useServerData';
 import { messageOf } from '~/lib/messageOf';
 
 import { Button } from './Button';
@@ -9,7 +9,7 @@ import { Fetched } from './Fetched';
 import { Notice } from './Notice';
 
 interface Props<Item> {
-  query: ReturnType<typeof usePages<Item>>;
+  query: Pages<Item>;
   empty: ReactNode;
   children: (item: Item) => ReactNode;
 }

@@ -1,29 +1,42 @@
-import type { ApiRequest, PickedFile, Query } from '~/lib/api/types';
+import { pageOf, readKnown, type Page } from '@field-guide/core';
+import type { Route } from '@field-guide/core/api/route';
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { expectShape } from '~/lib/api/answers';
+import { call, requestOf, type InputArgument } from '~/lib/api/calls';
+import type { Send } from '~/lib/api/types';
 
 import type { AccountList } from './accountList';
 
-const TRANSFER_TIMEOUT_MS = 30 * 60_000;
+export type PagedRoute<Item> = Route & { answer: ReturnType<typeof pageOf<z.ZodType<Item>>> };
+
+const anyPageSchema = pageOf(z.unknown());
 
 /** Calls as the signed-in user, for the tools that need a connection. */
 export function createOnlineApi(accountList: AccountList) {
-  async function send<Answer>(request: ApiRequest) {
-    return (await accountList.senderFor(accountList.requireActive())(request)) as Answer;
-  }
-  const transfer = { timeoutMs: TRANSFER_TIMEOUT_MS };
+  const send: Send = async (request) => accountList.senderFor(accountList.requireActive())(request);
+  const store = createStore(() => ({ hasSkippedItems: false }));
 
   return {
-    get: <Answer>(path: string, query?: Query) => send<Answer>({ method: 'GET', path, query }),
-    post: <Answer>(path: string, body?: unknown) => send<Answer>({ method: 'POST', path, body }),
-    put: <Answer>(path: string, body: unknown) => send<Answer>({ method: 'PUT', path, body }),
-    patch: <Answer>(path: string, body: unknown) => send<Answer>({ method: 'PATCH', path, body }),
-    delete: <Answer>(path: string, query?: Query) =>
-      send<Answer>({ method: 'DELETE', path, query }),
-    /** A POST that the server may work on for minutes, such as an import. */
-    run: <Answer>(path: string, body?: unknown) =>
-      send<Answer>({ method: 'POST', path, body, ...transfer }),
-    upload: <Answer>(path: string, upload: PickedFile, query?: Query) =>
-      send<Answer>({ method: 'POST', path, query, upload, ...transfer }),
-    download: (path: string, query?: Query) =>
-      send<Uint8Array>({ method: 'GET', path, query, wantsBytes: true, ...transfer }),
+    store,
+
+    call: <Declared extends Route>(route: Declared, ...input: InputArgument<Declared>) =>
+      call(send, route, ...input),
+
+    /** For a caller that reads the answer itself, part by part. */
+    callUnchecked: <Declared extends Route>(route: Declared, ...input: InputArgument<Declared>) =>
+      send(requestOf(route, ...input)),
+
+    /** One page of a list, without the items that only a newer app can read. */
+    async page<Item>(route: PagedRoute<Item>, input: object): Promise<Page<Item>> {
+      const page = expectShape(anyPageSchema, await send(requestOf<Route>(route, input)));
+      const itemSchema = route.answer.shape.items.element;
+      const items = page.items
+        .map((item) => readKnown(itemSchema, item))
+        .filter((item) => item !== null);
+      if (items.length < page.items.length) store.setState({ hasSkippedItems: true });
+      return { items, next: page.next };
+    },
   };
 }

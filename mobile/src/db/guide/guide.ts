@@ -1,6 +1,8 @@
+import { devicesApi } from '@field-guide/core/api/devices';
 import { createStore } from 'zustand/vanilla';
 
 import { noConnection } from '~/lib/api/ApiError';
+import { requestOf } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
 
 import type { AccountList } from '../accounts/accountList';
@@ -68,8 +70,8 @@ export function createGuide(context: Context, { connection, accountList, prefere
     const schemas = await schemaStamp(context);
     const before = text?.version;
     const after = text?.schemas === schemas ? before : undefined;
-    const request = { method: 'GET', path: '/guide', timeoutMs: TEXT_TIMEOUT_MS } as const;
-    const answer = await send({ ...request, query: { after } });
+    const request = requestOf(devicesApi.guide, { query: { after }, timeoutMs: TEXT_TIMEOUT_MS });
+    const answer = await send(request);
     if (answer === undefined) return;
     const update = readGuideUpdate(answer, text?.settings);
 

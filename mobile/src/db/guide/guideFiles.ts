@@ -1,6 +1,7 @@
 import { Refusal, type FileRef } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
+import { fetchFile } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
 import { logAs, logError } from '~/lib/errors/errorLog';
 
@@ -33,8 +34,7 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
   }
 
   async function fetchChecked(ref: FileRef): Promise<Uint8Array> {
-    const request = { method: 'GET', path: ref.url, timeoutMs: FILE_TIMEOUT_MS } as const;
-    const bytes = (await send({ ...request, wantsBytes: true })) as Uint8Array;
+    const bytes = await fetchFile(send, ref.url, FILE_TIMEOUT_MS);
     if ((await context.sha256(bytes)) !== ref.sha256) {
       throw new Refusal(422, 'damaged', 'The file arrived damaged.');
     }

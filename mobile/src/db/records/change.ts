@@ -1,4 +1,10 @@
-import { RECORDS, withUnknownFields, type AnyRecord, type RecordKind } from '@field-guide/core';
+import {
+  RECORDS,
+  withUnknownFields,
+  type AnyRecord,
+  type RecordInput,
+  type RecordKind,
+} from '@field-guide/core';
 
 export interface Problem {
   code: string;
@@ -40,11 +46,11 @@ export function isOverruled({ failed, problem }: Change): boolean {
 }
 
 /** The part of a record that its author writes, which may include any field unknown here. */
-export function fieldsOf(kind: RecordKind, record: AnyRecord): Record<string, unknown> {
+export function fieldsOf(kind: RecordKind, record: AnyRecord): RecordInput<RecordKind> {
   const all: Record<string, unknown> = record;
   const names = Object.keys(RECORDS[kind].fields.shape);
   const fields = Object.fromEntries(names.map((name) => [name, all[name]]));
   // A review is not the author's to send, even to a server that has lost it.
   if (fields.state === 'approved' || fields.state === 'rejected') fields.state = 'submitted';
-  return withUnknownFields(RECORDS[kind].record, fields, record);
+  return withUnknownFields(RECORDS[kind].record, fields, record) as RecordInput<RecordKind>;
 }

@@ -1,6 +1,7 @@
 import { photosOf } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
+import { fetchFile } from '~/lib/api/calls';
 import { logAs } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
@@ -38,7 +39,7 @@ export function createPhotos(
     const url = isLocalPhoto(name) ? confirmed.photoUrls[name] : name;
     if (!url) return null;
     const send = accountList.senderFor(account);
-    const bytes = (await send({ method: 'GET', path: url, wantsBytes: true })) as Uint8Array;
+    const bytes = await fetchFile(send, url);
     const isOwn = Object.values(confirmed.items).some(({ record }) =>
       photosOf(record).includes(url),
     );

@@ -8,9 +8,11 @@ import {
   type AnyRecord,
   type User,
 } from '@field-guide/core';
+import { devicesApi } from '@field-guide/core/api/devices';
 import * as z from 'zod';
 
 import { expectShape } from '~/lib/api/answers';
+import { requestOf } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
@@ -34,7 +36,7 @@ const envelopeSchema = syncPageSchema.extend({
 async function fetchNews(send: Send, cursor: string | null) {
   const items: StoredItem[] = [];
   for (let after = cursor ?? undefined; ;) {
-    const answer = await send({ method: 'GET', path: '/sync', query: { after } });
+    const answer = await send(requestOf(devicesApi.sync, { query: { after } }));
     const page = expectShape(envelopeSchema, answer);
     items.push(...page.items.map(readItem));
     if (page.next === null) return { ...page, items };

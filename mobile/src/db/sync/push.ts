@@ -1,8 +1,10 @@
 import { photosOf, Refusal, renamePhotos } from '@field-guide/core';
+import { recordApi } from '@field-guide/core/api/resources';
 import { forEachInParallel } from '@field-guide/core/tasks';
 
 import { expectShape } from '~/lib/api/answers';
 import { isNoConnection, isRefused, isUnauthorized } from '~/lib/api/ApiError';
+import { requestOf } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
 import { logError } from '~/lib/errors/errorLog';
 
@@ -34,7 +36,8 @@ async function pushChange(pushing: Pushing, change: Change) {
   const { context, accountData, send, receipts } = pushing;
   const { kind, id, edits, record } = change;
   const key = recordKey(kind, id);
-  const path = `/${kind}/${id}`;
+  const { save, remove } = recordApi(kind);
+  const params = { id };
 
   /** Stored before the request leaves: from here on, a save has to add an edit of its own. */
   const markSent = () =>
@@ -53,8 +56,8 @@ async function pushChange(pushing: Pushing, change: Change) {
     const fields = record && renamePhotos(fieldsOf(kind, record), (name) => urls.get(name) ?? null);
     const answer = await send(
       change.deleting
-        ? { method: 'DELETE', path, query: { edits: edits.join(',') } }
-        : { method: 'PUT', path, body: { ...fields, edits } },
+        ? requestOf(remove, { params, query: { edits: edits.join(',') } })
+        : requestOf(save, { params, body: { ...fields!, edits } }),
     );
     receipts.noteAnswer(change, expectShape(sentRecordSchema, answer));
   }

@@ -1,4 +1,7 @@
+import { accountApi } from '@field-guide/core/api/account';
+
 import { isNoConnection, isUnauthorized, isUnexpectedAnswer } from '~/lib/api/ApiError';
+import { requestOf } from '~/lib/api/calls';
 import { logError } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
@@ -20,7 +23,7 @@ export interface SyncParts {
 async function revokeTokens({ connection, accountList }: SyncParts) {
   for (const { server, token } of accountList.store.getState().toRevoke) {
     if (server !== connection.server.getState().url) continue;
-    await connection.send({ method: 'POST', path: '/auth/sign-out' }, token).catch((error) => {
+    await connection.send(requestOf(accountApi.signOut), token).catch((error) => {
       if (!isUnauthorized(error)) throw error;
     });
     await accountList.update((state) => ({

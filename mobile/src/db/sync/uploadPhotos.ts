@@ -1,7 +1,7 @@
-import { uploadSchema } from '@field-guide/core';
+import { mediaApi } from '@field-guide/core/api/media';
 
-import { expectShape } from '~/lib/api/answers';
 import { isRefused } from '~/lib/api/ApiError';
+import { call, fetchFile } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
@@ -30,7 +30,7 @@ export async function uploadPhotos(
 ): Promise<Map<string, string>> {
   async function serverHas(url: string): Promise<boolean> {
     try {
-      await send({ method: 'GET', path: url, wantsBytes: true, timeoutMs: PHOTO_TIMEOUT_MS });
+      await fetchFile(send, url, PHOTO_TIMEOUT_MS);
       return true;
     } catch (error) {
       if (isRefused(error)) return false;
@@ -48,8 +48,10 @@ export async function uploadPhotos(
       isLocalPhoto(nameHere) && (await files.asUpload(photoFile(accountData, nameHere)));
     if (!upload) return known && (await serverHas(known)) ? known : undefined;
 
-    const request = { method: 'POST', path: '/media', timeoutMs: PHOTO_TIMEOUT_MS } as const;
-    const { url } = expectShape(uploadSchema, await send({ ...request, upload }));
+    const { url } = await call(send, mediaApi.upload, {
+      file: upload,
+      timeoutMs: PHOTO_TIMEOUT_MS,
+    });
     receipts.notePhoto(nameHere, url);
     return url;
   }

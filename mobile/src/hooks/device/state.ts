@@ -72,7 +72,8 @@ export function useGuide<Slice>(selector: (guide: Guide) => Slice): Slice {
 export function useNeedsNewerApp(): boolean {
   const forGuide = useGuide(({ needsNewerApp }) => needsNewerApp);
   const forRecords = useSession(({ needsNewerApp }) => needsNewerApp);
-  return forGuide || forRecords;
+  const forLists = useStore(useDevice().api.store, ({ hasSkippedItems }) => hasSkippedItems);
+  return forGuide || forRecords || forLists;
 }
 
 export function useGuideDownload() {

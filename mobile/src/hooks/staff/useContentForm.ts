@@ -7,6 +7,7 @@ import {
   type ContentKind,
   type ContentOf,
 } from '@field-guide/core';
+import { contentApi } from '@field-guide/core/api/resources';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, type DefaultValues, type Resolver } from 'react-hook-form';
@@ -72,7 +73,8 @@ export function useContentForm<Kind extends ContentKind>(
     defaultValues: opened as DefaultValues<Input>,
   });
   const { isDirty } = useFormState({ control: form.control });
-  const path = `/${kind}/${id}`;
+  const routes = contentApi<ContentKind>(kind);
+  const params = { id };
 
   function adopt(record: ContentOf<Kind>) {
     chain.rebase(record.edits);
@@ -94,7 +96,7 @@ export function useContentForm<Kind extends ContentKind>(
     setClashes(null);
     const whole = withUnknownFields(CONTENT[kind].record, fields, opened);
     const saved = await api
-      .put<ContentOf<Kind>>(path, { ...whole, edits: chain.extend() })
+      .callUnchecked(routes.save, { params, body: { ...whole, edits: chain.extend() } })
       .catch(mergeConflict);
     if (!saved) return;
     adopt(readToEdit(kind, saved));
@@ -122,7 +124,7 @@ export function useContentForm<Kind extends ContentKind>(
         destructive: true,
       },
       async () => {
-        await api.delete(path, { edits: chain.extend().join(',') });
+        await api.call(routes.remove, { params, query: { edits: chain.extend().join(',') } });
         onRemoved();
         await refresh();
       },

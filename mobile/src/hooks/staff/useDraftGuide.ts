@@ -1,13 +1,17 @@
-import type { GuideUpdate } from '@field-guide/core';
+import { devicesApi } from '@field-guide/core/api/devices';
 import { useMemo } from 'react';
 
 import { applyUpdate, indexGuide } from '~/db/guide/contents';
 import { readGuideUpdate } from '~/db/guide/updates';
-import { useFetch } from '~/hooks/useServerData';
+import { useDevice } from '~/hooks/device';
+import { useServerQuery } from '~/hooks/useServerData';
 
 /** The whole guide, unpublished parts included. It is never stored on the device. */
 export function useDraftGuide() {
-  const { data, error, refetch } = useFetch<GuideUpdate>('/guide', { drafts: true });
-  const guide = useMemo(() => data && indexGuide(applyUpdate(null, readGuideUpdate(data))), [data]);
+  const { api } = useDevice();
+  const { data, error, refetch } = useServerQuery([devicesApi.guide.path], async () =>
+    readGuideUpdate(await api.callUnchecked(devicesApi.guide, { query: { drafts: 'true' } })),
+  );
+  const guide = useMemo(() => data && indexGuide(applyUpdate(null, data)), [data]);
   return { data: guide, error, refetch };
 }

@@ -1,4 +1,5 @@
-import type { GuideMedia, MediaAsset, MediaKind } from '@field-guide/core';
+import type { GuideMedia, MediaKind } from '@field-guide/core';
+import { contentApi } from '@field-guide/core/api/resources';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,9 +34,10 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
     siblings.splice(from - 1, 0, ...siblings.splice(from, 1));
     for (const [position, { id, position: before }] of siblings.entries()) {
       if (position === before) continue;
-      const stored = await api.get<MediaAsset>(`/media-assets/${id}`);
+      const { read, save } = contentApi('media-assets');
+      const stored = await api.call(read, { params: { id } });
       const edits = [...stored.edits, newId()];
-      await api.put(`/media-assets/${id}`, { ...stored, position, edits });
+      await api.call(save, { params: { id }, body: { ...stored, position, edits } });
     }
   }
 

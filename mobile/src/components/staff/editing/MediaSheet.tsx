@@ -1,10 +1,5 @@
-import {
-  isImageKind,
-  LIMITS,
-  type MediaAsset,
-  type MediaKind,
-  type Upload,
-} from '@field-guide/core';
+import { isImageKind, LIMITS, type MediaAsset, type MediaKind } from '@field-guide/core';
+import { mediaApi } from '@field-guide/core/api/media';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +31,7 @@ function FileField({ isImage, url, error, onChange }: FileFieldProps) {
   const { choose, busy, problem } = useFileChoice(
     { type: isImage ? 'image/*' : 'audio/*', limitBytes: LIMITS.uploadBytes },
     async ([file]) => {
-      onChange((await api.upload<Upload>('/media', file)).url);
+      onChange((await api.call(mediaApi.upload, { file })).url);
       setName(file.name);
     },
   );

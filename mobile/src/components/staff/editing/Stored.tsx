@@ -1,4 +1,5 @@
 import type { ContentKind, ContentOf } from '@field-guide/core';
+import { contentApi } from '@field-guide/core/api/resources';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, type ReactNode } from 'react';
@@ -25,7 +26,8 @@ export function Stored<Kind extends ContentKind>({ kind, id, frame, children }: 
   const { api } = useDevice();
   const query = useQuery({
     queryKey: [kind, id, useId()],
-    queryFn: async () => readToEdit(kind, await api.get(`/${kind}/${encodeURIComponent(id)}`)),
+    queryFn: async () =>
+      readToEdit(kind, await api.callUnchecked(contentApi(kind).read, { params: { id } })),
     enabled: id !== NEW,
     staleTime: 'static',
   });

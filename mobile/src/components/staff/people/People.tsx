@@ -1,4 +1,5 @@
 import { emailSchema, type User } from '@field-guide/core';
+import { peopleApi } from '@field-guide/core/api/people';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,7 @@ export function People() {
   const [text, setText] = useState('');
   const [open, setOpen] = useState<User | null>(null);
   const [appointing, setAppointing] = useState(false);
-  const people = usePages<User>('/users', { q: text.trim() || undefined });
+  const people = usePages(peopleApi.list, { query: { q: text.trim() || undefined } });
 
   return (
     <Screen
@@ -56,7 +57,9 @@ export function People() {
           hint={t('staff.people.appointHint')}
           schema={emailSchema}
           submitLabel={t('staff.people.reviewer.label')}
-          onSubmit={(email) => api.post('/users', { email }).then(refresh)}
+          onSubmit={(email) =>
+            api.call(peopleApi.appointReviewer, { body: { email } }).then(refresh)
+          }
           onClose={() => setAppointing(false)}
           {...EMAIL_INPUT}
         />

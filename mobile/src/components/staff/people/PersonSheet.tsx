@@ -1,4 +1,5 @@
 import { ROLES, type Role, type User } from '@field-guide/core';
+import { peopleApi } from '@field-guide/core/api/people';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  const path = `/users/${person.id}`;
+  const params = { id: person.id };
 
   function act(action: Role | 'signOut' | 'delete', request: () => Promise<unknown>) {
     const question = {
@@ -38,16 +39,19 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
           label={t('staff.people.role')}
           options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
           value={person.role}
-          onChange={(role) => role !== person.role && act(role, () => api.patch(path, { role }))}
+          onChange={(role) =>
+            role !== person.role &&
+            act(role, () => api.call(peopleApi.changeRole, { params, body: { role } }))
+          }
         />
         <Button
           label={t('staff.people.signOut.label')}
-          onPress={() => act('signOut', () => api.post(`${path}/sign-out`))}
+          onPress={() => act('signOut', () => api.call(peopleApi.signOut, { params }))}
         />
         <Button
           variant="danger"
           label={t('staff.people.delete.label')}
-          onPress={() => act('delete', () => api.delete(path))}
+          onPress={() => act('delete', () => api.call(peopleApi.remove, { params }))}
         />
       </View>
     </Sheet>

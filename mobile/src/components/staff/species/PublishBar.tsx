@@ -1,3 +1,4 @@
+import { publishingApi } from '@field-guide/core/api/publishing';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ export function PublishBar({ ids, onDone }: { ids: string[]; onDone: () => void 
     const label = t(`staff.desk.${verb}`, { count });
     const message = published ? t('staff.openToAll') : t('staff.desk.unpublishMessage');
     return askThen({ title: label, message, confirmLabel: label }, async () => {
-      await api.post('/species/publish', { ids, published });
+      await api.call(publishingApi.publishSpecies, { body: { ids, published } });
       await refresh();
       toast(t('common.saved'));
       onDone();
