@@ -99,7 +99,11 @@ export default defineConfig([
     // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
-  forbid(['core/src/**'], ['node:*', 'react', 'react-*', 'expo*'], 'core has no React or I/O.'),
+  forbid(
+    ['core/src/**'],
+    ['node:*', 'react', 'react-*', 'expo', 'expo-*'],
+    'core has no React or I/O.',
+  ),
   forbid(['backend/src/**'], NOT_THE_APP.group, NOT_THE_APP.message),
   importsOnly(['backend/src/{models,services}/**', 'backend/src/context.ts'], []),
   ...SERVICES.map((name, rank) =>

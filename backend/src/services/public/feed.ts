@@ -1,4 +1,5 @@
-import { GROUPS, type Group, type PublicLine } from '@field-guide/core';
+import { GROUPS, type Group } from '@field-guide/core';
+import { FEED_CURSOR, type Feed } from '@field-guide/core/api/studentPage';
 import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -8,23 +9,6 @@ import { findSpeciesFacts } from '../sources/content';
 import { isStudentPagePaused } from '../sources/serverState';
 
 const LINES_A_PAGE = 50;
-
-/** A date or month, and how many of its lines to pass over. It holds no id. */
-export const FEED_CURSOR = /^(\d{4}-\d\d(?:-\d\d)?)\.(\d{1,7})$/;
-
-export interface Totals {
-  sightings: number;
-  animals: number;
-  species: number;
-}
-
-export interface Feed {
-  items: PublicLine[];
-  next: string | null;
-  totals: Totals;
-  sightingsByGroup: Record<Group, number>;
-  paused: boolean;
-}
 
 /** Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. */
 function readLines(context: Context, group: Group | undefined, after: string) {

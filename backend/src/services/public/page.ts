@@ -1,6 +1,6 @@
 import { GROUPS, spellDate, spellObserver, type Group, type PublicLine } from '@field-guide/core';
+import type { Feed } from '@field-guide/core/api/studentPage';
 
-import type { Feed } from './feed';
 import { STYLE } from './style';
 
 class Markup {
