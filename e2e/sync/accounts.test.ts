@@ -79,7 +79,7 @@ test('wrong PINs slow down, and staff are never held for switching', async () =>
 test('deleting an account leaves nothing of it on the device or the server', async () => {
   const { tablet, server } = school;
   await tablet.report({ note: 'private words' }, 1);
-  await tablet.settle();
+  await tablet.syncIfDue();
   await tablet.device.accounts.deleteAccount();
   expect(
     [...tablet.files.keys(), ...tablet.values.keys()].filter((name) =>
@@ -92,14 +92,14 @@ test('deleting an account leaves nothing of it on the device or the server', asy
 test('after a restore, the device signs in again and resends what the server has lost', async () => {
   const { tablet, server, student } = school;
   const [edited, deleted] = [await tablet.report({ note: 'old' }), await tablet.report()];
-  await tablet.settle();
+  await tablet.syncIfDue();
   const file = join(server.dataDir, 'backup.zip');
   await createBackup(server.context.db.$client, server.dataDir, file);
 
   await tablet.edit(edited.id, { note: 'edited since' });
   await tablet.device.records.remove('sightings', deleted.id);
   await tablet.report({ note: 'made since' }, 1);
-  await tablet.settle();
+  await tablet.syncIfDue();
   await server.stop();
   await restoreBackup(server.context.settings, file, true);
   await server.start();

@@ -13,7 +13,7 @@ test.each([
   const { tablet } = school;
   tablet.link = async (request, send) => (request.method === 'PUT' ? answer : send());
   const { id } = await tablet.report({ note: 'Behind our barn' });
-  await tablet.settle();
+  await tablet.syncIfDue();
   expect(tablet.view(id)).toMatchObject({ sync: 'pending', problem: { code } });
 
   const log = errorLog.read().join('\n');

@@ -139,7 +139,7 @@ class History {
         (await unlessRefused(tablet.edit(record.id, { note }))) ? record.note : note,
       );
     } else if (act === 'remove' && record) {
-      await tablet.settle();
+      await tablet.syncIfDue();
       const seen = tablet.view(record.id);
       if (
         seen?.sync !== 'failed' &&
@@ -150,8 +150,8 @@ class History {
         this.deleted.add(record.id);
       }
     } else if (act === 'review') await this.review(pick);
-    else if (act === 'sync') await tablet.settle().then(() => tablet.wait(600_000));
-    else if (act === 'mend') await tablet.settle().then(() => this.mend(tablet, pick));
+    else if (act === 'sync') await tablet.syncIfDue().then(() => tablet.wait(600_000));
+    else if (act === 'mend') await tablet.syncIfDue().then(() => this.mend(tablet, pick));
     else if (act === 'switchUser') await this.tablets[0].switchTo(this.names[pick % 2]);
     else if (act === 'toggleNetwork') tablet.setOnline(pick % 2 === 0);
     else if (act === 'spoil') this.spoil(tablet, pick);
@@ -232,10 +232,10 @@ async function check(history: History) {
     expect(pending).toBe(0);
     const hasFailed = (id: string) =>
       records.sightings.some(({ record, sync }) => record.id === id && sync === 'failed');
-    const settled = (all: any[]) =>
+    const withoutFailed = (all: any[]) =>
       all.filter(({ id }) => !hasFailed(id)).sort((a, b) => a.id.localeCompare(b.id));
-    expect(settled(records.sightings.map(({ record }) => record))).toEqual(
-      settled(onServer.filter(({ userId }) => userId === user.id)),
+    expect(withoutFailed(records.sightings.map(({ record }) => record))).toEqual(
+      withoutFailed(onServer.filter(({ userId }) => userId === user.id)),
     );
   }
 }

@@ -27,7 +27,7 @@ async function reportAndLoseTheReply(photoCount = 0) {
   const { tablet } = school;
   tablet.link = loseRepliesTo('PUT');
   const { id } = await tablet.report({ note: 'first' }, photoCount);
-  await tablet.settle();
+  await tablet.syncIfDue();
   expect(tablet.view(id)!.sync).toBe('pending');
   tablet.link = pass;
   return id;
@@ -35,7 +35,7 @@ async function reportAndLoseTheReply(photoCount = 0) {
 
 async function syncedSighting() {
   const { id } = await school.tablet.report({ note: 'first' });
-  await school.tablet.settle();
+  await school.tablet.syncIfDue();
   return school.tablet.view(id)!.record;
 }
 
@@ -43,7 +43,7 @@ test('a lost reply leaves one sighting and one copy of each photo', async () => 
   const { tablet, server } = school;
   tablet.link = loseRepliesTo('POST');
   await tablet.report({}, 1);
-  await tablet.settle();
+  await tablet.syncIfDue();
   tablet.link = pass;
   await tablet.reconnect();
   await reportAndLoseTheReply(2);
@@ -80,7 +80,7 @@ test('killed after any storage or network step, the app converges', async () => 
     tablet.stepsToLive = ++steps;
     const working = tablet
       .report({ photoUrls }, 0, id)
-      .then(() => ((isSaved = true), tablet.settle()));
+      .then(() => ((isSaved = true), tablet.syncIfDue()));
     wasKilled = await Promise.race([tablet.killed.then(() => true), working.then(() => false)]);
     await tablet.start();
     await tablet.sync();
@@ -101,7 +101,7 @@ test('only the photo that failed is sent again, after 5 s, 30 s, 2 min, then eve
       ? Promise.reject(new ApiError(500, 'server_error', 'No.'))
       : send();
   const { id } = await tablet.report({ photoUrls });
-  await tablet.settle();
+  await tablet.syncIfDue();
 
   for (const [tries, seconds] of [5, 30, 120, 600, 600].entries()) {
     await tablet.wait(seconds * 1000 - 2500);
@@ -133,7 +133,7 @@ test('two taps and two syncs at once send one record, once', async () => {
   const { tablet } = school;
   const [id, fields] = [randomUUID(), sightingFields()];
   await Promise.all([1, 2].map(() => tablet.device.records.save('sightings', id, fields)));
-  await Promise.all([tablet.sync(), tablet.sync(), tablet.settle()]);
+  await Promise.all([tablet.sync(), tablet.sync(), tablet.syncIfDue()]);
   expect(tablet.sent('PUT', '/sightings')).toHaveLength(1);
   expect(await onServer()).toHaveLength(1);
 });
@@ -163,14 +163,14 @@ test('a refused item shows why and can be mended, and the rest move on', async (
   const { tablet } = school;
   const { id } = await tablet.report({ speciesId: randomUUID() });
   await tablet.report();
-  await tablet.settle();
+  await tablet.syncIfDue();
   expect(tablet.view(id)).toMatchObject({
     sync: 'failed',
     problem: { message: expect.stringContaining('no longer in the guide') },
   });
   expect(await onServer()).toHaveLength(1);
   await tablet.edit(id, { speciesId: null });
-  await tablet.settle();
+  await tablet.syncIfDue();
   expect(await onServer()).toHaveLength(2);
 });
 
@@ -230,7 +230,7 @@ test.each(['edit', 'delete'])(
 test('only the version that the reviewer saw can be approved', async () => {
   const seen = await syncedSighting();
   await school.tablet.edit(seen.id, { note: 'newer' });
-  await school.tablet.settle();
+  await school.tablet.syncIfDue();
   expect(await school.reviewer.review(seen, 'approve')).toMatchObject({
     status: 409,
     body: { current: { note: 'newer' } },
@@ -243,14 +243,14 @@ test('a late request undoes neither an edit nor a delete', async () => {
   tablet.link = (request, send) =>
     request.method === 'PUT' ? ((late = send), Promise.reject(timedOut())) : send();
   const { id } = await tablet.report({ note: 'old' });
-  await tablet.settle();
+  await tablet.syncIfDue();
   tablet.link = pass;
   await tablet.edit(id, { note: 'new' });
-  await tablet.settle();
+  await tablet.syncIfDue();
   await late();
   expect(await onServer()).toMatchObject([{ note: 'new' }]);
   await tablet.device.records.remove('sightings', id);
-  await tablet.settle();
+  await tablet.syncIfDue();
   await expect(late()).rejects.toMatchObject({ status: 410 });
   expect(await onServer()).toEqual([]);
 });
@@ -262,7 +262,7 @@ test('of two devices that edit one record, the second keeps its text and chooses
   second.setOnline(false);
   for (const note of ['one', 'two', 'three']) await second.edit(id, { note });
   await tablet.edit(id, { note: 'from the first' });
-  await tablet.settle();
+  await tablet.syncIfDue();
   await second.reconnect();
   expect(second.view(id)).toMatchObject({
     sync: 'failed',
@@ -270,7 +270,7 @@ test('of two devices that edit one record, the second keeps its text and chooses
     unsentVersion: { note: 'three' },
   });
   await second.device.records.keepMine('sightings', id);
-  await second.settle();
+  await second.syncIfDue();
   expect(await onServer()).toMatchObject([{ note: 'three' }]);
 });
 
@@ -287,7 +287,7 @@ test('a photo that the server swept after 30 days is sent again', async () => {
   const { tablet, server } = school;
   tablet.link = (request, send) => (request.method === 'PUT' ? Promise.reject(timedOut()) : send());
   await tablet.report({}, 1);
-  await tablet.settle();
+  await tablet.syncIfDue();
   server.advance(31 * 86_400_000);
   await server.restart();
   await expect.poll(server.mediaFiles).toEqual([]);

@@ -51,7 +51,7 @@ async function updateApp() {
     rewriteFile(file, (stored) => (stored.schemas = 'those of the release before'));
   }
   await school.tablet.start();
-  await school.tablet.settle();
+  await school.tablet.syncIfDue();
 }
 
 test('unknown kinds and values in the guide are skipped, removals apply, and an update fetches the rest', async () => {

@@ -133,7 +133,7 @@ export class Tablet {
   }
 
   /** Waits for the sync that is under way or due. It does not hurry a retry. */
-  settle = () => this.device.sync.whenDue();
+  syncIfDue = () => this.device.sync.whenDue();
   sync = () => this.device.sync.now();
 
   async reconnect() {
@@ -146,7 +146,7 @@ export class Tablet {
     this.clockOffset += ms;
     const due = [...this.timers].filter(({ at }) => at <= this.now());
     for (const timer of due) if (this.timers.delete(timer)) timer.task();
-    if (due.length > 0) await this.settle();
+    if (due.length > 0) await this.syncIfDue();
   }
 
   async signIn(email: string, details = {}) {
@@ -161,7 +161,7 @@ export class Tablet {
       ...details,
     });
     if (user.role === 'student') await accounts.setPin(PIN);
-    await this.settle();
+    await this.syncIfDue();
     return user;
   }
 
