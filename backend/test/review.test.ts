@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { creditedSightingSchema } from '@field-guide/core';
+import { sightingWithBylineSchema } from '@field-guide/core';
 import { describe, expect, test } from 'vitest';
 
 import { OUTSIDE_AREAS, square } from './harness';
@@ -28,7 +28,7 @@ describe('decisions', () => {
   test('an approved sighting is read-only, and cannot be decided twice', async () => {
     const { student, reviewer } = school;
     const sighting = await student.addSighting();
-    creditedSightingSchema.parse(await reviewer.approve(sighting));
+    sightingWithBylineSchema.parse(await reviewer.approve(sighting));
     for (const answer of [
       await student.trySave('sightings', sighting),
       await student.remove('sightings', sighting),
@@ -46,7 +46,7 @@ describe('decisions', () => {
     await student.save('sightings', { ...seen, count: 9 });
     const { status, body } = await reviewer.review(seen, 'approve');
     expect([status, body.current.state, body.current.count]).toEqual([409, 'submitted', 9]);
-    creditedSightingSchema.parse(body.current);
+    sightingWithBylineSchema.parse(body.current);
   });
 
   test('a name changed since the reviewer looked is not published', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  creditedSightingSchema,
+  sightingWithBylineSchema,
   guideUpdateSchema,
   healthSchema,
   sightingSchema,
@@ -138,7 +138,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, open) => {
     expect(before.items[0].record.joinCode).toBeNull();
 
     const { items } = await reviewer.get('/sightings', { state: 'submitted' });
-    expect(items.map((item) => creditedSightingSchema.parse(item).byline)).toEqual([
+    expect(items.map((item) => sightingWithBylineSchema.parse(item).byline)).toEqual([
       { firstName: 'Tester', className: 'Room 5' },
     ]);
     await expect(review(sighting, { decision: 'reject', reason: 'no' })).rejects.toEqual(

@@ -1,6 +1,6 @@
 import { pageOf } from '../schemas/envelopes';
 import {
-  creditedSightingSchema,
+  sightingWithBylineSchema,
   reviewRequestSchema,
   sightingFiltersSchema,
 } from '../schemas/review';
@@ -13,7 +13,7 @@ export const sightingsApi = declareRoutes('sightings', {
     summary: 'List those that you may read: submitted ones oldest first, others newest first',
     access: 'signedIn',
     query: sightingFiltersSchema.extend(pageQuery.shape),
-    answer: pageOf(creditedSightingSchema),
+    answer: pageOf(sightingWithBylineSchema),
   },
   review: {
     method: 'POST',
@@ -22,7 +22,7 @@ export const sightingsApi = declareRoutes('sightings', {
     access: 'reviewer',
     params: idParams,
     body: reviewRequestSchema,
-    answer: creditedSightingSchema,
-    conflict: creditedSightingSchema,
+    answer: sightingWithBylineSchema,
+    conflict: sightingWithBylineSchema,
   },
 });

@@ -5,7 +5,7 @@ import { GROUPS, SIGHTING_STATES } from '../vocabulary';
 import { choice, id, text } from './fields';
 import { sightingSchema } from './records';
 
-/** Who a public line credits. It is stored at approval, so a later rename does not change it. */
+/** Who a public line names. It is stored at approval, so a later rename does not change it. */
 export const bylineSchema = z.object({ firstName: z.string(), className: z.string().nullable() });
 export type Byline = z.infer<typeof bylineSchema>;
 
@@ -36,5 +36,5 @@ export const sightingFiltersSchema = z.object({
 export type SightingFilters = z.infer<typeof sightingFiltersSchema>;
 
 /** An item of `GET /sightings`. */
-export const creditedSightingSchema = sightingSchema.extend({ byline: bylineSchema });
-export type CreditedSighting = z.infer<typeof creditedSightingSchema>;
+export const sightingWithBylineSchema = sightingSchema.extend({ byline: bylineSchema });
+export type SightingWithByline = z.infer<typeof sightingWithBylineSchema>;

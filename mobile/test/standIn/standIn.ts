@@ -120,7 +120,7 @@ export function createStandIn(
       },
       'GET media :id': () => store.files.get(path)?.bytes ?? Promise.reject(notFound()),
       'GET sightings': () =>
-        page(matching(store.readable('sightings', user)).map((each) => store.credit(each))),
+        page(matching(store.readable('sightings', user)).map((each) => store.withByline(each))),
       'POST sightings :id review': () =>
         asReviewer(user, () => store.review(id, user, validate(reviewRequestSchema, body))),
       'GET classes :id roster': () =>

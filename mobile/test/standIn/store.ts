@@ -127,7 +127,7 @@ export class Store {
     }
   }
 
-  credit(sighting) {
+  withByline(sighting) {
     const firstName = firstNameOf(this.users.get(sighting.userId).displayName);
     return {
       ...sighting,
@@ -139,7 +139,7 @@ export class Store {
     const sighting = this.readable('sightings', reviewer).find((each) => each.id === id);
     if (!sighting) throw notFound();
     const { byline, ...reviewed } = applyReview(
-      this.credit(sighting),
+      this.withByline(sighting),
       request,
       reviewer.id,
       new Date(),

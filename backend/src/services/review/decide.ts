@@ -4,7 +4,7 @@ import {
   applyReview,
   firstNameOf,
   Refusal,
-  type CreditedSighting,
+  type SightingWithByline,
   type ReviewRequest,
   type Sighting,
   type User,
@@ -21,7 +21,7 @@ import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
 
 /** An approved sighting keeps the byline that its reviewer saw; others follow the present names. */
-export function credit(db: Db, sighting: Sighting): CreditedSighting {
+export function withByline(db: Db, sighting: Sighting): SightingWithByline {
   const stored = findRecordRow(db, sighting.id)?.approval?.byline;
   const byline = stored ?? {
     firstName: firstNameOf(findUser(db, sighting.userId)?.displayName ?? ''),
@@ -35,12 +35,12 @@ export function reviewSighting(
   id: string,
   reviewer: User,
   review: ReviewRequest,
-): CreditedSighting {
+): SightingWithByline {
   const { db } = context;
   return transact(context, () => {
-    const current = credit(db, readRecord(db, 'sightings', id, reviewer));
+    const current = withByline(db, readRecord(db, 'sightings', id, reviewer));
     const reviewed = applyReview(current, review, reviewer.id, context.now());
-    const { byline, ...sighting } = reviewed as CreditedSighting;
+    const { byline, ...sighting } = reviewed as SightingWithByline;
     if (review.decision === 'approve') {
       if (review.byline && !isDeepStrictEqual({ ...review.byline }, byline)) {
         const message = "The student's name or class has changed. Look at the public line again.";

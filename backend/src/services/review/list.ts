@@ -1,7 +1,7 @@
 import {
   readableScopes,
   SIGHTING_STATES,
-  type CreditedSighting,
+  type SightingWithByline,
   type Page,
   type Scope,
   type Sighting,
@@ -16,7 +16,7 @@ import { sightings } from '../../models/derived';
 import { toPage } from '../paging';
 import { viewerOf } from '../school/classes';
 import { findRecordRow } from '../sources/records';
-import { credit } from './decide';
+import { withByline } from './decide';
 
 const SIGHTINGS_PER_PAGE = 50;
 
@@ -67,7 +67,7 @@ export function listSightings(
   db: Db,
   user: User,
   { after, ...filters }: SightingFilters & { after?: string },
-): Page<CreditedSighting> {
+): Page<SightingWithByline> {
   const oldestFirst = filters.state === 'submitted';
   const viewer = viewerOf(db, user);
   const found = (filters.state ? [filters.state] : SIGHTING_STATES).flatMap((state) =>
@@ -78,5 +78,5 @@ export function listSightings(
   const keys = [...new Set(found)].sort();
   const page = toPage(oldestFirst ? keys : keys.reverse(), (key) => key, SIGHTINGS_PER_PAGE);
   const read = (key: string) => findRecordRow(db, key.split('_')[1]!)!.body as Sighting;
-  return { ...page, items: page.items.map((key) => credit(db, read(key))) };
+  return { ...page, items: page.items.map((key) => withByline(db, read(key))) };
 }

@@ -1,9 +1,9 @@
-import type { CreditedSighting } from '@field-guide/core';
+import type { SightingWithByline } from '@field-guide/core';
 import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CreditedRow } from '~/components/review/CreditedRow';
+import { SightingWithBylineRow } from '~/components/review/SightingWithBylineRow';
 import { SightingFacts } from '~/components/sightings/SightingFacts';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PagedRows } from '~/components/ui/PagedRows';
@@ -15,7 +15,7 @@ export function ClassFeed({ classId }: { classId: string }) {
   const { t } = useTranslation();
   const nameOf = useSpeciesName();
   const sightings = usePages(sightingsApi.list, { query: { classId } });
-  const [open, setOpen] = useState<CreditedSighting | null>(null);
+  const [open, setOpen] = useState<SightingWithByline | null>(null);
   return (
     <>
       <PagedRows
@@ -29,7 +29,11 @@ export function ClassFeed({ classId }: { classId: string }) {
         }
       >
         {(sighting) => (
-          <CreditedRow key={sighting.id} sighting={sighting} onPress={() => setOpen(sighting)} />
+          <SightingWithBylineRow
+            key={sighting.id}
+            sighting={sighting}
+            onPress={() => setOpen(sighting)}
+          />
         )}
       </PagedRows>
       {open && (

@@ -16,7 +16,7 @@ import { Row } from '~/components/ui/Row';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 import { useIsWide } from '~/theme/theme';
 
-import { CreditedRow } from './CreditedRow';
+import { SightingWithBylineRow } from './SightingWithBylineRow';
 import { QueueFilters, type Filters } from './QueueFilters';
 import { ReviewPane } from './ReviewPane';
 import { useReviewQueue } from './useReviewQueue';
@@ -52,7 +52,7 @@ function Desk() {
           {() => (
             <PagedRows query={query} empty={empty}>
               {(sighting) => (
-                <CreditedRow
+                <SightingWithBylineRow
                   key={sighting.id}
                   sighting={sighting}
                   species={speciesOf(sighting.speciesId)}

@@ -2,7 +2,7 @@ import {
   Refusal,
   rejectReasonSchema,
   spellObserver,
-  type CreditedSighting,
+  type SightingWithByline,
   type GuideSpecies,
   type ReviewRequest,
 } from '@field-guide/core';
@@ -30,11 +30,11 @@ import { useIsWide } from '~/theme/theme';
 import { useShortcuts } from './useShortcuts';
 
 interface Props {
-  sighting: CreditedSighting;
+  sighting: SightingWithByline;
   speciesOf: (id: string | null) => GuideSpecies | undefined;
   keysOn: boolean;
   /** With the sighting as the server now has it. */
-  onAnswer: (sighting: CreditedSighting) => void;
+  onAnswer: (sighting: SightingWithByline) => void;
 }
 
 export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
@@ -64,7 +64,7 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
           if (!(error instanceof Refusal) || !error.current) throw error;
           // It changed under the reviewer, who is shown how it stands now.
           toastError(error);
-          onAnswer(error.current as CreditedSighting);
+          onAnswer(error.current as SightingWithByline);
         },
       );
   }

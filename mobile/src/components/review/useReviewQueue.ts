@@ -1,4 +1,4 @@
-import type { CreditedSighting, SightingFilters } from '@field-guide/core';
+import type { SightingWithByline, SightingFilters } from '@field-guide/core';
 import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useEffect, useState } from 'react';
 
@@ -11,7 +11,7 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
   const query = usePages(sightingsApi.list, { query: filters });
   const [openId, setOpenId] = useState<string | null>(null);
   // What the server answered since the list was fetched.
-  const [answers, setAnswers] = useState<Record<string, CreditedSighting>>({});
+  const [answers, setAnswers] = useState<Record<string, SightingWithByline>>({});
 
   const items = query.data
     ?.map((listed) => {
@@ -33,7 +33,7 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     if (neighbour) setOpenId(neighbour.id);
   }
 
-  function record(answer: CreditedSighting) {
+  function record(answer: SightingWithByline) {
     setAnswers((earlier) => ({ ...earlier, [answer.id]: answer }));
     if (answer.state !== filters.state)
       setOpenId((items?.[index + 1] ?? items?.[index - 1])?.id ?? null);

@@ -1,7 +1,7 @@
 import {
   spellDateTime,
   spellObserver,
-  type CreditedSighting,
+  type SightingWithByline,
   type GuideSpecies,
 } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { useGuide } from '~/hooks/device';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 
 interface Props {
-  sighting: CreditedSighting;
+  sighting: SightingWithByline;
   /** For a species that is not in this device's guide. */
   species?: GuideSpecies;
   /** False in a list whose sightings are all in one state. */
@@ -25,7 +25,13 @@ interface Props {
 }
 
 /** Someone else's sighting, as a teacher or a reviewer lists it. */
-export function CreditedRow({ sighting, species, showState = true, selected, onPress }: Props) {
+export function SightingWithBylineRow({
+  sighting,
+  species,
+  showState = true,
+  selected,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
