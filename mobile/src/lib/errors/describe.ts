@@ -50,6 +50,7 @@ export function describeError(error: unknown, causesLeft = MOST_CAUSES): string[
 
   const { name, cause } = error as Partial<Error>;
   const parts = [ifLike(CLASS_NAME, name) || 'object', ...detailsOf(error)];
-  const causes = cause === undefined || causesLeft === 0 ? [] : describeError(cause, causesLeft - 1);
+  const causes =
+    cause === undefined || causesLeft === 0 ? [] : describeError(cause, causesLeft - 1);
   return [parts.filter(Boolean).join(' '), ...causes];
 }

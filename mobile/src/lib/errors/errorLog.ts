@@ -106,7 +106,10 @@ export const logError = errorLog.add;
 
 /** For `.catch`, where the work can do without what failed. */
 export function logAs(event: ErrorEvent): (error: unknown) => undefined;
-export function logAs<Fallback>(event: ErrorEvent, fallback: Fallback): (error: unknown) => Fallback;
+export function logAs<Fallback>(
+  event: ErrorEvent,
+  fallback: Fallback,
+): (error: unknown) => Fallback;
 export function logAs(event: ErrorEvent, fallback?: unknown) {
   return (error: unknown) => {
     logError(event, error);
