@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from './limits';
+import { WITHDRAWABLE_FIELDS } from './rules/content';
 import { CONTENT_KINDS } from './schemas/content';
 import { id } from './schemas/fields';
 import { geometrySchema } from './schemas/geometry';
@@ -67,6 +68,10 @@ export function placeOfFault({ file, row, column }: Fault): string {
   return [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
 }
 
+/** What a row can undo: a deletion or replacement, a species' protection, or a withdrawn field. */
+export const UNDOABLE = ['removal', 'sensitiveLocation', ...WITHDRAWABLE_FIELDS] as const;
+export type Undoable = (typeof UNDOABLE)[number];
+
 /** What importing guide files would do, or did. With any fault, nothing is applied. */
 export const guidePlanSchema = z.object({
   changes: z.array(
@@ -78,6 +83,18 @@ export const guidePlanSchema = z.object({
       fields: z.array(z.string()),
     }),
   ),
+  /** Rows that would undo a protection or a withdrawal. They do so only when allowed. */
+  undoings: z
+    .array(
+      z.object({
+        /** `species.csv:4`, for the request's `allow`. */
+        row: z.string(),
+        name: z.string(),
+        undoes: z.array(z.enum(UNDOABLE)),
+        allowed: z.boolean(),
+      }),
+    )
+    .default([]),
   unchanged: z.number(),
   faults: z.array(faultSchema),
   faultCount: z.number(),
@@ -91,6 +108,8 @@ export type GuidePlan = z.infer<typeof guidePlanSchema>;
 /** `POST /imports/uploads/{id}/apply`. With a plan's fingerprint, only that plan is applied. */
 export const applyGuideSchema = z.object({
   publish: z.boolean().default(false),
+  /** The rows of the plan's `undoings` that the reviewer allows. */
+  allow: z.array(z.string()).default([]),
   fingerprint: z.string().optional(),
 });
 

@@ -9,7 +9,7 @@ export const classRoutes: Routes = ({ serve }, context) => {
     listRoster(context.db, params.id, user, query.after),
   );
   serve(classesApi.removeStudent, ({ user, params }) => {
-    removePupil(context.db, params.id, user, params.userId);
+    removePupil(context, params.id, user, params.userId);
     return DONE;
   });
   serve(classesApi.renewJoinCode, ({ user, params }) => renewJoinCode(context, params.id, user));

@@ -5,12 +5,14 @@ import {
   type GuidePlan,
   type OccurrenceReport,
   type SkipReason,
+  type Undoable,
 } from '@field-guide/core/imports';
 
 import type { Context } from '../context';
 import { diskFile, extensionOf } from '../services/imports/files/sourceFile';
 import { folderOnDisk, withFolderOf, type GuideFolder } from '../services/imports/guide/folder';
 import { importGuide } from '../services/imports/guide/importGuide';
+import type { ImportOptions } from '../services/imports/guide/writes';
 import { holdsOccurrences } from '../services/imports/occurrences/read';
 import { importOccurrences } from '../services/imports/occurrences/store';
 import { isShapeFile } from '../services/imports/shapes/formats';
@@ -27,6 +29,16 @@ const SKIPS: Record<SkipReason, string> = {
   alreadyImported: 'already counted',
 };
 
+const UNDOINGS: Record<Undoable, string> = {
+  removal: 'bring back what was deleted or replaced',
+  sensitiveLocation: 'make its places public',
+  published: 'publish what was unpublished',
+  nameSalish: 'bring back a removed Salish name',
+  nameKootenai: 'bring back a removed Kootenai name',
+  translation: 'bring back a removed translation',
+  rangePolygon: 'bring back a removed range',
+};
+
 function printReport(report: OccurrenceReport): void {
   const { rows, withCoordinates, inServiceBox, used } = report;
   console.log(
@@ -40,16 +52,20 @@ function printReport(report: OccurrenceReport): void {
     console.log(`Not in the guide: ${name} (${count})`);
 }
 
-function printPlan({ changes, ignored, faultCount }: GuidePlan): void {
+function printPlan({ changes, undoings, ignored, faultCount }: GuidePlan): void {
   for (const name of ignored) console.log(`Not read: ${name}`);
   if (faultCount > 0) return;
+  for (const { row, name, undoes } of undoings.filter(({ allowed }) => !allowed)) {
+    const what = undoes.map((each) => UNDOINGS[each]).join(' and ');
+    console.log(`Not done: ${name}: this row would ${what}. To allow it, add --allow "${row}"`);
+  }
   for (const { action, kind, name, fields } of changes) {
     console.log(`${action} ${kind}: ${name}${fields.length > 0 ? ` (${fields.join(', ')})` : ''}`);
   }
 }
 
-async function importFolder(context: Context, folder: GuideFolder, publish: boolean) {
-  const plan = await importGuide(context, folder, { publish, onPlanned: printPlan });
+async function importFolder(context: Context, folder: GuideFolder, options: ImportOptions) {
+  const plan = await importGuide(context, folder, { ...options, onPlanned: printPlan });
   for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
   if (plan.faultCount > 0)
     throw new SetupError(`Nothing was imported. Problems: ${plan.faultCount}.`);
@@ -60,7 +76,11 @@ async function importFolder(context: Context, folder: GuideFolder, publish: bool
 }
 
 /** Imports a guide folder, any one part of it, or a table of occurrences. */
-export async function importPath(context: Context, path: string, publish: boolean): Promise<void> {
+export async function importPath(
+  context: Context,
+  path: string,
+  options: ImportOptions,
+): Promise<void> {
   const found = await stat(path).catch(() => null);
   if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
   const file = found.isFile() ? await diskFile(path) : null;
@@ -68,8 +88,8 @@ export async function importPath(context: Context, path: string, publish: boolea
   if (file && !isShapeFile(file.name) && (await holdsOccurrences(file))) {
     printReport((await importOccurrences(context, file)).report);
   } else if (file && extensionOf(file.name) === 'zip') {
-    await withFolderOf([file], (folder) => importFolder(context, folder, publish));
+    await withFolderOf([file], (folder) => importFolder(context, folder, options));
   } else {
-    await importFolder(context, await folderOnDisk(path), publish);
+    await importFolder(context, await folderOnDisk(path), options);
   }
 }

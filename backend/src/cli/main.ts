@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { VERSION } from '../installation';
 import { appointReviewer } from '../services/accounts/users';
 import { exportGuide } from '../services/imports/guide/exportGuide';
+import type { ImportOptions } from '../services/imports/guide/writes';
 import { readSettings, SetupError } from '../settings';
 import { openStore } from '../startup/openStore';
 import { backup, restore } from './backups';
@@ -53,9 +54,10 @@ program
 program
   .command('import <file-or-folder>')
   .description('import a guide folder or zip, one of its sheets or shapes, or occurrence records')
-  .option('--publish', 'publish the imported species and areas', false)
-  .action((path: string, { publish }: { publish: boolean }) =>
-    withStore((context) => importPath(context, path, publish)),
+  .option('--publish', 'publish the imported species and areas, unless a row says no', false)
+  .option('--allow <row...>', 'let a row, such as species.csv:4, undo a protection or withdrawal')
+  .action((path: string, options: ImportOptions) =>
+    withStore((context) => importPath(context, path, options)),
   );
 program
   .command('export-guide <dir>')

@@ -22,7 +22,7 @@ const userId = () =>
 /** Every class that a student was ever in. */
 export const memberships = sqliteTable(
   'memberships',
-  { userId: userId(), classId: text().notNull() },
+  { userId: userId(), classId: text().notNull(), leftAt: text() },
   (table) => [primaryKey({ columns: [table.userId, table.classId] })],
 );
 

@@ -30,3 +30,6 @@ export type JsonFileTable = ReturnType<typeof jsonFileTable>;
 
 /** Species' ranges and layers' shapes, which are too large to read with their records. */
 export const contentShapes = jsonFileTable('content_shapes');
+
+/** What reviewers have taken out of the guide, so that an older sheet cannot put it back. */
+export const withdrawals = sqliteTable('withdrawals', { key: text().primaryKey() });

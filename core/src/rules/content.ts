@@ -7,6 +7,14 @@ export function startsSensitive(status: ConservationStatus): boolean {
   return THREATENED.includes(status);
 }
 
+/** The save that changes a status to a threatened one always turns the protection on. */
+export function becomesThreatened(
+  before: ConservationStatus | undefined,
+  after: ConservationStatus,
+) {
+  return before !== undefined && before !== after && startsSensitive(after);
+}
+
 const KINDS_OF_GROUP: Record<Group, MediaKind[]> = {
   fish: ['sound'],
   reptile: ['sound'],
@@ -55,3 +63,22 @@ export function gapsOf(species: GuideSpecies, media: Pick<GuideMedia, 'kind'>[])
 
 /** The name of both a nation's field on a species and the kind of its recording. */
 export const NAME_CLIP_KINDS = { salish: 'nameSalish', kootenai: 'nameKootenai' } as const;
+
+/** Whether a species' places are withheld after a save. Leaving the mark out exposes nothing. */
+export function isSensitiveAfterSave(
+  fields: { conservationStatus: ConservationStatus; sensitiveLocation?: boolean },
+  stored: { conservationStatus?: ConservationStatus; sensitiveLocation?: boolean } | undefined,
+): boolean {
+  if (becomesThreatened(stored?.conservationStatus, fields.conservationStatus)) return true;
+  const byDefault = stored?.sensitiveLocation || startsSensitive(fields.conservationStatus);
+  return fields.sensitiveLocation ?? byDefault;
+}
+
+/** Emptying one of these, or turning it off, takes something back from readers. */
+export const WITHDRAWABLE_FIELDS = [
+  'published',
+  'nameSalish',
+  'nameKootenai',
+  'translation',
+  'rangePolygon',
+] as const;

@@ -1,7 +1,7 @@
 import { mediaMissing, Refusal } from '../refusal';
 import type { ContentFields, ContentKind, ContentOf } from '../schemas/content';
 import type { Group, MediaKind } from '../vocabulary';
-import { isImageKind, mediaKindsFor, startsSensitive } from './content';
+import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
 
 export interface UploadedFile {
   /** Null for a file that an import brought. */
@@ -86,9 +86,7 @@ const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
   if (misfit) {
     throw invalid(`${unsuited(misfit, fields.group)} Remove it before changing the group.`);
   }
-  // Leaving the mark out must not expose a nest.
-  const byDefault = stored?.sensitiveLocation || startsSensitive(fields.conservationStatus);
-  return { ...fields, sensitiveLocation: fields.sensitiveLocation ?? byDefault };
+  return { ...fields, sensitiveLocation: isSensitiveAfterSave(fields, stored) };
 };
 
 const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, _stored, context) => {

@@ -12,8 +12,8 @@ export interface WriteContext {
   serviceBox: Box;
   areas: () => AreaShape[];
   hasSpecies: (speciesId: string) => boolean;
-  /** Whether the author teaches the class, is in it, or ever was. */
-  belongedTo: (classId: string) => boolean;
+  /** Whether the author teaches the class, is in it, or still was at that time. */
+  belongedTo: (classId: string, time: string) => boolean;
   teaches: (classId: string) => boolean;
   newJoinCode: () => string | null;
 }
@@ -24,20 +24,25 @@ type Rule<Kind extends RecordKind> = (
   sent: RecordFields<Kind> & Bookkeeping,
   stored: RecordOf<Kind> | undefined,
   context: WriteContext,
+  /** When the writer says that it was made, if it says. */
+  madeAt: string | undefined,
 ) => RecordOf<Kind>;
 
 /** A record keeps the class in which it was made. */
 function classOf(
-  sent: { classId?: string | null },
+  sent: { classId?: string | null; madeAt: string },
   stored: { classId: string | null } | undefined,
   context: WriteContext,
 ): string | null {
   if (stored) return stored.classId;
   const classId = sent.classId === undefined ? context.author.classId : sent.classId;
-  return classId && context.belongedTo(classId) ? classId : null;
+  return classId && context.belongedTo(classId, sent.madeAt) ? classId : null;
 }
 
-const sightingRule: Rule<'sightings'> = (sent, stored, context) => {
+/** In any time zone. */
+const lastMomentOf = (date: string) => `${date}T23:59:59-12:00`;
+
+const sightingRule: Rule<'sightings'> = (sent, stored, context, madeAt = sent.observedAt) => {
   if (sent.state === 'approved') {
     throw new Refusal(403, 'forbidden', 'Only a reviewer can approve a sighting.');
   }
@@ -55,7 +60,7 @@ const sightingRule: Rule<'sightings'> = (sent, stored, context) => {
     ...sent,
     observedAt: new Date(sent.observedAt).toISOString(),
     userId: context.author.id,
-    classId: classOf(sent, stored, context),
+    classId: classOf({ ...sent, madeAt }, stored, context),
     areaId: areaAt(context.areas(), pointOf(sent))?.id ?? null,
     state: staysDraft ? 'draft' : 'submitted',
     rejectReason: null,
@@ -66,10 +71,10 @@ const sightingRule: Rule<'sightings'> = (sent, stored, context) => {
 
 const RULES: { [Kind in RecordKind]: Rule<Kind> } = {
   sightings: sightingRule,
-  counts: (sent, stored, context) => ({
+  counts: (sent, stored, context, madeAt = lastMomentOf(sent.tripDate)) => ({
     ...sent,
     userId: context.author.id,
-    classId: classOf(sent, stored, context),
+    classId: classOf({ ...sent, madeAt }, stored, context),
   }),
   'journal-entries': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),
   'scavenger-lists': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),
@@ -103,9 +108,8 @@ export function recordAfterSave<Kind extends RecordKind>(
 ): RecordOf<Kind> {
   const { id, edits, fields } = write;
   const updatedAt = context.now.toISOString();
-  const madeAt =
-    'createdAt' in fields && fields.createdAt ? new Date(fields.createdAt) : context.now;
-  const createdAt = stored?.createdAt ?? madeAt.toISOString();
+  const madeAt = 'createdAt' in fields ? fields.createdAt : undefined;
+  const createdAt = stored?.createdAt ?? new Date(madeAt ?? context.now).toISOString();
   const rule: Rule<Kind> = RULES[kind];
-  return rule({ ...fields, id, edits, createdAt, updatedAt }, stored, context);
+  return rule({ ...fields, id, edits, createdAt, updatedAt }, stored, context, madeAt);
 }

@@ -30,6 +30,7 @@ const madeAt = instant('createdAt').optional();
 
 export const sightingFields = z.object({
   classId: stampedClass,
+  createdAt: madeAt,
   speciesId: optionalId('The species'),
   count: wholeNumber('Count', LIMITS.countMin, LIMITS.countMax),
   observedAt: instant('The time'),
@@ -60,6 +61,7 @@ export const sightingSchema = sightingFields.extend({
 
 export const speciesCountFields = z.object({
   classId: stampedClass,
+  createdAt: madeAt,
   areaId: optionalId('The area'),
   tripDate: calendarDate('The trip date'),
   tallies: z

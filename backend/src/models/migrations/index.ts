@@ -1,6 +1,7 @@
 import { start } from './01-start';
 import { sourcesApart } from './02-sourcesApart';
+import { rememberWithdrawals } from './03-withdrawals';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
-export const STEPS: Step[] = [start, sourcesApart];
+export const STEPS: Step[] = [start, sourcesApart, rememberWithdrawals];

@@ -16,12 +16,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { indexContent } from '../derived/follow';
 import { idTaken } from '../refusals';
-import { childrenOf, readContent } from '../sources/content';
+import { childrenOf, findContentRow, readContent } from '../sources/content';
 import { deletionOf, findRecordRow } from '../sources/records';
 import { storeContent, storeContentDeletion } from '../sources/storeContent';
 import { transact } from '../sources/transaction';
 import { contentContextOf } from './contentContext';
 import { placeSightings } from './placeSightings';
+import { noteWithdrawals } from './withdrawals';
 
 interface Write<Kind extends ContentKind> extends Omit<ContentWrite<Kind>, 'edits'> {
   /** Left out, the write builds on whatever is stored, as an import does. */
@@ -39,6 +40,8 @@ function erase(context: Context, kind: ContentKind, deletion: Deletion): void {
   for (const child of childrenOf(context.db, deletion.id)) {
     erase(context, child.kind, deletionOf(child.body as ContentOf<ContentKind>));
   }
+  const stored = findContentRow(context.db, deletion.id);
+  if (stored) noteWithdrawals(context.db, kind, { ...stored.body });
   indexContent(context, storeContentDeletion(context.db, kind, deletion));
 }
 
@@ -57,6 +60,7 @@ export function saveContent<Kind extends ContentKind>(
     if (!applies) return stored!;
 
     const record = contentAfterSave(kind, { ...write, edits }, stored, contentContextOf(context));
+    noteWithdrawals(db, kind, stored, record);
     indexContent(context, storeContent(db, kind, record), stored);
     if (kind === 'areas') placeSightings(db, stored as Area | undefined, record as Area);
     return record;

@@ -1,6 +1,6 @@
 import type { Species } from '@field-guide/core';
 
-import { keyOf } from './files/text';
+import { keyOf } from '../keyOf';
 
 export type NamedSpecies = Pick<Species, 'id' | 'commonName' | 'scientificName' | 'aliases'>;
 

@@ -22,7 +22,7 @@ import { findMedia } from '../media/uses';
 import { forbidden, idTaken, invalid } from '../refusals';
 import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
 import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
-import { wasEverIn } from '../sources/people';
+import { leftClassAfter } from '../sources/people';
 import {
   deletionOf,
   findRecordRow,
@@ -42,7 +42,10 @@ function writeContextOf(context: Context, author: User): WriteContext {
     serviceBox: context.settings.serviceBox,
     areas: () => allAreas(db),
     hasSpecies: (speciesId) => findSpeciesFacts(db, speciesId) !== null,
-    belongedTo: (classId) => wasEverIn(db, author.id, classId) || teaches(classId),
+    belongedTo: (classId, time) =>
+      author.classId === classId ||
+      teaches(classId) ||
+      leftClassAfter(db, author.id, classId, time),
     teaches,
     newJoinCode: () => newJoinCode(db),
   };

@@ -8,7 +8,7 @@ import { findClass } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
 import { PAGE_SIZE, toPage } from '../paging';
 import { forbidden, notFound } from '../refusals';
-import { updateUser } from '../sources/people';
+import { findUser, requireUser, updateUser } from '../sources/people';
 import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { newJoinCode, viewerOf } from './classes';
@@ -21,8 +21,18 @@ function taughtClass(db: Db, classId: string, teacher: User): SchoolClass {
   throw isOwn ? forbidden("Only the class's teacher can do that.") : notFound('That class');
 }
 
+function leaveClass({ db, now }: Context, { id, classId }: User): void {
+  if (!classId) return;
+  db.update(memberships)
+    .set({ leftAt: now().toISOString() })
+    .where(and(eq(memberships.userId, id), eq(memberships.classId, classId)))
+    .run();
+  updateUser(db, id, { classId: null });
+}
+
 export function placeInClass(context: Context, userId: string, classId: string): User {
   return transact(context, () => {
+    leaveClass(context, requireUser(context.db, userId));
     const user = updateUser(context.db, userId, { classId });
     context.db.insert(memberships).values({ userId, classId }).onConflictDoNothing().run();
     return user;
@@ -41,12 +51,12 @@ export function listRoster(db: Db, classId: string, teacher: User, after = ''): 
   return toPage(pupils, (pupil) => pupil.id);
 }
 
-export function removePupil(db: Db, classId: string, teacher: User, userId: string): void {
-  taughtClass(db, classId, teacher);
-  db.update(users)
-    .set({ classId: null })
-    .where(and(eq(users.id, userId), eq(users.classId, classId)))
-    .run();
+export function removePupil(context: Context, classId: string, teacher: User, userId: string) {
+  transact(context, () => {
+    taughtClass(context.db, classId, teacher);
+    const pupil = findUser(context.db, userId);
+    if (pupil?.classId === classId) leaveClass(context, pupil);
+  });
 }
 
 /** It adds no edit, so a change that the teacher has waiting on another device still applies. */

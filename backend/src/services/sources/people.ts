@@ -33,6 +33,8 @@ const membership = perDatabase((db) =>
     .prepare(),
 );
 
-export function wasEverIn(db: Db, userId: string, classId: string): boolean {
-  return membership(db).get({ userId, classId }) !== undefined;
+/** For a class that the student is no longer in: whether they still were at that time. */
+export function leftClassAfter(db: Db, userId: string, classId: string, time: string): boolean {
+  const leftAt = membership(db).get({ userId, classId })?.leftAt;
+  return Boolean(leftAt) && Date.parse(time) < Date.parse(leftAt!);
 }

@@ -14,10 +14,17 @@ import { useDevice } from '~/hooks/device';
 import { useFileChoice } from '~/hooks/staff/useFileChoice';
 import { useRefresh } from '~/hooks/useServerData';
 import { saveFile } from '~/lib/saveFile';
-import { toast } from '~/stores/toasts';
+import { toast, toastError } from '~/stores/toasts';
 
 import { PlanSheet } from './PlanSheet';
 import { sendFiles } from './uploads';
+
+interface Planned {
+  uploadId: string;
+  publish: boolean;
+  allow: string[];
+  plan: GuidePlan;
+}
 
 export function GuideImport() {
   const { t } = useTranslation();
@@ -25,11 +32,21 @@ export function GuideImport() {
   const refresh = useRefresh();
   const [publish, setPublish] = useState(false);
   const [progress, setProgress] = useState('');
-  const [planned, setPlanned] = useState<{
-    uploadId: string;
-    publish: boolean;
-    plan: GuidePlan;
-  } | null>(null);
+  const [planned, setPlanned] = useState<Planned | null>(null);
+  const [isChecking, setChecking] = useState(false);
+
+  async function makePlan({ uploadId, publish, allow }: Omit<Planned, 'plan'>): Promise<Planned> {
+    const request = { params: { id: uploadId }, body: { publish, allow } };
+    return { uploadId, publish, allow, plan: await device.api.call(importsApi.planGuide, request) };
+  }
+
+  function planAgain(choice: Omit<Planned, 'plan'>) {
+    if (isChecking) return;
+    setChecking(true);
+    makePlan(choice)
+      .then((fresh) => setPlanned((open) => open && fresh), toastError)
+      .finally(() => setChecking(false));
+  }
 
   const { choose, busy, problem } = useFileChoice(
     { multiple: true, limitBytes: IMPORT_LIMITS.guideBytes },
@@ -38,15 +55,11 @@ export function GuideImport() {
         setProgress(t('imports.sending', { number: index + 1, total: files.length })),
       );
       setProgress(t('imports.guide.checking'));
-      const plan = await device.api.call(importsApi.planGuide, {
-        params: { id: uploadId },
-        body: { publish },
-      });
-      setPlanned({ uploadId, publish, plan });
+      setPlanned(await makePlan({ uploadId, publish, allow: [] }));
     },
   );
 
-  async function apply({ uploadId, plan, ...options }: NonNullable<typeof planned>) {
+  async function apply({ uploadId, plan, ...options }: Planned) {
     const outcome = await device.api.call(importsApi.applyGuide, {
       params: { id: uploadId },
       body: { ...options, fingerprint: plan.fingerprint },
@@ -78,6 +91,8 @@ export function GuideImport() {
       {planned && (
         <PlanSheet
           plan={planned.plan}
+          isChecking={isChecking}
+          onAllow={(allow) => planAgain({ ...planned, allow })}
           onApply={() => apply(planned)}
           onClose={() => setPlanned(null)}
         />

@@ -9,6 +9,8 @@ import { Sheet } from '~/components/ui/Sheet';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 
+import { Undoings } from './Undoings';
+
 function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
   const { t } = useTranslation();
   return (
@@ -28,7 +30,7 @@ function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
   );
 }
 
-function Changes({ plan: { changes, unchanged, ignored } }: { plan: GuidePlan }) {
+function Changes({ plan: { changes, undoings, unchanged, ignored } }: { plan: GuidePlan }) {
   const { t } = useTranslation();
   // Changes come first, as they are what can overwrite someone's work.
   const changed = changes.filter(({ action }) => action === 'change');
@@ -38,7 +40,7 @@ function Changes({ plan: { changes, unchanged, ignored } }: { plan: GuidePlan })
     <>
       <Section>
         <Text className="font-medium">
-          {changes.length > 0
+          {changes.length + undoings.length > 0
             ? t('imports.guide.summary', {
                 added: added.length,
                 changed: changed.length,
@@ -73,13 +75,16 @@ function Changes({ plan: { changes, unchanged, ignored } }: { plan: GuidePlan })
 interface Props {
   plan: GuidePlan;
   onApply: () => Promise<unknown>;
+  onAllow: (rows: string[]) => void;
+  /** True while the plan is being made again. */
+  isChecking: boolean;
   onClose: () => void;
 }
 
-export function PlanSheet({ plan, onApply, onClose }: Props) {
+export function PlanSheet({ plan, onApply, onAllow, isChecking, onClose }: Props) {
   const { t } = useTranslation();
   const isSound = plan.faultCount === 0;
-  const footer = isSound && plan.changes.length > 0 && (
+  const footer = isSound && !isChecking && plan.changes.length > 0 && (
     <AttemptButton variant="primary" label={t('imports.guide.apply')} work={onApply} />
   );
   return (
@@ -88,6 +93,7 @@ export function PlanSheet({ plan, onApply, onClose }: Props) {
       footer={footer}
       onClose={onClose}
     >
+      {isSound && <Undoings undoings={plan.undoings} onAllow={onAllow} />}
       {isSound ? <Changes plan={plan} /> : <Faults plan={plan} />}
     </Sheet>
   );

@@ -39,7 +39,19 @@ export default {
     action: { add: 'New', change: 'Changed' },
     ignored: 'Not read: {{names}}',
     publish: 'Publish now',
-    publishHint: 'Everyone who is signed in will see these species and areas.',
+    publishHint:
+      'Everyone who is signed in will see these species and areas, unless a row says published: no.',
+    undoings:
+      'These rows would undo something that a reviewer protected or took back. The files may be older than that, so it is not undone unless you tick the row.',
+    undo: {
+      removal: 'bring back what was deleted or replaced',
+      sensitiveLocation: 'make its places public',
+      published: 'publish it again',
+      nameSalish: 'bring back the Salish name',
+      nameKootenai: 'bring back the Kootenai name',
+      translation: 'bring back the translation',
+      rangePolygon: 'bring back the range',
+    },
     apply: 'Import',
     applied: 'Guide files imported',
     kinds: {

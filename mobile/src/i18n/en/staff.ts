@@ -78,6 +78,7 @@ export default {
     names: 'Names',
     account: 'About the animal',
     range: 'Range',
+    nowSensitive: 'The new status turns this on. Save first, if you then need to turn it off.',
     publishing: 'Publishing',
     fields: speciesFields,
     saveFirst: 'Save the species, then add its photos, sounds and cultural notes.',

@@ -2,9 +2,10 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 
+import { keyOf } from '../../keyOf';
 import { parseAs, unreadable } from './refusals';
 import { extensionOf, readWhole, type SourceFile } from './sourceFile';
-import { keyOf, unifyLineEnds } from './text';
+import { unifyLineEnds } from './text';
 import { withZip } from './zip';
 
 const DELIMITERS = [',', '\t', ';', '|'];

@@ -16,14 +16,6 @@ export function decodeText(bytes: Buffer): string {
   return unifyLineEnds(iconv.decode(bytes, encodingOf(bytes)));
 }
 
-/** "Common Name", "common_name" and "commonName" all give the same key. */
-export function keyOf(words: string): string {
-  return words
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
-
 /** A number as spreadsheets write it, with a decimal point or comma. NaN for anything else. */
 export function parseDecimal(cell: string): number {
   const plain = cell.replace('−', '-').replace(',', '.');

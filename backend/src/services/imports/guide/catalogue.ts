@@ -4,27 +4,14 @@ import { CONTENT_KINDS, type ContentKind, type Species } from '@field-guide/core
 import * as z from 'zod';
 
 import type { Db } from '../../../models/database';
+import { identityOf } from '../../content/identity';
 import { findMedia } from '../../media/uses';
 import { allContent, findContentRow } from '../../sources/content';
 import { unreadable } from '../files/refusals';
-import { keyOf } from '../files/text';
 import { SpeciesIndex } from '../speciesIndex';
 
 export type Values = Record<string, unknown>;
 export type Entry = Values & { id: string };
-
-/** What makes two rows with no id the same thing. A file is known by its content. */
-function identityOf(kind: ContentKind, values: Values, sha256?: string): string {
-  const parts = {
-    species: [keyOf(String(values.scientificName))],
-    areas: [keyOf(String(values.name))],
-    'map-layers': [keyOf(String(values.name))],
-    activities: [values.kind],
-    'media-assets': [values.speciesId ?? values.areaId, values.kind, sha256],
-    'cultural-notes': [values.speciesId, values.nation, values.body],
-  };
-  return JSON.stringify([kind, ...parts[kind]]);
-}
 
 /** The guide as it is stored, plus what the import's earlier rows have added to it. */
 export class Catalogue {

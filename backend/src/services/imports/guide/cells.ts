@@ -1,4 +1,5 @@
-import { keyOf, parseDecimal, parseFlag } from '../files/text';
+import { keyOf } from '../../keyOf';
+import { parseDecimal, parseFlag } from '../files/text';
 
 /** Turns a cell that is not blank into a field's value. What it cannot read, the schema refuses. */
 export type CellReader = (cell: string, sheet: { delimiter: string }) => unknown;

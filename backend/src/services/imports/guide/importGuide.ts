@@ -55,12 +55,13 @@ async function prepare(context: Context, folder: GuideFolder, options: ApplyOpti
       ? sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.filter(isNew) }))
       : sheets,
   );
-  const { writes, unchanged } = list;
+  const { writes, undoings, unchanged } = list;
   write(context, writes, report, false);
 
   const changes = writes.map(({ change }) => change);
   const plan = (): GuidePlan => ({
     changes,
+    undoings,
     unchanged,
     faults: report.faults.slice(0, IMPORT_LIMITS.listed),
     faultCount: report.faults.length,

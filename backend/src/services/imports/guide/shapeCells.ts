@@ -4,9 +4,10 @@ import { areaFields, mapLayerFields, speciesFields, type Geometry } from '@field
 import { IMPORT_LIMITS, type ShapeChoice, type ShapePurpose } from '@field-guide/core/imports';
 import * as z from 'zod';
 
+import { keyOf } from '../../keyOf';
 import { parseAs, unreadable } from '../files/refusals';
 import { extensionOf, readWhole, type SourceFile } from '../files/sourceFile';
-import { decodeText, keyOf } from '../files/text';
+import { decodeText } from '../files/text';
 import { chooseShape } from '../shapes/choose';
 import { readLayers, type Layer } from '../shapes/layers';
 import type { GuideFolder } from './folder';

@@ -3,6 +3,7 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import Papa from 'papaparse';
 
 import { restoreText } from '../../exports/csv';
+import { keyOf } from '../../keyOf';
 import { unreadable } from '../files/refusals';
 import { readWhole, stemOf, type SourceFile } from '../files/sourceFile';
 import {
@@ -13,7 +14,7 @@ import {
   readWorkbook,
   refuseOtherSpreadsheets,
 } from '../files/tables';
-import { decodeText, encodingOf, keyOf } from '../files/text';
+import { decodeText, encodingOf } from '../files/text';
 import { SHEETS } from './layout';
 
 export interface SheetRow {

@@ -3,23 +3,26 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   CONTENT,
   CONTENT_KINDS,
-  startsSensitive,
-  type ConservationStatus,
+  isSensitiveAfterSave,
   type ContentFields,
   type ContentKind,
+  type Species,
 } from '@field-guide/core';
-import type { GuidePlan } from '@field-guide/core/imports';
+import type { GuidePlan, Undoable } from '@field-guide/core/imports';
 
+import { keyOf } from '../../keyOf';
 import type { PreparedMedia } from '../../media/uploads';
 import { findMedia } from '../../media/uses';
-import { keyOf } from '../files/text';
 import type { Entry, Values } from './catalogue';
 import type { Place } from './report';
 import { readRow, type Reading, type RowValues } from './rowValues';
 import type { Sheet, SheetRow } from './sheets';
+import { undoneBy } from './undoings';
 
 export interface ImportOptions {
   publish: boolean;
+  /** The rows, such as `species.csv:4`, that may undo a protection or a withdrawal. */
+  allow?: string[];
 }
 
 export interface Write {
@@ -42,7 +45,10 @@ const isSame = (a: unknown, b: unknown) =>
 /** Turns the sheets' rows into the writes that would bring the guide in line with them. */
 export class WriteList {
   readonly writes: Write[] = [];
+  readonly undoings: GuidePlan['undoings'] = [];
   unchanged = 0;
+  /** What stays deleted. The rows that belong to it are left out with it. */
+  private readonly leftOutIds = new Set<unknown>();
   private readonly placeOfId = new Map<string, Place>();
   /** What the sheets' rows stand for by giving an id. */
   private readonly namedIds = new Set<string>();
@@ -60,13 +66,9 @@ export class WriteList {
   ): Values {
     const { catalogue, context } = this.reading;
     const merged: Values = { ...stored, ...values };
-    if (this.options.publish) merged.published = true;
+    if (this.options.publish && values.published !== false) merged.published = true;
     if (kind === 'species') {
-      const isThreatened = (of?: Values) =>
-        startsSensitive(of?.conservationStatus as ConservationStatus);
-      if (isThreatened(merged) && !isThreatened(stored)) {
-        merged.sensitiveLocation = values.sensitiveLocation ?? true;
-      }
+      merged.sensitiveLocation = isSensitiveAfterSave(merged as Species, stored as Species);
       // A row that was found by an alias does not rename the species.
       const aliases = (merged.aliases ?? []) as string[];
       if (stored && aliases.map(keyOf).includes(keyOf(String(merged.scientificName)))) {
@@ -97,8 +99,15 @@ export class WriteList {
     return alike && cells.id && this.namedIds.has(alike.id) ? undefined : alike;
   }
 
+  private allows({ file, row: number }: Place, name: string, undoes: Undoable[]): boolean {
+    const row = `${file}:${number ?? 1}`;
+    const allowed = this.options.allow?.includes(row) ?? false;
+    this.undoings.push({ row, name, undoes, allowed });
+    return allowed;
+  }
+
   private add({ kind, file }: Sheet, row: SheetRow, read: RowValues): void {
-    const { catalogue, report } = this.reading;
+    const { catalogue, context, report } = this.reading;
     const { values, media } = read;
     const place = { file, row: row.number };
     const stored = this.findStored(kind, row, read);
@@ -125,7 +134,14 @@ export class WriteList {
       ? {}
       : { scientificName: values.scientificName ?? '', name: values.name };
     catalogue.remember(kind, { ...fields, ...named, id }, media?.sha256, row.cells.id);
-    if (!parsed.data) return;
+    if (!parsed.data || this.leftOutIds.has(fields.speciesId ?? fields.areaId)) return;
+
+    const fileHash = media?.sha256;
+    const undoes = undoneBy(context.db, { kind, sheetId: row.cells.id, stored, fields, fileHash });
+    if (undoes.length > 0 && !this.allows(place, this.nameOf(fields, row), undoes)) {
+      if (undoes.includes('removal')) return void this.leftOutIds.add(id);
+      for (const field of undoes) fields[field] = stored![field];
+    }
 
     const changed = Object.keys(fields).filter(
       (field) => stored && !isSame(fields[field], stored[field]),

@@ -1,4 +1,4 @@
-import { keyOf } from '../files/text';
+import { keyOf } from '../../keyOf';
 
 /**
  * The only columns that are ever read, by the names that GBIF, Darwin Core, iNaturalist, eBird

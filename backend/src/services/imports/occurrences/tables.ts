@@ -5,6 +5,7 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { keyOf } from '../../keyOf';
 import { parseAs, tooLarge, unreadable } from '../files/refusals';
 import { readHead, readWhole, type SourceFile } from '../files/sourceFile';
 import {
@@ -16,7 +17,7 @@ import {
   readWorkbook,
   refuseOtherSpreadsheets,
 } from '../files/tables';
-import { decodeText, encodingOf, keyOf, unifyLineEnds } from '../files/text';
+import { decodeText, encodingOf, unifyLineEnds } from '../files/text';
 import { parseXml } from '../files/xml';
 import { isZip, withZip } from '../files/zip';
 import { isOccurrenceColumn, locateColumns, missingColumns } from './columns';

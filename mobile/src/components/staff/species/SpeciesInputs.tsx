@@ -1,13 +1,14 @@
 import {
+  becomesThreatened,
   CLIMATE_LEVELS,
   CONSERVATION_STATUSES,
   GROUPS,
-  startsSensitive,
+  isSensitiveAfterSave,
   type ContentFields,
   type ContentInput,
   type SpeciesField,
 } from '@field-guide/core';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormText } from '~/components/forms/bound';
@@ -81,13 +82,17 @@ export function RangeShape({ control, name, label }: InputProps<'rangePolygon'>)
   );
 }
 
-export function SensitiveToggle({ control, name, ...words }: InputProps<'sensitiveLocation'>) {
-  const status = useWatch({ control, name: 'conservationStatus' });
+export function SensitiveToggle({ control, name, label, hint }: InputProps<'sensitiveLocation'>) {
+  const { t } = useTranslation();
+  const conservationStatus = useWatch({ control, name: 'conservationStatus' });
+  const { defaultValues: saved } = useFormState({ control });
   const { field } = useController({ control, name });
+  const isForced = becomesThreatened(saved?.conservationStatus, conservationStatus);
   return (
     <ToggleField
-      {...words}
-      value={field.value ?? startsSensitive(status)}
+      label={label}
+      hint={isForced ? t('staff.species.nowSensitive') : hint}
+      value={isSensitiveAfterSave({ conservationStatus, sensitiveLocation: field.value }, saved)}
       onChange={field.onChange}
     />
   );

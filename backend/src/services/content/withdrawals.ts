@@ -1,0 +1,48 @@
+import { WITHDRAWABLE_FIELDS, type ContentKind } from '@field-guide/core';
+import { eq } from 'drizzle-orm';
+
+import type { Db } from '../../models/database';
+import { withdrawals } from '../../models/content';
+import { rowFinder } from '../../models/statements';
+import { sha256 } from '../hash';
+import { findMedia } from '../media/uses';
+import { identityOf } from './identity';
+
+type Fields = Record<string, unknown>;
+
+const findWithdrawal = rowFinder(withdrawals, withdrawals.key);
+
+const fieldKey = (id: unknown, field: string) => `${id} ${field}`;
+
+/** A hash, so that no withdrawn text stays. */
+const identityKey = (kind: ContentKind, fields: Fields, fileHash?: string) =>
+  sha256(identityOf(kind, fields, fileHash));
+
+/** Replacing a recording, a picture or a note's words withdraws the old one. Renaming does not. */
+export const isKnownByContent = (kind: ContentKind) =>
+  kind === 'media-assets' || kind === 'cultural-notes';
+
+/** `after` is undefined for a deletion. Call it while the file that `before` names is still stored. */
+export function noteWithdrawals(db: Db, kind: ContentKind, before?: Fields, after?: Fields): void {
+  const add = (key: string) => db.insert(withdrawals).values({ key }).onConflictDoNothing().run();
+  const forget = (key: string) =>
+    findWithdrawal(db, key) && db.delete(withdrawals).where(eq(withdrawals.key, key)).run();
+  const keyOfStored = (fields: Fields) =>
+    identityKey(kind, fields, findMedia(db, String(fields.url))?.sha256);
+
+  if (before && (!after || isKnownByContent(kind))) add(keyOfStored(before));
+  if (!after) return;
+  forget(keyOfStored(after));
+  for (const field of WITHDRAWABLE_FIELDS) {
+    if (before?.[field] && !after[field]) add(fieldKey(after.id, field));
+    if (before && !before[field] && after[field]) forget(fieldKey(after.id, field));
+  }
+}
+
+export function isFieldWithdrawn(db: Db, id: string, field: string): boolean {
+  return findWithdrawal(db, fieldKey(id, field)) !== undefined;
+}
+
+export function isWithdrawn(db: Db, kind: ContentKind, fields: Fields, fileHash?: string): boolean {
+  return findWithdrawal(db, identityKey(kind, fields, fileHash)) !== undefined;
+}
