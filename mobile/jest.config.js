@@ -18,9 +18,6 @@ const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
-  // Projects with one id share a cache of compiled files.
-  id: 'phones',
-  transform: { '\\.[jt]sx?$': '<rootDir>/test/transform.js' },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
   moduleNameMapper: {
