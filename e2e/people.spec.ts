@@ -27,6 +27,7 @@ test('a reviewer manages people, and the last reviewer stays', async ({
   async function act(person: RegExp, action: string) {
     await button(desk, person).click();
     await button(desk, action).click();
+    await expect(desk.getByRole('heading', { name: action })).toBeVisible();
     await answer(desk, action);
   }
 
@@ -36,6 +37,8 @@ test('a reviewer manages people, and the last reviewer stays', async ({
   await button(desk, 'Appoint a reviewer').click();
   await field(desk, 'E-mail address').fill('second@example.org');
   await desk.keyboard.press('Enter');
+  await expect(shown(desk, /Nobody has signed in with this address/)).toBeVisible();
+  await answer(desk, 'Make reviewer');
   await button(desk, /second@.*Reviewer/).click();
   await desk.getByRole('radio', { name: 'Teacher' }).click();
   await answer(desk, 'Make teacher');

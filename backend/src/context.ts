@@ -3,7 +3,7 @@ import type { Point } from '@field-guide/core';
 import type { Db } from './models/database';
 import type { Settings } from './settings';
 
-export type SendCode = (email: string, code: string) => Promise<void>;
+export type SendCode = (email: string, code: string, longCode: string) => Promise<void>;
 
 /** All that a service needs of the world. */
 export interface Context {

@@ -245,9 +245,11 @@ export const ROUTE_TABLE: Record<string, Rule> = {
       };
     },
   },
+  'POST /auth/invite': { may: ACTORS, call: at('/auth/invite', { invite: 'any' }) },
   'POST /auth/sign-out': { may: SIGNED_IN, call: at('/auth/sign-out') },
 
   'GET /me': { may: SIGNED_IN, call: at('/me') },
+  'GET /me/classes': { may: SIGNED_IN, call: at('/me/classes') },
   'PATCH /me': { may: SIGNED_IN, call: at('/me', { displayName: 'Renamed' }) },
   'DELETE /me': {
     may: SIGNED_IN,
@@ -265,6 +267,14 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   'POST /users': { may: REVIEWER, call: () => ({ url: '/users', body: { email: newEmail() } }) },
   'PATCH /users/:id': { may: REVIEWER, call: aboutSomeone('', { role: 'reviewer' }) },
   'POST /users/:id/sign-out': { may: REVIEWER, call: aboutSomeone('/sign-out') },
+  'GET /users/:id/classes': { may: REVIEWER, call: aboutSomeone('/classes') },
+  'POST /classes/:id/teacher': {
+    may: REVIEWER,
+    call: async ({ teacher, otherTeacher }) => ({
+      url: `/classes/${(await teacher.addClass()).id}/teacher`,
+      body: { email: otherTeacher.user.email },
+    }),
+  },
   'DELETE /users/:id': { may: REVIEWER, call: aboutSomeone('') },
 
   'GET /classes/:id/roster': { may: ['teacher'], call: aboutClass('roster') },

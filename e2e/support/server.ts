@@ -45,6 +45,7 @@ export async function startServer(command: 'serve' | 'demo', settings = {}) {
     dataDir,
     pid: child.pid!,
     codeFor: (email: string) => read(new RegExp(`Sign-in code for ${email}: (\\d{6})`)),
+    longCodeFor: (email: string) => read(new RegExp(`Long code for ${email}: (\\S+)`)),
     reviewerLink: () => read(/(http\S+invite=\S+)/),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

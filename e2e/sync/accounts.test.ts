@@ -63,6 +63,29 @@ test('students who share a device offline each keep and send their own', async (
   );
 });
 
+test("signing out everywhere ends a waiting student's PIN at the next sync", async () => {
+  const { tablet, student, reviewer, schoolClass } = school;
+  await tablet.signIn('b@example.org', { joinCode: schoolClass.joinCode });
+  const [{ key }] = tablet.session.switchable;
+  await reviewer.post(`/users/${student.user.id}/sign-out`);
+  await tablet.sync();
+  expect(tablet.session.switchable).toEqual([]);
+  await expect(tablet.device.accounts.unlock(key, PIN)).rejects.toThrow('Sign in again');
+});
+
+test("a class that is handed over leaves its teacher's device, and can come back", async () => {
+  const { tablet, teacher, reviewer, schoolClass, server } = school;
+  await teacher.save('trips', { classId: schoolClass.id, date: '2027-05-04' });
+  await tablet.signIn(teacher.user.email, { role: 'teacher' });
+  async function heldAfterHandingTo({ user: { email } }) {
+    await reviewer.post(`/classes/${schoolClass.id}/teacher`, { email });
+    await tablet.sync();
+    return [tablet.session.records.classes.length, tablet.session.records.trips.length];
+  }
+  expect(await heldAfterHandingTo(await server.signIn('teacher'))).toEqual([0, 0]);
+  expect(await heldAfterHandingTo(teacher)).toEqual([1, 1]);
+});
+
 test('wrong PINs slow down, and staff are never held for switching', async () => {
   const { tablet } = school;
   const { accounts } = tablet.device;

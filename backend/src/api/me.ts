@@ -4,6 +4,7 @@ import { DONE } from '@field-guide/core/api/route';
 import { joinClass } from '../services/accounts/signIn';
 import { revokeToken } from '../services/accounts/tokens';
 import { deleteUser } from '../services/accounts/users';
+import { listTaughtClasses } from '../services/school/handOver';
 import { updateUser } from '../services/sources/people';
 import { tokenOf } from './routing';
 import type { Routes } from './serve';
@@ -12,6 +13,7 @@ export const accountRoutes: Routes = ({ serve }, context) => {
   serve(accountApi.read, ({ user }) => user);
   serve(accountApi.rename, ({ user, body }) => updateUser(context.db, user.id, body));
   serve(accountApi.joinClass, ({ user, body }) => joinClass(context, user, body.joinCode));
+  serve(accountApi.classes, ({ user }) => listTaughtClasses(context.db, user.id));
   serve(accountApi.remove, ({ user }) => {
     deleteUser(context, user.id);
     return DONE;

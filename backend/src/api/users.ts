@@ -3,6 +3,7 @@ import { DONE } from '@field-guide/core/api/route';
 
 import { revokeTokensOf } from '../services/accounts/tokens';
 import { appointReviewer, changeRole, deleteUser, listUsers } from '../services/accounts/users';
+import { handOverClass, listTaughtClasses } from '../services/school/handOver';
 import { requireUser } from '../services/sources/people';
 import type { Routes } from './serve';
 
@@ -11,6 +12,11 @@ export const userRoutes: Routes = ({ serve }, context) => {
   serve(peopleApi.list, ({ query }) => listUsers(db, query));
   serve(peopleApi.appointReviewer, ({ body }) => appointReviewer(context, body.email));
   serve(peopleApi.changeRole, ({ params, body }) => changeRole(context, params.id, body.role));
+  serve(peopleApi.classes, ({ params }) => listTaughtClasses(db, requireUser(db, params.id).id));
+  serve(peopleApi.handOverClass, ({ params, body }) => {
+    handOverClass(context, params.id, body.email);
+    return DONE;
+  });
   serve(peopleApi.signOut, ({ params }) => {
     revokeTokensOf(db, requireUser(db, params.id).id);
     return DONE;

@@ -32,19 +32,26 @@ export const tokens = sqliteTable(
   (table) => [index('tokens_by_user').on(table.userId)],
 );
 
-export const signInCodes = sqliteTable('sign_in_codes', {
-  email: text().primaryKey(),
-  hash: text().notNull(),
-  expiresAt: integer().notNull(),
-  wrongTries: integer().notNull(),
-});
+/** One row for each e-mail that was sent. */
+export const signInCodes = sqliteTable(
+  'sign_in_codes',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    email: text().notNull(),
+    hash: text().notNull(),
+    longHash: text().notNull(),
+    sentAt: integer().notNull(),
+    wrongTries: integer().notNull(),
+  },
+  (table) => [index('sign_in_codes_by_address').on(table.email)],
+);
 
 /** What counts against an address's limits. It is stored so that a restart resets nothing. */
 export const attempts = sqliteTable(
   'attempts',
   {
     email: text().notNull(),
-    kind: text().$type<'codeSent' | 'wrongGuess'>().notNull(),
+    kind: text().$type<'wrongGuess' | 'wrongClassCode'>().notNull(),
     at: integer().notNull(),
   },
   (table) => [index('attempts_by_address').on(table.email, table.kind, table.at)],

@@ -1,4 +1,5 @@
 import { joinRequestSchema, profileSchema, userSchema } from '../schemas/people';
+import { taughtClassesSchema } from '../schemas/taughtClasses';
 import { declareRoutes, doneSchema } from './route';
 
 export const accountApi = declareRoutes('account', {
@@ -24,6 +25,13 @@ export const accountApi = declareRoutes('account', {
     access: 'signedIn',
     body: joinRequestSchema,
     answer: userSchema,
+  },
+  classes: {
+    method: 'GET',
+    path: '/me/classes',
+    summary: 'The classes that would be deleted with your account',
+    access: 'signedIn',
+    answer: taughtClassesSchema,
   },
   remove: {
     method: 'DELETE',

@@ -1,6 +1,7 @@
 import { pageOf } from '../schemas/envelopes';
 import { text } from '../schemas/fields';
-import { codeRequestSchema, roleRequestSchema, userSchema } from '../schemas/people';
+import { codeRequestSchema, emailSchema, roleRequestSchema, userSchema } from '../schemas/people';
+import { taughtClassesSchema } from '../schemas/taughtClasses';
 import { declareRoutes, doneSchema, idParams, pageQuery } from './route';
 
 export const peopleApi = declareRoutes('people', {
@@ -9,13 +10,16 @@ export const peopleApi = declareRoutes('people', {
     path: '/users',
     summary: 'List people, or search their names and addresses',
     access: 'reviewer',
-    query: pageQuery.extend({ q: text('The search', 254).optional() }),
+    query: pageQuery.extend({
+      q: text('The search', 254).optional(),
+      email: emailSchema.optional(),
+    }),
     answer: pageOf(userSchema),
   },
   appointReviewer: {
     method: 'POST',
     path: '/users',
-    summary: 'Appoint a reviewer',
+    summary: "Appoint a reviewer. A student's address is refused",
     access: 'reviewer',
     body: codeRequestSchema,
     answer: userSchema,
@@ -28,6 +32,23 @@ export const peopleApi = declareRoutes('people', {
     params: idParams,
     body: roleRequestSchema,
     answer: userSchema,
+  },
+  classes: {
+    method: 'GET',
+    path: '/users/:id/classes',
+    summary: 'The classes that a person teaches',
+    access: 'reviewer',
+    params: idParams,
+    answer: taughtClassesSchema,
+  },
+  handOverClass: {
+    method: 'POST',
+    path: '/classes/:id/teacher',
+    summary: 'Hand a class and its trips to the teacher with this address',
+    access: 'reviewer',
+    params: idParams,
+    body: codeRequestSchema,
+    answer: doneSchema,
   },
   signOut: {
     method: 'POST',

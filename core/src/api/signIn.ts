@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {
   codeRequestSchema,
   roleRequestSchema,
@@ -10,7 +12,7 @@ export const signInApi = declareRoutes('sign-in', {
   sendCode: {
     method: 'POST',
     path: '/auth/code',
-    summary: 'Send a six-digit code to an e-mail address',
+    summary: 'Send a six-digit code and a long code to an e-mail address',
     access: 'anyone',
     body: codeRequestSchema,
     answer: doneSchema,
@@ -18,10 +20,18 @@ export const signInApi = declareRoutes('sign-in', {
   verify: {
     method: 'POST',
     path: '/auth/verify',
-    summary: 'Trade the code for a token',
+    summary: 'Trade either code for a token',
     access: 'anyone',
     body: verifyRequestSchema,
     answer: signInSchema,
+  },
+  checkInvite: {
+    method: 'POST',
+    path: '/auth/invite',
+    summary: "Whether the first reviewer's link still works",
+    access: 'anyone',
+    body: verifyRequestSchema.pick({ invite: true }).required(),
+    answer: z.object({ isOpen: z.boolean() }),
   },
   demo: {
     method: 'POST',

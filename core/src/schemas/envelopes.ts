@@ -28,6 +28,8 @@ export type Deletion = z.infer<typeof deletionSchema>;
  * with its trips. A cursor from another epoch is read as none.
  */
 export const syncPageSchema = z.object({
+  /** Not sent to students. A class that is missing here has gone to another teacher. */
+  taughtClassIds: z.array(z.string()).optional(),
   epoch: z.string(),
   user: userSchema,
   items: z.array(z.object({ kind: z.enum(RECORD_KINDS), record: z.looseObject({ id: id() }) })),

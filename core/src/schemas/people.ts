@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { ROLES } from '../vocabulary';
 import { choice, id, requiredText, text } from './fields';
+import { signInCodeSchema } from './signInCodes';
 
 export const userSchema = z.object({
   id: id(),
@@ -35,9 +36,8 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 /** `POST /auth/verify` */
 export const verifyRequestSchema = z.object({
   email: emailSchema,
-  code: text('The code', 40)
-    .trim()
-    .regex(/^\d{6}$/, 'The code has six digits.'),
+  /** The six-digit code, or the long one. */
+  code: signInCodeSchema,
   role: choice('Role', ROLES),
   displayName: displayNameSchema.optional(),
   /** Needed by a student who has never signed in. */

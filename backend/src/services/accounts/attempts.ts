@@ -4,26 +4,27 @@ import { and, count, eq, gt, lt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { attempts, signInCodes } from '../../models/accounts';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+const DAY_MS = 86_400_000;
 
+/** How many of each an address is allowed in a day. */
 const CAPS = {
-  codeSent: {
-    max: 15,
-    withinMs: HOUR_MS,
-    message: 'Too many codes were sent to this address. Use the newest, or try again in an hour.',
-  },
   wrongGuess: {
     max: 20,
-    withinMs: DAY_MS,
-    message: 'Too many wrong codes were tried for this address. Try again tomorrow.',
+    message:
+      'Too many wrong codes were tried for this address. Type the long code from the e-mail instead.',
+  },
+  // Counted only once the address is proven, so nobody else can use these up.
+  wrongClassCode: {
+    max: 50,
+    message:
+      'Too many wrong class codes were tried. Ask your teacher for the code, and try again tomorrow.',
   },
 };
 type Kind = keyof typeof CAPS;
 
 export function checkAttempts({ db, now }: Context, email: string, kind: Kind): void {
-  const { max, withinMs, message } = CAPS[kind];
-  const isRecent = gt(attempts.at, now().getTime() - withinMs);
+  const { max, message } = CAPS[kind];
+  const isRecent = gt(attempts.at, now().getTime() - DAY_MS);
   const { made } = db
     .select({ made: count() })
     .from(attempts)
@@ -41,5 +42,5 @@ export function countAttempt({ db, now }: Context, email: string, kind: Kind): v
 export function forgetOldAttempts({ db, now }: Context): void {
   const dayAgo = now().getTime() - DAY_MS;
   db.delete(attempts).where(lt(attempts.at, dayAgo)).run();
-  db.delete(signInCodes).where(lt(signInCodes.expiresAt, dayAgo)).run();
+  db.delete(signInCodes).where(lt(signInCodes.sentAt, dayAgo)).run();
 }

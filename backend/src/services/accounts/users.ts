@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { signInCodes, users } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { media } from '../../models/media';
+import { perDatabase } from '../../models/statements';
 import { PAGE_SIZE, toPage } from '../paging';
 import { eraseRecordsOf } from '../records/write';
 import { findUser, findUserByEmail, requireUser, updateUser } from '../sources/people';
@@ -51,6 +52,10 @@ export function appointReviewer(context: Context, email: string): User {
   return transact(context, () => {
     const user =
       findUserByEmail(context.db, email) ?? createUser(context, { email, role: 'reviewer' });
+    if (user.role === 'student') {
+      const message = `${email} is a student. To make them a reviewer, change their role under People.`;
+      throw new Refusal(409, 'is_student', message);
+    }
     return changeRole(context, user.id, 'reviewer');
   });
 }
@@ -68,19 +73,26 @@ export function deleteUser(context: Context, id: string): void {
   });
 }
 
+const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** SQLite's own `lower` knows only A to Z. */
+const defineFold = perDatabase((db) => db.$client.function('fold', { deterministic: true }, fold));
+
 export function listUsers(
   db: Db,
-  { q = '', after = '' }: { q?: string; after?: string },
+  { q = '', email, after = '' }: { q?: string; email?: string; after?: string },
 ): Page<User> {
+  defineFold(db);
+  const hasAddress = email ? eq(users.email, email) : undefined;
   const matches = [users.email, users.displayName].map(
-    (column) => sql`instr(lower(${column}), lower(${q.trim()}))`,
+    (column) => sql`instr(fold(${column}), ${fold(q.trim())})`,
   );
   // The cursor is an id, which keeps addresses out of URLs and so out of a proxy's log.
   const lastEmail = findUser(db, after)?.email ?? '';
   const rows = db
     .select()
     .from(users)
-    .where(and(or(...matches), gt(users.email, lastEmail)))
+    .where(and(or(...matches), hasAddress, gt(users.email, lastEmail)))
     .orderBy(users.email)
     .limit(PAGE_SIZE + 1)
     .all();

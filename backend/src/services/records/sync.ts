@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
 import { records } from '../../models/records';
+import { viewerOf } from '../school/classes';
 import { currentEpoch } from '../sources/serverState';
 import { bodyAsSeenBy, CLASS_KINDS } from './read';
 
@@ -39,5 +40,14 @@ export function readSyncPage(db: Db, user: User, after = ''): SyncPage {
     kind: row.kind,
     record: bodyAsSeenBy(row, user),
   }));
-  return { epoch, user, items, cursor, next: own.more || shared.more ? cursor : null };
+  const taughtClassIds =
+    user.role === 'student' ? undefined : [...viewerOf(db, user).taughtClassIds];
+  return {
+    epoch,
+    user,
+    taughtClassIds,
+    items,
+    cursor,
+    next: own.more || shared.more ? cursor : null,
+  };
 }

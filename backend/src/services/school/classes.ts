@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import { LIMITS, type User, type Viewer } from '@field-guide/core';
 import { and, eq } from 'drizzle-orm';
 
@@ -10,13 +8,10 @@ import { records } from '../../models/records';
 import { classesOfTeacher, findClassByCode } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
 import { deletionOf, storeDeletion } from '../sources/records';
-
-/** No vowels, so that no code spells a word, and nothing that is misread from a whiteboard. */
-const JOIN_CODE_CHARACTERS = 'BCDFGHJKMNPQRTVWXZ34679';
+import { readableCode } from './readableCode';
 
 export function newJoinCode(db: Db): string {
-  const pick = () => JOIN_CODE_CHARACTERS[randomInt(JOIN_CODE_CHARACTERS.length)];
-  const code = Array.from({ length: LIMITS.joinCodeLength }, pick).join('');
+  const code = readableCode(LIMITS.joinCodeLength);
   return findClassByCode(db, code) ? newJoinCode(db) : code;
 }
 

@@ -9,6 +9,11 @@ export const EMAIL_INPUT: TextInputProps = {
   autoComplete: 'off',
 };
 
+export const SHORT_CODE_INPUT: TextInputProps = {
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+};
+
 export const JOIN_CODE_INPUT: TextInputProps = {
   autoCapitalize: 'characters',
   autoComplete: 'off',

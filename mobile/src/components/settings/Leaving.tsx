@@ -1,13 +1,16 @@
+import { accountApi } from '@field-guide/core/api/account';
 import { useTranslation } from 'react-i18next';
 
+import { withClasses } from '~/components/accounts/classWords';
 import { Button } from '~/components/ui/Button';
 import { Section } from '~/components/ui/Section';
 import { useDevice, useSyncStatus } from '~/hooks/device';
 import { askThen } from '~/stores/questions';
+import { toastError } from '~/stores/toasts';
 
 export function Leaving() {
   const { t } = useTranslation();
-  const { accounts } = useDevice();
+  const { accounts, api } = useDevice();
   const count = useSyncStatus().waiting.length;
 
   const signOut = () =>
@@ -20,16 +23,20 @@ export function Leaving() {
       () => accounts.signOut(),
     );
 
-  const deleteAccount = () =>
-    askThen(
+  async function askToDelete() {
+    const { items } = await api.call(accountApi.classes);
+    await askThen(
       {
         title: t('settings.deleteTitle'),
-        message: t('settings.deleteMessage'),
+        message: withClasses(t, t('settings.deleteMessage'), items, 'deletedWithMine'),
         confirmLabel: t('common.delete'),
         destructive: true,
       },
       () => accounts.deleteAccount(),
     );
+  }
+
+  const deleteAccount = () => askToDelete().catch(toastError);
 
   return (
     <Section>

@@ -26,6 +26,8 @@ export interface AccountListState {
   accounts: Account[];
   activeKey: string | null;
   refusedEmail: string | null;
+  /** Whose code is on its way, so that a reload comes back to the same step. */
+  awaitedCode?: { email: string; until: number };
   /** Tokens that were signed out here, and that their server has yet to hear of. */
   toRevoke: { server: string; token: string }[];
 }

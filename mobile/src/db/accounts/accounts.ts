@@ -11,9 +11,11 @@ import {
 } from '@field-guide/core';
 import { accountApi } from '@field-guide/core/api/account';
 import { signInApi } from '@field-guide/core/api/signIn';
+import { CODE_MINUTES } from '@field-guide/core/schemas/signInCodes';
 
 import { call } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { Connection } from '../connection';
 import type { Context } from '../context';
@@ -67,7 +69,24 @@ export function createAccounts(context: Context, parts: Parts) {
     requestSync();
   }
 
+  /** Signing in goes on even if this cannot be stored. */
+  function awaitCode(email: string | null) {
+    const until = context.clock.now() + CODE_MINUTES * 60_000;
+    const awaitedCode = email ? { email, until } : undefined;
+    return accountList.update((state) => ({ ...state, awaitedCode })).catch(logAs('storage.write'));
+  }
+
   return {
+    awaitCode,
+
+    awaitedEmail() {
+      const { awaitedCode } = accountList.store.getState();
+      return awaitedCode && awaitedCode.until > context.clock.now() ? awaitedCode.email : null;
+    },
+
+    checkInvite: (invite: string) =>
+      call(connection.attempt, signInApi.checkInvite, { body: { invite } }),
+
     async requestCode(email: string) {
       const body = validate(codeRequestSchema, { email });
       await call(connection.attempt, signInApi.sendCode, { body });

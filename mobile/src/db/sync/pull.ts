@@ -1,4 +1,5 @@
 import {
+  classIdOf,
   compareEdits,
   isDeletion,
   ownerOf,
@@ -97,6 +98,16 @@ function merge(items: Confirmed['items'], news: StoredItem[], user: User): Confi
   return merged;
 }
 
+/** The keys of the classes and trips that have gone to another teacher. */
+function handedOver(items: Confirmed['items'], taughtClassIds: string[] | undefined): string[] {
+  if (!taughtClassIds) return [];
+  return Object.keys(items).filter((key) => {
+    const { kind, record } = items[key]!;
+    if ((kind !== 'classes' && kind !== 'trips') || isDeletion(record)) return false;
+    return !taughtClassIds.includes(classIdOf(kind, record as AnyRecord) ?? '');
+  });
+}
+
 /** Brings the account's data up to date with the server. Gives the user as the server has them. */
 export async function pull(
   context: Context,
@@ -115,12 +126,14 @@ export async function pull(
   const isUserUnreadable = sentUser === null;
   const isSameEpoch = epoch === before.epoch;
   const isQuiet = news.items.length === 0 && isUserUnreadable === before.isUserUnreadable;
-  if (goesOn && isSameEpoch && isQuiet) return { user, changed: false };
+  const keepsClasses = handedOver(before.items, news.taughtClassIds).length === 0;
+  if (goesOn && isSameEpoch && isQuiet && keepsClasses) return { user, changed: false };
 
   await accountData.write(async (writer, state) => {
     // A new id in the same epoch means that the old account was deleted, records and all.
     const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news.items, user);
     if (!isSameEpoch) await requeueLost(context, writer, state, items, user);
+    for (const key of handedOver(items, news.taughtClassIds)) delete items[key];
     await writer.confirm({ epoch, cursor, schemas, userId: user.id, isUserUnreadable, items });
     const arrived = [...state.changes].filter(([key, change]) => covers(items[key], change));
     await writer.dequeue(...arrived.map(([key]) => key));

@@ -20,12 +20,14 @@ export interface SyncParts {
   dataByAccount: DataByAccount;
 }
 
+function unlessUnauthorized(error: unknown) {
+  if (!isUnauthorized(error)) throw error;
+}
+
 async function revokeTokens({ connection, accountList }: SyncParts) {
   for (const { server, token } of accountList.store.getState().toRevoke) {
     if (server !== connection.server.getState().url) continue;
-    await connection.send(requestOf(accountApi.signOut), token).catch((error) => {
-      if (!isUnauthorized(error)) throw error;
-    });
+    await connection.send(requestOf(accountApi.signOut), token).catch(unlessUnauthorized);
     await accountList.update((state) => ({
       ...state,
       toRevoke: state.toRevoke.filter((other) => other.token !== token),
@@ -42,11 +44,15 @@ async function syncAccount(
   const accountData = dataByAccount.of(account.key);
   await accountData.refresh();
   const hasWork = [...accountData.store.getState().changes.values()].some(({ failed }) => !failed);
-  if (!hasWork && account.key !== accountList.active()?.key) return;
+  const send = accountList.senderFor(account);
+  if (!hasWork && account.key !== accountList.active()?.key) {
+    // If they were signed out from afar, this is refused, and their PIN opens nothing any more.
+    await send(requestOf(accountApi.read)).catch(unlessUnauthorized);
+    return;
+  }
 
   // Reading comes first. It makes up for lost replies and notices a restore, and while the server is out
   // of reach no change counts as sent, so that edits go on being merged into one.
-  const send = accountList.senderFor(account);
   const { user, changed } = await pull(context, accountData, send, account.user).catch(
     async (error: unknown) => {
       // The queue does not wait for an app that can read the server again.

@@ -7,6 +7,9 @@ export default {
   sendCode: 'Send me a code',
   codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',
   code: 'Six-digit code',
+  longCode: 'Long code',
+  useLongCode: 'Use the long code',
+  useShortCode: 'Use the six-digit code',
   role: 'I am a',
   reviewerHint: 'Reviewers are appointed by the natural resources department.',
   joinCode: 'Class code',
@@ -19,6 +22,50 @@ export default {
   name: 'Your first name',
   nameHint: 'It shows on the student page only beside sightings that you choose to share.',
   start: 'Start',
+  inviteUsed: 'This link no longer works. Use the newest one, or ask a reviewer to add you.',
+  otherRole: {
+    title: {
+      student: 'You are signed in as a student',
+      teacher: 'You are signed in as a teacher',
+      reviewer: 'You are signed in as a reviewer',
+    },
+    student: '{{email}} belongs to a student. A reviewer can change that.',
+    teacher:
+      '{{email}} belongs to a teacher. To become a student, sign in again with a class code. Only a reviewer can appoint a reviewer.',
+    teacherWithClass:
+      '{{email}} teaches a class, so it did not join this one. To become a student, delete that class or ask a reviewer to hand it to another teacher. Then sign in again.',
+    reviewer: '{{email}} belongs to a reviewer. Another reviewer can change that.',
+    goOn: 'Continue',
+  },
+  people: {
+    unnamed: 'This person',
+    is: {
+      student: '{{name}} is a student.',
+      teacher: '{{name}} is a teacher.',
+      reviewer: '{{name}} is a reviewer.',
+    },
+    unknown: 'Nobody has signed in with this address yet, so check its spelling.',
+    already: '{{email}} is a reviewer already.',
+  },
+  classes: {
+    title: 'Hand a class to another teacher',
+    students_one: '1 student',
+    students_other: '{{count}} students',
+    trips_one: '1 trip',
+    trips_other: '{{count}} trips',
+    size: '{{students}}, {{trips}}',
+    line: '• {{name}} ({{size}})',
+    deleted:
+      'Their classes and trips are deleted too:\n{{names}}\n\nThe students keep their own work. To keep a class, cancel and hand it to another teacher first.',
+    deletedWithMine:
+      'Your classes and trips are deleted too:\n{{names}}\n\nThe students keep their own work. To keep a class, cancel and ask a reviewer to hand it to another teacher.',
+    leftAlone:
+      'Nobody will run their classes and trips:\n{{names}}\n\nYou can hand each class to another teacher under People.',
+    newTeacher: "New teacher's e-mail address",
+    handHint: "They get the class with its join code, its trips and its students' sightings.",
+    hand: 'Hand over',
+    handed: '{{email}} now teaches {{name}}.',
+  },
   server: {
     label: 'Server address',
     hint: 'Your teacher or the natural resources department can give you this.',

@@ -1,25 +1,21 @@
-import { emailSchema, type User } from '@field-guide/core';
+import { type User } from '@field-guide/core';
 import { peopleApi } from '@field-guide/core/api/people';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT } from '~/components/accounts/fields';
-import { OneFieldSheet } from '~/components/forms/OneFieldForm';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PagedRows } from '~/components/ui/PagedRows';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
 import { Tag } from '~/components/ui/Tag';
-import { useDevice } from '~/hooks/device';
-import { usePages, useRefresh } from '~/hooks/useServerData';
+import { usePages } from '~/hooks/useServerData';
 
+import { AppointSheet } from './AppointSheet';
 import { PersonSheet } from './PersonSheet';
 
 export function People() {
   const { t } = useTranslation();
-  const { api } = useDevice();
-  const refresh = useRefresh();
   const [text, setText] = useState('');
   const [open, setOpen] = useState<User | null>(null);
   const [appointing, setAppointing] = useState(false);
@@ -50,20 +46,7 @@ export function People() {
         )}
       </PagedRows>
       {open && <PersonSheet person={open} onClose={() => setOpen(null)} />}
-      {appointing && (
-        <OneFieldSheet
-          title={t('staff.people.appoint')}
-          label={t('accounts.email')}
-          hint={t('staff.people.appointHint')}
-          schema={emailSchema}
-          submitLabel={t('staff.people.reviewer.label')}
-          onSubmit={(email) =>
-            api.call(peopleApi.appointReviewer, { body: { email } }).then(refresh)
-          }
-          onClose={() => setAppointing(false)}
-          {...EMAIL_INPUT}
-        />
-      )}
+      {appointing && <AppointSheet onClose={() => setAppointing(false)} />}
     </Screen>
   );
 }

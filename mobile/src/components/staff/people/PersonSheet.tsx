@@ -1,4 +1,4 @@
-import { ROLES, type Role, type User } from '@field-guide/core';
+import { ROLES, type User } from '@field-guide/core';
 import { peopleApi } from '@field-guide/core/api/people';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,22 +9,22 @@ import { Sheet } from '~/components/ui/Sheet';
 import { useDevice } from '~/hooks/device';
 import { useRefresh } from '~/hooks/useServerData';
 import { askThen } from '~/stores/questions';
-import { toast } from '~/stores/toasts';
+import { toast, toastError } from '~/stores/toasts';
+
+import { TaughtClasses } from './TaughtClasses';
+import { usePersonQuestion, type PersonAction } from './usePersonQuestion';
 
 export function PersonSheet({ person, onClose }: { person: User; onClose: () => void }) {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
+  const questionAbout = usePersonQuestion();
   const params = { id: person.id };
 
-  function act(action: Role | 'signOut' | 'delete', request: () => Promise<unknown>) {
-    const question = {
-      title: t(`staff.people.${action}.label`),
-      message: t(`staff.people.${action}.message`, { email: person.email }),
-      confirmLabel: t(`staff.people.${action}.label`),
-      destructive: action === 'delete',
-    };
-    return askThen(question, async () => {
+  async function act(action: PersonAction, request: () => Promise<unknown>) {
+    const question = await questionAbout(action, person).catch(toastError);
+    if (!question) return;
+    await askThen(question, async () => {
       await request();
       onClose();
       toast(t('common.done'));
@@ -54,6 +54,7 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
           onPress={() => act('delete', () => api.call(peopleApi.remove, { params }))}
         />
       </View>
+      <TaughtClasses person={person} />
     </Sheet>
   );
 }
