@@ -53,7 +53,7 @@ describe('decisions', () => {
     const { student, reviewer } = school;
     await student.addSighting();
     const [seen] = (await reviewer.get('/sightings?state=submitted')).body.items;
-    await student.patch('/me', { displayName: 'Changed Surname' });
+    await student.patch('/me', { displayName: 'Changed' });
     const { body } = await reviewer.review(seen, 'approve', { byline: seen.byline });
     expect(body).toMatchObject({
       code: 'byline_changed',

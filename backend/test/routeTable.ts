@@ -185,6 +185,7 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   'GET /student-page': { may: REVIEWER, call: at('/student-page') },
   'PUT /student-page': { may: REVIEWER, call: at('/student-page', { paused: false }) },
   'GET /exports/sightings': { may: REVIEWER, call: at('/exports/sightings') },
+  'GET /exports/sightings/check': { may: REVIEWER, call: at('/exports/sightings/check') },
   'GET /exports/guide': { may: REVIEWER, call: at('/exports/guide') },
   'POST /species/publish': {
     may: REVIEWER,

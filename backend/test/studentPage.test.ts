@@ -25,7 +25,7 @@ async function exported(query: string) {
 
 describe('the student page', () => {
   test('shows what the spec lists and nothing else, until it is taken down', async () => {
-    await school.student.patch('/me', { displayName: 'First Surname' });
+    await school.student.patch('/me', { displayName: 'First' });
     const sighting = await publish({
       note: 'A private note',
       count: 3,
@@ -49,7 +49,7 @@ describe('the student page', () => {
     const { body, headers } = await page();
     expect(body).toContain('First, Room 5');
     expect(body).not.toMatch(
-      /Surname|private note|example\.org|\/media\/|<script|https?:|[\da-f]{8}-[\da-f]{4}/,
+      /private note|example\.org|\/media\/|<script|https?:|[\da-f]{8}-[\da-f]{4}/,
     );
     expect(headers).toMatchObject({
       'cache-control': 'public, max-age=20',
@@ -127,7 +127,7 @@ test.each([
 });
 
 test('names and notes stay text on the page and in a spreadsheet', async () => {
-  await school.student.patch('/me', { displayName: '<script>"x"' });
+  await school.teacher.save('classes', { ...school.schoolClass, name: '<script>"x"' });
   await publish({ note: '=SUM(A1), "quoted"' });
   expect((await page()).body).toContain('&#60;script&#62;&#34;x&#34;');
   expect(await exported('precision=exact')).toMatchObject([

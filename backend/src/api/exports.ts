@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { exportsApi } from '@field-guide/core/api/exports';
 import { EXPORT_TYPES, exportFileName } from '@field-guide/core/schemas/exports';
 
-import { exportSightings } from '../services/exports/sightings';
+import { exportSightings, isExportEmpty } from '../services/exports/sightings';
 import { zipGuide } from '../services/imports/guide/exportGuide';
 import type { Routes } from './serve';
 
@@ -14,6 +14,7 @@ export const exportRoutes: Routes = ({ serve }, context) => {
       .header('content-disposition', `attachment; filename="${exportFileName(query)}"`)
       .send(Readable.from(exportSightings(context, query), { objectMode: false })),
   );
+  serve(exportsApi.check, async ({ query }) => ({ empty: await isExportEmpty(context, query) }));
   serve(
     exportsApi.guide,
     ({ reply }) =>

@@ -1,4 +1,11 @@
-import type { Byline, ContentKind, DensityGrid, Group, SightingState } from '@field-guide/core';
+import type {
+  AgreedLine,
+  Byline,
+  ContentKind,
+  DensityGrid,
+  Group,
+  SightingState,
+} from '@field-guide/core';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -23,6 +30,7 @@ export const sightings = sqliteTable(
     lat: real(),
     lng: real(),
     publicConsent: integer({ mode: 'boolean' }).notNull(),
+    agreedLine: text({ mode: 'json' }).$type<AgreedLine | null>(),
     withdrawnAt: text(),
     byline: text({ mode: 'json' }).$type<Byline | null>(),
     /** The date on its public line (a month for a sensitive species), or null if it has none. */

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { exportRequestSchema } from '../schemas/exports';
 import { declareRoutes } from './route';
 
@@ -9,6 +11,15 @@ export const exportsApi = declareRoutes('exports', {
     access: 'reviewer',
     query: exportRequestSchema,
     answer: 'bytes',
+    slow: true,
+  },
+  check: {
+    method: 'GET',
+    path: '/exports/sightings/check',
+    summary: 'Whether that export would hold no sighting',
+    access: 'reviewer',
+    query: exportRequestSchema,
+    answer: z.object({ empty: z.boolean() }),
     slow: true,
   },
   guide: {

@@ -1,11 +1,12 @@
-import { densityCell, type Cell } from '../geometry/grid';
+import { CELL_DEGREES, cellAt, densityCell, type Cell } from '../geometry/grid';
 import type { Box, Point } from '../geometry/types';
 import type { Area, Species } from '../schemas/content';
 import type { ServiceSettings } from '../schemas/guide';
-import type { Sighting } from '../schemas/records';
+import type { AgreedLine, Sighting } from '../schemas/records';
 import type { Byline } from '../schemas/review';
 import { localDate } from '../time';
 import type { Group } from '../vocabulary';
+import { firstNameOf } from './firstName';
 import { pointOf } from './sightings';
 
 /** One line of the student page. A sensitive species has a month, and no place or observer. */
@@ -23,7 +24,8 @@ export interface PublicLine {
 export interface PublicSighting {
   /** Null without the student's consent. The area and the cell name nobody, so they need none. */
   line: PublicLine | null;
-  /** The area that may list this species as seen there. */
+  /** The date, area and square of a shared file, which can be matched with the line. */
+  date: string;
   areaId: string | null;
   cell: Cell;
 }
@@ -31,7 +33,14 @@ export interface PublicSighting {
 export interface PublicSightingSources {
   sighting: Pick<
     Sighting,
-    'state' | 'withdrawnAt' | 'publicConsent' | 'count' | 'observedAt' | 'lat' | 'lng'
+    | 'state'
+    | 'withdrawnAt'
+    | 'publicConsent'
+    | 'agreedLine'
+    | 'count'
+    | 'observedAt'
+    | 'lat'
+    | 'lng'
   >;
   species: Pick<Species, 'commonName' | 'group' | 'published' | 'sensitiveLocation'> | null;
   area: Pick<Area, 'id' | 'name' | 'published'> | null;
@@ -50,9 +59,20 @@ const hidesPlace = (species: Protection) => species !== null && isSensitive(spec
 export const isPublic = ({ state, withdrawnAt }: Pick<Sighting, 'state' | 'withdrawnAt'>) =>
   state === 'approved' && !withdrawnAt;
 
+/** The line rounds a point to this many degrees. */
+export const ROUNDING_DEGREES = 0.01;
+
+/** Squares are chosen by this too: one that cut through a rounded place would narrow it. */
+function roundedPoint({ lat, lng }: Point): Point {
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+}
+
+/** The square in which a sighting is counted, whatever its species. */
+export const finestCellOf = (point: Point) => cellAt(roundedPoint(point), CELL_DEGREES.fine);
+
 /** The square in which a map may show this species at this point. */
 export function publicCellOf(point: Point, species: Protection, serviceBox: Box): Cell {
-  return densityCell(point, hidesPlace(species), serviceBox);
+  return densityCell(roundedPoint(point), hidesPlace(species), serviceBox);
 }
 
 /** The area, if it may be said that this species was seen there. */
@@ -63,42 +83,69 @@ export function publicAreaOf<Place extends Pick<Area, 'published'>>(
   return area?.published && !hidesPlace(species) ? area : null;
 }
 
-/** Only the first word, in case a child typed a full name. */
-export function firstNameOf(displayName: string): string {
-  return displayName.trim().split(/\s+/)[0] ?? '';
-}
-
 function roundedPlace({ lat, lng }: Point): string {
   const spell = (degrees: number, side: string) => `${Math.abs(degrees).toFixed(2)}° ${side}`;
   return `${spell(lat, lat < 0 ? 'S' : 'N')}, ${spell(lng, lng < 0 ? 'W' : 'E')}`;
 }
 
+const MONTH_ONLY: AgreedLine = {
+  day: false,
+  point: false,
+  areaId: null,
+  firstName: null,
+  className: null,
+};
+
+type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'>;
+
+/** All that a line may show as things stand, which is what a student is asked to agree to. */
+export function lineToAgree({ species, area, byline }: LineSources): AgreedLine {
+  if (hidesPlace(species)) return MONTH_ONLY;
+  const areaId = publicAreaOf(area, species)?.id ?? null;
+  const firstName = firstNameOf(byline.firstName) || null;
+  return { day: true, point: !areaId, areaId, firstName, className: byline.className };
+}
+
+/** What may be shown now and was also agreed to. Nothing stands in for a part that has changed. */
+function stillAgreed(allowed: AgreedLine, agreed: AgreedLine | null): AgreedLine {
+  if (!agreed || !allowed.day) return MONTH_ONLY;
+  const ifSame = (part: 'areaId' | 'firstName' | 'className') =>
+    allowed[part] === agreed[part] ? allowed[part] : null;
+  return {
+    day: agreed.day,
+    point: agreed.point,
+    areaId: ifSame('areaId'),
+    firstName: ifSame('firstName'),
+    className: ifSame('className'),
+  };
+}
+
 /** All that anyone outside the class and the department may learn of a sighting. */
 export function toPublicSighting(sources: PublicSightingSources): PublicSighting | null {
-  const { sighting, species, byline, settings } = sources;
+  const { sighting, species, settings } = sources;
   const point = pointOf(sighting);
   if (!isPublic(sighting) || !point) return null;
 
-  const area = publicAreaOf(sources.area, species);
-  const date = localDate(sighting.observedAt, settings.timeZone);
-  const particulars = hidesPlace(species)
-    ? { date: date.slice(0, 'YYYY-MM'.length), place: null, firstName: null, className: null }
-    : {
-        date,
-        place: area?.name ?? roundedPlace(point),
-        firstName: byline.firstName || null,
-        className: byline.className,
-      };
+  const allowed = lineToAgree(sources);
+  const shown = sighting.publicConsent ? stillAgreed(allowed, sighting.agreedLine) : allowed;
+  const day = localDate(sighting.observedAt, settings.timeZone);
+  const date = shown.day ? day : day.slice(0, 'YYYY-MM'.length);
+  const area = shown.areaId ? sources.area : null;
+  const place = area?.name ?? (shown.point ? roundedPlace(point) : null);
   const line = {
     species: species?.commonName ?? 'Unknown',
     group: species?.group ?? null,
     count: sighting.count,
-    ...particulars,
+    date,
+    place,
+    firstName: shown.firstName,
+    className: shown.className,
   };
   return {
     line: sighting.publicConsent ? line : null,
+    date,
     areaId: area?.id ?? null,
-    cell: publicCellOf(point, species, settings.serviceBox),
+    cell: densityCell(roundedPoint(point), place === null, settings.serviceBox),
   };
 }
 
@@ -110,7 +157,8 @@ export function previewPublicLine(sources: PublicSightingSources): PublicLine | 
 
 /** A name beside a place outside every area may tell strangers where a child lives. */
 export function mayRevealHome(sources: PublicSightingSources): boolean {
-  return Boolean(previewPublicLine(sources)?.firstName) && !sources.area?.published;
+  const line = previewPublicLine(sources);
+  return Boolean(line?.firstName && line.place) && !sources.area?.published;
 }
 
 export function spellObserver(line: Pick<PublicLine, 'firstName' | 'className'>): string {

@@ -1,7 +1,14 @@
 import type { Box } from '../geometry/types';
 import { Refusal } from '../refusal';
 import type { User } from '../schemas/people';
-import type { AnyRecord, RecordFields, RecordKind, RecordOf } from '../schemas/records';
+import type {
+  AgreedLine,
+  AnyRecord,
+  RecordFields,
+  RecordKind,
+  RecordOf,
+  Sighting,
+} from '../schemas/records';
 import { areaAt, type AreaShape } from './areas';
 import { placeProblem, pointOf, timeProblem } from './sightings';
 
@@ -16,6 +23,8 @@ export interface WriteContext {
   belongedTo: (classId: string, time: string) => boolean;
   teaches: (classId: string) => boolean;
   newJoinCode: () => string | null;
+  /** What the page would show of it now, for a sighting that does not say what was agreed. */
+  lineToAgree: (sighting: Sighting) => AgreedLine | null;
 }
 
 type Bookkeeping = Pick<AnyRecord, 'id' | 'edits' | 'createdAt' | 'updatedAt'>;
@@ -56,7 +65,7 @@ const sightingRule: Rule<'sightings'> = (sent, stored, context, madeAt = sent.ob
     const message = 'That species is no longer in the guide. Choose another, or Unknown.';
     throw new Refusal(400, 'species_missing', message);
   }
-  return {
+  const sighting: Sighting = {
     ...sent,
     observedAt: new Date(sent.observedAt).toISOString(),
     userId: context.author.id,
@@ -67,6 +76,8 @@ const sightingRule: Rule<'sightings'> = (sent, stored, context, madeAt = sent.ob
     reviewedBy: null,
     withdrawnAt: null,
   };
+  if (!sent.publicConsent || staysDraft) return { ...sighting, agreedLine: null };
+  return { ...sighting, agreedLine: sent.agreedLine ?? context.lineToAgree(sighting) };
 };
 
 const RULES: { [Kind in RecordKind]: Rule<Kind> } = {

@@ -28,6 +28,20 @@ const stampedClass = id('The class').nullable().optional();
 /** When the device first saved it, which may be days before the server hears of it. */
 const madeAt = instant('createdAt').optional();
 
+/** What the student's preview showed besides the species, the count and the month. */
+export const agreedLineSchema = z.object(
+  {
+    day: flag('agreedLine.day'),
+    /** The rounded point, or else the area that was named, or neither. */
+    point: flag('agreedLine.point'),
+    areaId: id('agreedLine.areaId').nullable(),
+    firstName: text('agreedLine.firstName', LIMITS.displayNameLength).nullable(),
+    className: text('agreedLine.className', LIMITS.classNameLength).nullable(),
+  },
+  'agreedLine must be an object.',
+);
+export type AgreedLine = z.infer<typeof agreedLineSchema>;
+
 export const sightingFields = z.object({
   classId: stampedClass,
   createdAt: madeAt,
@@ -47,6 +61,8 @@ export const sightingFields = z.object({
     )
     .default([]),
   publicConsent: flag('Show on student page').default(false),
+  /** Left out, it is what the server would show when the sighting is submitted. */
+  agreedLine: agreedLineSchema.nullable().default(null),
   state: choice('State', SIGHTING_STATES).default('submitted'),
 });
 export const sightingSchema = sightingFields.extend({

@@ -144,7 +144,10 @@ test('activities and layers are edited, reviewers appointed, and files imported 
     await see('records.csv is over the limit of 4000 MB.');
   });
   await visit(/Export sightings/, async () => {
-    const download = jest.spyOn(device.api, 'call').mockResolvedValueOnce(Buffer.from('rows'));
+    const download = jest
+      .spyOn(device.api, 'call')
+      .mockResolvedValueOnce({ empty: false })
+      .mockResolvedValueOnce(Buffer.from('rows'));
     await press('Export');
     expect(download).toHaveBeenCalledWith(exportsApi.sightings, {
       query: { format: 'csv', precision: 'generalised' },

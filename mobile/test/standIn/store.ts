@@ -9,6 +9,7 @@ import {
   DEFAULT_SETTINGS,
   editsSchema,
   firstNameOf,
+  lineToAgree,
   isDeletion,
   mediaMissing,
   ownerOf,
@@ -100,6 +101,12 @@ export class Store {
       belongedTo: (classId) =>
         this.memberships.has(user.id + classId) || this.teaches(user)(classId),
       teaches: this.teaches(user),
+      lineToAgree: (sighting) =>
+        lineToAgree({
+          species: this.find('species', sighting.speciesId) ?? null,
+          area: this.find('areas', sighting.areaId) ?? null,
+          byline: this.withByline(sighting).byline,
+        }),
       newJoinCode: () => randomUUID().slice(0, 6).toUpperCase(),
     });
     if (photosOf(record).some((url) => this.files.get(url)?.ownerId !== user.id)) {

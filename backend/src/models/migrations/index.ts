@@ -2,7 +2,8 @@ import { start } from './01-start';
 import { sourcesApart } from './02-sourcesApart';
 import { rememberWithdrawals } from './03-withdrawals';
 import { longCodes } from './04-longCodes';
+import { agreedLines } from './05-agreedLines';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
-export const STEPS: Step[] = [start, sourcesApart, rememberWithdrawals, longCodes];
+export const STEPS: Step[] = [start, sourcesApart, rememberWithdrawals, longCodes, agreedLines];

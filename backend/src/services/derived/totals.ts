@@ -1,4 +1,4 @@
-import { CELL_DEGREES, cellAt, isPublic, pointOf } from '@field-guide/core';
+import { finestCellOf, isPublic, pointOf } from '@field-guide/core';
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
@@ -41,7 +41,7 @@ export function addToCell(db: Db, row: SightingRow, sign: 1 | -1): void {
   const { speciesId, areaId } = row;
   const point = pointOf(row);
   if (!speciesId || !point || !isPublic(row)) return;
-  const cell = cellAt(point, CELL_DEGREES.fine);
+  const cell = finestCellOf(point);
   statements(db).cell.run({ speciesId, areaId: areaId ?? '', ...cell, sign });
   markStale(db, [areaId]);
 }

@@ -1,4 +1,4 @@
-import { localDate, localTime, type Sighting } from '@field-guide/core';
+import { localDate, localTime, ROUNDING_DEGREES, type Sighting } from '@field-guide/core';
 import type { ExportRequest } from '@field-guide/core/schemas/exports';
 
 import type { Context } from '../../context';
@@ -8,7 +8,7 @@ import { sha256 } from '../hash';
 import { findArea, findSpeciesFacts } from '../sources/content';
 import { findRecordRow } from '../sources/records';
 
-/** Darwin Core terms, in the order of the columns. None of them names a person. */
+/** Darwin Core terms, in the order of the columns. */
 export const TERMS = [
   'occurrenceID',
   'basisOfRecord',
@@ -25,6 +25,8 @@ export const TERMS = [
   'locality',
   'habitat',
   'dataGeneralizations',
+  'recordNumber',
+  'occurrenceRemarks',
 ] as const;
 
 export type Occurrence = Partial<Record<(typeof TERMS)[number], string | number | null>>;
@@ -33,10 +35,13 @@ type Particulars = Occurrence & { eventDate: string; areaId: string | null };
 /** From a square's centre to its corner, for each degree of its side, at the equator. */
 const HALF_DIAGONAL_M = 78_700;
 
+const TAKEN_DOWN = 'Taken down by a reviewer. Do not publish.';
+
 function exact({ db, settings }: Context, row: SightingRow): Particulars {
   const { accuracyM, note } = findRecordRow(db, row.id)!.body as Sighting;
   return {
-    occurrenceID: `urn:uuid:${row.id}`,
+    recordNumber: row.id,
+    occurrenceRemarks: row.withdrawnAt && TAKEN_DOWN,
     eventDate: localDate(row.observedAt, settings.timeZone),
     eventTime: localTime(row.observedAt, settings.timeZone),
     decimalLatitude: row.lat,
@@ -47,19 +52,18 @@ function exact({ db, settings }: Context, row: SightingRow): Particulars {
   };
 }
 
-/** No finer than the range maps show it. Null for a sighting that was taken down. */
+/** No finer than the range maps show it, and it withholds what its line does. Null for a sighting that was taken down. */
 function generalised(context: Context, row: SightingRow): Particulars | null {
-  // The line is wanted only for its date, which names nobody and so needs no consent.
-  const shown = publicFormOf(context, { ...row, publicConsent: true });
-  if (!shown?.line) return null;
+  const shown = publicFormOf(context, row);
+  if (!shown) return null;
   const { west, south, size } = shown.cell;
   const centre = (edge: number) => Number((edge + size / 2).toFixed(2));
   return {
-    occurrenceID: `field-guide:${sha256(row.id).slice(0, 32)}`,
-    eventDate: shown.line.date,
+    eventDate: shown.date,
     decimalLatitude: centre(south),
     decimalLongitude: centre(west),
-    coordinateUncertaintyInMeters: Math.round(size * HALF_DIAGONAL_M),
+    // The square is that of the rounded point, so the true one may lie just outside it.
+    coordinateUncertaintyInMeters: Math.round((size + ROUNDING_DEGREES) * HALF_DIAGONAL_M),
     dataGeneralizations: `Centre of a ${size} degree square`,
     areaId: shown.areaId,
   };
@@ -81,6 +85,8 @@ export function toOccurrence(
 
   const species = findSpeciesFacts(context.db, row.speciesId);
   return {
+    // The same in both kinds of file, so that publishing both cannot double a record.
+    occurrenceID: `field-guide:${sha256(row.id).slice(0, 32)}`,
     basisOfRecord: 'HumanObservation',
     occurrenceStatus: 'present',
     scientificName: species?.scientificName ?? 'Animalia',

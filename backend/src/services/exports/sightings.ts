@@ -37,6 +37,11 @@ async function* batches(context: Context, request: ExportRequest): AsyncGenerato
   }
 }
 
+export async function isExportEmpty(context: Context, request: ExportRequest): Promise<boolean> {
+  const { done } = await batches(context, request).next();
+  return done === true;
+}
+
 function featureOf({ decimalLongitude, decimalLatitude, ...properties }: Occurrence): string {
   const geometry = { type: 'Point', coordinates: [decimalLongitude, decimalLatitude] };
   return JSON.stringify({ type: 'Feature', geometry, properties });

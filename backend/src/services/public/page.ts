@@ -67,16 +67,13 @@ function listing({ items, next, totals, sightingsByGroup }: Feed, group?: Group,
     <nav aria-label="Animal groups">${link('All', {}, !group)}${GROUPS.map(groupLink)}</nav>
     ${list}
     ${pages.some(Boolean) && markup`<nav aria-label="Pages">${pages}</nav>`}
-    <p class="note">To protect sensitive animals, their sightings show the month and no place.</p>`;
+    <p class="note">To protect sensitive animals, their sightings show the month and no place. No sighting shows more than its student agreed to.</p>`;
 }
 
 const PAUSED = markup`<p class="empty">This page is being checked and will be back soon.</p>`;
 const DEMO = markup`<p><strong>This is a demo. These sightings are made up.</strong></p>`;
 
-export function renderStudentPage(
-  feed: Feed,
-  view: { group?: Group; after?: string; demo: boolean },
-) {
+function wholePage(content: Piece): string {
   return markup`<!doctype html>
 <html lang="en">
 <head>
@@ -91,9 +88,24 @@ export function renderStudentPage(
   <main>
     <h1>Student wildlife sightings</h1>
     <p>Animals that students have seen along the streams, checked by natural resources staff.</p>
-    ${view.demo && DEMO}
-    ${feed.paused ? PAUSED : listing(feed, view.group, view.after)}
+    ${content}
   </main>
 </body>
 </html>`.source;
+}
+
+export function renderStudentPage(
+  feed: Feed,
+  view: { group?: Group; after?: string; demo: boolean },
+) {
+  const content = feed.paused ? PAUSED : listing(feed, view.group, view.after);
+  return wholePage([view.demo && DEMO, content]);
+}
+
+/** For an address with a group or a page that there is not. */
+export function renderWrongAddress() {
+  const groupLinks = GROUPS.map((group) => link(GROUP_NAMES[group], { group }));
+  return wholePage(markup`
+    <p class="empty">This address names a group or page that is not here. Choose one below.</p>
+    <nav aria-label="Animal groups">${link('All', {})}${groupLinks}</nav>`);
 }

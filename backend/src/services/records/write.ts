@@ -31,6 +31,7 @@ import {
   type RecordRow,
 } from '../sources/records';
 import { transact } from '../sources/transaction';
+import { presentLineToAgree } from './agreement';
 
 function writeContextOf(context: Context, author: User): WriteContext {
   const { db } = context;
@@ -48,6 +49,7 @@ function writeContextOf(context: Context, author: User): WriteContext {
       leftClassAfter(db, author.id, classId, time),
     teaches,
     newJoinCode: () => newJoinCode(db),
+    lineToAgree: (sighting) => presentLineToAgree(db, author, sighting),
   };
 }
 

@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@field-guide/core';
+import { firstNameSchema } from '@field-guide/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function NameStep() {
         autoFocus
         label={t('accounts.name')}
         hint={t('accounts.nameHint')}
-        schema={displayNameSchema}
+        schema={firstNameSchema}
         submitLabel={t('accounts.start')}
         onSubmit={accounts.rename}
       />

@@ -1,4 +1,4 @@
-import { displayNameSchema, joinCodeSchema, type User } from '@field-guide/core';
+import { firstNameSchema, joinCodeSchema, type User } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,7 +85,7 @@ export function AccountRows({ user }: { user: User }) {
           title={t('settings.name')}
           label={t('accounts.name')}
           hint={t('accounts.nameHint')}
-          schema={displayNameSchema}
+          schema={firstNameSchema}
           initial={user.displayName}
           submitLabel={t('common.save')}
           onSubmit={accounts.rename}

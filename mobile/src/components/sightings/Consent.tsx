@@ -1,51 +1,33 @@
-import { areaAt, firstNameOf, pointOf } from '@field-guide/core';
+import { firstNameOf, type PublicSightingSources } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 
 import { ToggleField } from '~/components/forms/ToggleField';
-import { useGuide, useRecord, useUser } from '~/hooks/device';
-import { fieldsOf, type SightingValues } from '~/hooks/sightings/values';
+import { Notice } from '~/components/ui/Notice';
 
 import { PublicLinePreview } from './PublicLinePreview';
 
 export function Consent({
-  values,
+  sources,
   onChange,
 }: {
-  values: SightingValues;
+  sources: PublicSightingSources;
   onChange: (consents: boolean) => void;
 }) {
   const { t } = useTranslation();
-  const user = useUser();
-  const { settings, areas, speciesById } = useGuide((guide) => guide);
-  const stored = useRecord('sightings', values.id)?.record;
-  const schoolClass = useRecord('classes', stored ? stored.classId : user?.classId)?.record;
-  const sighting = {
-    ...fieldsOf(values, settings.timeZone),
-    state: 'submitted',
-    withdrawnAt: null,
-  } as const;
+  const { sighting, byline } = sources;
   return (
     <>
       <ToggleField
         label={t('sightings.consent')}
         hint={t('sightings.consentHint')}
-        value={values.publicConsent}
+        value={sighting.publicConsent}
         onChange={onChange}
       />
       {sighting.observedAt !== '' && (
-        <PublicLinePreview
-          homeWarning={t('sightings.public.home')}
-          sources={{
-            sighting,
-            species: speciesById.get(values.speciesId ?? '') ?? null,
-            area: areaAt(areas, pointOf(values)),
-            byline: {
-              firstName: firstNameOf(user?.displayName ?? ''),
-              className: schoolClass?.name ?? null,
-            },
-            settings,
-          }}
-        />
+        <PublicLinePreview homeWarning={t('sightings.public.home')} sources={sources} />
+      )}
+      {sighting.publicConsent && !firstNameOf(byline.firstName) && (
+        <Notice message={t('sightings.public.nameLeftOff')} />
       )}
     </>
   );

@@ -20,6 +20,7 @@ import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import { useDevice, useGuide, useRecord } from '~/hooks/device';
 import { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
+import { usePublicSources } from '~/hooks/sightings/usePublicSources';
 import {
   blankValues,
   fieldsOf,
@@ -55,6 +56,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   );
   const gps = useGpsPlace(autosave, !stored && !isRestored);
   const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting);
+  const preview = usePublicSources(values);
   const { attempt, busy, problem } = useAttempt();
   const [picking, setPicking] = useState(false);
   const [goal, setGoal] = useState<Goal | null>(null);
@@ -68,7 +70,8 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
       if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
       const latest = autosave.latest();
       if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
-      const fields = { ...fieldsOf(latest, settings.timeZone), state };
+      const { agreedLine } = preview.sighting;
+      const fields = { ...fieldsOf(latest, settings.timeZone), state, agreedLine };
       await records.save('sightings', latest.id, fields, { basedOn: latest.edits });
       await autosave.close();
       successFeedback();
@@ -179,7 +182,10 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
         />
       </Section>
       <Section>
-        <Consent values={values} onChange={(publicConsent) => autosave.change({ publicConsent })} />
+        <Consent
+          sources={preview}
+          onChange={(publicConsent) => autosave.change({ publicConsent })}
+        />
       </Section>
     </>
   );

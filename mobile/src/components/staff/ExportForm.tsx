@@ -31,12 +31,12 @@ export function ExportForm() {
   const change = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
   const { format, precision, from, to } = request;
 
-  const save = async () =>
-    saveFile(
-      exportFileName(request),
-      EXPORT_TYPES[format],
-      await api.call(exportsApi.sightings, { query: request }),
-    );
+  async function save() {
+    const { empty } = await api.call(exportsApi.check, { query: request });
+    if (empty) throw new Error(t('staff.export.empty'));
+    const bytes = await api.call(exportsApi.sightings, { query: request });
+    await saveFile(exportFileName(request), EXPORT_TYPES[format], bytes);
+  }
 
   const footer = (
     <AttemptButton

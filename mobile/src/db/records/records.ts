@@ -108,6 +108,7 @@ export function createRecords(
       teaches: (classId) =>
         author.role === 'teacher' && viewOf(state, recordKey('classes', classId)) !== null,
       newJoinCode: () => null,
+      lineToAgree: () => null,
     });
     const whole = withUnknownFields(RECORDS[kind].record, record, original);
     return withLocalPhotos(state.confirmed, whole);

@@ -29,6 +29,8 @@ export default {
   deleteMessage: 'Its photos are deleted too. This cannot be undone.',
   public: {
     title: 'The student page would show',
+    nameLeftOff:
+      'Your name is left off. To show it, change it in Settings to just your first name.',
     withheld: 'Place withheld',
     home: 'This place is outside every area. If it is your home or near it, turn this off.',
     private: 'Not for the student page',

@@ -1,0 +1,15 @@
+import { lineToAgree, type AgreedLine, type Sighting, type User } from '@field-guide/core';
+
+import type { Db } from '../../models/database';
+import { findClass } from '../derived/classes';
+import { findArea, findSpeciesFacts } from '../sources/content';
+
+/** What the author's preview shows when their device is up to date. */
+export function presentLineToAgree(db: Db, author: User, sighting: Sighting): AgreedLine {
+  const schoolClass = sighting.classId ? findClass(db, sighting.classId) : undefined;
+  return lineToAgree({
+    species: findSpeciesFacts(db, sighting.speciesId),
+    area: findArea(db, sighting.areaId),
+    byline: { firstName: author.displayName, className: schoolClass?.name ?? null },
+  });
+}

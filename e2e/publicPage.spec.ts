@@ -1,0 +1,105 @@
+import { readFile } from 'node:fs/promises';
+
+import Papa from 'papaparse';
+
+import {
+  addArea,
+  addSpecies,
+  AT_THE_RIVER,
+  button,
+  expect,
+  field,
+  review,
+  shown,
+  signInByApi,
+  test,
+} from './support/fixtures';
+
+test('the page and the exports show what a child agreed to, under a single first name', async ({
+  newDevice,
+  deviceOf,
+  server,
+  schoolClass: { joinCode },
+  reviewer,
+  expectedConsole,
+}, testInfo) => {
+  const picture = (page, name) => page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+  const fish = (commonName, scientificName, fields = {}) =>
+    addSpecies(reviewer, { group: 'fish', commonName, scientificName, ...fields });
+  await fish('Bull Trout', 'Salvelinus confluentus', { sensitiveLocation: true });
+  const brook = await fish('Brook Trout', 'Salvelinus fontinalis');
+  await fish('Lake Trout', 'Salvelinus namaycush', { published: false });
+  const email = 'child@example.org';
+  const child = await signInByApi(server, { email, role: 'student', joinCode });
+
+  const page = await newDevice(AT_THE_RIVER);
+  await page.goto('/app/');
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send me a code').click();
+  await field(page, 'Six-digit code').fill(await server.codeFor(email));
+  await page.getByRole('radio', { name: /student/i }).click();
+  await button(page, 'Sign in').click();
+  async function settleName(wrong: string, right: string) {
+    await field(page, 'Your first name').fill(wrong);
+    await page.keyboard.press('Enter');
+    await expect(shown(page, /Type only your first name/)).toBeVisible();
+    await picture(page, right);
+    await field(page, 'Your first name').fill(right);
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Your first name')).toBeHidden();
+  }
+  await settleName('Surname, First', 'First');
+  await button(page, 'Settings').click();
+  await button(page, /^First/).click();
+  await settleName('First.Surname', 'Mary-Jane');
+
+  for (const [name, preview] of [
+    ['Bull Trout', /Place withheld$/],
+    ['Brook Trout', /° W · Mary-Jane, Grade 7 Science$/],
+  ] as const) {
+    await page.goto('/app/');
+    await button(page, new RegExp(`^${name}`)).click();
+    await button(page, 'Report sighting').click();
+    await page.getByRole('switch').click();
+    await shown(page, preview).scrollIntoViewIfNeeded();
+    await picture(page, name);
+    await button(page, 'Submit').click();
+    await expect(button(page, new RegExp(`^${name} ×.*Submitted`))).toBeVisible();
+  }
+  await expect.poll(async () => (await child.get('/sightings')).items).toHaveLength(2);
+  await addArea(reviewer);
+  for (const sighting of (await child.get('/sightings')).items) {
+    await review(reviewer, sighting, { decision: 'approve', speciesId: brook.id });
+  }
+
+  expectedConsole.push(/400.*group=birds/);
+  await page.goto('/students?group=birds');
+  await picture(page, 'wrong address');
+  await page.getByRole('link', { name: 'Fish' }).click();
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Brook Trout.*° W\s+Mary-Jane, Grade 7 Science/s,
+    /Brook Trout × 1\s+\w+ \d{4}\s+Place withheld\s*$/,
+  ]);
+  await picture(page, 'page');
+
+  const desk = await deviceOf(reviewer);
+  await desk.goto('/app/staff/export');
+  async function exportedIds() {
+    const download = desk.waitForEvent('download');
+    await button(desk, 'Export').click();
+    const text = await readFile(await (await download).path(), 'utf8');
+    const rows = Papa.parse<any>(text, { header: true, skipEmptyLines: true }).data;
+    return rows.map(({ occurrenceID }) => occurrenceID).sort();
+  }
+  const sharedIds = await exportedIds();
+  expect(sharedIds).toHaveLength(2);
+  await picture(desk, 'generalized');
+  await desk.getByRole('radio', { name: /^Exact/ }).click();
+  expect(await exportedIds()).toEqual(sharedIds);
+
+  await button(desk, 'All species').click();
+  await button(desk, /^Lake Trout/).click();
+  await button(desk, 'Export').click();
+  await expect(shown(desk, /nothing to export/)).toBeVisible();
+  await picture(desk, 'empty');
+});
