@@ -11,6 +11,7 @@ import { authRoutes } from './api/auth';
 import { classRoutes } from './api/classes';
 import { serializerOf } from './api/declaredFields';
 import { demoRoutes } from './api/demo';
+import { guardDisk } from './api/diskGuard';
 import { addDocs } from './api/docs';
 import { answerBrokenRequest, errorHandler, unknownRoute } from './api/errors';
 import { exportRoutes } from './api/exports';
@@ -110,6 +111,7 @@ export async function buildApp(context: Context, { onRoute }: AppOptions = {}): 
     errorResponseBuilder: (_request, { after }) =>
       new Refusal(429, 'too_many_requests', `That is too many at once. Try again in ${after}.`),
   });
+  guardDisk(app, context);
   await addDocs(app);
 
   for (const routes of ROUTES) {

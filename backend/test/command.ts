@@ -24,3 +24,9 @@ export function scratchFolder(): string {
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
+
+/** Settings under which the command is killed just before its nth rename. */
+export const killedAtRename = (nth: number) => ({
+  NODE_OPTIONS: `--import=${new URL('killAtRename.mjs', import.meta.url).href}`,
+  KILL_AT_RENAME: String(nth),
+});

@@ -8,6 +8,7 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
+import { requireRoom } from '../services/diskSpace';
 import { tooLarge } from '../services/imports/files/refusals';
 import { withFolderOf } from '../services/imports/guide/folder';
 import { importGuide, loadStarter, planGuide } from '../services/imports/guide/importGuide';
@@ -25,10 +26,15 @@ import type { Routes, Serve } from './serve';
 /** Room for the multipart wrapping around a file of the largest size. */
 const WRAPPING_BYTES = 10_000;
 
-async function receive(request: FastifyRequest, incoming: Incoming, limitBytes: number) {
-  if (Number(request.headers['content-length']) > limitBytes + WRAPPING_BYTES) {
-    throw tooLarge('The file', limitBytes);
-  }
+async function receive(
+  { settings }: Context,
+  request: FastifyRequest,
+  incoming: Incoming,
+  limitBytes: number,
+) {
+  const bytes = Number(request.headers['content-length']) || 0;
+  if (bytes > limitBytes + WRAPPING_BYTES) throw tooLarge('The file', limitBytes);
+  requireRoom(settings.dataDir, 'files', bytes);
   const limits = { fileSize: limitBytes, files: 1, fields: 5 };
   const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
   if (part?.fieldname !== 'file') {
@@ -43,7 +49,7 @@ function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void 
     incoming.filesOf(keyOf(user, uploadId));
 
   serve(importsApi.addFile, async ({ user, params, request }) => {
-    const file = await receive(request, incoming, IMPORT_LIMITS.guideBytes);
+    const file = await receive(context, request, incoming, IMPORT_LIMITS.guideBytes);
     const files = await incoming.add(keyOf(user, params.id), file);
     return { files: files.length, bytes: files.reduce((sum, { bytes }) => sum + bytes, 0) };
   });
@@ -66,7 +72,7 @@ function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void 
 
 function occurrenceRoutes(serve: Serve, context: Context, incoming: Incoming): void {
   serve(importsApi.addOccurrences, async ({ request }) => {
-    const file = await receive(request, incoming, IMPORT_LIMITS.occurrenceBytes);
+    const file = await receive(context, request, incoming, IMPORT_LIMITS.occurrenceBytes);
     return importOccurrences(context, file).finally(() => rm(file.path, { force: true }));
   });
   serve(importsApi.listOccurrences, () => ({ items: listOccurrenceImports(context), next: null }));

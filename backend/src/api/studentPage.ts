@@ -5,7 +5,11 @@ import { studentPageApi } from '@field-guide/core/api/studentPage';
 import { readFeed } from '../services/public/feed';
 import { renderStudentPage } from '../services/public/page';
 import { STYLE } from '../services/public/style';
-import { isStudentPagePaused, setStudentPagePaused } from '../services/sources/serverState';
+import {
+  isGuideHeld,
+  isStudentPagePaused,
+  setStudentPagePaused,
+} from '../services/sources/serverState';
 import type { Routes } from './serve';
 
 const helmet = {
@@ -49,7 +53,10 @@ export const studentPageRoutes: Routes = ({ serve, app }, context) => {
 };
 
 export const pausingRoutes: Routes = ({ serve }, { db }) => {
-  serve(studentPageApi.readPause, () => ({ paused: isStudentPagePaused(db) }));
+  serve(studentPageApi.readPause, () => ({
+    paused: isStudentPagePaused(db),
+    guideHeld: isGuideHeld(db),
+  }));
   serve(studentPageApi.setPause, ({ body }) => {
     setStudentPagePaused(db, body.paused);
     return body;

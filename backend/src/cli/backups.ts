@@ -1,19 +1,24 @@
 import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 
 import Database from 'better-sqlite3';
 
 import { DATABASE_FILE } from '../installation';
 import { checkSchemaVersion } from '../models/database';
 import { createBackup } from '../services/backup/create';
+import { freeSpareRoomIfFull } from '../services/diskSpace';
 import { readSettings, SetupError } from '../settings';
 import { restoreBackup } from '../startup/restore';
+import { finishKilledRestore } from '../startup/swapData';
 
 export async function backup(file: string): Promise<void> {
   const { dataDir } = readSettings(process.env);
   const database = join(dataDir, DATABASE_FILE);
+  finishKilledRestore(dataDir, console.log);
   if (!existsSync(database)) throw new SetupError(`${dataDir} holds no data. Check DATA_DIR.`);
   if (existsSync(file)) throw new SetupError(`${file} already exists. Name a new file.`);
+  if (!existsSync(dirname(file))) throw new SetupError(`There is no folder at ${dirname(file)}.`);
+  freeSpareRoomIfFull(dataDir);
   checkSchemaVersion(database);
 
   // Opened without migrating, so that backing up changes nothing.
@@ -28,10 +33,15 @@ export async function backup(file: string): Promise<void> {
 }
 
 export async function restore(file: string, { replace = false }): Promise<void> {
-  const { createdAt, movedTo } = await restoreBackup(readSettings(process.env), file, replace);
+  const settings = readSettings(process.env);
+  const { createdAt, movedTo, reapplied, isHeld } = await restoreBackup(settings, file, replace);
   console.log(`Restored the backup made at ${createdAt}.`);
   if (movedTo) console.log(`The data that it replaced is in ${movedTo}`);
-  console.log(
-    'Everyone must sign in again. The student page is paused until a reviewer reopens it.',
-  );
+  if (reapplied > 0) console.log(`Withdrawals, deletions and demotions made again: ${reapplied}.`);
+  console.log('Everyone must sign in again.');
+  if (isHeld) {
+    console.log(
+      'Not all that was withdrawn since is known here, so the student page, cultural notes, recordings and maps wait for a reviewer. Check People for deleted accounts and old roles.',
+    );
+  }
 }

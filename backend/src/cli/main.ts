@@ -79,7 +79,8 @@ program
 
 await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // These are the operator's to mend, so a line is enough. Anything else is a bug, with its stack.
-  if (!(error instanceof SetupError || error instanceof Refusal || error.syscall)) throw error;
+  const isDiskFault = error.syscall ?? /^SQLITE_(FULL|IOERR|CANTOPEN|BUSY)/.test(error.code ?? '');
+  if (!(error instanceof SetupError || error instanceof Refusal || isDiskFault)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -7,10 +7,15 @@ import { buildApp } from '../app';
 import type { Context } from '../context';
 import { createInvitePath } from '../services/accounts/signIn';
 import { DEMO_POSITION, seedDemo } from '../services/demo/seed';
+import { holdSpareRoom } from '../services/diskSpace';
 import { readSettings, SetupError } from '../settings';
+import { lockFolder } from '../startup/folderLock';
+import { repeatChore } from '../startup/housekeeping';
 import { openStore } from '../startup/openStore';
+import { finishKilledRestore } from '../startup/swapData';
 
 const GRACE_MS = 10_000;
+const SPARE_ROOM_EVERY_MS = 60_000;
 
 /** Listens until the process is told to stop, and gives the address to open. */
 async function listen(context: Context): Promise<string> {
@@ -42,7 +47,11 @@ async function listen(context: Context): Promise<string> {
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  // This takes the lock by itself, so it comes first.
+  finishKilledRestore(settings.dataDir, console.log);
+  lockFolder(settings.dataDir);
   const context = await openStore(settings);
+  repeatChore(context, SPARE_ROOM_EVERY_MS, () => holdSpareRoom(settings.dataDir));
   const address = await listen(context);
   console.log(`The field guide is running at ${address}/app/`);
   console.log(`Its data is in ${settings.dataDir}`);

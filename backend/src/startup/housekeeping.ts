@@ -1,23 +1,43 @@
 import type { Context } from '../context';
+import { emptyWriteAheadLog } from '../models/writeAheadLog';
 import { forgetOldAttempts } from '../services/accounts/attempts';
+import { expireAutomaticBackups } from '../services/backup/automatic';
+import { sweepWorkFolders } from '../services/backup/workFolders';
 import { sweepMedia } from '../services/media/cleanup';
 
-const EVERY_MS = 6 * 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
-/** Tidies now and every few hours. Gives the function that stops it. */
-export function startHousekeeping(context: Context): () => Promise<void> {
-  const tidy = async () => {
+/** Does a chore now and then again and again. Gives the function that stops it. */
+export function repeatChore(context: Context, everyMs: number, chore: () => unknown) {
+  const attempt = async () => {
     try {
-      forgetOldAttempts(context);
-      await sweepMedia(context);
+      await chore();
     } catch (error) {
       context.print(`Tidying the data folder failed: ${(error as Error).message}`);
     }
   };
-  let running = tidy();
-  const timer = setInterval(() => (running = tidy()), EVERY_MS).unref();
+  let running = attempt();
+  const timer = setInterval(() => (running = attempt()), everyMs).unref();
   return () => {
     clearInterval(timer);
     return running;
   };
+}
+
+/** Gives the function that stops it. */
+export function startHousekeeping(context: Context): () => Promise<void> {
+  const { dataDir } = context.settings;
+  const stops = [
+    repeatChore(context, 6 * HOUR_MS, () => {
+      forgetOldAttempts(context);
+      return sweepMedia(context);
+    }),
+    repeatChore(context, HOUR_MS, () => {
+      sweepWorkFolders(dataDir);
+      return expireAutomaticBackups(dataDir, context.now());
+    }),
+    repeatChore(context, MINUTE_MS, () => emptyWriteAheadLog(context.db)),
+  ];
+  return async () => void (await Promise.all(stops.map((stop) => stop())));
 }

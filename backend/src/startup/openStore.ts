@@ -1,4 +1,4 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Context } from '../context';
@@ -6,23 +6,28 @@ import { DATABASE_FILE, MEDIA_FOLDER, VERSION } from '../installation';
 import { openDatabase, SCHEMA_VERSION } from '../models/database';
 import { createCodeSender } from '../services/accounts/mail';
 import { backUpAutomatically } from '../services/backup/automatic';
+import { sweepWorkFolders } from '../services/backup/workFolders';
 import { addDefaultActivities } from '../services/content/defaultActivities';
 import { rebuildDerived } from '../services/derived/rebuild';
+import { freeSpareRoomIfFull } from '../services/diskSpace';
 import { sha256 } from '../services/hash';
 import { BODY_DEFAULTS, fillInDefaults } from '../services/sources/defaults';
-import { readState, writeState } from '../services/sources/serverState';
+import { currentEpoch, readState, writeState } from '../services/sources/serverState';
 import { transact } from '../services/sources/transaction';
 import { SetupError, type Settings } from '../settings';
+import { prepareFolder } from './folderLock';
+import { finishKilledRestore, REPLACED_PREFIX } from './swapData';
 
 export type StoreOptions = Partial<Pick<Context, 'now' | 'sendCode' | 'print' | 'demo'>>;
 
-export function prepareFolder(folder: string): void {
-  try {
-    mkdirSync(folder, { recursive: true, mode: 0o700 });
-    accessSync(folder, constants.W_OK);
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw new SetupError(`DATA_DIR must be a folder that can be written to: ${folder} (${code}).`);
+/** Starting empty would offer the first reviewer's role, and then sweep every photo away. */
+function refuseIfDatabaseIsLost(dataDir: string, mediaDir: string): void {
+  if (existsSync(join(dataDir, DATABASE_FILE))) return;
+  const hasMedia = existsSync(mediaDir) && readdirSync(mediaDir).length > 0;
+  if (hasMedia || readdirSync(dataDir).some((name) => name.startsWith(REPLACED_PREFIX))) {
+    throw new SetupError(
+      `${dataDir} has lost its ${DATABASE_FILE}. Restore a backup, or name an empty DATA_DIR.`,
+    );
   }
 }
 
@@ -43,6 +48,10 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
   const { now = () => new Date(), print = console.log, demo = null } = options;
   const mediaDir = join(settings.dataDir, MEDIA_FOLDER);
   prepareFolder(settings.dataDir);
+  freeSpareRoomIfFull(settings.dataDir);
+  finishKilledRestore(settings.dataDir, print);
+  refuseIfDatabaseIsLost(settings.dataDir, mediaDir);
+  sweepWorkFolders(settings.dataDir);
   prepareFolder(mediaDir);
   const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), (client) =>
     backUpAutomatically(client, settings.dataDir, 'migration'),
@@ -52,5 +61,7 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
   const context = { settings, db, mediaDir, now, sendCode, print, demo, close };
   fitDataToRelease(context);
   addDefaultActivities(context);
+  // A restore knows a backup's own data by the epoch, so even the first backup needs one.
+  currentEpoch(db);
   return context;
 }

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { healthSchema } from '../schemas/envelopes';
 import { declareRoutes } from './route';
 
@@ -5,8 +7,9 @@ export const healthApi = declareRoutes('server', {
   check: {
     method: 'GET',
     path: '/health',
-    summary: 'Check the server',
+    summary: 'Check the server: 507 once its disk is too full for uploads',
     access: 'anyone',
+    query: z.object({ disk: z.literal('ignore', 'disk can only be "ignore".').optional() }),
     answer: healthSchema,
   },
 });

@@ -57,9 +57,9 @@ export const studentPageApi = declareRoutes('student page', {
   readPause: {
     method: 'GET',
     path: '/student-page',
-    summary: 'Whether the page is paused, as it is after a restore',
+    summary: 'Whether the page is paused after a restore, and notes, recordings and maps with it',
     access: 'reviewer',
-    answer: pauseSchema,
+    answer: pauseSchema.extend({ guideHeld: z.boolean().default(false) }),
   },
   setPause: {
     method: 'PUT',

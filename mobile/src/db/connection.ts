@@ -57,7 +57,9 @@ export function createConnection({ api, fixedServer, storage }: Context) {
     return attempt(request, token);
   }
 
-  const askHealth = (sendOne: Send) => call(sendOne, healthApi.check, { timeoutMs: 10_000 });
+  // A reviewer must be able to reach a server whose disk is full, to take something down.
+  const askHealth = (sendOne: Send) =>
+    call(sendOne, healthApi.check, { query: { disk: 'ignore' }, timeoutMs: 10_000 });
 
   return {
     server,

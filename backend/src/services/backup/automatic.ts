@@ -1,11 +1,16 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type Database from 'better-sqlite3';
 
+import { requireRoom } from '../diskSpace';
+import { databaseBytes, mediaBytes } from './contents';
 import { createBackup } from './create';
 
+const FOLDER = 'backups';
 const NEWEST_OF_EACH = 3;
+const KEPT_MS = 30 * 86_400_000;
 
 export const timeStamp = () => new Date().toISOString().replace(/[:.]/g, '-');
 
@@ -15,7 +20,11 @@ export async function backUpAutomatically(
   dataDir: string,
   before: 'import' | 'migration',
 ): Promise<void> {
-  const folder = join(dataDir, 'backups');
+  // A migration may use the reserve, since the server cannot start without it.
+  if (before === 'import') {
+    requireRoom(dataDir, 'files', 2 * databaseBytes(client) + mediaBytes(client));
+  }
+  const folder = join(dataDir, FOLDER);
   const prefix = `before-${before}-`;
   await mkdir(folder, { recursive: true });
   await createBackup(client, dataDir, join(folder, `${prefix}${timeStamp()}.zip`));
@@ -25,4 +34,15 @@ export async function backUpAutomatically(
   );
   for (const name of made.sort().slice(0, -NEWEST_OF_EACH))
     await rm(join(folder, name), { force: true });
+}
+
+/** They hold what has been deleted since, so they are not kept for good. */
+export async function expireAutomaticBackups(dataDir: string, now: Date): Promise<void> {
+  const folder = join(dataDir, FOLDER);
+  if (!existsSync(folder)) return;
+  for (const name of await readdir(folder)) {
+    if (!/^before-(import|migration)-/.test(name)) continue;
+    const written = await stat(join(folder, name)).catch(() => null);
+    if (written && written.mtimeMs < now.getTime() - KEPT_MS) await rm(join(folder, name));
+  }
 }

@@ -32,3 +32,11 @@ export async function hashOfFile(path: string): Promise<string> {
   for await (const chunk of createReadStream(path)) hash.update(chunk);
   return hash.digest('hex');
 }
+
+export function databaseBytes(client: Database.Database): number {
+  const read = (name: string) => client.pragma(name, { simple: true }) as number;
+  return read('page_count') * read('page_size');
+}
+
+export const mediaBytes = (client: Database.Database) =>
+  client.prepare('select total(bytes) from media').pluck().get() as number;

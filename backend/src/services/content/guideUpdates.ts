@@ -11,8 +11,9 @@ import { guideEntries } from '../../models/derived';
 import { densities, refreshGuide } from '../derived/guideEntries';
 import { sha256 } from '../hash';
 import { notFound } from '../refusals';
-import { currentEpoch } from '../sources/serverState';
+import { currentEpoch, isGuideHeld } from '../sources/serverState';
 import { shapes } from '../sources/shapes';
+import { isHeldBack, isHeldFrom, withoutMaps } from './held';
 import { canReadContent } from './read';
 
 function serviceSettingsOf({ settings, demo }: Context): ServiceSettings {
@@ -24,7 +25,8 @@ function serviceSettingsOf({ settings, demo }: Context): ServiceSettings {
 export function guideVersion(context: Context): string {
   const { db } = context;
   refreshGuide(context);
-  const lineage = sha256(JSON.stringify([currentEpoch(db), serviceSettingsOf(context)]));
+  const epoch = currentEpoch(db) + (isGuideHeld(db) ? ' held' : '');
+  const lineage = sha256(JSON.stringify([epoch, serviceSettingsOf(context)]));
   const newest = db
     .select({ seq: max(guideEntries.seq) })
     .from(guideEntries)
@@ -50,9 +52,15 @@ export function readGuide(
 
   const changed = Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, [] as unknown[]]));
   const removed: string[] = [];
+  const isHeld = !drafts && isGuideHeld(context.db);
   for (const entry of context.db.select().from(guideEntries).where(wanted).all()) {
-    if (entry.visible || drafts) changed[entry.kind]!.push(JSON.parse(entry.json!));
-    else removed.push(entry.id);
+    if (!entry.visible && !drafts) {
+      removed.push(entry.id);
+      continue;
+    }
+    const body = JSON.parse(entry.json!) as object;
+    if (!isHeld) changed[entry.kind]!.push(body);
+    else if (!isHeldBack(entry.kind, body)) changed[entry.kind]!.push(withoutMaps(body));
   }
   return {
     version,
@@ -68,6 +76,7 @@ export function readGuideFile(context: Context, id: string, hash: string, user: 
   const { db } = context;
   refreshGuide(context);
   const files = [shapes, densities].find((each) => each.refOf(db, id)?.sha256 === hash);
-  if (!files || !canReadContent(context, id, user)) throw notFound('That file');
+  if (!files || isHeldFrom(db, user) || !canReadContent(context, id, user))
+    throw notFound('That file');
   return files.read(db, id)!;
 }

@@ -9,12 +9,15 @@ import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
 import { findContentRow, isLiveContent, wholeContent } from '../sources/content';
 import { shapes } from '../sources/shapes';
+import { isHeldBack, isHeldFrom, withoutMaps } from './held';
 
 const SHAPE_BYTES_PER_PAGE = 4_000_000;
 
 export function canReadContent(context: Context, id: string, user: User): boolean {
-  if (user.role !== 'reviewer') return isVisible(context, id);
-  return findContentRow(context.db, id)?.deleted === false;
+  const row = findContentRow(context.db, id);
+  if (!row || row.deleted) return false;
+  if (isHeldFrom(context.db, user) && isHeldBack(row.kind, row.body)) return false;
+  return user.role === 'reviewer' || isVisible(context, id);
 }
 
 export function showContent<Kind extends ContentKind>(
@@ -27,7 +30,8 @@ export function showContent<Kind extends ContentKind>(
   if (row?.kind !== kind || !canReadContent(context, id, user)) {
     throw notFound('That part of the guide');
   }
-  return wholeContent<Kind>(context.db, row);
+  const whole = wholeContent<Kind>(context.db, row);
+  return isHeldFrom(context.db, user) ? withoutMaps(whole) : whole;
 }
 
 export function listContent<Kind extends ContentKind>(
@@ -52,5 +56,7 @@ export function listContent<Kind extends ContentKind>(
     bytes += shapes.refOf(db, rows[size]!.id)?.bytes ?? 0;
   }
   const page = toPage(rows, (row) => row.id, size);
-  return { ...page, items: page.items.map((row) => wholeContent<Kind>(db, row)) };
+  const items = page.items.map((row) => wholeContent<Kind>(db, row));
+  if (!isHeldFrom(db, user)) return { ...page, items };
+  return { ...page, items: items.filter((item) => !isHeldBack(kind, item)).map(withoutMaps) };
 }

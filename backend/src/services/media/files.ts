@@ -6,6 +6,7 @@ import type { FileRef } from '@field-guide/core';
 import { coalesce } from '@field-guide/core/tasks';
 
 import type { Context } from '../../context';
+import { requireRoom } from '../diskSpace';
 
 export const MEDIA_PREFIX = '/media/';
 const THUMBNAIL_PREFIX = 'thumb-';
@@ -46,6 +47,7 @@ export async function writeDurably(
   url: FileRef['url'],
   bytes: Uint8Array,
 ): Promise<void> {
+  requireRoom(context.mediaDir, 'files', bytes.length);
   const partial = join(context.mediaDir, `${randomUUID()}.partial`);
   try {
     await flush(partial, 'wx', bytes);

@@ -9,6 +9,8 @@ type Key =
   | 'seq'
   | 'inviteHash'
   | 'studentPagePaused'
+  | 'guideHeld'
+  | 'forks'
   | 'speciesStamp'
   | 'areasStamp'
   | 'releaseStamp'
@@ -38,6 +40,16 @@ export const currentEpoch = (db: Db) => readState(db, 'epoch') || renewEpoch(db)
 
 export const isStudentPagePaused = (db: Db) => readState(db, 'studentPagePaused') === 'true';
 
+/** Whether cultural notes, recordings and maps wait for a reviewer too. */
+export const isGuideHeld = (db: Db) => readState(db, 'guideHeld') === 'true';
+
+/** Reopening the page also lets go of the guide. */
 export function setStudentPagePaused(db: Db, paused: boolean): void {
+  if (!paused) writeState(db, 'guideHeld', 'false');
   writeState(db, 'studentPagePaused', String(paused));
+}
+
+export function holdForReviewer(db: Db): void {
+  setStudentPagePaused(db, true);
+  writeState(db, 'guideHeld', 'true');
 }

@@ -6,20 +6,22 @@ import { useDevice } from '~/hooks/device';
 import { useFetch, useRefresh } from '~/hooks/useServerData';
 import { toastError } from '~/stores/toasts';
 
-/** After a restore the student page waits for a reviewer, since a take-down may have been undone. */
+/** After a restore that may have undone a withdrawal, what it could expose waits for a reviewer. */
 export function PausedPageNotice() {
   const { t } = useTranslation();
   const { api } = useDevice();
   const refresh = useRefresh();
-  if (!useFetch(studentPageApi.readPause).data?.paused) return null;
+  const pause = useFetch(studentPageApi.readPause).data;
+  if (!pause?.paused) return null;
+  const waiting = pause.guideHeld ? 'pageAndGuide' : 'page';
   const reopen = () =>
     api.call(studentPageApi.setPause, { body: { paused: false } }).then(refresh, toastError);
   return (
     <Notice
       tone="warn"
       className="m-4"
-      message={t('review.paused')}
-      action={{ label: t('review.reopen'), onPress: reopen }}
+      message={t(`review.paused.${waiting}.message`)}
+      action={{ label: t(`review.paused.${waiting}.reopen`), onPress: reopen }}
     />
   );
 }

@@ -36,7 +36,15 @@ export default {
   takenDown: 'Taken down',
   keys: 'Single keys',
   keysHint: 'A approve, R reject, S species, J next, K previous',
-  paused:
-    'The student page is paused after a restore. Take down again anything that was taken down since the backup, then reopen it.',
-  reopen: 'Reopen the student page',
+  paused: {
+    page: {
+      message: 'The student page is paused. Take down whatever needs it, then reopen it.',
+      reopen: 'Reopen the student page',
+    },
+    pageAndGuide: {
+      message:
+        'After a restore, the student page is paused, and students get no cultural notes, recordings or maps. Withdraw again whatever was withdrawn since the backup, mark sensitive species, and check People. Then reopen them.',
+      reopen: 'Reopen them all',
+    },
+  },
 };

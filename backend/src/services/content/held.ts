@@ -1,0 +1,21 @@
+import { isImageKind, type ContentKind, type MediaAsset, type User } from '@field-guide/core';
+
+import type { Db } from '../../models/database';
+import { isGuideHeld } from '../sources/serverState';
+
+// What waits for a reviewer after a restore that could not know what had been withdrawn.
+
+export const isHeldFrom = (db: Db, user: User) => user.role !== 'reviewer' && isGuideHeld(db);
+
+export function isHeldBack(kind: ContentKind, body: object): boolean {
+  if (kind === 'media-assets') return !isImageKind((body as MediaAsset).kind);
+  return kind === 'cultural-notes' || kind === 'map-layers';
+}
+
+const NO_MAPS = { rangePolygon: null, rangeFile: null, densityFile: null, speciesSeen: [] };
+
+/** A species or an area, stored or as a device gets it, less all that says where animals are. */
+export function withoutMaps<Body extends object>(body: Body): Body {
+  const blanks = Object.entries(NO_MAPS).filter(([field]) => field in body);
+  return { ...body, ...Object.fromEntries(blanks) };
+}
