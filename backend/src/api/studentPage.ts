@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import { studentPageApi } from '@field-guide/core/api/studentPage';
+import type { FastifyError } from 'fastify';
 
 import { readFeed } from '../services/public/feed';
-import { renderStudentPage } from '../services/public/page';
+import { renderStudentPage, renderWrongAddress } from '../services/public/page';
 import { STYLE } from '../services/public/style';
 import {
   isGuideHeld,
@@ -11,6 +12,8 @@ import {
   setStudentPagePaused,
 } from '../services/sources/serverState';
 import type { Routes } from './serve';
+
+const HTML = 'text/html; charset=utf-8';
 
 const helmet = {
   // The Tribes' website shows the page in a frame.
@@ -31,6 +34,11 @@ export const studentPageRoutes: Routes = ({ serve, app }, context) => {
     // A take-down must show within a minute, even through a proxy's cache and then a browser's.
     reply.headers({ 'cache-control': 'public, max-age=20', 'x-robots-tag': 'noindex, nofollow' });
   });
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const isOfPage = request.routeOptions.url === studentPageApi.page.path;
+    if (!isOfPage || !error.validation) throw error;
+    return reply.code(400).type(HTML).send(renderWrongAddress());
+  });
   serve(
     studentPageApi.page,
     ({ query, reply }) => {
@@ -38,7 +46,7 @@ export const studentPageRoutes: Routes = ({ serve, app }, context) => {
         ...query,
         demo: context.demo !== null,
       });
-      return reply.type('text/html; charset=utf-8').send(page);
+      return reply.type(HTML).send(page);
     },
     { helmet },
   );
