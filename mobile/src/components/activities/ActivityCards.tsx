@@ -1,10 +1,11 @@
 import type { ActivityKind, GuideActivity } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Icon, type IconName } from '~/components/ui/Icon';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { useGuide, useUser } from '~/hooks/device';
 import { useCurrentClass } from '~/hooks/school/trips';

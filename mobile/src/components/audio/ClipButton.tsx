@@ -2,9 +2,10 @@ import type { FileRef } from '@field-guide/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
 import { playClips, stopPlaying, usePlayback } from '~/stores/playback';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
 import { useRunningTrip } from '~/hooks/school/trips';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Pressable, View } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
 
 import { Field } from '~/components/forms/Field';
 import { Loading } from '~/components/ui/EmptyState';
 import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
 import { Notice } from '~/components/ui/Notice';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 
 import { RecordPhoto } from './RecordPhoto';

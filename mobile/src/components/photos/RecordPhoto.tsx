@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
+import { Pressable } from '~/components/ui/Pressable';
 import { usePhotoSource } from '~/hooks/device';
 
 import { PhotoViewer } from './PhotoViewer';

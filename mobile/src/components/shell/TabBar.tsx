@@ -4,9 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text as NativeText, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/ui/Icon';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { tapFeedback } from '~/lib/haptics';
 import { pressOnSpace } from '~/lib/spaceKey';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState } from '~/components/ui/EmptyState';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
 import { openSpecies } from '~/lib/navigation';

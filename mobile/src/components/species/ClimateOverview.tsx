@@ -1,8 +1,9 @@
 import { CLIMATE_LEVELS, GROUPS, type ClimateLevel, type Group } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
+import { Pressable } from '~/components/ui/Pressable';
 import { Row } from '~/components/ui/Row';
 import { ListHeading, Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';

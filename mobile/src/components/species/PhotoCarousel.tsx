@@ -1,12 +1,13 @@
 import type { GuideMedia } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Pager } from '~/components/photos/Pager';
 import { PhotoViewer } from '~/components/photos/PhotoViewer';
 import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
+import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 
 import { SourceLine } from './SourceLine';

@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, Pressable } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
+import { Pressable } from '~/components/ui/Pressable';
 import { Tag } from '~/components/ui/Tag';
 import { useSyncStatus } from '~/hooks/device';
 

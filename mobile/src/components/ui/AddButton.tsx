@@ -1,9 +1,8 @@
-import { Pressable } from 'react-native';
-
 import { tapFeedback } from '~/lib/haptics';
 
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 /** The room to leave at the end of a list, so its last row can scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = 88;

@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { pressOnSpace } from '~/lib/spaceKey';
 import { useTheme } from '~/theme/theme';
 
 import type { Action } from './Button';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props extends Omit<Action, 'icon'> {

@@ -1,9 +1,8 @@
-import { Pressable } from 'react-native';
-
 import type { ColorName } from '~/theme/theme';
 
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 
 interface Props extends Action {
   icon: IconName;

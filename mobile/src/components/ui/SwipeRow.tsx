@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props {
