@@ -32,6 +32,8 @@ export const sightings = sqliteTable(
     publicConsent: integer({ mode: 'boolean' }).notNull(),
     agreedLine: text({ mode: 'json' }).$type<AgreedLine | null>(),
     withdrawnAt: text(),
+    offPage: integer({ mode: 'boolean' }).notNull().default(false),
+    sensitive: integer({ mode: 'boolean' }).notNull().default(false),
     byline: text({ mode: 'json' }).$type<Byline | null>(),
     /** The date on its public line (a month for a sensitive species), or null if it has none. */
     pageDate: text(),
@@ -46,6 +48,7 @@ export const sightings = sqliteTable(
       index('sightings_by_species').on(table.speciesId, ...inOrder),
       index('sightings_by_group').on(table.speciesGroup, ...inOrder),
       index('sightings_by_area').on(table.areaId, ...inOrder),
+      index('sightings_by_sensitivity').on(table.sensitive, ...inOrder),
       index('sightings_on_page').on(table.pageDate, table.id).where(onPage),
       index('sightings_on_page_by_group')
         .on(table.speciesGroup, table.pageDate, table.id)

@@ -18,7 +18,7 @@ export const sightingsApi = declareRoutes('sightings', {
   review: {
     method: 'POST',
     path: '/sightings/:id/review',
-    summary: 'Approve, reject or take down',
+    summary: 'Approve, reject, take down, correct or reopen',
     access: 'reviewer',
     params: idParams,
     body: reviewRequestSchema,

@@ -41,7 +41,7 @@ export interface PublicSightingSources {
     | 'observedAt'
     | 'lat'
     | 'lng'
-  >;
+  > & { offPage?: boolean };
   species: Pick<Species, 'commonName' | 'group' | 'published' | 'sensitiveLocation'> | null;
   area: Pick<Area, 'id' | 'name' | 'published'> | null;
   byline: Byline;
@@ -55,6 +55,14 @@ export function isSensitive(species: Pick<Species, 'published' | 'sensitiveLocat
 type Protection = Pick<Species, 'published' | 'sensitiveLocation'> | null;
 
 const hidesPlace = (species: Protection) => species !== null && isSensitive(species);
+
+/** Whether its line withholds the place. Such reports are reviewed apart from their trips. */
+export function isSensitiveReport({
+  sighting,
+  species,
+}: Pick<PublicSightingSources, 'sighting' | 'species'>) {
+  return hidesPlace(species) || (sighting.publicConsent && !sighting.agreedLine?.day);
+}
 
 export const isPublic = ({ state, withdrawnAt }: Pick<Sighting, 'state' | 'withdrawnAt'>) =>
   state === 'approved' && !withdrawnAt;
@@ -142,7 +150,7 @@ export function toPublicSighting(sources: PublicSightingSources): PublicSighting
     className: shown.className,
   };
   return {
-    line: sighting.publicConsent ? line : null,
+    line: sighting.publicConsent && !sighting.offPage ? line : null,
     date,
     areaId: area?.id ?? null,
     cell: densityCell(roundedPoint(point), place === null, settings.serviceBox),

@@ -75,6 +75,7 @@ const sightingRule: Rule<'sightings'> = (sent, stored, context, madeAt = sent.ob
     rejectReason: null,
     reviewedBy: null,
     withdrawnAt: null,
+    offPage: stored?.offPage ?? false,
   };
   if (!sent.publicConsent || staysDraft) return { ...sighting, agreedLine: null };
   return { ...sighting, agreedLine: sent.agreedLine ?? context.lineToAgree(sighting) };

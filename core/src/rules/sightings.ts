@@ -39,6 +39,65 @@ export const canEditSighting = (state: SightingState) => state !== 'approved';
 export const canDeleteSighting = (state: SightingState) =>
   state === 'draft' || state === 'submitted';
 
+const conflict = (sighting: Sighting, code: string, message: string) =>
+  new Refusal(409, code, message, sighting);
+
+function requireDecidable(sighting: Sighting, { decision }: ReviewRequest): void {
+  const { state } = sighting;
+  if (decision === 'withdraw' && state !== 'approved') {
+    throw conflict(sighting, 'not_approved', 'Only an approved sighting can be taken down.');
+  }
+  if (decision === 'reopen' && state !== 'approved' && state !== 'rejected') {
+    throw conflict(sighting, 'not_decided', 'This sighting is already waiting for review.');
+  }
+  if ((decision === 'approve' || decision === 'reject') && state !== 'submitted') {
+    throw conflict(sighting, 'not_submitted', `This sighting is already ${state}.`);
+  }
+}
+
+function requireSeen(sighting: Sighting, { lastEdit, updatedAt }: ReviewRequest): void {
+  if (!lastEdit && sighting.state === 'submitted') {
+    throw new Refusal(400, 'invalid', 'lastEdit is needed, to say which version was reviewed.');
+  }
+  if (lastEdit && lastEdit !== sighting.edits[sighting.edits.length - 1]) {
+    throw conflict(
+      sighting,
+      'edited',
+      'The student changed this sighting. Look at it again first.',
+    );
+  }
+  if (updatedAt && updatedAt !== sighting.updatedAt) {
+    throw conflict(sighting, 'changed', 'This sighting has changed. Look at it again first.');
+  }
+}
+
+function changesOf(
+  sighting: Sighting,
+  review: ReviewRequest,
+  reviewedBy: string,
+  at: string,
+): Partial<Sighting> {
+  const { speciesId = sighting.speciesId, offPage = sighting.offPage } = review;
+  switch (review.decision) {
+    case 'approve':
+      return { state: 'approved', reviewedBy, speciesId: speciesId ?? sighting.speciesId, offPage };
+    case 'reject': {
+      const reason = rejectReasonSchema.safeParse(review.reason ?? '');
+      if (!reason.success) throw new Refusal(400, 'invalid', reason.error.issues[0]!.message);
+      return { state: 'rejected', reviewedBy, rejectReason: reason.data };
+    }
+    case 'withdraw':
+      return { withdrawnAt: sighting.withdrawnAt ?? at };
+    case 'correct':
+      if (review.speciesId === undefined && review.offPage === undefined) {
+        throw new Refusal(400, 'invalid', 'A correction needs speciesId or offPage.');
+      }
+      return { speciesId, offPage };
+    case 'reopen':
+      return { state: 'submitted', reviewedBy: null, rejectReason: null, withdrawnAt: null };
+  }
+}
+
 /** The sighting after a reviewer's decision. */
 export function applyReview(
   sighting: Sighting,
@@ -46,31 +105,9 @@ export function applyReview(
   reviewerId: string,
   now: Date,
 ): Sighting {
+  requireDecidable(sighting, review);
+  // Taking a line down is safe whatever has changed.
+  if (review.decision !== 'withdraw') requireSeen(sighting, review);
   const updatedAt = now.toISOString();
-  const conflict = (code: string, message: string) => new Refusal(409, code, message, sighting);
-
-  if (review.decision === 'withdraw') {
-    if (sighting.state !== 'approved') {
-      throw conflict('not_approved', 'Only an approved sighting can be taken down.');
-    }
-    return { ...sighting, withdrawnAt: sighting.withdrawnAt ?? updatedAt, updatedAt };
-  }
-
-  if (!review.lastEdit) {
-    throw new Refusal(400, 'invalid', 'lastEdit is needed, to say which version was reviewed.');
-  }
-  if (sighting.state !== 'submitted') {
-    throw conflict('not_submitted', `This sighting is already ${sighting.state}.`);
-  }
-  if (review.lastEdit !== sighting.edits[sighting.edits.length - 1]) {
-    throw conflict('edited', 'The student changed this sighting. Look at it again first.');
-  }
-
-  const reviewed = { ...sighting, reviewedBy: reviewerId, updatedAt };
-  if (review.decision === 'approve') {
-    return { ...reviewed, state: 'approved', speciesId: review.speciesId ?? sighting.speciesId };
-  }
-  const reason = rejectReasonSchema.safeParse(review.reason ?? '');
-  if (!reason.success) throw new Refusal(400, 'invalid', reason.error.issues[0]!.message);
-  return { ...reviewed, state: 'rejected', rejectReason: reason.data };
+  return { ...sighting, ...changesOf(sighting, review, reviewerId, updatedAt), updatedAt };
 }

@@ -73,6 +73,8 @@ export const sightingSchema = sightingFields.extend({
   reviewedBy: id().nullable(),
   /** Set when a reviewer has taken an approved sighting out of public view. */
   withdrawnAt: z.string().nullable(),
+  /** Set by a reviewer: it counts for the department and the maps, but has no public line. */
+  offPage: z.boolean().default(false),
 });
 
 export const speciesCountFields = z.object({

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { GROUPS, SIGHTING_STATES } from '../vocabulary';
-import { choice, id, text } from './fields';
+import { choice, flag, id, text } from './fields';
 import { sightingSchema } from './records';
 
 /** Who a public line names. It is stored at approval, so a later rename does not change it. */
@@ -15,11 +15,15 @@ export const rejectReasonSchema = text('The reason', LIMITS.reasonLength)
 
 /** `POST /sightings/{id}/review` */
 export const reviewRequestSchema = z.object({
-  decision: choice('Decision', ['approve', 'reject', 'withdraw']),
-  /** The newest edit of the version that the reviewer saw. A take-down needs none. */
+  decision: choice('Decision', ['approve', 'reject', 'withdraw', 'correct', 'reopen']),
+  /** The newest edit of the version that the reviewer saw. A decided sighting needs none. */
   lastEdit: id('lastEdit').optional(),
   reason: text('The reason', LIMITS.reasonLength).optional(),
   speciesId: id('The species').nullable().optional(),
+  /** With `approve` or `correct`: keeps its line off the student page. */
+  offPage: flag('offPage').optional(),
+  /** The `updatedAt` that the reviewer saw, so that another reviewer's change is not missed. */
+  updatedAt: text('updatedAt', 40).optional(),
   /** The byline that the reviewer saw; approval is refused if it has changed since. */
   byline: bylineSchema.optional(),
 });
@@ -32,9 +36,14 @@ export const sightingFiltersSchema = z.object({
   speciesId: id('The species').optional(),
   areaId: id('The area').optional(),
   classId: id('The class').optional(),
+  sensitive: choice('sensitive', ['true', 'false']).optional(),
 });
 export type SightingFilters = z.infer<typeof sightingFiltersSchema>;
 
 /** An item of `GET /sightings`. */
-export const sightingWithBylineSchema = sightingSchema.extend({ byline: bylineSchema });
+export const sightingWithBylineSchema = sightingSchema.extend({
+  byline: bylineSchema,
+  /** Whether it is reviewed among the sensitive reports. */
+  sensitive: z.boolean().default(false),
+});
 export type SightingWithByline = z.infer<typeof sightingWithBylineSchema>;

@@ -98,7 +98,7 @@ export function createStandIn(
     const matching = (items: any[]) =>
       items.filter((item) =>
         Object.entries(query).every(
-          ([name, value]) => !value || !(name in item) || item[name] === value,
+          ([name, value]) => !value || !(name in item) || String(item[name]) === value,
         ),
       );
     const routes = {
@@ -120,7 +120,7 @@ export function createStandIn(
       },
       'GET media :id': () => store.files.get(path)?.bytes ?? Promise.reject(notFound()),
       'GET sightings': () =>
-        page(matching(store.readable('sightings', user)).map((each) => store.withByline(each))),
+        page(matching(store.readable('sightings', user).map((each) => store.withByline(each)))),
       'POST sightings :id review': () =>
         asReviewer(user, () => store.review(id, user, validate(reviewRequestSchema, body))),
       'GET classes :id roster': () =>

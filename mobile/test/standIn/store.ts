@@ -11,6 +11,7 @@ import {
   firstNameOf,
   lineToAgree,
   isDeletion,
+  isSensitiveReport,
   mediaMissing,
   ownerOf,
   photosOf,
@@ -138,6 +139,10 @@ export class Store {
     const firstName = firstNameOf(this.users.get(sighting.userId).displayName);
     return {
       ...sighting,
+      sensitive: isSensitiveReport({
+        sighting,
+        species: this.find('species', sighting.speciesId) ?? null,
+      }),
       byline: { firstName, className: this.find('classes', sighting.classId)?.name ?? null },
     };
   }
@@ -145,13 +150,12 @@ export class Store {
   review(id: string, reviewer, request) {
     const sighting = this.readable('sightings', reviewer).find((each) => each.id === id);
     if (!sighting) throw notFound();
-    const { byline, ...reviewed } = applyReview(
-      this.withByline(sighting),
-      request,
-      reviewer.id,
-      new Date(),
-    ) as any;
-    return { ...this.put('sightings', sighting.userId, reviewed), byline };
+    const {
+      byline: _byline,
+      sensitive: _sensitive,
+      ...reviewed
+    } = applyReview(this.withByline(sighting), request, reviewer.id, new Date()) as any;
+    return this.withByline(this.put('sightings', sighting.userId, reviewed));
   }
 
   join(user, joinCode: string) {

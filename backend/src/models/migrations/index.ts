@@ -3,7 +3,15 @@ import { sourcesApart } from './02-sourcesApart';
 import { rememberWithdrawals } from './03-withdrawals';
 import { longCodes } from './04-longCodes';
 import { agreedLines } from './05-agreedLines';
+import { reviewSections } from './06-reviewSections';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
-export const STEPS: Step[] = [start, sourcesApart, rememberWithdrawals, longCodes, agreedLines];
+export const STEPS: Step[] = [
+  start,
+  sourcesApart,
+  rememberWithdrawals,
+  longCodes,
+  agreedLines,
+  reviewSections,
+];

@@ -1,11 +1,12 @@
 import {
   isDeletion,
   isSensitive,
+  isSensitiveReport,
   toPublicSighting,
   type Byline,
   type Sighting,
 } from '@field-guide/core';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
@@ -20,12 +21,12 @@ import { addToCell, addToTotals } from './totals';
 
 const NO_BYLINE: Byline = { firstName: '', className: null };
 
-const findSightingRow = rowFinder(sightings, sightings.id);
+export const findSightingRow = rowFinder(sightings, sightings.id);
 const writeSightingRow = rowWriter(sightings, [sightings.id]);
 
 const statements = perDatabase((db) => {
   const isIt = eq(sightings.id, sql.placeholder('id'));
-  const set = (column: 'areaId' | 'pageDate') =>
+  const set = (column: 'areaId' | 'pageDate' | 'sensitive') =>
     db
       .update(sightings)
       .set({ [column]: sql`${sql.placeholder(column)}` })
@@ -34,6 +35,7 @@ const statements = perDatabase((db) => {
   return {
     setArea: set('areaId'),
     setPageDate: set('pageDate'),
+    setSensitive: set('sensitive'),
     remove: db.delete(sightings).where(isIt).prepare(),
   };
 });
@@ -58,9 +60,11 @@ export function indexSighting(context: Context, { id, body, approval }: RecordRo
   if (isDeletion(body)) return void statements(db).remove.run({ id });
 
   const sighting = body as Sighting;
+  const species = findSpeciesFacts(db, sighting.speciesId);
   const facts = {
     ...sighting,
-    speciesGroup: findSpeciesFacts(db, sighting.speciesId)?.group ?? null,
+    speciesGroup: species?.group ?? null,
+    sensitive: isSensitiveReport({ sighting, species }),
     byline: approval?.byline ?? null,
   };
   const row = { ...facts, pageDate: pageDateOf(context, facts) };
@@ -86,8 +90,11 @@ export function followSpecies(context: Context, before: SpeciesFacts, after: Spe
     db,
     allAreas(db).map(({ id }) => id),
   );
-  // A species gives no sighting a public line, so those without one are skipped.
-  for (const row of rowsWhere(db, sightings, and(isOfSpecies, isNotNull(sightings.pageDate)))) {
+  for (const row of rowsWhere(db, sightings, isOfSpecies)) {
+    const sensitive = Number(isSensitiveReport({ sighting: row, species: after }));
+    statements(db).setSensitive.run({ id: row.id, sensitive });
+    // A species gives no sighting a public line, so those without one are skipped.
+    if (row.pageDate === null) continue;
     const pageDate = pageDateOf(context, row);
     if (pageDate !== row.pageDate) statements(db).setPageDate.run({ id: row.id, pageDate });
   }

@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { findClass } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
+import { findSightingRow } from '../derived/sightings';
 import { readRecord } from '../records/read';
 import { findSpeciesFacts } from '../sources/content';
 import { findUser } from '../sources/people';
@@ -27,7 +28,7 @@ export function withByline(db: Db, sighting: Sighting): SightingWithByline {
     firstName: firstNameOf(findUser(db, sighting.userId)?.displayName ?? ''),
     className: (sighting.classId && findClass(db, sighting.classId)?.name) ?? null,
   };
-  return { ...sighting, byline };
+  return { ...sighting, byline, sensitive: findSightingRow(db, sighting.id)?.sensitive ?? false };
 }
 
 export function reviewSighting(
@@ -40,18 +41,19 @@ export function reviewSighting(
   return transact(context, () => {
     const current = withByline(db, readRecord(db, 'sightings', id, reviewer));
     const reviewed = applyReview(current, review, reviewer.id, context.now());
-    const { byline, ...sighting } = reviewed as SightingWithByline;
+    const { byline, sensitive: _, ...sighting } = reviewed as SightingWithByline;
     if (review.decision === 'approve') {
       if (review.byline && !isDeepStrictEqual({ ...review.byline }, byline)) {
         const message = "The student's name or class has changed. Look at the public line again.";
         throw new Refusal(409, 'byline_changed', message, current);
       }
-      if (sighting.speciesId && !findSpeciesFacts(db, sighting.speciesId)) {
-        throw new Refusal(400, 'species_missing', 'That species is not in the guide.');
-      }
+    }
+    const namesSpecies = review.decision === 'approve' || review.decision === 'correct';
+    if (namesSpecies && sighting.speciesId && !findSpeciesFacts(db, sighting.speciesId)) {
+      throw new Refusal(400, 'species_missing', 'That species is not in the guide.');
     }
     const approval = sighting.state === 'approved' ? { byline } : null;
     indexRecord(context, storeRecord(db, 'sightings', sighting, approval));
-    return { ...sighting, byline };
+    return withByline(db, sighting);
   });
 }

@@ -47,6 +47,11 @@ function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefi
     .filter(({ value }) => value !== undefined)
     // A leading + keeps SQLite from choosing a later column's index.
     .map(({ column, value }, rank) => eq(rank === 0 ? sql`${column}` : sql`+${column}`, value));
+  if (run.sensitive) {
+    const column =
+      matches.length === 0 ? sql`${sightings.sensitive}` : sql`+${sightings.sensitive}`;
+    matches.push(eq(column, Number(run.sensitive === 'true')));
+  }
   if (after) {
     const [observedAt, id = ''] = after.split('_');
     const beyond = sql.raw(oldestFirst ? '>' : '<');
