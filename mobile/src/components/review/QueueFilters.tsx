@@ -33,7 +33,9 @@ export function QueueFilters({
         label={t('review.show')}
         options={STATES.map((value) => ({ value, label: t(`common.state.${value}`) }))}
         value={filters.state}
-        onChange={(state) => change({ state })}
+        onChange={(state) =>
+          change({ state, sensitive: state === 'submitted' ? 'false' : undefined })
+        }
       />
       <IconButton
         icon={isOn ? 'funnel' : 'funnel-outline'}

@@ -18,27 +18,45 @@ import { useIsWide } from '~/theme/theme';
 
 import { SightingWithBylineRow } from './SightingWithBylineRow';
 import { QueueFilters, type Filters } from './QueueFilters';
+import { QueueSections } from './QueueSections';
 import { ReviewPane } from './ReviewPane';
-import { useReviewQueue } from './useReviewQueue';
+import { isInSection, useReviewQueue } from './useReviewQueue';
 import { useShortcuts } from './useShortcuts';
 
 /** The queue and the open sighting: side by side on a wide screen, and by turns on a phone. */
 function Desk() {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const [filters, setFilters] = useState<Filters>({ state: 'submitted' });
+  const [filters, setFilters] = useState<Filters>({ state: 'submitted', sensitive: 'false' });
   const [keysOn, setKeysOn] = useState(true);
-  const { query, open, setOpenId, step, record } = useReviewQueue(filters, wide);
+  const queue = useReviewQueue(filters, wide);
+  const { query, open, setOpenId, step, sensitiveWaiting } = queue;
   // An unpublished species has a public line too, so the device's own guide is not enough.
   const drafts = useDraftGuide();
   const speciesOf = (id: string | null) => drafts.data?.speciesById.get(id ?? '');
   const hasKeys = wide && Platform.OS === 'web';
   useShortcuts(hasKeys && keysOn, { j: () => step(1), k: () => step(-1) });
 
-  const empty = (
+  function show(next: Filters) {
+    setFilters(next);
+    setOpenId(null);
+  }
+
+  const onlySensitiveWait = filters.sensitive === 'false' && sensitiveWaiting.count > 0;
+  const emptySection = filters.sensitive === 'true' ? 'sensitive' : filters.state;
+  const empty = onlySensitiveWait ? (
+    <EmptyState
+      icon="shield-outline"
+      title={t('review.onlySensitive')}
+      action={{
+        label: t('review.openSensitive'),
+        onPress: () => show({ state: 'submitted', sensitive: 'true' }),
+      }}
+    />
+  ) : (
     <EmptyState
       icon="checkmark-done-outline"
-      title={t(`review.none.${filters.state}`)}
+      title={t(`review.none.${emptySection}`)}
       hint={t('review.noneHint')}
     />
   );
@@ -47,7 +65,14 @@ function Desk() {
       <ScrollView contentContainerClassName="grow">
         <Row icon="create-outline" title={t('staff.title')} onPress={() => router.push('/staff')} />
         <PausedPageNotice />
-        <QueueFilters filters={filters} onChange={setFilters} />
+        <QueueFilters filters={filters} onChange={show} />
+        {filters.sensitive && (
+          <QueueSections
+            sensitive={filters.sensitive}
+            waiting={sensitiveWaiting}
+            onChange={(sensitive) => show({ ...filters, sensitive })}
+          />
+        )}
         <Fetched query={drafts}>
           {() => (
             <PagedRows query={query} empty={empty}>
@@ -100,11 +125,15 @@ function Desk() {
           <View className="flex-1">
             {!wide && stepper}
             <ReviewPane
-              key={String(open.edits)}
+              // New controls for each thing to decide, so that no double tap carries over to it.
+              key={JSON.stringify([open.id, open.edits, open.state, open.speciesId, open.byline])}
               sighting={open}
-              speciesOf={speciesOf}
+              guide={drafts.data}
+              hasMoved={!isInSection(open, filters)}
+              onMoveOn={queue.moveOn}
               keysOn={hasKeys && keysOn}
-              onAnswer={record}
+              onAnswer={queue.record}
+              onUndone={queue.restore}
             />
           </View>
         )}

@@ -1,75 +1,71 @@
 import {
-  Refusal,
+  isSensitive,
   rejectReasonSchema,
   spellObserver,
   type SightingWithByline,
-  type GuideSpecies,
-  type ReviewRequest,
 } from '@field-guide/core';
-import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { OneFieldSheet } from '~/components/forms/OneFieldForm';
+import { ToggleField } from '~/components/forms/ToggleField';
 import { PublicLinePreview } from '~/components/sightings/PublicLinePreview';
 import { SightingFacts } from '~/components/sightings/SightingFacts';
-import { SpeciesPicker } from '~/components/species/SpeciesPicker';
+import { SpeciesPicker, type SpeciesChoices } from '~/components/species/SpeciesPicker';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Section } from '~/components/ui/Section';
-import { Text } from '~/components/ui/Text';
-import { useDevice, useGuide } from '~/hooks/device';
+import { useGuide } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
 import { askThen } from '~/stores/questions';
-import { toast, toastError } from '~/stores/toasts';
 import { useIsWide } from '~/theme/theme';
 
+import { useDecision, type DecisionListeners } from './useDecision';
 import { useShortcuts } from './useShortcuts';
 
-interface Props {
+interface Props extends DecisionListeners {
   sighting: SightingWithByline;
-  speciesOf: (id: string | null) => GuideSpecies | undefined;
+  /** With the unpublished species. */
+  guide: SpeciesChoices;
   keysOn: boolean;
-  /** With the sighting as the server now has it. */
-  onAnswer: (sighting: SightingWithByline) => void;
+  /** A correction has sent it to the queue's other section, where it is decided. */
+  hasMoved: boolean;
+  onMoveOn: () => void;
 }
 
-export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
+export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...listeners }: Props) {
   const { t } = useTranslation();
-  const { api } = useDevice();
   const wide = useIsWide();
-  const { settings, areaById } = useGuide((guide) => guide);
+  const { settings, areaById } = useGuide((held) => held);
   const { attempt, busy, problem } = useAttempt();
-  const [speciesId, setSpeciesId] = useState(sighting.speciesId);
+  const decide = useDecision(sighting, listeners);
   const [open, setOpen] = useState<'species' | 'reject' | null>(null);
-  const { state, byline, withdrawnAt } = sighting;
+  const { state, byline, withdrawnAt, speciesId, offPage } = sighting;
   const isWaiting = state === 'submitted';
-  const species = speciesOf(speciesId);
-  const nameOf = (id: string | null) => speciesOf(id)?.commonName ?? t('common.unknownSpecies');
-  const name = nameOf(speciesId);
+  const canDecide = isWaiting && !hasMoved;
+  const species = guide.speciesById.get(speciesId ?? '');
+  const name = species?.commonName ?? t('common.unknownSpecies');
 
-  async function decide(review: ReviewRequest) {
-    const lastEdit = sighting.edits[sighting.edits.length - 1];
-    await api
-      .call(sightingsApi.review, { params: { id: sighting.id }, body: { ...review, lastEdit } })
-      .then(
-        (answer) => {
-          toast(t(`review.done.${review.decision}`, { name }));
-          onAnswer(answer);
-        },
-        (error: unknown) => {
-          if (!(error instanceof Refusal) || !error.current) throw error;
-          // It changed under the reviewer, who is shown how it stands now.
-          toastError(error);
-          onAnswer(error.current as SightingWithByline);
-        },
-      );
+  const act = (...decision: Parameters<typeof decide>) =>
+    busy || attempt(() => decide(...decision));
+  const approve = () => act({ decision: 'approve', byline }, t('review.done.approve', { name }));
+  const reopen = () => act({ decision: 'reopen' }, t('review.done.reopen', { name }));
+
+  function correct(chosenId: string | null) {
+    const chosen = guide.speciesById.get(chosenId ?? '');
+    if (!chosen) return;
+    // A line that has shown its place would give that place away by turning into this species.
+    const leavesPage =
+      state === 'approved' && sighting.publicConsent && !sighting.sensitive && isSensitive(chosen);
+    void act(
+      { decision: 'correct', speciesId: chosen.id, offPage: offPage || leavesPage },
+      t('review.done.correct', { from: name, name: chosen.commonName }),
+    );
   }
 
-  const approve = () => busy || attempt(() => decide({ decision: 'approve', speciesId, byline }));
   const withdraw = () =>
     askThen(
       {
@@ -78,11 +74,11 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
         confirmLabel: t('review.withdraw'),
         destructive: true,
       },
-      () => decide({ decision: 'withdraw' }),
+      () => decide({ decision: 'withdraw' }, t('review.done.withdraw', { name })),
     );
-  useShortcuts(keysOn && isWaiting, {
-    a: approve,
-    r: () => setOpen('reject'),
+  useShortcuts(keysOn && !busy, {
+    a: canDecide ? approve : undefined,
+    r: canDecide ? () => setOpen('reject') : undefined,
     s: () => setOpen('species'),
   });
 
@@ -100,22 +96,15 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
           leading={<SpeciesThumbnail speciesId={speciesId} />}
           title={t('sightings.heading', { name, n: sighting.count })}
           detail={spellObserver(byline)}
-        >
-          {speciesId !== sighting.speciesId && (
-            <Text size="sm" color="accent-ink">
-              {t('review.corrected', { name: nameOf(sighting.speciesId) })}
-            </Text>
-          )}
-        </Row>
+        />
         <Section>
-          {isWaiting && (
-            <Button
-              pill
-              className="self-start"
-              label={t(speciesId ? 'review.correct' : 'review.nameIt')}
-              onPress={() => setOpen('species')}
-            />
-          )}
+          <Button
+            pill
+            className="self-start"
+            label={t(speciesId ? 'review.correct' : 'review.nameIt')}
+            disabled={busy}
+            onPress={() => setOpen('species')}
+          />
           {sighting.rejectReason && (
             <Notice message={t('review.rejectedBecause', { reason: sighting.rejectReason })} />
           )}
@@ -126,12 +115,29 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
           {state !== 'rejected' && !withdrawnAt && (
             <PublicLinePreview sources={sources} homeWarning={t('review.home')} />
           )}
+          {sighting.publicConsent && isWaiting && (
+            <ToggleField
+              label={t('review.offPage')}
+              hint={t('review.offPageHint')}
+              value={offPage}
+              onChange={(value) => act({ decision: 'correct', offPage: value })}
+            />
+          )}
+          {offPage && state === 'approved' && !withdrawnAt && (
+            <Notice icon="eye-off-outline" message={t('review.keptOffPage')} />
+          )}
         </Section>
         <SightingFacts sighting={sighting} species={species} sideBySide={wide} />
       </ScrollView>
       <View className="gap-2 border-t border-line bg-surface px-4 py-2">
         {problem && <Notice tone="bad" message={problem} />}
-        {isWaiting && (
+        {hasMoved && (
+          <>
+            <Notice message={t(sighting.sensitive ? 'review.movedApart' : 'review.movedBack')} />
+            <Button variant="primary" label={t('review.moveOn')} onPress={onMoveOn} />
+          </>
+        )}
+        {canDecide && (
           <View className="flex-row gap-2">
             <Button
               className="flex-1"
@@ -149,11 +155,28 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
             />
           </View>
         )}
-        {state === 'approved' && !withdrawnAt && (
-          <Button variant="danger" label={t('review.withdraw')} onPress={withdraw} />
+        {!isWaiting && (
+          <View className="flex-row gap-2">
+            {state === 'approved' && !withdrawnAt && (
+              <Button
+                className="flex-1"
+                variant="danger"
+                label={t('review.withdraw')}
+                onPress={withdraw}
+              />
+            )}
+            <Button
+              className="flex-1"
+              label={t('review.reviewAgain')}
+              disabled={busy}
+              onPress={reopen}
+            />
+          </View>
         )}
       </View>
-      {open === 'species' && <SpeciesPicker onPick={setSpeciesId} onClose={() => setOpen(null)} />}
+      {open === 'species' && (
+        <SpeciesPicker guide={guide} onPick={correct} onClose={() => setOpen(null)} />
+      )}
       {open === 'reject' && (
         <OneFieldSheet
           title={t('review.rejectTitle')}
@@ -162,7 +185,9 @@ export function ReviewPane({ sighting, speciesOf, keysOn, onAnswer }: Props) {
           autoCorrect
           schema={rejectReasonSchema}
           submitLabel={t('review.reject')}
-          onSubmit={(reason) => decide({ decision: 'reject', reason })}
+          onSubmit={(reason) =>
+            decide({ decision: 'reject', reason }, t('review.done.reject', { name }))
+          }
           onClose={() => setOpen(null)}
         />
       )}

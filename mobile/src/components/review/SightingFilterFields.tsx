@@ -5,6 +5,7 @@ import { AreaChoice } from '~/components/forms/AreaChoice';
 import { Field } from '~/components/forms/Field';
 import { SpeciesPicker } from '~/components/species/SpeciesPicker';
 import { Button } from '~/components/ui/Button';
+import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 
 interface Filters {
@@ -21,7 +22,9 @@ export function SightingFilterFields({
   onChange: (changes: Filters) => void;
 }) {
   const { t } = useTranslation();
-  const nameOf = useSpeciesName();
+  const guide = useDraftGuide().data;
+  const publishedNameOf = useSpeciesName();
+  const nameOf = (id: string) => guide?.speciesById.get(id)?.commonName ?? publishedNameOf(id);
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -42,6 +45,7 @@ export function SightingFilterFields({
       />
       {picking && (
         <SpeciesPicker
+          guide={guide}
           noneLabel={t('review.allSpecies')}
           onPick={(speciesId) => onChange({ speciesId: speciesId ?? undefined })}
           onClose={() => setPicking(false)}

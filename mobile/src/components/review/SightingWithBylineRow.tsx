@@ -45,7 +45,8 @@ export function SightingWithBylineRow({
         sighting.withdrawnAt ? (
           <Tag label={t('review.takenDown')} />
         ) : (
-          showState && <StateTag state={sighting.state} />
+          (showState && <StateTag state={sighting.state} />) ||
+          (sighting.offPage && <Tag label={t('review.offPageTag')} />)
         )
       }
       selected={selected}

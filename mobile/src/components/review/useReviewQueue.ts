@@ -1,26 +1,47 @@
 import type { SightingWithByline, SightingFilters } from '@field-guide/core';
 import { sightingsApi } from '@field-guide/core/api/sightings';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { usePages } from '~/hooks/useServerData';
 
 const FETCH_AHEAD = 10;
 
+const SENSITIVE_QUEUE = { state: 'submitted', sensitive: 'true' } as const;
+
+export function isInSection(sighting: SightingWithByline, { state, sensitive }: SightingFilters) {
+  return sighting.state === state && (!sensitive || String(sighting.sensitive) === sensitive);
+}
+
 /** The listed sightings and which one is open. A decision opens the next without a wait. */
 export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
+  const client = useQueryClient();
   const query = usePages(sightingsApi.list, { query: filters });
+  const sensitiveQuery = usePages(sightingsApi.list, { query: SENSITIVE_QUEUE });
   const [openId, setOpenId] = useState<string | null>(null);
   // What the server answered since the list was fetched.
   const [answers, setAnswers] = useState<Record<string, SightingWithByline>>({});
 
+  function newest(listed: SightingWithByline) {
+    const answer = answers[listed.id];
+    return answer && answer.updatedAt >= listed.updatedAt ? answer : listed;
+  }
+
+  // One that a correction sent to the other section stays while it is open, so that an Approve
+  // meant for it cannot fall on the next.
   const items = query.data
-    ?.map((listed) => {
-      const answer = answers[listed.id];
-      return answer && answer.updatedAt >= listed.updatedAt ? answer : listed;
-    })
-    .filter(({ state }) => state === filters.state);
+    ?.map(newest)
+    .filter((each) =>
+      each.id === openId ? each.state === filters.state : isInSection(each, filters),
+    );
   const open = items?.find(({ id }) => id === openId) ?? (alwaysOpen ? items?.[0] : undefined);
   const index = open && items ? items.indexOf(open) : -1;
+  const sensitiveWaiting = {
+    count:
+      sensitiveQuery.data?.map(newest).filter((each) => isInSection(each, SENSITIVE_QUEUE))
+        .length ?? 0,
+    hasMore: sensitiveQuery.hasNextPage,
+  };
 
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   const runningLow = items !== undefined && items.length - index < FETCH_AHEAD;
@@ -33,11 +54,33 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     if (neighbour) setOpenId(neighbour.id);
   }
 
-  function record(answer: SightingWithByline) {
+  const nextId = (items?.[index + 1] ?? items?.[index - 1])?.id ?? null;
+  const remember = (answer: SightingWithByline) =>
     setAnswers((earlier) => ({ ...earlier, [answer.id]: answer }));
-    if (answer.state !== filters.state)
-      setOpenId((items?.[index + 1] ?? items?.[index - 1])?.id ?? null);
+
+  function record(answer: SightingWithByline) {
+    remember(answer);
+    const following = answer.state === filters.state ? answer.id : nextId;
+    // The reviewer may have moved on while the answer was on its way.
+    setOpenId((now) => (now === answer.id || (now === openId && alwaysOpen) ? following : now));
+    if (answer.sensitive && filters.sensitive !== 'true') void sensitiveQuery.refetch();
   }
 
-  return { query: { ...query, data: items } as typeof query, open, setOpenId, step, record };
+  /** Opens a sighting whose decision was undone, which the lists may have dropped since. */
+  function restore(answer: SightingWithByline) {
+    remember(answer);
+    setOpenId(answer.id);
+    void client.invalidateQueries({ queryKey: [sightingsApi.list.path] });
+  }
+
+  return {
+    query: { ...query, data: items } as typeof query,
+    open,
+    sensitiveWaiting,
+    setOpenId,
+    step,
+    moveOn: () => setOpenId(nextId),
+    record,
+    restore,
+  };
 }

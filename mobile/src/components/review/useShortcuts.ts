@@ -2,12 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { useMeantPress } from '~/hooks/useMeantPress';
+
 /** Single keys on a desktop. They rest while a field or a dialog has the keyboard. */
 export function useShortcuts(
   enabled: boolean,
   actions: Record<string, (() => unknown) | undefined>,
 ) {
   const listening = useIsFocused() && enabled && Platform.OS === 'web';
+  const isMeant = useMeantPress();
   useEffect(() => {
     if (!listening) return;
     function onKey(event: KeyboardEvent) {
@@ -17,7 +20,7 @@ export function useShortcuts(
       const action = actions[event.key.toLowerCase()];
       if (!action) return;
       event.preventDefault();
-      action();
+      if (isMeant(event)) action();
     }
     document.addEventListener('keydown', onKey);
     return () => document.removeEventListener('keydown', onKey);

@@ -27,6 +27,7 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
   let standing: 'private' | 'shown' | 'takenDown' | 'waiting' =
     record.state === 'approved' ? 'shown' : 'waiting';
   if (!record.publicConsent) standing = 'private';
+  else if (record.offPage) standing = 'private';
   else if (record.withdrawnAt) standing = 'takenDown';
 
   const footer = actions.length > 0 && (

@@ -1,4 +1,4 @@
-import type { Group } from '@field-guide/core';
+import type { Group, GuideSpecies } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,17 +17,24 @@ import { SpeciesThumbnail } from './SpeciesThumbnail';
 
 const RECENT_SHOWN = 3;
 
+export interface SpeciesChoices {
+  species: GuideSpecies[];
+  speciesById: ReadonlyMap<string, GuideSpecies>;
+}
+
 interface Props {
+  /** In place of this device's guide, for a reviewer who may choose an unpublished species. */
+  guide?: SpeciesChoices;
   /** What to call choosing no species. Left out, one must be chosen. */
   noneLabel?: string;
   onPick: (speciesId: string | null) => void;
   onClose: () => void;
 }
 
-export function SpeciesPicker({ noneLabel, onPick, onClose }: Props) {
+export function SpeciesPicker({ guide, noneLabel, onPick, onClose }: Props) {
   const { t } = useTranslation();
-  const all = useGuide((guide) => guide.species);
-  const byId = useGuide((guide) => guide.speciesById);
+  const published = useGuide((held) => held);
+  const { species: all, speciesById: byId } = guide ?? published;
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<Group | null>(null);
   const matches = useSpeciesSearch(all, query);

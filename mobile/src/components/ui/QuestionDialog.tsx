@@ -13,7 +13,7 @@ export function QuestionDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
   return (
-    <ModalLayer label={title} onClose={() => answer(false)}>
+    <ModalLayer key={title} label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 p-6">
         <ScrollView
           className="w-full max-w-sm grow-0 rounded-2xl bg-surface"

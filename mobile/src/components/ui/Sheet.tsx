@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMeantPress } from '~/hooks/useMeantPress';
 import { useIsWide } from '~/theme/theme';
 
 import { IconButton } from './IconButton';
@@ -24,12 +25,13 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const isMeant = useMeantPress();
   return (
     <Overlay label={title} onClose={onClose}>
       <View
         className="absolute inset-0 bg-black/50"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => isMeant(event) && onClose()}
       />
       <AboveKeyboard>
         <View

@@ -40,6 +40,7 @@ export function ToastBanner() {
           </Text>
           {toast.action && (
             <Pressable
+              key={toast.message}
               role="button"
               className="min-h-11 min-w-11 justify-center pl-2 active:opacity-70"
               onPress={() => {
