@@ -43,6 +43,13 @@ function inIdOrder(guide) {
   return { ...guide, changed: Object.fromEntries(lists) };
 }
 
+/** A record that an upgrade rewrites moves to the end of a sync. */
+function inRecordOrder(sync) {
+  return { ...sync, items: sync.items.toSorted((a, b) => a.record.id.localeCompare(b.record.id)) };
+}
+
+const ORDERS = { '/guide': inIdOrder, '/sync': inRecordOrder };
+
 /** The two changes to exports that the changelog announces. */
 function asExportedToday(path: string, then) {
   if (path === '/exports/sightings?precision=exact') {
@@ -62,7 +69,7 @@ function asExportedToday(path: string, then) {
 
 async function expectReleasedAnswers(client: Client, { email, answers }) {
   for (const [path, then] of Object.entries(answers)) {
-    const comparable = path === '/guide' ? inIdOrder : (answer) => answer;
+    const comparable = ORDERS[path] ?? ((answer) => answer);
     const today = await answerTo(client, path);
     expect
       .soft({ answer: comparable(today) }, `${path} for ${email}`)
