@@ -87,8 +87,9 @@ test("a deleted child stays deleted, and the backup's only reviewer stays demote
     note: 'By the deleted child',
     photoUrls: [await student.addPhoto()],
   });
+  const successor = await server.signIn('student', { joinCode: school.schoolClass.joinCode });
   const file = await backUp();
-  const successor = await server.signIn('reviewer');
+  expectOk(await reviewer.patch(`/users/${successor.user.id}`, { role: 'reviewer' }));
   expectOk(await successor.delete(`/users/${student.user.id}`));
   expectOk(await successor.patch(`/users/${reviewer.user.id}`, { role: 'teacher' }));
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@field-guide/core';
+import { LIMITS, Refusal } from '@field-guide/core';
 import { healthApi } from '@field-guide/core/api/health';
 
 import { VERSION } from '../installation';
@@ -7,8 +7,10 @@ import type { Routes } from './serve';
 
 export const healthRoutes: Routes = ({ serve }, context) => {
   serve(healthApi.check, ({ query }) => {
-    if (query.disk !== 'ignore' && !hasRoom(context.settings.dataDir, 'files')) {
-      const message = "The server's disk is nearly full, so uploads have stopped.";
+    // Uploads stop short of the reserve, by up to their own size.
+    const takesUploads = hasRoom(context.settings.dataDir, 'files', LIMITS.uploadBytes);
+    if (!takesUploads && query.disk !== 'ignore') {
+      const message = "The server's disk is nearly full, so it is refusing uploads.";
       throw new Refusal(507, 'disk_full', message);
     }
     return { ok: true as const, version: VERSION, demo: context.demo !== null };

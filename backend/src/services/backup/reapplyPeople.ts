@@ -4,8 +4,8 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../models/accounts';
 import type { Db } from '../../models/database';
-import { appointReviewer, deleteUser, hasReviewer } from '../accounts/users';
-import { findUser, updateUser } from '../sources/people';
+import { changeRole, createUser, deleteUser, hasReviewer } from '../accounts/users';
+import { findUser, findUserByEmail, updateUser } from '../sources/people';
 
 const RANK: Record<Role, number> = { student: 0, teacher: 1, reviewer: 2 };
 
@@ -27,7 +27,10 @@ export function reapplyToPeople(context: Context, replaced: Db, sharedUntil: str
   }
   if (!hasReviewer(db)) {
     const successors = replaced.select().from(users).where(eq(users.role, 'reviewer')).all();
-    for (const { email } of successors) appointReviewer(context, email);
+    for (const successor of successors) {
+      const { id } = findUserByEmail(db, successor.email) ?? createUser(context, successor);
+      changeRole(context, id, 'reviewer');
+    }
   }
   return changed;
 }
