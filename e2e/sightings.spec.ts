@@ -126,6 +126,8 @@ test('acceptance 8: an approved sighting is on the student page with consent, an
   await openTab(page, 'Review');
   for (const cue of [/^Beaver ×\s2 · /, /did not ask to show this/]) {
     await expect(shown(page, cue)).toBeVisible();
+    // Any sooner, it would be the second half of a double press.
+    await page.waitForTimeout(600);
     await page.keyboard.press('a');
   }
   await expect(shown(page, 'No sightings to review')).toBeVisible();
