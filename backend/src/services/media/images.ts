@@ -1,9 +1,11 @@
 import { LIMITS, Refusal } from '@field-guide/core';
+import { createLocalLock } from '@field-guide/core/tasks';
 import sharp, { type Metadata } from 'sharp';
 
 import { frameOfBareJpeg } from './jpeg';
 
-const MAX_MEGAPIXELS = 64;
+/** A plain JPEG or PNG is decoded a few rows at a time. Any other image is held whole. */
+const MAX_MEGAPIXELS = { byRows: 64, halvedColour: 25, whole: 13 };
 const CMYK_CHANNELS = 4;
 const THUMBNAIL_PIXELS = 320;
 const QUALITIES = [85, 70, 55, 40, 20];
@@ -64,18 +66,29 @@ async function reEncode(bytes: Buffer, found: Metadata, forGuide: boolean): Prom
   throw new Refusal(413, 'too_large', 'This image cannot be made smaller than 1 MB.');
 }
 
+function megapixelsAllowed({ format, isProgressive, chromaSubsampling }: Metadata): number {
+  if (isProgressive && chromaSubsampling === '4:2:0') return MAX_MEGAPIXELS.halvedColour;
+  // A drawing is rendered at the size that is kept.
+  const isReadByRows = ['jpeg', 'png', 'svg'].includes(format) && !isProgressive;
+  return isReadByRows ? MAX_MEGAPIXELS.byRows : MAX_MEGAPIXELS.whole;
+}
+
+/** Large images take turns, so that memory holds one however many arrive. */
+const inTurn = createLocalLock();
+
 /** The image as it is stored: at most 1600 px and 1 MB, upright, with no metadata. */
 export async function cleanImage(bytes: Buffer, type: string, forGuide: boolean): Promise<Image> {
   try {
     const jpeg = type === 'jpg' && (await jpegAsItIs(bytes));
     if (jpeg) return jpeg;
     const found = await sharp(bytes, { limitInputPixels: false }).metadata();
-    if (found.width * found.height > MAX_MEGAPIXELS * 1_000_000) {
-      const message = `An image can have at most ${MAX_MEGAPIXELS} megapixels. Save it smaller.`;
+    const allowed = megapixelsAllowed(found);
+    if (found.width * found.height > allowed * 1_000_000) {
+      const message = `An image of this kind can have at most ${allowed} megapixels. Save it smaller.`;
       throw new Refusal(413, 'too_large', message);
     }
     const drawing = forGuide && (await drawingAsItIs(bytes, found));
-    return drawing || (await reEncode(bytes, found, forGuide));
+    return drawing || (await inTurn('decode', () => reEncode(bytes, found, forGuide)));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal(400, 'media_damaged', 'This image is damaged or cut off. Try another copy.');
