@@ -6,7 +6,7 @@ import { DERIVED_TABLES } from '../src/models/derived';
 import { refreshGuide } from '../src/services/derived/guideEntries';
 import { rebuildDerived } from '../src/services/derived/rebuild';
 
-const isEmptyTotal = (row: any) => row.sightings === 0 || row.lines === 0;
+const isEmptyTotal = (row: any) => row.sightings === 0 || row.lines === 0 || row.records === 0;
 
 function derivedRows(context: Context) {
   refreshGuide(context);

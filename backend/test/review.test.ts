@@ -87,13 +87,15 @@ describe('decisions', () => {
 });
 
 describe('lists', () => {
-  test('the queue comes oldest first and the feed newest first, each sighting once', async () => {
+  test('the queue comes as it arrived and the feed newest first, each sighting once', async () => {
     const { student, teacher, reviewer } = school;
     const start = Date.now();
+    const waiting: string[] = [];
     for (let made = 0; made < 120; made++) {
       const observedAt = new Date(start - (made % 7) * 60_000).toISOString();
       const sighting = await (made % 10 ? student : teacher).addSighting({ observedAt });
       if (made % 3 === 0) await reviewer.approve(sighting);
+      else waiting.push(sighting.id);
     }
     const queue = await reviewer.listAll('/sightings?state=submitted');
     const feed = await teacher.listAll('/sightings');
@@ -101,7 +103,7 @@ describe('lists', () => {
     expect([queue, feed].map((items) => new Set(items.map((item) => item.id)).size)).toEqual([
       80, 120,
     ]);
-    expect(times(queue)).toEqual(times(queue).sort());
+    expect(queue.map(({ id }) => id)).toEqual(waiting);
     expect(times(feed)).toEqual(times(feed).sort().reverse());
   });
 

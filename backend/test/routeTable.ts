@@ -267,6 +267,13 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   'GET /users': { may: REVIEWER, call: at('/users') },
   'POST /users': { may: REVIEWER, call: () => ({ url: '/users', body: { email: newEmail() } }) },
   'PATCH /users/:id': { may: REVIEWER, call: aboutSomeone('', { role: 'reviewer' }) },
+  'PUT /users/:id/confirmed': {
+    may: REVIEWER,
+    call: async ({ teacher }) => ({
+      url: `/users/${teacher.user.id}/confirmed`,
+      body: { confirmed: true },
+    }),
+  },
   'POST /users/:id/sign-out': { may: REVIEWER, call: aboutSomeone('/sign-out') },
   'GET /users/:id/classes': { may: REVIEWER, call: aboutSomeone('/classes') },
   'POST /classes/:id/teacher': {
@@ -295,6 +302,7 @@ export const ROUTE_TABLE: Record<string, Rule> = {
     may: SIGNED_IN,
     call: async () => ({ url: '/media', body: formWith(await makePhoto(), 'photo.jpg') }),
   },
+  'DELETE /media/:name': { may: SIGNED_IN, call: at('/media/none.jpg') },
   'GET /media/:name': {
     may: ['owner', 'teacher', 'reviewer'],
     call: async ({ owner }) => {

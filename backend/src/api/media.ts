@@ -2,11 +2,13 @@ import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { LIMITS } from '@field-guide/core';
 import { mediaApi } from '@field-guide/core/api/media';
+import { DONE } from '@field-guide/core/api/route';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
 import { mediaUrlOf } from '../services/media/files';
-import { prepareMedia, registerMedia, tooLarge } from '../services/media/uploads';
+import { prepareMedia, tooLarge } from '../services/media/uploads';
 import { canReadMedia } from '../services/records/mediaAccess';
+import { keepUpload, releaseUpload } from '../services/records/photos';
 import { invalid, notFound } from '../services/refusals';
 import { transactWithOthers } from '../services/sources/transaction';
 import { authenticate } from './routing';
@@ -41,12 +43,17 @@ export const mediaRoutes: Routes = async ({ serve, app }, context) => {
       const url = await transactWithOthers(context, () => {
         // The account may have been deleted while the file was on its way.
         authenticate(context, request);
-        return registerMedia(context, prepared);
+        return keepUpload(context, user.id, prepared);
       });
       return { url, durationSec: prepared.durationSec ?? undefined };
     },
     { config: { rateLimit } },
   );
+
+  serve(mediaApi.release, ({ user, params }) => {
+    releaseUpload(context, user.id, mediaUrlOf(params.name));
+    return DONE;
+  });
 
   serve(
     mediaApi.read,

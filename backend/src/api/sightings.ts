@@ -2,11 +2,16 @@ import { sightingsApi } from '@field-guide/core/api/sightings';
 
 import { reviewSighting } from '../services/review/decide';
 import { listSightings } from '../services/review/list';
+import { withStanding } from '../services/review/standing';
 import type { Routes } from './serve';
 
 export const sightingRoutes: Routes = ({ serve }, context) => {
-  serve(sightingsApi.list, ({ user, query }) => listSightings(context.db, user, query));
+  serve(sightingsApi.list, ({ user, query }) => {
+    const page = listSightings(context.db, user, query);
+    if (user.role !== 'reviewer') return page;
+    return { ...page, items: page.items.map((item) => withStanding(context.db, item)) };
+  });
   serve(sightingsApi.review, ({ user, params, body }) =>
-    reviewSighting(context, params.id, user, body),
+    withStanding(context.db, reviewSighting(context, params.id, user, body)),
   );
 };

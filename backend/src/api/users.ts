@@ -1,6 +1,7 @@
 import { peopleApi } from '@field-guide/core/api/people';
 import { DONE } from '@field-guide/core/api/route';
 
+import { confirmTeacher } from '../services/accounts/confirm';
 import { revokeTokensOf } from '../services/accounts/tokens';
 import { appointReviewer, changeRole, deleteUser, listUsers } from '../services/accounts/users';
 import { handOverClass, listTaughtClasses } from '../services/school/handOver';
@@ -17,6 +18,7 @@ export const userRoutes: Routes = ({ serve }, context) => {
     handOverClass(context, params.id, body.email);
     return DONE;
   });
+  serve(peopleApi.confirm, ({ params, body }) => confirmTeacher(db, params.id, body.confirmed));
   serve(peopleApi.signOut, ({ params }) => {
     revokeTokensOf(db, requireUser(db, params.id).id);
     return DONE;

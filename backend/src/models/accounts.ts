@@ -10,6 +10,8 @@ export const users = sqliteTable(
     role: text().$type<Role>().notNull(),
     classId: text(),
     createdAt: text().notNull(),
+    /** A reviewer knows this teacher. */
+    confirmed: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('users_by_class').on(table.classId)],
 );

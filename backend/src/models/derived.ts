@@ -26,6 +26,7 @@ export const sightings = sqliteTable(
     areaId: text(),
     state: text().$type<SightingState>().notNull(),
     observedAt: text().notNull(),
+    arrival: integer().notNull(),
     count: integer().notNull(),
     lat: real(),
     lng: real(),
@@ -43,6 +44,9 @@ export const sightings = sqliteTable(
     const onPage = sql`page_date is not null`;
     return [
       index('sightings_by_state').on(...inOrder),
+      index('sightings_by_arrival')
+        .on(table.sensitive, table.arrival, table.id)
+        .where(sql`state = 'submitted'`),
       index('sightings_by_user').on(table.userId, ...inOrder),
       index('sightings_by_class').on(table.classId, ...inOrder),
       index('sightings_by_species').on(table.speciesId, ...inOrder),
@@ -139,7 +143,33 @@ export const staleEntries = sqliteTable('stale_entries', { id: text().primaryKey
 /** Each species' public density grid. */
 export const densityFiles = jsonFileTable('density_files');
 
+const amounts = () => ({
+  bytes: integer().notNull(),
+  records: integer().notNull(),
+  classes: integer().notNull(),
+});
+
+/** What each person stores, and the teacher whose quota it counts against. */
+export const usage = sqliteTable(
+  'usage',
+  {
+    userId: text().primaryKey(),
+    teacherId: text().notNull(),
+    confirmed: integer({ mode: 'boolean' }).notNull(),
+    ...amounts(),
+  },
+  (table) => [index('usage_by_teacher').on(table.teacherId)],
+);
+
+/** Running totals of `usage`, by unconfirmed teacher ('' for all of them). */
+export const usageTotals = sqliteTable('usage_totals', {
+  teacherId: text().primaryKey(),
+  ...amounts(),
+});
+
 export const DERIVED_TABLES = [
+  usage,
+  usageTotals,
   sightings,
   sightingCells,
   pageTotals,

@@ -17,6 +17,8 @@ export const records = sqliteTable(
     classId: text(),
     /** Rises with every change on the server, so that a sync can start where the last one ended. */
     seq: integer().notNull(),
+    /** Its `seq` when it first came as more than a draft. No date that an author types moves it. */
+    arrival: integer().notNull(),
     deleted: integer({ mode: 'boolean' }).notNull(),
     body: text({ mode: 'json' }).$type<AnyRecord | Deletion>().notNull(),
     approval: text({ mode: 'json' }).$type<Approval | null>(),

@@ -9,6 +9,7 @@ import { backUpAutomatically } from '../services/backup/automatic';
 import { sweepWorkFolders } from '../services/backup/workFolders';
 import { addDefaultActivities } from '../services/content/defaultActivities';
 import { rebuildDerived } from '../services/derived/rebuild';
+import { followUsage } from '../services/derived/usage';
 import { freeSpareRoomIfFull } from '../services/diskSpace';
 import { sha256 } from '../services/hash';
 import { BODY_DEFAULTS, fillInDefaults } from '../services/sources/defaults';
@@ -56,6 +57,7 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
   const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), (client) =>
     backUpAutomatically(client, settings.dataDir, 'migration'),
   );
+  followUsage(db);
   const sendCode = options.sendCode ?? createCodeSender(settings.mail, print);
   const close = () => void db.$client.close();
   const context = { settings, db, mediaDir, now, sendCode, print, demo, close };

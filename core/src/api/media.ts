@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { uploadSchema } from '../schemas/envelopes';
-import { declareRoutes } from './route';
+import { declareRoutes, doneSchema } from './route';
 
 export const mediaApi = declareRoutes('media', {
   upload: {
@@ -12,6 +12,14 @@ export const mediaApi = declareRoutes('media', {
     answer: uploadSchema,
     upload: true,
     slow: true,
+  },
+  release: {
+    method: 'DELETE',
+    path: '/media/:name',
+    summary: 'Remove an upload of yours, unless a record names it',
+    access: 'signedIn',
+    params: z.object({ name: z.string() }),
+    answer: doneSchema,
   },
   read: {
     method: 'GET',

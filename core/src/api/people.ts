@@ -1,5 +1,7 @@
+import * as z from 'zod';
+
 import { pageOf } from '../schemas/envelopes';
-import { text } from '../schemas/fields';
+import { flag, text } from '../schemas/fields';
 import { codeRequestSchema, emailSchema, roleRequestSchema, userSchema } from '../schemas/people';
 import { taughtClassesSchema } from '../schemas/taughtClasses';
 import { declareRoutes, doneSchema, idParams, pageQuery } from './route';
@@ -49,6 +51,15 @@ export const peopleApi = declareRoutes('people', {
     params: idParams,
     body: codeRequestSchema,
     answer: doneSchema,
+  },
+  confirm: {
+    method: 'PUT',
+    path: '/users/:id/confirmed',
+    summary: 'Confirm a teacher, which lifts their quotas, or undo that',
+    access: 'reviewer',
+    params: idParams,
+    body: z.object({ confirmed: flag('confirmed') }),
+    answer: userSchema,
   },
   signOut: {
     method: 'POST',

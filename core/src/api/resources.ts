@@ -8,7 +8,7 @@ import {
   type ContentOf,
 } from '../schemas/content';
 import { deletionSchema, pageOf, type Deletion } from '../schemas/envelopes';
-import { calendarDate, editsSchema, id } from '../schemas/fields';
+import { calendarDate, deletionEditsSchema, editsSchema, id } from '../schemas/fields';
 import {
   RECORDS,
   type RecordFields,
@@ -27,7 +27,7 @@ const deleteQuery = z.object({
   edits: z
     .string('edits is needed once, as UUIDs with commas between them.')
     .transform((list) => list.split(','))
-    .pipe(editsSchema),
+    .pipe(deletionEditsSchema),
 });
 
 type WithEdits<Fields> = Fields & { edits: string[] };

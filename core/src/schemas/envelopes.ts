@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { editsSchema, id } from './fields';
+import { deletionEditsSchema, id } from './fields';
 import { userSchema } from './people';
 import { RECORD_KINDS, type AnyRecord, type RecordKind } from './records';
 
@@ -20,7 +20,11 @@ export interface Page<Item> {
 }
 
 /** The answer to a DELETE, and what stands for a deleted record in a sync. */
-export const deletionSchema = z.object({ id: id(), edits: editsSchema, deleted: z.literal(true) });
+export const deletionSchema = z.object({
+  id: id(),
+  edits: deletionEditsSchema,
+  deleted: z.literal(true),
+});
 export type Deletion = z.infer<typeof deletionSchema>;
 
 /**

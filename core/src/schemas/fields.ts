@@ -6,10 +6,16 @@ export const id = (label = 'The id') => z.guid(`${label} must be a UUID.`);
 
 export const optionalId = (label: string) => id(label).nullable().default(null);
 
-export const editsSchema = z
-  .array(id('Each edit'), 'edits must be a list of UUIDs, one for each save.')
-  .min(1, 'edits must hold at least one UUID.')
-  .max(LIMITS.editsPerRecord, `A record can be saved at most ${LIMITS.editsPerRecord} times.`);
+const editsUpTo = (max: number) =>
+  z
+    .array(id('Each edit'), 'edits must be a list of UUIDs, one for each save.')
+    .min(1, 'edits must hold at least one UUID.')
+    .max(max, `A record can be saved at most ${LIMITS.editsPerRecord} times.`);
+
+export const editsSchema = editsUpTo(LIMITS.editsPerRecord);
+
+/** A record that can be saved no more can still be deleted. */
+export const deletionEditsSchema = editsUpTo(LIMITS.editsPerRecord + 1);
 
 export function text(label: string, maxLength: number) {
   return z

@@ -13,6 +13,8 @@ export const userSchema = z.object({
   role: z.enum(ROLES),
   classId: id().nullable(),
   createdAt: z.string(),
+  /** A reviewer knows this teacher, so no quota holds for them or their students. */
+  confirmed: z.boolean().default(false),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -29,13 +29,15 @@ export const reviewRequestSchema = z.object({
 });
 export type ReviewRequest = z.infer<typeof reviewRequestSchema>;
 
-/** The filters of `GET /sightings`. Submitted ones come oldest first, all others newest first. */
+/** The filters of `GET /sightings`. Submitted ones come as they arrived, all others newest first. */
 export const sightingFiltersSchema = z.object({
   state: choice('State', SIGHTING_STATES).optional(),
   group: choice('Group', GROUPS).optional(),
   speciesId: id('The species').optional(),
   areaId: id('The area').optional(),
   classId: id('The class').optional(),
+  /** Sets aside the sightings of unconfirmed teachers and their students. */
+  classes: choice('classes', ['confirmed']).optional(),
   sensitive: choice('sensitive', ['true', 'false']).optional(),
 });
 export type SightingFilters = z.infer<typeof sightingFiltersSchema>;
@@ -43,6 +45,8 @@ export type SightingFilters = z.infer<typeof sightingFiltersSchema>;
 /** An item of `GET /sightings`. */
 export const sightingWithBylineSchema = sightingSchema.extend({
   byline: bylineSchema,
+  /** For reviewers: its author is an unconfirmed teacher, or a student of one. */
+  unconfirmed: z.boolean().optional(),
   /** Whether it is reviewed among the sensitive reports. */
   sensitive: z.boolean().default(false),
 });

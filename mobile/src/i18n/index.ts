@@ -6,6 +6,7 @@ import activities from './en/activities';
 import areas from './en/areas';
 import classes from './en/classes';
 import common from './en/common';
+import confirming from './en/confirming';
 import errorLog from './en/errorLog';
 import imports from './en/imports';
 import journal from './en/journal';
@@ -23,6 +24,7 @@ const english = {
   areas,
   classes,
   common,
+  confirming,
   errorLog,
   imports,
   journal,

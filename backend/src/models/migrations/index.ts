@@ -4,6 +4,7 @@ import { rememberWithdrawals } from './03-withdrawals';
 import { longCodes } from './04-longCodes';
 import { agreedLines } from './05-agreedLines';
 import { reviewSections } from './06-reviewSections';
+import { quotas } from './07-quotas';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -14,4 +15,5 @@ export const STEPS: Step[] = [
   longCodes,
   agreedLines,
   reviewSections,
+  quotas,
 ];

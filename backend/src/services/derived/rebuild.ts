@@ -11,6 +11,7 @@ import { transact } from '../sources/transaction';
 import { indexContent, indexRecord } from './follow';
 import { refreshGuide } from './guideEntries';
 import { rebuildOccurrenceGrids } from './occurrenceGrids';
+import { rebuildUsage } from './usage';
 
 const settingsStamp = ({ settings }: Context) =>
   JSON.stringify([settings.serviceBox, settings.timeZone]);
@@ -34,6 +35,7 @@ export function rebuildDerived(context: Context): void {
     for (const row of rowsWhere(db, records, eq(records.deleted, false))) indexRecord(context, row);
     for (const row of rowsWhere(db, content)) indexContent(context, row);
     rebuildOccurrenceGrids(context);
+    rebuildUsage(db);
     refreshGuide(context);
     writeState(db, 'publicSettings', settingsStamp(context));
   });

@@ -54,7 +54,7 @@ export function publicFormOf({ db, settings }: Context, row: Omit<SightingRow, '
 const pageDateOf = (context: Context, row: Omit<SightingRow, 'pageDate'>) =>
   publicFormOf(context, row)?.line?.date ?? null;
 
-export function indexSighting(context: Context, { id, body, approval }: RecordRow): void {
+export function indexSighting(context: Context, { id, body, approval, arrival }: RecordRow): void {
   const { db } = context;
   addToTotals(db, findSightingRow(db, id), -1);
   if (isDeletion(body)) return void statements(db).remove.run({ id });
@@ -63,6 +63,7 @@ export function indexSighting(context: Context, { id, body, approval }: RecordRo
   const species = findSpeciesFacts(db, sighting.speciesId);
   const facts = {
     ...sighting,
+    arrival,
     speciesGroup: species?.group ?? null,
     sensitive: isSensitiveReport({ sighting, species }),
     byline: approval?.byline ?? null,

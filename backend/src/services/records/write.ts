@@ -26,12 +26,14 @@ import { leftClassAfter } from '../sources/people';
 import {
   deletionOf,
   findRecordRow,
+  forgetDeletionsOf,
   storeDeletion,
   storeRecord,
   type RecordRow,
 } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { presentLineToAgree } from './agreement';
+import { lackOfRoom, withinQuota } from './quotas';
 
 function writeContextOf(context: Context, author: User): WriteContext {
   const { db } = context;
@@ -85,7 +87,8 @@ export function saveRecord<Kind extends RecordKind>(
 
     const record = recordAfterSave(kind, write, stored, writeContextOf(context, author));
     checkPhotos(context.db, photosOf(record), author);
-    indexRecord(context, storeRecord(context.db, kind, record));
+    const row = withinQuota(context.db, author.id, () => storeRecord(context.db, kind, record));
+    indexRecord(context, row);
     return record;
   });
 }
@@ -99,11 +102,13 @@ function erase(
   if (row.kind === 'classes') dissolveClass(context, deletion.id);
 }
 
+/** Nothing stays of them, but for a bare deletion of each class that students still count with. */
 export function eraseRecordsOf(context: Context, ownerId: string): void {
   const isLive = and(eq(records.ownerId, ownerId), eq(records.deleted, false));
   for (const row of rowsWhere(context.db, records, isLive)) {
     erase(context, row, deletionOf(row.body));
   }
+  forgetDeletionsOf(context.db, ownerId);
 }
 
 export function deleteRecord<Kind extends RecordKind>(
@@ -117,7 +122,14 @@ export function deleteRecord<Kind extends RecordKind>(
     const deletion: Deletion = { id, edits, deleted: true };
     if (row && isDeletion(row.body) && row.ownerId !== author.id) return deletion;
     if (!shouldApply('delete', edits, row?.body)) return row!.body as RecordOf<Kind> | Deletion;
-    erase(context, row ?? { kind, ownerId: author.id, classId: null }, deletion);
+    if (!row) {
+      const unseen = { kind, ownerId: author.id, classId: null };
+      withinQuota(context.db, author.id, () => erase(context, unseen, deletion));
+      return deletion;
+    }
+    // Deleting is how room is made, so it always works, but then cannot lengthen the list at will.
+    if (lackOfRoom(context.db, author.id)) deletion.edits = [...row.body.edits, edits.at(-1)!];
+    erase(context, row, deletion);
     return deletion;
   });
 }

@@ -17,6 +17,7 @@ import { toPage } from '../paging';
 import { viewerOf } from '../school/classes';
 import { findRecordRow } from '../sources/records';
 import { withByline } from './decide';
+import { isFromConfirmedClass } from './standing';
 
 const SIGHTINGS_PER_PAGE = 50;
 
@@ -40,7 +41,9 @@ function runsOf(scope: Scope, wanted: Run): Run[] {
     .map((classId) => ({ ...run, classId }));
 }
 
-/** The keys (`observedAt_id`) of a run's next sightings. Keys sort as the sightings do. */
+const ARRIVAL_DIGITS = 16;
+
+/** The keys (`arrival_id` in the queue, otherwise `observedAt_id`) of a run's next sightings, which sort as they do. */
 function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefined): string[] {
   const matches = Object.entries(COLUMNS)
     .map(([name, column]) => ({ column, value: run[name as keyof typeof COLUMNS] }))
@@ -52,20 +55,23 @@ function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefi
       matches.length === 0 ? sql`${sightings.sensitive}` : sql`+${sightings.sensitive}`;
     matches.push(eq(column, Number(run.sensitive === 'true')));
   }
+  if (run.classes === 'confirmed') matches.push(isFromConfirmedClass);
+  // An author chooses the time of a sighting, so it gives no place in the queue.
+  const rank = oldestFirst ? sightings.arrival : sightings.observedAt;
   if (after) {
-    const [observedAt, id = ''] = after.split('_');
+    const [last, id = ''] = after.split('_');
     const beyond = sql.raw(oldestFirst ? '>' : '<');
-    matches.push(sql`(${sightings.observedAt}, ${sightings.id}) ${beyond} (${observedAt}, ${id})`);
+    matches.push(sql`(${rank}, ${sightings.id}) ${beyond} (${last}, ${id})`);
   }
   const order = oldestFirst ? asc : desc;
   return db
-    .select({ observedAt: sightings.observedAt, id: sightings.id })
+    .select({ rank, id: sightings.id })
     .from(sightings)
     .where(and(eq(sightings.state, run.state), ...matches))
-    .orderBy(order(sightings.observedAt), order(sightings.id))
+    .orderBy(order(rank), order(sightings.id))
     .limit(SIGHTINGS_PER_PAGE + 1)
     .all()
-    .map(({ observedAt, id }) => `${observedAt}_${id}`);
+    .map((row) => `${String(row.rank).padStart(ARRIVAL_DIGITS, '0')}_${row.id}`);
 }
 
 export function listSightings(

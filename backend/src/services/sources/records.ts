@@ -7,10 +7,12 @@ import {
   type Deletion,
   type RecordKind,
 } from '@field-guide/core';
+import { and, eq, notInArray, sql } from 'drizzle-orm';
 
+import { memberships } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { records, type Approval } from '../../models/records';
-import { rowFinder, rowWriter } from '../../models/statements';
+import { perDatabase, rowFinder, rowWriter } from '../../models/statements';
 import { nextSeq } from './serverState';
 
 // The only code that writes `records`. It checks nothing, and runs inside a transaction. Each write
@@ -21,8 +23,18 @@ export type RecordRow = typeof records.$inferSelect;
 export const findRecordRow = rowFinder(records, records.id);
 const writeRecordRow = rowWriter(records, [records.id]);
 
-function write(db: Db, changed: Omit<RecordRow, 'seq'>): RecordRow {
-  const row = { ...changed, seq: nextSeq(db) };
+const earlierArrival = perDatabase((db) =>
+  db
+    .select({ arrival: records.arrival })
+    .from(records)
+    .where(and(eq(records.id, sql.placeholder('id')), sql`body ->> 'state' is not 'draft'`))
+    .prepare(),
+);
+
+function write(db: Db, changed: Omit<RecordRow, 'seq' | 'arrival'>): RecordRow {
+  const seq = nextSeq(db);
+  const arrival = earlierArrival(db).get({ id: changed.id })?.arrival ?? seq;
+  const row = { ...changed, seq, arrival };
   writeRecordRow(db, row);
   return row;
 }
@@ -43,6 +55,17 @@ export function storeDeletion(
   body: Deletion,
 ): RecordRow {
   return write(db, { id: body.id, kind, ownerId, classId, deleted: true, body, approval: null });
+}
+
+/** For an account that is going. A class that had students keeps its row, with one edit. */
+export function forgetDeletionsOf(db: Db, ownerId: string): void {
+  const isTheirs = and(eq(records.ownerId, ownerId), eq(records.deleted, true));
+  const joined = db.select({ id: memberships.classId }).from(memberships);
+  db.delete(records)
+    .where(and(isTheirs, notInArray(records.id, joined)))
+    .run();
+  const body = sql`json_set(body, '$.edits', json_array(body ->> '$.edits[#-1]'))`;
+  db.update(records).set({ body }).where(isTheirs).run();
 }
 
 /** What stands for something that is deleted along with something else. */

@@ -24,7 +24,7 @@ export function QueueFilters({
 }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const isOn = Boolean(filters.group ?? filters.speciesId ?? filters.areaId);
+  const isOn = Boolean(filters.group ?? filters.speciesId ?? filters.areaId ?? filters.classes);
   const change = (changes: Partial<Filters>) => onChange({ ...filters, ...changes });
   return (
     <View className="flex-row items-center border-b border-line bg-surface py-1 pl-4 pr-1">
@@ -60,6 +60,15 @@ export function QueueFilters({
               ]}
               value={filters.group}
               onChange={(group) => change({ group })}
+            />
+            <ChoiceField<SightingFilters['classes']>
+              label={t('confirming.filter.label')}
+              options={[
+                { value: undefined, label: t('confirming.filter.show') },
+                { value: 'confirmed', label: t('confirming.filter.setAside') },
+              ]}
+              value={filters.classes}
+              onChange={(classes) => change({ classes })}
             />
             <SightingFilterFields filters={filters} onChange={change} />
           </View>

@@ -42,12 +42,15 @@ export function SightingWithBylineRow({
       title={t('sightings.heading', { name, n: sighting.count })}
       detail={spellObserver(sighting.byline)}
       tags={
-        sighting.withdrawnAt ? (
-          <Tag label={t('review.takenDown')} />
-        ) : (
-          (showState && <StateTag state={sighting.state} />) ||
-          (sighting.offPage && <Tag label={t('review.offPageTag')} />)
-        )
+        <>
+          {sighting.withdrawnAt ? (
+            <Tag label={t('review.takenDown')} />
+          ) : (
+            (showState && <StateTag state={sighting.state} />) ||
+            (sighting.offPage && <Tag label={t('review.offPageTag')} />)
+          )}
+          {sighting.unconfirmed && <Tag tone="warn" label={t('confirming.mark')} />}
+        </>
       }
       selected={selected}
       onPress={onPress}

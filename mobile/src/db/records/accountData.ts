@@ -18,6 +18,8 @@ export interface Confirmed {
   items: Record<string, StoredItem>;
   /** The server's URL for each photo on this device that it has been sent. */
   photoUrls: Record<string, string>;
+  /** Uploads that nothing here names any more, until the server has been told. */
+  droppedUrls?: string[];
 }
 
 export interface AccountDataState {

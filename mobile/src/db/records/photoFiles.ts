@@ -35,23 +35,27 @@ export function sweepPhotos(context: Context, accountData: AccountData, released
     const records = [...Object.values(confirmed.items), ...changes.values()];
     const named = new Set(records.flatMap(({ record }) => (record ? photosOf(record) : [])));
 
-    const unnamed = stored
-      .map((file) => LOCAL + file.slice(accountData.photoFolder.length + 1, -'.jpg'.length))
-      .filter((local) => {
-        const url = confirmed.photoUrls[local];
-        if (named.has(local) || (url && named.has(url))) return false;
-        const age = context.clock.now() - parseInt(local.slice(LOCAL.length), 10);
-        return url !== undefined || released.includes(local) || age > UNCLAIMED_MS;
-      });
+    const here = stored.map(
+      (file) => LOCAL + file.slice(accountData.photoFolder.length + 1, -'.jpg'.length),
+    );
+    // A photo that was deleted during its upload has a URL and no file.
+    const unnamed = [...new Set([...here, ...Object.keys(confirmed.photoUrls)])].filter((local) => {
+      const url = confirmed.photoUrls[local];
+      if (named.has(local) || (url && named.has(url))) return false;
+      const age = context.clock.now() - parseInt(local.slice(LOCAL.length), 10);
+      return url !== undefined || released.includes(local) || age > UNCLAIMED_MS;
+    });
     if (unnamed.length === 0) return;
 
     const looseText = (await accountData.looseTexts()).join('\n');
     const photoUrls = { ...confirmed.photoUrls };
+    const droppedUrls = [...(confirmed.droppedUrls ?? [])];
     for (const local of unnamed) {
       if (looseText.includes(local) || looseText.includes(photoUrls[local] ?? local)) continue;
-      await context.files.remove(photoFile(accountData, local));
+      if (here.includes(local)) await context.files.remove(photoFile(accountData, local));
+      if (photoUrls[local]) droppedUrls.push(photoUrls[local]);
       delete photoUrls[local];
     }
-    await writer.confirm({ photoUrls });
+    await writer.confirm({ photoUrls, droppedUrls });
   });
 }

@@ -2,6 +2,7 @@ import {
   canDeleteSighting,
   compareEdits,
   isDeletion,
+  LIMITS,
   photosOf,
   RECORDS,
   Refusal,
@@ -158,7 +159,12 @@ export function createRecords(
     const serverHasNone = item ? isDeletion(item.record) : change?.sentEdits === 0;
     if (serverHasNone) return writer.dequeue(key);
     const deletion = { kind, id, record: shown, deleting: true, stamp: context.newId() };
-    await writer.queue({ ...deletion, ...nextEdits(write), ...UNTRIED });
+    const next = nextEdits(write);
+    // Saves past the limit were refused, so the server has none of them.
+    const saves = next.edits.slice(0, -1).slice(0, LIMITS.editsPerRecord);
+    const edits = [...saves, next.edits.at(-1)!];
+    const sentEdits = Math.min(next.sentEdits, saves.length);
+    await writer.queue({ ...deletion, edits, sentEdits, ...UNTRIED });
   }
 
   return {

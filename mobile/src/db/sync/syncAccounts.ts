@@ -11,6 +11,7 @@ import type { DataByAccount } from '../records/dataByAccount';
 import { sweepPhotos } from '../records/photoFiles';
 import { pull } from './pull';
 import { push } from './push';
+import { releaseUploads } from './releaseUploads';
 
 export const SYNC_LOCK = 'sync';
 
@@ -43,7 +44,9 @@ async function syncAccount(
 ) {
   const accountData = dataByAccount.of(account.key);
   await accountData.refresh();
-  const hasWork = [...accountData.store.getState().changes.values()].some(({ failed }) => !failed);
+  const { changes, confirmed } = accountData.store.getState();
+  const hasWork =
+    [...changes.values()].some(({ failed }) => !failed) || confirmed.droppedUrls?.length;
   const send = accountList.senderFor(account);
   if (!hasWork && account.key !== accountList.active()?.key) {
     // If they were signed out from afar, this is refused, and their PIN opens nothing any more.
@@ -63,6 +66,7 @@ async function syncAccount(
   await accountList.noteUser(account, user);
   const pushed = await push(context, accountData, send, ignoreTimers);
   if (changed || pushed) await sweepPhotos(context, accountData);
+  await releaseUploads(accountData, send);
 }
 
 /** Syncs everyone who is signed in here, each under their own token. Tells whether all went well. */

@@ -12,6 +12,7 @@ import { Tag } from '~/components/ui/Tag';
 import { usePages } from '~/hooks/useServerData';
 
 import { AppointSheet } from './AppointSheet';
+import { ConfirmationTag } from './Confirmation';
 import { PersonSheet } from './PersonSheet';
 
 export function People() {
@@ -40,7 +41,12 @@ export function People() {
             key={person.id}
             title={person.displayName || t('common.noName')}
             detail={person.email}
-            tags={<Tag label={t(`common.role.${person.role}`)} />}
+            tags={
+              <>
+                <Tag label={t(`common.role.${person.role}`)} />
+                <ConfirmationTag person={person} />
+              </>
+            }
             onPress={() => setOpen(person)}
           />
         )}

@@ -11,6 +11,7 @@ import { useRefresh } from '~/hooks/useServerData';
 import { askThen } from '~/stores/questions';
 import { toast, toastError } from '~/stores/toasts';
 
+import { ConfirmationButton } from './Confirmation';
 import { TaughtClasses } from './TaughtClasses';
 import { usePersonQuestion, type PersonAction } from './usePersonQuestion';
 
@@ -44,6 +45,7 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
             act(role, () => api.call(peopleApi.changeRole, { params, body: { role } }))
           }
         />
+        <ConfirmationButton person={person} onDone={onClose} />
         <Button
           label={t('staff.people.signOut.label')}
           onPress={() => act('signOut', () => api.call(peopleApi.signOut, { params }))}
