@@ -86,11 +86,12 @@ test('as the disk fills, uploads stop, then new records, and never take-downs, d
   const full = { status: 507, body: { code: 'disk_full' } };
 
   leaveMegabytes(500);
+  expect(await server.nobody.get('/health')).toMatchObject(full);
+  leaveMegabytes(400);
   expect(await student.upload(await makePhoto())).toMatchObject(full);
   expect(await reviewer.upload(Buffer.from('a,b'), 'a.csv', '/imports/occurrences')).toMatchObject(
     full,
   );
-  expect(await server.nobody.get('/health')).toMatchObject(full);
   expectOk(await server.nobody.get('/health?disk=ignore'));
   const unwanted = await student.addSighting();
   expect(readdirSync(server.dataDir)).toContain('spare-room');

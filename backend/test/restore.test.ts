@@ -47,6 +47,10 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   const [kept, hidden, guarded, gone] = await Promise.all(['A a', 'B b', 'C c', 'D d'].map(add));
   const [note, keptNote] = [await addNote(kept.id), await addNote(kept.id)];
   const area = await reviewer.addArea();
+  const named = await reviewer.save('species', { ...kept, nameSalish: 'Made-up name' });
+  const addClip = async () => expectOk(await reviewer.upload(makeRecording(), 'tone.wav')).url;
+  const sound = { speciesId: kept.id, kind: 'sound', url: await addClip() };
+  const clip = await reviewer.save('media-assets', sound);
   const takenDown = await reviewer.approve(await student.addSighting({ speciesId: kept.id }));
   await reviewer.approve(await student.addSighting({ speciesId: guarded.id }));
   const photoUrl = await student.addPhoto();
@@ -55,6 +59,9 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
 
   expectOk(await reviewer.remove('cultural-notes', note));
   expectOk(await reviewer.remove('species', gone));
+  await reviewer.save('species', { ...named, nameSalish: '' });
+  await reviewer.save('cultural-notes', { ...keptNote, body: 'Less of it' });
+  await reviewer.save('media-assets', { ...clip, url: await addClip() });
   await reviewer.save('species', { ...hidden, published: false });
   await reviewer.save('species', { ...guarded, sensitiveLocation: true });
   await reviewer.save('areas', { ...area, published: false });
@@ -67,8 +74,12 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   const back = await again(student);
   const { changed } = expectOk(await back.get('/guide'));
   expect(changed.species.map(({ id }) => id).sort()).toEqual([kept.id, guarded.id].sort());
-  expect(changed.species.find(({ id }) => id === kept.id).densityFile).toBeNull();
-  expect(changed['cultural-notes']).toMatchObject([{ id: keptNote.id }]);
+  expect(changed.species.find(({ id }) => id === kept.id)).toMatchObject({
+    densityFile: null,
+    nameSalish: '',
+  });
+  expect(changed['media-assets']).toEqual([]);
+  expect(changed['cultural-notes']).toMatchObject([{ id: keptNote.id, body: 'Less of it' }]);
   expect(changed.areas).toEqual([]);
   expect((await server.nobody.get('/students.json')).body).toMatchObject({
     paused: false,
@@ -79,6 +90,39 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   expect(server.mediaFiles()).toEqual([]);
   expect(server.databaseHolds(entry.title)).toBe(false);
   expectRebuildToChangeNothing(server.context);
+});
+
+test('reopened and corrected approvals, an undone import and a class handed on stay so', async () => {
+  const { server, reviewer, teacher, student, schoolClass } = school;
+  const beaver = await reviewer.addSpecies();
+  const mink = await reviewer.addSpecies({ commonName: 'Mink', scientificName: 'Neogale vison' });
+  const approve = async () => reviewer.approve(await student.addSighting({ speciesId: beaver.id }));
+  const [reopened, renamed, offPage, renamedToNew] = await Promise.all([1, 2, 3, 4].map(approve));
+  const table = Buffer.from('gbifID,species,lat,lng\n1,Castor canadensis,47.351,-114.311');
+  const imported = expectOk(await reviewer.upload(table, 'a.csv', '/imports/occurrences'));
+  const file = await backUp();
+
+  const added = await reviewer.addSpecies({ commonName: 'New', scientificName: 'Novus novus' });
+  expectOk(await reviewer.review(reopened, 'reopen'));
+  expectOk(await reviewer.review(renamed, 'correct', { speciesId: mink.id }));
+  expectOk(await reviewer.review(offPage, 'correct', { offPage: true }));
+  expectOk(await reviewer.review(renamedToNew, 'correct', { speciesId: added.id }));
+  expectOk(await reviewer.delete(`/imports/occurrences/${imported.id}`));
+  const heir = await server.signIn('teacher');
+  expectOk(await reviewer.post(`/classes/${schoolClass.id}/teacher`, { email: heir.user.email }));
+  expectOk(await reviewer.delete(`/users/${teacher.user.id}`));
+  await restoreInPlace(file);
+
+  const back = await again(reviewer);
+  expect((await server.nobody.get('/students.json')).body.items).toMatchObject([
+    { species: 'Mink' },
+  ]);
+  for (const { id } of [reopened, renamedToNew]) {
+    expect((await back.get(`/sightings/${id}`)).body.state).toBe('submitted');
+  }
+  expect(await back.listAll('/imports/occurrences')).toEqual([]);
+  expect(await (await again(heir)).listAll('/classes')).toMatchObject([{ id: schoolClass.id }]);
+  expect((await again(student)).user.classId).toBe(schoolClass.id);
 });
 
 test("a deleted child stays deleted, and the backup's only reviewer stays demoted, through two restores", async () => {

@@ -1,21 +1,32 @@
-import { Refusal, type ContentKind, type ContentOf, type Species } from '@field-guide/core';
+import { Refusal, WITHDRAWABLE_FIELDS, type ContentKind, type ContentOf } from '@field-guide/core';
 
 import type { Context } from '../../context';
-import { content } from '../../models/content';
+import { content, withdrawals } from '../../models/content';
 import type { Db } from '../../models/database';
 import { rowsWhere } from '../../models/statements';
 import { deleteContent, saveContent } from '../content/write';
 import { findContentRow, wholeContent, type ContentRow } from '../sources/content';
 
-type Protection = Partial<Pick<Species, 'published' | 'sensitiveLocation'>>;
+type Fields = Record<string, unknown>;
 
-function protect(context: Context, row: ContentRow, later: Protection): boolean {
-  const backedUp: Protection = row.body;
-  const changes: Protection = {};
-  if (backedUp.published && later.published === false) changes.published = false;
+/** The later values that take something back: a blanked name, a note's new words, a protection. */
+function withdrawnIn(kind: ContentKind, backedUp: Fields, later: Fields): Fields {
+  const changes: Fields = {};
+  for (const field of WITHDRAWABLE_FIELDS) {
+    if (backedUp[field] && field in later && !later[field]) changes[field] = later[field];
+  }
   if (!backedUp.sensitiveLocation && later.sensitiveLocation) changes.sensitiveLocation = true;
+  if (kind === 'cultural-notes' && backedUp.body !== later.body) {
+    Object.assign(changes, { body: later.body, approvedBy: later.approvedBy });
+  }
+  return changes;
+}
+
+function protect(context: Context, row: ContentRow, later: Fields): boolean {
+  const backedUp = wholeContent(context.db, row);
+  const changes = withdrawnIn(row.kind, backedUp, later);
   if (Object.keys(changes).length === 0) return false;
-  const fields = { ...wholeContent(context.db, row), ...changes } as ContentOf<ContentKind>;
+  const fields = { ...backedUp, ...changes } as ContentOf<ContentKind>;
   saveContent(context, row.kind, { id: row.id, fields });
   return true;
 }
@@ -31,13 +42,27 @@ function deleteAgain(context: Context, row: ContentRow): boolean {
   }
 }
 
+function reapply(context: Context, replaced: Db, row: ContentRow, later: ContentRow): boolean {
+  if (later.deleted) return deleteAgain(context, row);
+  const savedAt = ({ body }: ContentRow) => (body as ContentOf<ContentKind>).updatedAt;
+  // The replaced data may itself have come from an older backup.
+  if (savedAt(later) < savedAt(row)) return false;
+  // Its file was replaced by one that the backup does not have.
+  if ((row.body as Fields).url !== (later.body as Fields).url) return deleteAgain(context, row);
+  return protect(context, row, wholeContent(replaced, later));
+}
+
 /** Deletes, unpublishes and protects again. Gives how many parts of the guide that changed. */
 export function reapplyToContent(context: Context, replaced: Db): number {
   let changed = 0;
   for (const later of rowsWhere(replaced, content)) {
     const row = findContentRow(context.db, later.id);
     if (!row || row.deleted) continue;
-    if (later.deleted ? deleteAgain(context, row) : protect(context, row, later.body)) changed++;
+    if (reapply(context, replaced, row, later)) changed++;
+  }
+  // So that an old sheet cannot bring back what was both added and withdrawn since the backup.
+  for (const withdrawal of rowsWhere(replaced, withdrawals)) {
+    context.db.insert(withdrawals).values(withdrawal).onConflictDoNothing().run();
   }
   return changed;
 }
