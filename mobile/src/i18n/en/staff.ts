@@ -165,7 +165,7 @@ export default {
     generalised: 'Generalized, for sharing',
     exact: 'Exact, for the department',
     generalisedHint:
-      'Every approved sighting that is not taken down, on the student page or not. Each has its day, its area and the middle of a 0.02° square, with no names or notes. Where the page withholds a place, as for sensitive species, the square is 0.2°, and a withheld day is a month.',
+      'Every approved sighting that is not taken down, on the student page or not. Each has at most its day, its area and the middle of a 0.02° square, with no names or notes. Where the page withholds a place, as for sensitive species, the square is 0.2°, and a withheld day is a month.',
     exactHint:
       'Exact points and times, sensitive species included, and habitat notes as typed, which may name a child. Sightings that were taken down are included and marked. Keep it inside the department.',
     empty: 'No sighting matches these choices, so there is nothing to export.',
