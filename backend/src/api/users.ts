@@ -13,7 +13,7 @@ export const userRoutes: Routes = ({ serve }, context) => {
   serve(peopleApi.list, ({ query }) => listUsers(db, query));
   serve(peopleApi.appointReviewer, ({ body }) => appointReviewer(context, body.email));
   serve(peopleApi.changeRole, ({ params, body }) => changeRole(context, params.id, body.role));
-  serve(peopleApi.classes, ({ params }) => listTaughtClasses(db, requireUser(db, params.id).id));
+  serve(peopleApi.classes, ({ params }) => listTaughtClasses(db, params.id));
   serve(peopleApi.handOverClass, ({ params, body }) => {
     handOverClass(context, params.id, body.email);
     return DONE;

@@ -136,6 +136,8 @@ test('activities and layers are edited, reviewers appointed, and files imported 
     await press('Appoint a reviewer');
     await type('E-mail address', 'second@example.org');
     await press('Make reviewer');
+    await see(/Nobody has signed in with this address/);
+    await press('Make reviewer');
     await see('second@example.org');
   });
   await visit(/Import and export/, async () => {
