@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { DATABASE_FILE } from '../src/installation';
+import { confirmTeacher } from '../src/services/accounts/confirm';
 import { createBackup } from '../src/services/backup/create';
 import { readSettings } from '../src/settings';
 import { restoreBackup } from '../src/startup/restore';
@@ -132,7 +133,9 @@ test("a deleted child stays deleted, and the backup's only reviewer stays demote
     photoUrls: [await student.addPhoto()],
   });
   const successor = await server.signIn('student', { joinCode: school.schoolClass.joinCode });
+  confirmTeacher(server.context.db, teacher.user.id);
   const file = await backUp();
+  confirmTeacher(server.context.db, teacher.user.id, false);
   expectOk(await reviewer.patch(`/users/${successor.user.id}`, { role: 'reviewer' }));
   expectOk(await successor.delete(`/users/${student.user.id}`));
   expectOk(await successor.patch(`/users/${reviewer.user.id}`, { role: 'teacher' }));
@@ -142,6 +145,7 @@ test("a deleted child stays deleted, and the backup's only reviewer stays demote
     const { email } = reviewer.user;
     expect((await server.signIn('teacher', { email })).user.role).toBe('teacher');
     const heir = await server.signIn('teacher', { email: successor.user.email });
+    expect((await again(teacher)).user.confirmed).toBe(false);
     expect((await emailsOf(heir)).sort()).toEqual(
       [email, teacher.user.email, successor.user.email].sort(),
     );

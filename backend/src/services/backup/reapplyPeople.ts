@@ -21,7 +21,10 @@ export function reapplyToPeople(context: Context, replaced: Db, sharedUntil: str
       deleteUser(context, user.id);
       changed++;
     } else if (later && RANK[later.role] < RANK[user.role]) {
-      updateUser(db, user.id, { role: later.role });
+      updateUser(db, user.id, { role: later.role, confirmed: later.confirmed });
+      changed++;
+    } else if (later && user.confirmed && !later.confirmed) {
+      updateUser(db, user.id, { confirmed: false });
       changed++;
     }
   }
