@@ -4,9 +4,9 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const forbid = (files, group, message) => ({
+const forbid = (files, group, message, paths = []) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }], paths }] },
 });
 
 const NOT_THE_APP = {
@@ -113,5 +113,13 @@ export default defineConfig([
     ['mobile/{app,src}/**'],
     ['**/backend/**', '**/test/**'],
     'The app never ships the server or the stand-in.',
+    [
+      {
+        name: 'react-native',
+        importNames: ['Pressable'],
+        message: 'Use ui/Pressable, which ignores a tap that began before it was on screen.',
+      },
+    ],
   ),
+  { files: ['mobile/src/components/ui/Pressable.tsx'], rules: { 'no-restricted-imports': 'off' } },
 ]);

@@ -5,6 +5,7 @@ import {
   type Box,
   type DensityGrid,
 } from '@field-guide/core';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
@@ -78,7 +79,10 @@ export function gridCounter(speciesId: string, serviceBox: Box) {
 }
 
 export function saveGrids(db: Db, grids: GridRow[]): void {
-  for (const grid of grids) writeGrid(db, grid);
+  for (const grid of grids) {
+    if (grid.ordinary.length + grid.sensitive.length > 0) writeGrid(db, grid);
+    else db.delete(occurrenceGrids).where(eq(occurrenceGrids.speciesId, grid.speciesId)).run();
+  }
   markStale(
     db,
     grids.map(({ speciesId }) => speciesId),
