@@ -11,9 +11,19 @@ import type { PagedRoute } from '~/db/accounts/onlineApi';
 import { useDevice } from '~/hooks/device';
 import type { InputArgument, InputOf } from '~/lib/api/calls';
 
-/** A covered screen stops listening, and fetches again when it is uncovered. */
-export function useServerQuery<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
-  return useQuery({ queryKey, queryFn, subscribed: useIsFocused() });
+const REFRESH_MS = 15_000;
+
+/** An open screen fetches again and again. A covered one stops until it is uncovered. */
+function useRefreshing(refetchInterval = REFRESH_MS) {
+  return { subscribed: useIsFocused(), refetchInterval };
+}
+
+export function useServerQuery<Data>(
+  queryKey: unknown[],
+  queryFn: () => Promise<Data>,
+  { refreshMs, enabled }: { refreshMs?: number; enabled?: boolean } = {},
+) {
+  return useQuery({ queryKey, queryFn, enabled, ...useRefreshing(refreshMs) });
 }
 
 export function useFetch<Declared extends Route>(
@@ -42,7 +52,7 @@ export function usePages<Declared extends Route, Item>(
       const items = pages.flatMap((page) => page.items);
       return order ? items.sort(order) : items;
     },
-    subscribed: useIsFocused(),
+    ...useRefreshing(),
   });
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SightingWithBylineRow } from '~/components/review/SightingWithBylineRow';
+import { useUnlistedSighting } from '~/components/review/useUnlistedSighting';
 import { SightingFacts } from '~/components/sightings/SightingFacts';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PagedRows } from '~/components/ui/PagedRows';
@@ -16,6 +17,8 @@ export function ClassFeed({ classId }: { classId: string }) {
   const nameOf = useSpeciesName();
   const sightings = usePages(sightingsApi.list, { query: { classId } });
   const [open, setOpen] = useState<SightingWithByline | null>(null);
+  const isListed = sightings.data?.some(({ id }) => id === open?.id);
+  useUnlistedSighting(isListed ? undefined : open?.id, () => setOpen(null));
   return (
     <>
       <PagedRows

@@ -11,6 +11,7 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Fetched } from '~/components/ui/Fetched';
 import { IconButton } from '~/components/ui/IconButton';
+import { Notice } from '~/components/ui/Notice';
 import { PagedRows } from '~/components/ui/PagedRows';
 import { Row } from '~/components/ui/Row';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
@@ -30,7 +31,7 @@ function Desk() {
   const [filters, setFilters] = useState<Filters>({ state: 'submitted', sensitive: 'false' });
   const [keysOn, setKeysOn] = useState(true);
   const queue = useReviewQueue(filters, wide);
-  const { query, open, setOpenId, step, sensitiveWaiting } = queue;
+  const { query, open, setOpen, step, sensitiveWaiting } = queue;
   // An unpublished species has a public line too, so the device's own guide is not enough.
   const drafts = useDraftGuide();
   const speciesOf = (id: string | null) => drafts.data?.speciesById.get(id ?? '');
@@ -39,7 +40,7 @@ function Desk() {
 
   function show(next: Filters) {
     setFilters(next);
-    setOpenId(null);
+    setOpen(null);
   }
 
   const onlySensitiveWait = filters.sensitive === 'false' && sensitiveWaiting.count > 0;
@@ -83,7 +84,7 @@ function Desk() {
                   species={speciesOf(sighting.speciesId)}
                   showState={false}
                   selected={sighting.id === open?.id}
-                  onPress={() => setOpenId(sighting.id)}
+                  onPress={() => setOpen(sighting)}
                 />
               )}
             </PagedRows>
@@ -110,7 +111,7 @@ function Desk() {
         icon="chevron-back"
         className="mr-auto"
         label={t('review.back')}
-        onPress={() => setOpenId(null)}
+        onPress={() => setOpen(null)}
       />
       <IconButton icon="chevron-up" label={t('review.previous')} onPress={() => step(-1)} />
       <IconButton icon="chevron-down" label={t('review.next')} onPress={() => step(1)} />
@@ -124,6 +125,14 @@ function Desk() {
         {open && drafts.data && (
           <View className="flex-1">
             {!wide && stepper}
+            {queue.isOutdated && (
+              <Notice
+                tone="warn"
+                className="m-4"
+                message={t('common.sightingChanged')}
+                action={{ label: t('common.showLatest'), onPress: queue.showLatest }}
+              />
+            )}
             <ReviewPane
               // New controls for each thing to decide, so that no double tap carries over to it.
               key={JSON.stringify([open.id, open.edits, open.state, open.speciesId, open.byline])}
@@ -134,6 +143,7 @@ function Desk() {
               keysOn={hasKeys && keysOn}
               onAnswer={queue.record}
               onUndone={queue.restore}
+              onDeleted={queue.dropDeleted}
             />
           </View>
         )}

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '~/hooks/device';
 import { toast, toastError } from '~/stores/toasts';
 
-/** Each is called with the sighting as the server now has it. */
+import { isGone } from './useUnlistedSighting';
+
+/** A sighting is given as the server now has it. */
 export interface DecisionListeners {
   onAnswer: (sighting: SightingWithByline) => void;
   onUndone: (sighting: SightingWithByline) => void;
+  onDeleted: () => void;
 }
 
 function undoOf(review: ReviewRequest, before: SightingWithByline): ReviewRequest | null {
@@ -44,6 +47,10 @@ export function useDecision(sighting: SightingWithByline, listeners: DecisionLis
       if (done) toast(done, action ?? undefined);
       listeners.onAnswer(answer);
     } catch (error) {
+      if (isGone(error)) {
+        toast(t('common.sightingDeleted'));
+        return listeners.onDeleted();
+      }
       if (!(error instanceof Refusal) || !error.current) throw error;
       // It changed under the reviewer, who is shown how it stands now.
       toastError(error);

@@ -5,6 +5,8 @@ import { useEffect, useState } from 'react';
 
 import { usePages } from '~/hooks/useServerData';
 
+import { useUnlistedSighting } from './useUnlistedSighting';
+
 const FETCH_AHEAD = 10;
 
 const SENSITIVE_QUEUE = { state: 'submitted', sensitive: 'true' } as const;
@@ -18,7 +20,10 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
   const client = useQueryClient();
   const query = usePages(sightingsApi.list, { query: filters });
   const sensitiveQuery = usePages(sightingsApi.list, { query: SENSITIVE_QUEUE });
-  const [openId, setOpenId] = useState<string | null>(null);
+  // The version being read, which no refresh replaces. After a deletion the reviewer picks the next.
+  const [reading, setReading] = useState<SightingWithByline | 'deleted' | null>(null);
+  const open = reading && reading !== 'deleted' ? reading : undefined;
+  const openId = open?.id;
   // What the server answered since the list was fetched.
   const [answers, setAnswers] = useState<Record<string, SightingWithByline>>({});
 
@@ -34,8 +39,12 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     .filter((each) =>
       each.id === openId ? each.state === filters.state : isInSection(each, filters),
     );
-  const open = items?.find(({ id }) => id === openId) ?? (alwaysOpen ? items?.[0] : undefined);
-  const index = open && items ? items.indexOf(open) : -1;
+  if (reading === null && alwaysOpen && items?.[0]) setReading(items[0]);
+  const index = items?.findIndex(({ id }) => id === openId) ?? -1;
+  const listed = items?.[index];
+  const closeDeleted = () => setReading('deleted');
+  const unlisted = useUnlistedSighting(listed ? undefined : openId, closeDeleted);
+  const latest = listed ?? unlisted;
   const sensitiveWaiting = {
     count:
       sensitiveQuery.data?.map(newest).filter((each) => isInSection(each, SENSITIVE_QUEUE))
@@ -51,25 +60,25 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
 
   function step(by: number) {
     const neighbour = items?.[index + by];
-    if (neighbour) setOpenId(neighbour.id);
+    if (neighbour) setReading(neighbour);
   }
 
-  const nextId = (items?.[index + 1] ?? items?.[index - 1])?.id ?? null;
+  const next = items?.[index + 1] ?? items?.[index - 1] ?? null;
   const remember = (answer: SightingWithByline) =>
     setAnswers((earlier) => ({ ...earlier, [answer.id]: answer }));
 
   function record(answer: SightingWithByline) {
     remember(answer);
-    const following = answer.state === filters.state ? answer.id : nextId;
+    const following = answer.state === filters.state ? answer : next;
     // The reviewer may have moved on while the answer was on its way.
-    setOpenId((now) => (now === answer.id || (now === openId && alwaysOpen) ? following : now));
+    setReading((now) => (now !== 'deleted' && now?.id === answer.id ? following : now));
     if (answer.sensitive && filters.sensitive !== 'true') void sensitiveQuery.refetch();
   }
 
   /** Opens a sighting whose decision was undone, which the lists may have dropped since. */
   function restore(answer: SightingWithByline) {
     remember(answer);
-    setOpenId(answer.id);
+    setReading(answer);
     void client.invalidateQueries({ queryKey: [sightingsApi.list.path] });
   }
 
@@ -77,9 +86,15 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     query: { ...query, data: items } as typeof query,
     open,
     sensitiveWaiting,
-    setOpenId,
+    isOutdated: Boolean(open && latest && latest.updatedAt > open.updatedAt),
+    showLatest: () => setReading(listed ?? next),
+    setOpen: (sighting: SightingWithByline | null) => setReading(sighting),
+    dropDeleted() {
+      closeDeleted();
+      void query.refetch();
+    },
     step,
-    moveOn: () => setOpenId(nextId),
+    moveOn: () => setReading(next),
     record,
     restore,
   };

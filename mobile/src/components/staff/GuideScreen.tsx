@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Fetched } from '~/components/ui/Fetched';
+import { FetchedList } from '~/components/ui/FetchedList';
 import { Screen } from '~/components/ui/Screen';
 import type { Guide } from '~/hooks/device';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
@@ -15,7 +15,7 @@ export function GuideScreen({
 }) {
   return (
     <Screen title={title}>
-      <Fetched query={useDraftGuide()}>{children}</Fetched>
+      <FetchedList query={useDraftGuide()}>{children}</FetchedList>
     </Screen>
   );
 }

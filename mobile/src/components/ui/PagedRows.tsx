@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Pages } from '~/hooks/useServerData';
-import { messageOf } from '~/lib/messageOf';
 
 import { Button } from './Button';
-import { Fetched } from './Fetched';
-import { Notice } from './Notice';
+import { FetchedList } from './FetchedList';
 
 interface Props<Item> {
   query: Pages<Item>;
@@ -18,11 +16,10 @@ interface Props<Item> {
 export function PagedRows<Item>({ query, empty, children }: Props<Item>) {
   const { t } = useTranslation();
   return (
-    <Fetched query={query}>
+    <FetchedList query={query}>
       {(items) => (
         <>
           {items.length === 0 && !query.hasNextPage ? empty : items.map(children)}
-          {query.error && <Notice tone="warn" className="m-4" message={messageOf(query.error)} />}
           {query.hasNextPage && (
             <Button
               variant="plain"
@@ -33,6 +30,6 @@ export function PagedRows<Item>({ query, empty, children }: Props<Item>) {
           )}
         </>
       )}
-    </Fetched>
+    </FetchedList>
   );
 }

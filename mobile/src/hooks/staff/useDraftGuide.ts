@@ -6,15 +6,23 @@ import { readGuideUpdate } from '~/db/guide/updates';
 import { useDevice } from '~/hooks/device';
 import { useServerQuery } from '~/hooks/useServerData';
 
+/** It is far larger than any list. */
+const REFRESH_MS = 60_000;
+
 /** The whole guide, unpublished parts included. It is never stored on the device. */
 export function useDraftGuide() {
   const { api } = useDevice();
-  const { data, error, refetch } = useServerQuery([devicesApi.guide.path], async () => {
+  async function fetchDrafts() {
     const answer = await api.callUnchecked(devicesApi.guide, { query: { drafts: 'true' } });
     const update = readGuideUpdate(answer);
     if (update.skippedIds.length > 0) api.store.setState({ hasSkippedItems: true });
     return update;
-  });
+  }
+  const { data, dataUpdatedAt, error, refetch } = useServerQuery(
+    [devicesApi.guide.path],
+    fetchDrafts,
+    { refreshMs: REFRESH_MS },
+  );
   const guide = useMemo(() => data && indexGuide(applyUpdate(null, data)), [data]);
-  return { data: guide, error, refetch };
+  return { data: guide, dataUpdatedAt, error, refetch };
 }

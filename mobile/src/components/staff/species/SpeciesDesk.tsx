@@ -9,7 +9,7 @@ import { PublishedTag } from '~/components/staff/PublishedTag';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { Fetched } from '~/components/ui/Fetched';
+import { FetchedList } from '~/components/ui/FetchedList';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
@@ -142,7 +142,7 @@ export function SpeciesDesk() {
         )
       }
     >
-      <Fetched query={query}>
+      <FetchedList query={query}>
         {() => (
           <>
             <FlatList
@@ -162,7 +162,7 @@ export function SpeciesDesk() {
             {!chosen && <AddButton {...add} />}
           </>
         )}
-      </Fetched>
+      </FetchedList>
     </Screen>
   );
 }
