@@ -1,9 +1,11 @@
 import type { Href } from 'expo-router';
-import { useState } from 'react';
+import { t } from 'i18next';
+import { useContext, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { useDevice, type Device } from '~/hooks/device';
-import { toastError } from '~/stores/toasts';
+import { FormRescueContext, type FormRescue } from '~/lib/formRescue';
+import { toast, toastError } from '~/stores/toasts';
 
 const PREFIX = 'form/';
 
@@ -13,16 +15,28 @@ interface UnfinishedForm<Values> {
   href: Href & string;
 }
 
+function isForm<Values>(stored: unknown): stored is UnfinishedForm<Values> {
+  const { href, values } = (stored ?? {}) as Partial<UnfinishedForm<unknown>>;
+  return typeof href === 'string' && typeof values === 'object' && values !== null;
+}
+
 export const forgetForm = (device: Device, href: string) =>
   device.screenState.remove(PREFIX + href).catch(toastError);
 
-function openForm<Values extends object>(device: Device, href: Href & string, blank: () => Values) {
+function openForm<Values extends object>(
+  device: Device,
+  href: Href & string,
+  blank: () => Values,
+  rescue: FormRescue,
+) {
   const key = PREFIX + href;
   const authorId = device.session.getState().user?.id;
-  const restored = device.screenState.get<UnfinishedForm<Values>>(key);
+  const stored = device.screenState.get(key);
+  const left = isForm<Values>(stored) ? stored.values : null;
+  const restored = left && rescue.valuesToTry(key, left);
   const store = createStore(() => ({
     // The form may have gained fields since it was left.
-    values: { ...blank(), ...restored?.values },
+    values: { ...blank(), ...restored },
     isRestored: Boolean(restored),
   }));
   let isTouched = Boolean(restored);
@@ -41,9 +55,11 @@ function openForm<Values extends object>(device: Device, href: Href & string, bl
   return {
     store,
     href,
+    isPartlyRestored: Object.keys(restored ?? {}).length < Object.keys(left ?? {}).length,
     latest: () => store.getState().values,
     change(changes: Partial<Values>) {
       isTouched = true;
+      rescue.noteChange(key);
       return write(changes);
     },
     /** For what the form fills in by itself, which alone is not worth keeping. */
@@ -66,7 +82,11 @@ export type FormAutosave<Values extends object> = ReturnType<typeof openForm<Val
 /** A form that is stored as it is filled in, so that it outlasts Back, a kill and a flat battery. */
 export function useAutosavedForm<Values extends object>(href: Href & string, blank: () => Values) {
   const device = useDevice();
-  const [autosave] = useState(() => openForm(device, href, blank));
+  const rescue = useContext(FormRescueContext);
+  const [autosave] = useState(() => openForm(device, href, blank, rescue));
+  useEffect(() => {
+    if (autosave.isPartlyRestored) toast(t('sightings.partlyRestored'));
+  }, [autosave]);
   return { autosave, ...useStore(autosave.store) };
 }
 
@@ -74,6 +94,6 @@ export function useAutosavedForm<Values extends object>(href: Href & string, bla
 export function useUnfinishedForms<Values>(path: string): UnfinishedForm<Values>[] {
   const screenState = useStore(useDevice().session, (session) => session.screenState);
   return [...screenState].flatMap(([key, form]) =>
-    key.startsWith(PREFIX + path) ? (form as UnfinishedForm<Values>) : [],
+    key.startsWith(PREFIX + path) && isForm<Values>(form) ? form : [],
   );
 }

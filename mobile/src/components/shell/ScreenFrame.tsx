@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Screen } from '~/components/ui/Screen';
 import { logError } from '~/lib/errors/errorLog';
+import { createFormRescue, FormRescueContext } from '~/lib/formRescue';
 import { goToTab } from '~/lib/navigation';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 /** Keeps one screen's error from taking the rest of the app down. */
 class CrashGuard extends Component<Props, { crashed: boolean }> {
   state = { crashed: false };
+  rescue = createFormRescue();
 
   static getDerivedStateFromError() {
     return { crashed: true };
@@ -22,6 +24,7 @@ class CrashGuard extends Component<Props, { crashed: boolean }> {
 
   componentDidCatch(error: unknown) {
     logError('app.render', error);
+    if (this.rescue.noteCrash()) this.setState({ crashed: false });
   }
 
   leave = () => {
@@ -30,7 +33,9 @@ class CrashGuard extends Component<Props, { crashed: boolean }> {
   };
 
   render() {
-    if (!this.state.crashed) return this.props.children;
+    if (!this.state.crashed) {
+      return <FormRescueContext value={this.rescue}>{this.props.children}</FormRescueContext>;
+    }
     return (
       <Screen title={t('common.appName')}>
         <EmptyState
