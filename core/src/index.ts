@@ -9,6 +9,7 @@ export * from './rules/content';
 export * from './rules/contentAfterSave';
 export * from './rules/edits';
 export * from './rules/photos';
+export * from './rules/placeNames';
 export * from './rules/publicSighting';
 export * from './rules/firstName';
 export * from './rules/recordAfterSave';

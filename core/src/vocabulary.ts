@@ -3,6 +3,8 @@ export const GROUPS = ['fish', 'reptile', 'amphibian', 'mammal', 'bird'] as cons
 export const CONSERVATION_STATUSES = ['LC', 'NT', 'VU', 'EN', 'CR', 'DD', 'NE'] as const;
 export const CLIMATE_LEVELS = ['low', 'moderate', 'high'] as const;
 export const NATIONS = ['salish', 'kootenai'] as const;
+/** In the order that they are played. */
+export const PLACE_NAME_LANGUAGES = ['salish', 'english'] as const;
 export const SIGHTING_STATES = ['draft', 'submitted', 'approved', 'rejected'] as const;
 export const ACTIVITY_KINDS = ['count', 'tracks', 'adopt', 'names', 'journal', 'fun'] as const;
 export const QUIZ_KINDS = ['tracks', 'names'] as const;
@@ -23,6 +25,7 @@ export type Group = (typeof GROUPS)[number];
 export type ConservationStatus = (typeof CONSERVATION_STATUSES)[number];
 export type ClimateLevel = (typeof CLIMATE_LEVELS)[number];
 export type Nation = (typeof NATIONS)[number];
+export type PlaceNameLanguage = (typeof PLACE_NAME_LANGUAGES)[number];
 export type SightingState = (typeof SIGHTING_STATES)[number];
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export type QuizKind = (typeof QUIZ_KINDS)[number];

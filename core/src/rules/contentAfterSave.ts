@@ -1,7 +1,10 @@
+import { boundsOf, boxesMeet, polygonsOf } from '../geometry/shapes';
+import type { Box } from '../geometry/types';
 import { mediaMissing, Refusal } from '../refusal';
 import type { ContentFields, ContentKind, ContentOf } from '../schemas/content';
 import type { Group, MediaKind } from '../vocabulary';
 import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
+import { languageAfterSave } from './placeNames';
 
 export interface UploadedFile {
   /** Null for a file that an import brought. */
@@ -16,6 +19,7 @@ export interface UploadedFile {
 /** What the rules need to know of the rest of the guide. The server and its stand-in supply it. */
 export interface ContentContext {
   now: Date;
+  serviceBox: Box;
   /** Undefined when there is no such species. */
   groupOf: (speciesId: string) => Group | undefined;
   mediaKindsOf: (speciesId: string) => MediaKind[];
@@ -89,7 +93,7 @@ const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
   return { ...fields, sensitiveLocation: isSensitiveAfterSave(fields, stored) };
 };
 
-const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, _stored, context) => {
+const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, stored, context) => {
   const subject = subjectOf(fields, context);
   if (!mediaKindsFor(subject).includes(fields.kind)) throw invalid(unsuited(fields.kind, subject));
   const file = context.findFile(fields.url);
@@ -98,11 +102,25 @@ const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, _stored, context)
     const needed = isImageKind(fields.kind) ? 'an image' : 'a recording';
     throw invalid(`${NAMES_OF_KINDS[fields.kind]} needs ${needed}, and this file is not one.`);
   }
-  return { ...fields, durationSec: file.durationSec };
+  return { ...fields, durationSec: file.durationSec, language: languageAfterSave(fields, stored) };
+};
+
+const areaRule: Rule<'areas'> = ({ fields }, _stored, { serviceBox }) => {
+  const isInRegion = polygonsOf(fields.polygon).every((coordinates) =>
+    boxesMeet(boundsOf({ type: 'Polygon', coordinates }), serviceBox),
+  );
+  if (fields.published && !isInRegion) {
+    throw invalid(
+      'This shape, or a part of it, lies outside the region that the guide covers, so the area ' +
+        'cannot be published. Choose another shape, or save it unpublished.',
+    );
+  }
+  return fields;
 };
 
 const RULES: { [Kind in ContentKind]?: Rule<Kind> } = {
   species: speciesRule,
+  areas: areaRule,
   'media-assets': mediaRule,
   'cultural-notes': ({ fields }, _stored, context) => {
     requireGroup(fields.speciesId, context);

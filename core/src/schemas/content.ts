@@ -9,6 +9,7 @@ import {
   LAYER_KINDS,
   MEDIA_KINDS,
   NATIONS,
+  PLACE_NAME_LANGUAGES,
 } from '../vocabulary';
 import {
   choice,
@@ -70,6 +71,8 @@ export const mediaAssetFields = z.object({
   caption: optionalText('Caption', shortTextLength),
   credit: optionalText('Credit', shortTextLength),
   position: wholeNumber('Position', 0, 9999).default(0),
+  /** Of a place name. While it is null, the clip's position tells: see `placeNameClips`. */
+  language: choice('Language', PLACE_NAME_LANGUAGES).nullable().default(null),
   durationSec: decimal('Duration', 0, 86_400).nullable().default(null),
   trackSizeMm: decimal('Track size in mm', 1, 1000).nullable().default(null),
   gaitNote: optionalText('Gait', shortTextLength),

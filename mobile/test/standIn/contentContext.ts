@@ -1,4 +1,4 @@
-import type { ContentContext } from '@field-guide/core';
+import { DEFAULT_SETTINGS, type ContentContext } from '@field-guide/core';
 
 import type { Store } from './store';
 
@@ -9,6 +9,7 @@ export function contentContextOf(store: Store): ContentContext {
   const media = store.live('media-assets');
   return {
     now: new Date(),
+    serviceBox: DEFAULT_SETTINGS.serviceBox,
     groupOf: (id) => store.find('species', id)?.group,
     mediaKindsOf: (id) => media.filter(({ speciesId }) => speciesId === id).map(({ kind }) => kind),
     hasSightings: (id) => store.live('sightings').some(({ speciesId }) => speciesId === id),

@@ -5,6 +5,7 @@ import { longCodes } from './04-longCodes';
 import { agreedLines } from './05-agreedLines';
 import { reviewSections } from './06-reviewSections';
 import { quotas } from './07-quotas';
+import { placeNameLanguages } from './08-placeNameLanguages';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -16,4 +17,5 @@ export const STEPS: Step[] = [
   agreedLines,
   reviewSections,
   quotas,
+  placeNameLanguages,
 ];

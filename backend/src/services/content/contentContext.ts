@@ -11,6 +11,7 @@ export function contentContextOf(context: Context): ContentContext {
   const { db } = context;
   return {
     now: context.now(),
+    serviceBox: context.settings.serviceBox,
     groupOf: (speciesId) => findSpeciesFacts(db, speciesId)?.group,
     mediaKindsOf: (speciesId) =>
       childrenOf(db, speciesId)

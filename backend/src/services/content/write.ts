@@ -10,6 +10,7 @@ import {
   type ContentOf,
   type ContentWrite,
   type Deletion,
+  type MediaAsset,
 } from '@field-guide/core';
 
 import type { Context } from '../../context';
@@ -22,6 +23,7 @@ import { storeContent, storeContentDeletion } from '../sources/storeContent';
 import { transact } from '../sources/transaction';
 import { contentContextOf } from './contentContext';
 import { placeSightings } from './placeSightings';
+import { settleLanguages } from './settleLanguages';
 import { noteWithdrawals } from './withdrawals';
 
 interface Write<Kind extends ContentKind> extends Omit<ContentWrite<Kind>, 'edits'> {
@@ -60,6 +62,7 @@ export function saveContent<Kind extends ContentKind>(
     if (!applies) return stored!;
 
     const record = contentAfterSave(kind, { ...write, edits }, stored, contentContextOf(context));
+    if ('language' in record && record.language) settleLanguages(context, record as MediaAsset);
     noteWithdrawals(db, kind, stored, record);
     indexContent(context, storeContent(db, kind, record), stored);
     if (kind === 'areas') placeSightings(db, stored as Area | undefined, record as Area);
@@ -81,6 +84,9 @@ export function deleteContent<Kind extends ContentKind>(
     if (!shouldApply('delete', edits, stored)) return stored!;
 
     requireDeletable(kind, id, contentContextOf(context));
+    if (kind === 'media-assets' && stored && !isDeletion(stored)) {
+      settleLanguages(context, stored as MediaAsset);
+    }
     const deletion: Deletion = { id, edits, deleted: true };
     erase(context, kind, deletion);
     if (kind === 'areas' && stored && !isDeletion(stored)) {

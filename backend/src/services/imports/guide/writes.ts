@@ -4,8 +4,10 @@ import {
   CONTENT,
   CONTENT_KINDS,
   isSensitiveAfterSave,
+  languageAfterSave,
   type ContentFields,
   type ContentKind,
+  type MediaAsset,
   type Species,
 } from '@field-guide/core';
 import type { GuidePlan, Undoable } from '@field-guide/core/imports';
@@ -77,6 +79,8 @@ export class WriteList {
     }
     if (kind === 'media-assets') {
       merged.position ??= catalogue.nextPosition(merged.speciesId ?? merged.areaId);
+      const stated = { ...merged, language: values.language ?? null } as MediaAsset;
+      merged.language = languageAfterSave(stated, stored as MediaAsset | undefined);
       const storedFile = stored && findMedia(context.db, String(stored.url));
       if (storedFile && storedFile.sha256 === media?.sha256) merged.url = storedFile.url;
     }

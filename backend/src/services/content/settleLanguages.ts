@@ -1,0 +1,22 @@
+import { placeNameClips, type MediaAsset } from '@field-guide/core';
+
+import type { Context } from '../../context';
+import { indexContent } from '../derived/follow';
+import { childrenOf } from '../sources/content';
+import { storeContent } from '../sources/storeContent';
+
+/**
+ * Stores the language that each of an area's clips has only by its position, so that it stays what
+ * it is when a neighbour goes or arrives. Nothing changes in meaning, so it adds no edit.
+ */
+export function settleLanguages(context: Context, { areaId }: MediaAsset): void {
+  if (!areaId) return;
+  const stored = childrenOf(context.db, areaId)
+    .filter(({ kind, deleted }) => kind === 'media-assets' && !deleted)
+    .map(({ body }) => body as MediaAsset);
+  for (const clip of placeNameClips(stored)) {
+    const before = stored.find(({ id }) => id === clip.id)!;
+    if (before.language) continue;
+    indexContent(context, storeContent(context.db, 'media-assets', clip), before);
+  }
+}
