@@ -10,6 +10,8 @@ import { useMapPalette, type MapPalette } from './palette';
 import type { StaffLayer } from './useStaffLayers';
 
 const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
+/** On Android, `opacity` on a text or a group allocates a bitmap of the whole map. */
+const HALO = { fill: 'none', strokeWidth: 3, strokeLinejoin: 'round', strokeOpacity: 0.8 } as const;
 
 function placesOf(areas: GuideArea[], layers: StaffLayer[]): Place[] {
   const ofAreas = areas.map(({ name, polygon }): Place => {
@@ -41,7 +43,7 @@ function PlaceName({ x, y, place, palette }: Label & { palette: MapPalette }) {
   return (
     <>
       {place.kind === 'town' && <Circle cx={x} cy={y} r={2} fill={palette.label} />}
-      <Text {...text} stroke={palette.land} strokeWidth={3} strokeLinejoin="round" opacity={0.8}>
+      <Text {...text} {...HALO} stroke={palette.land}>
         {place.name}
       </Text>
       <Text {...text} fill={palette.label}>
