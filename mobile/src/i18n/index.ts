@@ -11,6 +11,7 @@ import errorLog from './en/errorLog';
 import imports from './en/imports';
 import journal from './en/journal';
 import map from './en/map';
+import recordings from './en/recordings';
 import review from './en/review';
 import settings from './en/settings';
 import sightings from './en/sightings';
@@ -29,6 +30,7 @@ const english = {
   imports,
   journal,
   map,
+  recordings,
   review,
   settings,
   sightings,

@@ -1,4 +1,3 @@
-import type { FileRef } from '@field-guide/core';
 import { create } from 'zustand';
 
 import type { OpenFile } from '~/db/ports';
@@ -25,10 +24,10 @@ export function stopPlaying(): void {
 }
 
 /** Plays the files one after another, and stops whatever was playing. */
-export async function playClips(
+export async function playClips<File>(
   owner: string,
-  files: FileRef[],
-  open: (file: FileRef) => Promise<OpenFile | null>,
+  files: File[],
+  open: (file: File) => Promise<OpenFile | null>,
 ) {
   stopPlaying();
   let isStopped = false;

@@ -1,4 +1,4 @@
-import { boundsOf, type GuideArea } from '@field-guide/core';
+import { boundsOf, placeNameClips, type GuideArea } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,11 @@ export function AreaPage({ area }: { area: GuideArea }) {
   const { species, mediaByArea } = useGuide((guide) => guide);
   const { fix } = useLocation();
   const adopters = useRecords('classes').filter(({ record }) => record.adoptedAreaId === area.id);
-  const clips = mediaByArea.get(area.id) ?? [];
+  const clips = placeNameClips(mediaByArea.get(area.id) ?? []);
+  const [language, otherLanguage] = new Set(clips.map((clip) => clip.language));
+  const playLabel =
+    language && !otherLanguage ? t(`recordings.languages.${language}`) : t('areas.playName');
+  const speakers = new Set(clips.map(({ credit }) => credit).filter(Boolean));
   const seen = species.filter(({ id }) => area.speciesSeen.includes(id));
   const transcript = [area.nameSalish, area.translation].filter(Boolean).join(' – ');
   const about = (
@@ -44,8 +48,8 @@ export function AreaPage({ area }: { area: GuideArea }) {
   const nameAndSpecies = (
     <>
       <Section title={t('areas.placeName')}>
-        <ClipButton label={t('areas.playName')} files={clips.map(({ file }) => file)}>
-          <SourceLine text={clips[0]?.credit} />
+        <ClipButton label={playLabel} files={clips.map(({ file }) => file)}>
+          <SourceLine text={[...speakers].join(' · ')} />
         </ClipButton>
         {transcript ? (
           <NativeName size="lg">{transcript}</NativeName>

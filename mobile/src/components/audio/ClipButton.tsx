@@ -1,6 +1,6 @@
 import type { FileRef } from '@field-guide/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Icon } from '~/components/ui/Icon';
 import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
-import { playClips, stopPlaying, usePlayback } from '~/stores/playback';
+import { useClips } from '~/hooks/useClips';
 
 interface Props {
   label: string;
@@ -21,24 +21,14 @@ interface Props {
 export function ClipButton({ label, files, children, className = '' }: Props) {
   const { t } = useTranslation();
   const { guide } = useDevice();
-  const id = useId();
-  const focused = useIsFocused();
-  const playback = usePlayback((state) => (state.owner === id ? state : null));
-  const isPlaying = playback !== null && !playback.failed;
-  const isUnavailable = files.length === 0 || playback?.failed;
-
-  useEffect(() => {
-    if (!focused) return;
-    return () => {
-      if (usePlayback.getState().owner === id) stopPlaying();
-    };
-  }, [focused, id]);
+  const { isPlaying, hasFailed, share, toggle } = useClips(files, guide.open, useIsFocused());
+  const isUnavailable = files.length === 0 || hasFailed;
 
   return (
     <Pressable
       role="button"
       aria-live="polite"
-      onPress={() => (isPlaying ? stopPlaying() : playClips(id, files, guide.open))}
+      onPress={toggle}
       className={`min-h-14 flex-row items-center gap-2.5 overflow-hidden rounded-xl px-3 py-2 active:bg-pressed ${isUnavailable ? 'bg-sunken' : 'bg-accent-soft'} ${className}`}
     >
       <Icon
@@ -60,7 +50,7 @@ export function ClipButton({ label, files, children, className = '' }: Props) {
       {isPlaying && (
         <View
           className="absolute bottom-0 left-0 h-1 bg-accent-ink"
-          style={{ width: `${(playback.share || 0) * 100}%` }}
+          style={{ width: `${share * 100}%` }}
         />
       )}
     </Pressable>

@@ -5,14 +5,20 @@ import { View } from 'react-native';
 import { Icon } from '~/components/ui/Icon';
 import type { LoadState } from '~/hooks/device';
 
-interface Props {
+export interface Fitting {
+  fit?: 'contain' | 'cover';
+  /** Told the picture's width over its height, once it has loaded. */
+  onAspect?: (aspect: number) => void;
+}
+
+interface Props extends Fitting {
   source: { uri: string | null; state: LoadState };
   /** Left out where the picture only repeats the words beside it. */
   label?: string;
 }
 
 /** Fills its parent. It is cached in memory only, so others' photos stay off a shared disk. */
-export function Picture({ source: { uri, state }, label = '' }: Props) {
+export function Picture({ source: { uri, state }, label = '', fit = 'contain', onAspect }: Props) {
   const { t } = useTranslation();
   if (uri) {
     return (
@@ -20,7 +26,8 @@ export function Picture({ source: { uri, state }, label = '' }: Props) {
         source={{ uri }}
         accessibilityLabel={label}
         accessible={label !== ''}
-        contentFit="contain"
+        contentFit={fit}
+        onLoad={({ source }) => onAspect?.(source.width / source.height)}
         cachePolicy="memory"
         style={{ width: '100%', height: '100%' }}
       />

@@ -1,10 +1,4 @@
-import {
-  NAME_CLIP_KINDS,
-  NATIONS,
-  type GuideMedia,
-  type GuideNote,
-  type GuideSpecies,
-} from '@field-guide/core';
+import { NATIONS, type GuideMedia, type GuideNote, type GuideSpecies } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +10,7 @@ import { useTheme } from '~/theme/theme';
 
 import { ClimateMeter } from './ClimateMeter';
 import { SourceLine } from './SourceLine';
+import { NameRecordings } from './NameRecordings';
 import { NativeName } from './NativeName';
 import { StatusBadge } from './StatusBadge';
 import { spellTrackSize, TrackPicture } from './TrackPicture';
@@ -40,27 +35,11 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
         <Tag label={t(`common.group.${species.group}`)} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {NATIONS.map((nation) => {
-          const kind = NAME_CLIP_KINDS[nation];
-          const clip = media.find((each) => each.kind === kind);
-          return (
-            <ClipButton
-              key={nation}
-              label={t(`common.nation.${nation}`)}
-              files={clip ? [clip.file] : []}
-              className={`shrink grow ${stacked ? 'basis-full' : 'basis-40'}`}
-            >
-              {species[kind] ? (
-                <NativeName size="lg">{species[kind]}</NativeName>
-              ) : (
-                <Text size="xs" color="muted">
-                  {t('species.noName')}
-                </Text>
-              )}
-              <SourceLine text={clip?.credit} />
-            </ClipButton>
-          );
-        })}
+        {NATIONS.map((nation) => (
+          <View key={nation} className={`shrink grow gap-2 ${stacked ? 'basis-full' : 'basis-40'}`}>
+            <NameRecordings species={species} nation={nation} media={media} />
+          </View>
+        ))}
       </View>
     </Section>
   );
@@ -159,10 +138,10 @@ export function Tracks({ media }: { media: GuideMedia[] }) {
     <Section title={t('species.tracks.title')}>
       {tracks.map((track) => (
         <View key={track.id} className="gap-2">
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-2">
             <TrackPicture track={track} side={176} label={t('species.tracks.picture')} />
             {track.trackSizeMm !== null && (
-              <Text className="flex-1 font-medium">{spellTrackSize(track.trackSizeMm)}</Text>
+              <Text className="grow basis-20 font-medium">{spellTrackSize(track.trackSizeMm)}</Text>
             )}
           </View>
           {track.caption ? <Text color="body">{track.caption}</Text> : null}

@@ -1,5 +1,6 @@
 import type { GuideMedia } from '@field-guide/core';
 import { t } from 'i18next';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GuideImage } from './GuideImage';
@@ -11,7 +12,10 @@ const MM_AN_INCH = 25.4;
 export const spellTrackSize = (mm: number) =>
   t('species.tracks.size', { mm, inches: (mm / MM_AN_INCH).toFixed(1) });
 
-/** A track beside a bar as long as the print. */
+/**
+ * A track beside a bar as long as the print. The picture is always `side` high, which keeps the bar
+ * true: a wide one gets a wider frame, and loses its margins where there is no room for that.
+ */
 export function TrackPicture({
   track,
   side,
@@ -21,13 +25,25 @@ export function TrackPicture({
   side: number;
   label?: string;
 }) {
+  const [aspect, setAspect] = useState(1);
+  const isWide = aspect > 1;
   return (
-    <View className="flex-row items-center gap-1.5">
-      <View className="overflow-hidden rounded-lg bg-paper" style={{ width: side, height: side }}>
-        <GuideImage file={track.file} thumbnail={track.thumbnail} label={label} />
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <View
+        className="shrink overflow-hidden rounded-lg bg-paper"
+        style={{ width: isWide ? side * aspect : side, height: side }}
+      >
+        <GuideImage
+          file={track.file}
+          thumbnail={track.thumbnail}
+          label={label}
+          fit={isWide ? 'cover' : 'contain'}
+          onAspect={setAspect}
+        />
       </View>
       {track.trackSizeMm !== null && (
         <View
+          testID="track-bar"
           className="w-2 border-2 border-l-0 border-body"
           style={{ height: side * PRINT_SHARE }}
         />

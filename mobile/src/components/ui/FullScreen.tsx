@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -9,6 +9,7 @@ import { Heading } from './Text';
 
 interface Props {
   title: string;
+  /** Scrolls when it is long, so that it never crowds out the rest. */
   footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
@@ -33,7 +34,11 @@ export function FullScreen({ title, footer, onClose, children }: Props) {
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {children}
-        {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+        {footer && (
+          <ScrollView tabIndex={0} className="max-h-[30%] grow-0 border-t border-line">
+            <View className="gap-2 px-4 py-3">{footer}</View>
+          </ScrollView>
+        )}
       </View>
     </Overlay>
   );

@@ -3,6 +3,7 @@ import { ignore } from '@field-guide/core/tasks';
 
 import { fetchFile } from '~/lib/api/calls';
 import { logAs } from '~/lib/errors/errorLog';
+import { baseNameOf } from '~/lib/platform/mediaTypes';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Context } from '../context';
@@ -44,7 +45,7 @@ export function createPhotos(
       photosOf(record).includes(url),
     );
     if (isOwn) await adopt(accountData, url, bytes).catch(logAs('photo.store'));
-    return files.openBytes('photo.jpg', bytes);
+    return files.openBytes(baseNameOf(url), bytes);
   }
 
   return {

@@ -1,4 +1,4 @@
-import { measureAcres, mediaKindsFor, type Area } from '@field-guide/core';
+import { measureAcres, type Area } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,38 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { FormNumber, FormText, FormToggle } from '~/components/forms/bound';
 import { ShapeField } from '~/components/imports/ShapeField';
 import { EditorScreen } from '~/components/staff/editing/EditorScreen';
-import { MediaRows } from '~/components/staff/editing/MediaRows';
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 import { Section } from '~/components/ui/Section';
-import { Text } from '~/components/ui/Text';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 import { StoredInRoute } from '../editing/Stored';
 import { AcreageNotice } from './AcreageNotice';
-
-function PlaceNameClips({ areaId }: { areaId: string }) {
-  const { t } = useTranslation();
-  const guide = useDraftGuide().data;
-  if (!guide) return null;
-  const clips = guide.mediaByArea.get(areaId) ?? [];
-  return (
-    <>
-      <Section title={t('staff.areas.clips')}>
-        <Text size="sm" color="muted">
-          {t('staff.areas.clipsHint')}
-        </Text>
-      </Section>
-      <MediaRows
-        owner={{ areaId }}
-        kinds={mediaKindsFor('area')}
-        media={clips}
-        addLabel={t(clips.length === 0 ? 'staff.areas.addSalish' : 'staff.areas.addEnglish')}
-      />
-    </>
-  );
-}
+import { PlaceNameSlots } from './PlaceNameSlots';
 
 function AreaForm({ stored }: { stored: Area | undefined }) {
   const { t } = useTranslation();
@@ -86,7 +63,7 @@ function AreaForm({ stored }: { stored: Area | undefined }) {
   );
   const audioAndPublishing = (
     <>
-      {stored && <PlaceNameClips areaId={stored.id} />}
+      {stored && <PlaceNameSlots areaId={stored.id} />}
       <Section>
         <FormToggle
           control={control}

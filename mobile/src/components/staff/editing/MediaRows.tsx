@@ -1,4 +1,4 @@
-import type { GuideMedia, MediaKind } from '@field-guide/core';
+import { isImageKind, type GuideMedia, type MediaAsset, type MediaKind } from '@field-guide/core';
 import { contentApi } from '@field-guide/core/api/resources';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +11,15 @@ import { toastError } from '~/stores/toasts';
 
 import { ContentRows } from './ContentRows';
 import { MediaSheet } from './MediaSheet';
+import { PlaySaved } from './PlayButtons';
 
 interface Props {
-  owner: { speciesId: string } | { areaId: string };
+  /** What a new file belongs to. Without a position, it goes last. */
+  owner: Partial<Pick<MediaAsset, 'speciesId' | 'areaId' | 'language' | 'position'>>;
   kinds: MediaKind[];
   media: GuideMedia[];
-  addLabel: string;
+  /** Left out, nothing can be added. */
+  addLabel?: string;
 }
 
 export function MediaRows({ owner, kinds, media, addLabel }: Props) {
@@ -41,9 +44,29 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
     }
   }
 
+  const titleOf = ({ kind, language }: GuideMedia) =>
+    language ? t(`recordings.placeName.${language}`) : t(`staff.media.kinds.${kind}`);
+
+  function actionsOf(asset: GuideMedia, above: GuideMedia | undefined) {
+    const canMoveUp = above?.kind === asset.kind && !asset.language;
+    if (isImageKind(asset.kind) && !canMoveUp) return undefined;
+    return (
+      <>
+        {canMoveUp && (
+          <IconButton
+            icon="arrow-up"
+            label={t('staff.media.moveUp')}
+            onPress={() => moveUp(asset).catch(toastError).finally(refresh)}
+          />
+        )}
+        {!isImageKind(asset.kind) && <PlaySaved file={asset.file} name={titleOf(asset)} />}
+      </>
+    );
+  }
+
   const rows = ordered.map((asset, index) => ({
     id: asset.id,
-    title: t(`staff.media.kinds.${asset.kind}`),
+    title: titleOf(asset),
     detail: asset.caption || asset.credit,
     icon: 'volume-medium-outline' as const,
     leading: asset.thumbnail ? (
@@ -51,14 +74,7 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
         <GuideImage file={asset.thumbnail} />
       </View>
     ) : undefined,
-    actions:
-      ordered[index - 1]?.kind === asset.kind ? (
-        <IconButton
-          icon="arrow-up"
-          label={t('staff.media.moveUp')}
-          onPress={() => moveUp(asset).catch(toastError).finally(refresh)}
-        />
-      ) : undefined,
+    actions: actionsOf(asset, ordered[index - 1]),
   }));
   const position = Math.max(-1, ...media.map((asset) => asset.position)) + 1;
 
@@ -69,8 +85,8 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
       addLabel={addLabel}
       editor={(stored, close) => (
         <MediaSheet
-          stored={stored}
-          placing={{ ...owner, position }}
+          stored={stored && { ...stored, language: stored.language ?? owner.language ?? null }}
+          placing={{ position, ...owner }}
           kinds={kinds}
           onClose={close}
         />

@@ -1,4 +1,10 @@
-import { isImageKind, LIMITS, type MediaAsset, type MediaKind } from '@field-guide/core';
+import {
+  isImageKind,
+  LIMITS,
+  PLACE_NAME_LANGUAGES,
+  type MediaAsset,
+  type MediaKind,
+} from '@field-guide/core';
 import { mediaApi } from '@field-guide/core/api/media';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -13,6 +19,7 @@ import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useFileChoice } from '~/hooks/staff/useFileChoice';
 
 import { EditorSheet } from './EditorSheet';
+import { PlayUploaded } from './PlayButtons';
 
 const MEGABYTES = LIMITS.uploadBytes / 1_000_000;
 
@@ -44,6 +51,7 @@ function FileField({ isImage, url, error, onChange }: FileFieldProps) {
       error={problem ?? error}
     >
       {isImage && url && <RecordPhoto url={url} number={1} className="h-40" />}
+      {!isImage && url && <PlayUploaded key={url} url={url} />}
       <Button
         icon="cloud-upload-outline"
         label={url ? t('staff.media.replace') : t('staff.media.choose')}
@@ -57,7 +65,7 @@ function FileField({ isImage, url, error, onChange }: FileFieldProps) {
 interface Props {
   stored: MediaAsset | undefined;
   /** Whose it is and where it goes in the order, for a new one. */
-  placing: Partial<Pick<MediaAsset, 'speciesId' | 'areaId' | 'position'>>;
+  placing: Partial<Pick<MediaAsset, 'speciesId' | 'areaId' | 'language' | 'position'>>;
   kinds: MediaKind[];
   onClose: () => void;
 }
@@ -82,6 +90,17 @@ export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
           name="kind"
           label={t('staff.media.kind')}
           options={kinds.map((value) => ({ value, label: t(`staff.media.kinds.${value}`) }))}
+        />
+      )}
+      {kind === 'placeName' && (
+        <FormChoice
+          control={control}
+          name="language"
+          label={t('recordings.language')}
+          options={PLACE_NAME_LANGUAGES.map((value) => ({
+            value,
+            label: t(`recordings.languages.${value}`),
+          }))}
         />
       )}
       <FileField
