@@ -178,6 +178,10 @@ export class Tablet {
     return this.device.session.getState();
   }
 
+  get status() {
+    return this.device.sync.status.getState();
+  }
+
   view = (id: string) => this.device.records.get('sightings', id);
   sent = (method: string, start: string) =>
     this.requests.filter((each) => each.method === method && each.path.startsWith(start));

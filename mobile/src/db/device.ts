@@ -20,6 +20,7 @@ import { createSections } from './storage/section';
 import { createStorage } from './storage/storage';
 import { migrateStore } from './storage/version';
 import { createScheduler } from './sync/scheduler';
+import { createSyncStatus } from './sync/status';
 
 export interface Startup {
   ready: boolean;
@@ -48,6 +49,7 @@ export function createDevice(ports: Ports) {
   const guide = createGuide(context, { connection, accountList, preferences });
   const parts = { connection, accountList, dataByAccount };
   const scheduler = createScheduler(context, { ...parts, updateGuide: guide.update });
+  const status = createSyncStatus({ ...parts, session, outcomes: scheduler.outcomes });
   accountList.store.subscribe(updateSession);
   connection.server.subscribe(updateSession);
 
@@ -62,7 +64,7 @@ export function createDevice(ports: Ports) {
     startup.setState({ ready: true });
 
     // The first screen does not wait for other people's queues to be counted.
-    for (const { key } of accountList.onThisServer())
+    for (const { key } of accountList.store.getState().accounts)
       dataByAccount.of(key).refresh().catch(logAs('storage.read'));
     void scheduler.run();
   }
@@ -110,7 +112,7 @@ export function createDevice(ports: Ports) {
       set: setScreenState,
       remove: (key: string) => setScreenState(key, undefined),
     },
-    sync: { store: scheduler.store, now: scheduler.now, whenDue: scheduler.run },
+    sync: { store: scheduler.store, status, now: scheduler.now, whenDue: scheduler.run },
     guide: {
       store: guide.store,
       download: guide.download.store,

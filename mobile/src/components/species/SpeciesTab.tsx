@@ -11,7 +11,8 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState, Loading } from '~/components/ui/EmptyState';
 import { IconButton } from '~/components/ui/IconButton';
 import { SearchField } from '~/components/ui/SearchField';
-import { useDevice, useGuide, useOnline, useUser } from '~/hooks/device';
+import { useDevice, useGuide, useSyncStatus, useUser } from '~/hooks/device';
+import { useNextTry } from '~/hooks/useNextTry';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { openSpecies } from '~/lib/navigation';
 import { useIsWide } from '~/theme/theme';
@@ -23,16 +24,17 @@ import { SpeciesList } from './SpeciesList';
 function NoSpecies() {
   const { t } = useTranslation();
   const { sync } = useDevice();
-  const online = useOnline();
+  const { online, guideReason } = useSyncStatus();
+  const withNextTry = useNextTry();
   const isReviewer = useUser()?.role === 'reviewer';
   const hasText = useGuide((guide) => guide.version !== null);
-  if (!hasText && online) return <Loading />;
+  if (!hasText && online && !guideReason) return <Loading />;
   if (!hasText) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title={t('species.notDownloaded')}
-        hint={t('species.notDownloadedHint')}
+        hint={online && guideReason ? withNextTry(guideReason) : t('species.notDownloadedHint')}
         action={{ label: t('common.tryAgain'), onPress: sync.now }}
       />
     );

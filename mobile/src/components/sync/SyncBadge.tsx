@@ -10,17 +10,28 @@ import { useSyncStatus } from '~/hooks/device';
 
 function useBadge(): Parameters<typeof Tag>[0] {
   const { t } = useTranslation();
-  const { online, pending, failed } = useSyncStatus();
-  if (failed > 0) {
-    const label = t(pending > 0 ? 'sync.failedAndPending' : 'sync.failed', { n: failed, pending });
-    return { tone: 'bad', icon: 'alert-circle-outline', label };
+  const { badge, online, pending, failed } = useSyncStatus();
+  switch (badge) {
+    case 'failed': {
+      const label = t(pending > 0 ? 'sync.failedAndPending' : 'sync.failed', {
+        n: failed,
+        pending,
+      });
+      return { tone: 'bad', icon: 'alert-circle-outline', label };
+    }
+    case 'pending': {
+      const icon = online ? 'cloud-upload-outline' : 'cloud-offline-outline';
+      return { tone: 'warn', icon, label: t('sync.pending', { n: pending }) };
+    }
+    case 'offline':
+      return { tone: 'neutral', icon: 'cloud-offline-outline', label: t('sync.offline') };
+    case 'stalled':
+      return { tone: 'warn', icon: 'warning-outline', label: t('sync.offline') };
+    case 'checking':
+      return { tone: 'neutral', icon: 'sync-outline', label: t('sync.state.pending') };
+    case 'synced':
+      return { tone: 'good', icon: 'cloud-done-outline', label: t('sync.synced') };
   }
-  if (pending > 0) {
-    const icon = online ? 'cloud-upload-outline' : 'cloud-offline-outline';
-    return { tone: 'warn', icon, label: t('sync.pending', { n: pending }) };
-  }
-  if (!online) return { tone: 'neutral', icon: 'cloud-offline-outline', label: t('sync.offline') };
-  return { tone: 'good', icon: 'cloud-done-outline', label: t('sync.synced') };
 }
 
 export function SyncBadge() {

@@ -1,17 +1,18 @@
-import { localDate, spellDate, wallClock } from '@field-guide/core';
+import { localDate, spellDate } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import { useDevice, useGuide, useSyncStatus, type RecordView } from '~/hooks/device';
+import { useNextTry } from '~/hooks/useNextTry';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 
+import { SyncNotices } from './SyncNotices';
 import { SyncProblem } from './SyncProblem';
 import { SyncTag } from './SyncTag';
 
@@ -19,7 +20,8 @@ function WaitingRow({ view }: { view: RecordView }) {
   const { t } = useTranslation();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
-  const status = useSyncStatus();
+  const { online, ownReason } = useSyncStatus();
+  const withNextTry = useNextTry();
   const { kind, record, deleting, sync, problem } = view;
 
   let name = spellDate(localDate(record.updatedAt, timeZone));
@@ -31,10 +33,10 @@ function WaitingRow({ view }: { view: RecordView }) {
     name,
   });
 
-  const nextTryAt = view.nextTryAt ?? (status.online ? null : status.nextTryAt);
-  const why = problem?.message ?? t(status.online ? 'sync.inLine' : 'sync.noSignal');
-  const when =
-    nextTryAt && t('sync.nextTry', { time: wallClock(nextTryAt, timeZone).format('h:mm:ss A') });
+  let why = t('sync.inLine');
+  if (online && ownReason) why = withNextTry(ownReason);
+  else if (problem) why = withNextTry(problem.message, view.nextTryAt);
+  else if (!online) why = withNextTry(t('sync.noSignal'));
   const screens = {
     sightings: `/sighting/${record.id}`,
     'journal-entries': `/entry/${record.id}`,
@@ -44,7 +46,7 @@ function WaitingRow({ view }: { view: RecordView }) {
     <>
       <Row
         title={title}
-        detail={sync === 'failed' ? undefined : [why, when].filter(Boolean).join(' ')}
+        detail={sync === 'failed' ? undefined : why}
         tags={<SyncTag view={view} />}
         onPress={screen ? () => router.push(screen) : undefined}
       />
@@ -60,17 +62,9 @@ function WaitingRow({ view }: { view: RecordView }) {
 export function SyncQueue() {
   const { t } = useTranslation();
   const { sync } = useDevice();
-  const { online, syncing, waiting, othersPending } = useSyncStatus();
+  const { badge, syncing, waiting } = useSyncStatus();
   const failedFirst = [...waiting].sort(
     (a, b) => Number(b.sync === 'failed') - Number(a.sync === 'failed'),
-  );
-  const header = (!online || othersPending > 0) && (
-    <Section>
-      {!online && <Notice icon="cloud-offline-outline" message={t('sync.offlineNotice')} />}
-      {othersPending > 0 && (
-        <Notice icon="people-outline" message={t('sync.others', { count: othersPending })} />
-      )}
-    </Section>
   );
   return (
     <Screen
@@ -90,12 +84,12 @@ export function SyncQueue() {
         data={failedFirst}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item }) => <WaitingRow view={item} />}
-        ListHeaderComponent={header || null}
+        ListHeaderComponent={SyncNotices}
         ListEmptyComponent={
           <EmptyState
-            icon="cloud-done-outline"
-            title={t('sync.nothing')}
-            hint={t('sync.nothingHint')}
+            icon={badge === 'synced' ? 'cloud-done-outline' : 'cloud-outline'}
+            title={t(badge === 'synced' ? 'sync.nothing' : 'sync.nothingOwn')}
+            hint={t(badge === 'synced' ? 'sync.nothingHint' : 'sync.notYetHint')}
           />
         }
         contentContainerStyle={{ flexGrow: 1 }}

@@ -20,7 +20,7 @@ import { logAs } from '~/lib/errors/errorLog';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { DataByAccount } from '../records/dataByAccount';
-import { SYNC_LOCK } from '../sync/syncAccounts';
+import { syncLockOf } from '../sync/syncAccounts';
 import { validate } from '../validate';
 import { checkPinWait, makePin, pinMatches } from './pin';
 import { withAccount, withSignedOut, type AccountList } from './accountList';
@@ -113,7 +113,7 @@ export function createAccounts(context: Context, parts: Parts) {
     async deleteAccount() {
       const account = accountList.requireActive();
       // No sync may run meanwhile, as it would write the records back.
-      await context.lock(SYNC_LOCK, async () => {
+      await context.lock(syncLockOf(account.key), async () => {
         await call(accountList.senderFor(account), accountApi.remove);
         await dataByAccount.of(account.key).erase();
         await accountList.update((state) => ({

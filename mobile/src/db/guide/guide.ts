@@ -95,8 +95,8 @@ export function createGuide(context: Context, { connection, accountList, prefere
     try {
       await fetchText();
     } catch (error) {
-      if (!isWriteFailure(error)) throw error;
-      download.store.setState(afterFailedWrite(error));
+      if (isWriteFailure(error)) download.store.setState(afterFailedWrite(error));
+      throw error;
     }
     checkFiles();
   }

@@ -2,11 +2,11 @@ import type { RecordKind } from '@field-guide/core';
 import { coalesce, ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
 
-import { logAs } from '~/lib/errors/errorLog';
+import { isUnauthorized } from '~/lib/api/ApiError';
 
 import type { Context } from '../context';
-import { retryDelay } from './retries';
-import { syncAccounts, type SyncParts } from './syncAccounts';
+import { createLanes, GUIDE_LANE, SERVER_LANE, SIGN_OUT_LANE } from './lanes';
+import { revokeTokens, syncAccount, type SyncParts } from './syncAccounts';
 
 /** How often an open app asks for review results and changes to the guide. */
 const POLL_MS = 30_000;
@@ -24,10 +24,13 @@ export function createScheduler(context: Context, parts: Parts) {
   const { connection, accountList, dataByAccount, updateGuide } = parts;
   const { clock } = context;
   const store = createStore(() => ({ syncing: false, nextTryAt: null as number | null }));
+  const lanes = createLanes(context);
+  const urgentAccounts = new Set<string>();
   let isRunning = false;
   let inForeground = true;
   let isUrgent = false;
-  let badRuns = 0;
+  let lastStart = 0;
+  let lastRound: Promise<unknown> = Promise.resolve();
   let cancelTimer = ignore;
   let cancelTapPause = ignore;
 
@@ -38,42 +41,69 @@ export function createScheduler(context: Context, parts: Parts) {
     store.setState({ nextTryAt: isWanted ? time : null });
   }
 
-  function nextWake(lastStart: number): number | null {
-    const retries = accountList
+  function nextWake(): number | null {
+    const ofRecords = accountList
       .signedIn()
       .flatMap(({ key }) => [...dataByAccount.of(key).store.getState().changes.values()])
-      .flatMap(({ nextTryAt }) => (nextTryAt && nextTryAt > lastStart ? nextTryAt : []));
-    if (badRuns > 0) retries.push(clock.now() + retryDelay(badRuns));
+      .flatMap(({ nextTryAt }) => nextTryAt ?? []);
+    const ofLanes = [...lanes.store.getState().setbacks.values()].map(({ retryAt }) => retryAt);
+    const retries = [...ofRecords, ...ofLanes].filter((time) => time > lastStart);
     if (inForeground) retries.push(clock.now() + POLL_MS);
     return retries.length > 0 ? Math.min(...retries) : null;
   }
 
-  async function syncEverything(urgent: boolean): Promise<boolean> {
-    const { url, health } = connection.server.getState();
+  async function reachServer() {
+    await accountList.refresh();
+    const { health } = connection.server.getState();
     const { hasNetwork, serverAnswers } = connection.link.getState();
-    if (!url || (!hasNetwork && !urgent)) return true;
     // With nobody signed in, no other request would notice that the server is back.
     if (!health || !hasNetwork || (!serverAnswers && !accountList.active())) {
       await connection.checkHealth();
     }
-    const [wentWell] = await Promise.all([
-      syncAccounts(context, parts, urgent),
-      updateGuide().catch(logAs('guide.update')),
-    ]);
-    return wentWell;
   }
 
-  const run = coalesce(async () => {
-    if (!isRunning) return;
+  /** A refused token is dropped, and someone else's may still open the guide. */
+  const readGuide = () =>
+    updateGuide().catch((error: unknown) => {
+      if (!isUnauthorized(error)) throw error;
+      return updateGuide();
+    });
+
+  function runLanes(urgent: boolean) {
+    const ofAccounts = accountList.store.getState().accounts.map(({ key }) => {
+      if (urgent) urgentAccounts.add(key);
+      return lanes.run(key, () => syncAccount(context, parts, key, urgentAccounts.delete(key)));
+    });
+    const runs = [
+      ...ofAccounts,
+      lanes.run(GUIDE_LANE, readGuide),
+      lanes.run(SIGN_OUT_LANE, () => revokeTokens(parts)),
+    ];
+    return Promise.all(runs.map((one) => one.then(() => wakeAt(nextWake()))));
+  }
+
+  /** Ends once the lanes have been started, so that a slow one does not delay the next round. */
+  const startRound = coalesce(async () => {
     const urgent = isUrgent;
-    const start = clock.now();
     isUrgent = false;
-    store.setState({ syncing: urgent || connection.link.getState().hasNetwork });
-    const wentWell = await syncEverything(urgent).catch(logAs('sync.run', false));
-    badRuns = wentWell ? 0 : badRuns + 1;
-    wakeAt(nextWake(start));
-    store.setState({ syncing: false });
+    const isWorthTrying = urgent || connection.link.getState().hasNetwork;
+    if (!isRunning || !connection.server.getState().url || !isWorthTrying) return;
+    lastStart = clock.now();
+    store.setState({ syncing: true });
+    await lanes.attempt(SERVER_LANE, reachServer);
+    if (lanes.store.getState().setbacks.has(SERVER_LANE)) wakeAt(nextWake());
+    else lastRound = runLanes(urgent);
   });
+
+  let runsUnderWay = 0;
+
+  async function run() {
+    runsUnderWay += 1;
+    await startRound();
+    await lastRound;
+    runsUnderWay -= 1;
+    if (runsUnderWay === 0) store.setState({ syncing: false });
+  }
 
   /** Sends all that is pending, without waiting for its timer. */
   function now(): Promise<void> {
@@ -89,6 +119,7 @@ export function createScheduler(context: Context, parts: Parts) {
 
   function onNetwork(hasNetwork: boolean) {
     const wasCutOff = !connection.link.getState().hasNetwork;
+    if (!hasNetwork) lanes.outdate();
     connection.link.setState({
       hasNetwork,
       ...(hasNetwork && wasCutOff && { serverAnswers: true }),
@@ -98,14 +129,29 @@ export function createScheduler(context: Context, parts: Parts) {
   }
 
   async function onForeground(isShown: boolean) {
+    if (isShown && !inForeground) lanes.outdate();
     inForeground = isShown;
     // A suspended app hears of no change of network.
     if (isShown) onNetwork(await context.hasNetwork.read());
   }
 
+  /** What the server sends depends on who asks, and on their class. */
+  function watchUser() {
+    const asker = () => `${accountList.active()?.token} ${accountList.active()?.user.classId}`;
+    let lastAsker = asker();
+    return accountList.store.subscribe(() => {
+      if (asker() === lastAsker) return;
+      lastAsker = asker();
+      if (!accountList.active()) return;
+      lanes.outdate();
+      void run();
+    });
+  }
+
   /** Gives the function that stops it. */
   async function start() {
     const stopWatching = [
+      watchUser(),
       context.hasNetwork.watch(onNetwork),
       context.inForeground.watch((isShown) => void onForeground(isShown)),
     ];
@@ -120,5 +166,5 @@ export function createScheduler(context: Context, parts: Parts) {
     };
   }
 
-  return { store, start, run, now, afterWrite };
+  return { store, outcomes: lanes.store, start, run, now, afterWrite };
 }

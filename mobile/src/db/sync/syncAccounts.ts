@@ -1,8 +1,7 @@
 import { accountApi } from '@field-guide/core/api/account';
 
-import { isNoConnection, isUnauthorized, isUnexpectedAnswer } from '~/lib/api/ApiError';
+import { isUnauthorized, isUnexpectedAnswer } from '~/lib/api/ApiError';
 import { requestOf } from '~/lib/api/calls';
-import { logError } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Connection } from '../connection';
@@ -13,7 +12,7 @@ import { pull } from './pull';
 import { push } from './push';
 import { releaseUploads } from './releaseUploads';
 
-export const SYNC_LOCK = 'sync';
+export const syncLockOf = (accountKey: string) => `sync/${accountKey}`;
 
 export interface SyncParts {
   connection: Connection;
@@ -25,7 +24,7 @@ function unlessUnauthorized(error: unknown) {
   if (!isUnauthorized(error)) throw error;
 }
 
-async function revokeTokens({ connection, accountList }: SyncParts) {
+export async function revokeTokens({ connection, accountList }: SyncParts) {
   for (const { server, token } of accountList.store.getState().toRevoke) {
     if (server !== connection.server.getState().url) continue;
     await connection.send(requestOf(accountApi.signOut), token).catch(unlessUnauthorized);
@@ -36,23 +35,14 @@ async function revokeTokens({ connection, accountList }: SyncParts) {
   }
 }
 
-async function syncAccount(
+async function exchange(
   context: Context,
   { accountList, dataByAccount }: SyncParts,
   account: SignedInAccount,
   ignoreTimers: boolean,
 ) {
   const accountData = dataByAccount.of(account.key);
-  await accountData.refresh();
-  const { changes, confirmed } = accountData.store.getState();
-  const hasWork =
-    [...changes.values()].some(({ failed }) => !failed) || confirmed.droppedUrls?.length;
   const send = accountList.senderFor(account);
-  if (!hasWork && account.key !== accountList.active()?.key) {
-    // If they were signed out from afar, this is refused, and their PIN opens nothing any more.
-    await send(requestOf(accountApi.read)).catch(unlessUnauthorized);
-    return;
-  }
 
   // Reading comes first. It makes up for lost replies and notices a restore, and while the server is out
   // of reach no change counts as sent, so that edits go on being merged into one.
@@ -69,32 +59,25 @@ async function syncAccount(
   await releaseUploads(accountData, send);
 }
 
-/** Syncs everyone who is signed in here, each under their own token. Tells whether all went well. */
-export function syncAccounts(context: Context, parts: SyncParts, ignoreTimers: boolean) {
-  const { accountList } = parts;
-  return context.lock(SYNC_LOCK, async () => {
+/** Syncs one person under their own token, whoever is using the device. */
+export function syncAccount(
+  context: Context,
+  parts: SyncParts,
+  key: string,
+  ignoreTimers: boolean,
+) {
+  const { accountList, dataByAccount } = parts;
+  const signedIn = () => accountList.signedIn().find((account) => account.key === key);
+  return context.lock(syncLockOf(key), async () => {
     await accountList.refresh();
-    const isActive = ({ key }: SignedInAccount) => Number(key === accountList.active()?.key);
-    const accounts = accountList.signedIn().sort((a, b) => isActive(b) - isActive(a));
-    const steps = [
-      ...accounts.map(({ key }) => async () => {
-        const account = accountList.signedIn().find((current) => current.key === key);
-        if (account) await syncAccount(context, parts, account, ignoreTimers);
-      }),
-      () => revokeTokens(parts),
-    ];
-
-    let wentWell = true;
-    for (const step of steps) {
-      try {
-        await step();
-      } catch (error) {
-        logError('sync.account', error);
-        // One person's trouble must not hold up the others' work.
-        wentWell = false;
-        if (isNoConnection(error)) break;
-      }
-    }
-    return wentWell;
+    // Even work that cannot be sent has to be counted.
+    await dataByAccount.of(key).refresh();
+    const account = signedIn();
+    if (!account) return;
+    await exchange(context, parts, account, ignoreTimers).catch((error: unknown) => {
+      // Trying again cannot mend a sign-in that has ended.
+      const hasEnded = isUnauthorized(error) && signedIn()?.token !== account.token;
+      if (!hasEnded) throw error;
+    });
   });
 }

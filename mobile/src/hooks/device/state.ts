@@ -51,17 +51,9 @@ export function useOnline(): boolean {
 }
 
 export function useSyncStatus() {
-  const online = useOnline();
-  const { syncing, nextTryAt } = useStore(useDevice().sync.store);
-  const queue = useSession(
-    useShallow(({ pending, failed, waiting, othersPending }: Session) => ({
-      pending,
-      failed,
-      waiting,
-      othersPending,
-    })),
-  );
-  return { online, syncing, nextTryAt, ...queue };
+  const { sync } = useDevice();
+  const waiting = useSession((session) => session.waiting);
+  return { ...useStore(sync.status), ...useStore(sync.store), waiting };
 }
 
 export function useGuide<Slice>(selector: (guide: Guide) => Slice): Slice {
