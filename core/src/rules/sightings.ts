@@ -23,6 +23,10 @@ export function placeProblem(place: MaybePoint, serviceBox: Box): string | null 
   return null;
 }
 
+/** Too rough to say where someone is. A pin has no accuracy, and is never rough. */
+export const isRoughFix = (accuracyM: number | null) =>
+  Math.round(accuracyM ?? 0) > LIMITS.accuracyWarningM;
+
 export function timeProblem(observedAt: string, now: Date): string | null {
   const observed = dayjs(observedAt);
   if (observed.isAfter(dayjs(now).add(LIMITS.clockSkewMinutes, 'minute'))) {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 // The phone's network state and GPS, for tests to set.
 
 const networkListeners = new Set<(state: object) => void>();
@@ -6,9 +8,17 @@ const locationListeners = new Set<(location: object) => void>();
 export const sensors = {
   isConnected: true,
   permission: 'granted',
+  /** Android's positioning by Wi-Fi and masts, which its owner may turn off. */
+  hasNetworkProvider: true,
+  settingsDialogs: 0,
 
   reset() {
-    Object.assign(this, { isConnected: true, permission: 'granted' });
+    Object.assign(this, {
+      isConnected: true,
+      permission: 'granted',
+      hasNetworkProvider: true,
+      settingsDialogs: 0,
+    });
   },
 
   setConnected(isConnected: boolean) {
@@ -43,5 +53,12 @@ export const location = {
   Accuracy: { Highest: 5 },
   getForegroundPermissionsAsync: async () => ({ status: sensors.permission }),
   requestForegroundPermissionsAsync: async () => ({ status: sensors.permission }),
-  watchPositionAsync: async (_options, listener) => subscribe(locationListeners, listener),
+  // As `watchPositionImplAsync` in LocationModule.kt, with a user who declines.
+  async watchPositionAsync({ mayShowUserSettingsDialog = true }, listener) {
+    if (Platform.OS === 'android' && !sensors.hasNetworkProvider && mayShowUserSettingsDialog) {
+      sensors.settingsDialogs++;
+      throw new Error('Location request failed due to unsatisfied device settings');
+    }
+    return subscribe(locationListeners, listener);
+  },
 };

@@ -9,12 +9,13 @@ import { useRecord } from '~/hooks/device';
 import { useUnfinishedForms } from '~/hooks/useAutosavedForm';
 
 export default function EditSightingScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
   // As it was on opening: a review or a delete from elsewhere must not take the typing away.
-  const [view] = useState(useRecord('sightings', useLocalSearchParams<{ id: string }>().id));
-  const [hasTyping] = useState(useUnfinishedForms(`/sighting/${view?.record.id}/`).length > 0);
-  if (!view) return <NotFound />;
+  const [view] = useState(useRecord('sightings', id));
+  const [hasTyping] = useState(useUnfinishedForms(`/sighting/${id}/`).length > 0);
+  if (!view) return hasTyping ? <SightingForm id={id} /> : <NotFound />;
   return hasTyping || canEditSighting(view.record.state) ? (
-    <SightingForm stored={view.record} />
+    <SightingForm id={id} stored={view.record} />
   ) : (
     <OwnSighting view={view} />
   );

@@ -1,6 +1,6 @@
 import type { QuizKind } from '@field-guide/core';
 import { makeQuiz } from '@field-guide/core/rules/quiz';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Notice } from '~/components/ui/Notice';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Section } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
+import { toastError } from '~/stores/toasts';
 
 export interface QuizSubject {
   name: string;
@@ -31,7 +32,9 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
   const [picks, setPicks] = useState<QuizSubject[]>([]);
   const [index, setIndex] = useState(0);
   const total = questions.length;
-  const score = picks.filter((pick, at) => pick === questions[at]?.answer).length;
+  const finishedAt = useRef<string>(null);
+  const scoreOf = (chosen: QuizSubject[]) =>
+    chosen.filter((pick, at) => pick === questions[at]?.answer).length;
   const question = questions[index];
   const pick = picks[index];
 
@@ -39,7 +42,7 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
     return (
       <EmptyState
         icon="ribbon-outline"
-        title={t('activities.quiz.score', { score, total })}
+        title={t('activities.quiz.score', { score: scoreOf(picks), total })}
         hint={t('activities.quiz.saved')}
         action={{ label: t('activities.quiz.again'), onPress: onAgain }}
       />
@@ -47,9 +50,19 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
   }
 
   const isLast = index === total - 1;
+  function saveResult(chosen: QuizSubject[]) {
+    finishedAt.current ??= new Date().toISOString();
+    const result = { kind, score: scoreOf(chosen), total, at: finishedAt.current };
+    return records.save('quiz-results', id, result);
+  }
+  function choose(choice: QuizSubject) {
+    const chosen = [...picks.slice(0, index), choice];
+    setPicks(chosen);
+    if (isLast) saveResult(chosen).catch(toastError);
+  }
   async function next() {
-    const result = { kind, score, total, at: new Date().toISOString() };
-    if (isLast) await records.save('quiz-results', id, result);
+    // This changes nothing unless the first save failed.
+    if (isLast) await saveResult(picks);
     setIndex(index + 1);
   }
   const title = t('activities.quiz.progress', { number: index + 1, total });
@@ -69,11 +82,7 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
           />
         ) : (
           question.choices.map((choice) => (
-            <Button
-              key={choice.name}
-              label={choice.name}
-              onPress={() => setPicks([...picks.slice(0, index), choice])}
-            />
+            <Button key={choice.name} label={choice.name} onPress={() => choose(choice)} />
           ))
         )}
       </View>

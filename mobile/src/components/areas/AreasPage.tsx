@@ -1,6 +1,7 @@
 import {
   areaAt,
   boundsOf,
+  isRoughFix,
   polygonsOf,
   totalAcres,
   type GuideArea,
@@ -35,7 +36,8 @@ export function AreasPage() {
   const { t } = useTranslation();
   const areas = useGuide((guide) => guide.areas);
   const { fix, permission, request } = useLocation();
-  const around = areaAt(areas, fix);
+  const isRough = fix !== null && isRoughFix(fix.accuracyM);
+  const around = isRough ? null : areaAt(areas, fix);
   if (areas.length === 0)
     return <EmptyState icon="map-outline" title={t('areas.none')} hint={t('areas.noneHint')} />;
 
@@ -48,6 +50,9 @@ export function AreasPage() {
     <Section>
       {around && (
         <Notice tone="good" icon="location" message={t('areas.youAreIn', { name: around.name })} />
+      )}
+      {isRough && (
+        <Notice icon="location" message={t('areas.rough', { metres: Math.round(fix.accuracyM) })} />
       )}
       <FieldMap
         title={t('areas.map')}

@@ -19,6 +19,7 @@ import { Text } from '~/components/ui/Text';
 import { useDevice, type RecordView } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useAutosavedForm } from '~/hooks/useAutosavedForm';
+import { useDeletedElsewhere } from '~/hooks/useDeletedElsewhere';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { goBack } from '~/lib/navigation';
 import { askThen } from '~/stores/questions';
@@ -65,26 +66,25 @@ function SpeciesLinks({ ids, onChange }: { ids: string[]; onChange: (ids: string
   );
 }
 
-export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
+export function EntryForm({ id, view }: { id: string; view?: RecordView<'journal-entries'> }) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
   const stored = view?.record;
-  const { autosave, values, isRestored } = useAutosavedForm<EntryValues>(
-    `/entry/${stored?.id ?? 'new'}`,
-    () =>
-      stored
-        ? { ...stored, photoUrls: stored.photoUrl ? [stored.photoUrl] : [] }
-        : {
-            id: newId(),
-            edits: [],
-            title: '',
-            body: '',
-            speciesIds: [],
-            areaId: null,
-            photoUrls: [],
-          },
+  const { autosave, values, isRestored } = useAutosavedForm<EntryValues>(`/entry/${id}`, () =>
+    stored
+      ? { ...stored, photoUrls: stored.photoUrl ? [stored.photoUrl] : [] }
+      : {
+          id: newId(),
+          edits: [],
+          title: '',
+          body: '',
+          speciesIds: [],
+          areaId: null,
+          photoUrls: [],
+        },
   );
   const photos = usePhotoPicker(autosave, 1);
+  const { isDeleted, renewIfDeleted } = useDeletedElsewhere('journal-entries', autosave);
   const { attempt, busy, problem } = useAttempt();
   const errorOf = (name: 'title' | 'body') =>
     problem && journalEntryFields.shape[name].safeParse(values[name]).error?.issues[0]?.message;
@@ -97,6 +97,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
   const save = () =>
     attempt(async () => {
       if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
+      await renewIfDeleted();
       const latest = autosave.latest();
       const fields = { ...latest, photoUrl: latest.photoUrls[0] ?? null };
       await records.save('journal-entries', latest.id, fields, { basedOn: latest.edits });
@@ -115,6 +116,7 @@ export function EntryForm({ view }: { view?: RecordView<'journal-entries'> }) {
 
   const footer = (
     <>
+      {isDeleted && <Notice tone="warn" message={t('sightings.deletedMeanwhile')} />}
       {problem && <Notice tone="bad" message={problem} />}
       <Button variant="primary" label={t('common.save')} busy={busy} onPress={save} />
     </>

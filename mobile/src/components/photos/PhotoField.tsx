@@ -34,13 +34,15 @@ export function PhotoField({
     <Field label={label} error={picker.problem}>
       <View className="flex-row flex-wrap gap-2">
         {urls.map((url, index) => (
-          <View key={url}>
+          <View key={`${index}/${url}`}>
             <RecordPhoto url={url} number={index + 1} className={TILE} />
             <IconButton
+              // Its twin takes this place, and must not go with the second half of a double tap.
+              key={urls.length}
               icon="close"
               label={t('sightings.photos.remove', { number: index + 1 })}
               className="absolute -right-1.5 -top-1.5 bg-surface shadow"
-              onPress={() => picker.remove(url)}
+              onPress={() => picker.remove(index)}
             />
           </View>
         ))}

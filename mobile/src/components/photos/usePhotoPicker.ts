@@ -82,7 +82,8 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     isDenied,
     problem,
     pick,
-    remove: (url: string) => setUrls(urls().filter((each) => each !== url)),
+    /** By position, as the same picture added twice has one name. */
+    remove: (index: number) => setUrls(urls().filter((_, at) => at !== index)),
     /** Waits for photos that are being shrunk. False if the last could not be added. */
     whenAdded: () => (working > 0 ? queue.current : Promise.resolve(true)),
   };

@@ -1,12 +1,4 @@
-import {
-  areaAt,
-  boundsOf,
-  LIMITS,
-  placeProblem,
-  pointOf,
-  type Box,
-  type Point,
-} from '@field-guide/core';
+import { areaAt, boundsOf, isRoughFix, placeProblem, pointOf, type Box } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +10,7 @@ import { Notice } from '~/components/ui/Notice';
 import { Text } from '~/components/ui/Text';
 import { useGuide, useRecords } from '~/hooks/device';
 import { useCurrentClass, useRunningTrip } from '~/hooks/school/trips';
-import type { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
+import type { Place, useGpsPlace } from '~/hooks/sightings/useGpsPlace';
 import type { SightingValues } from '~/hooks/sightings/values';
 import { boxAround } from '~/lib/map/camera';
 
@@ -33,14 +25,15 @@ interface Props {
 }
 
 /** Where to open the map with no fix: at the last report, or the class's area. */
-function useLikelyPlace(ownId: string): { last: Point | null; box: Box } {
+function useLikelyPlace(ownId: string): { last: Place | null; box: Box } {
   const { settings, areaById } = useGuide((guide) => guide);
   const adoptedId = useCurrentClass()?.adoptedAreaId;
   const area = areaById.get(useRunningTrip()?.areaId ?? adoptedId ?? '');
   const earlier = useRecords('sightings').find(
     ({ record }) => record.id !== ownId && !placeProblem(record, settings.serviceBox),
   );
-  const last = earlier ? pointOf(earlier.record) : null;
+  const point = earlier && pointOf(earlier.record);
+  const last = point ? { ...point, accuracyM: earlier.record.accuracyM } : null;
   if (last) return { last, box: boxAround([last], NEARBY_DEGREES) };
   return { last, box: area ? boundsOf(area.polygon) : settings.serviceBox };
 }
@@ -57,6 +50,7 @@ export function PlaceField({ values, gps, error }: Props) {
   if (gps.isFollowing)
     waiting = gps.permission === 'denied' ? 'denied' : gps.gaveUp ? 'noFix' : 'searching';
   const isStuck = waiting === 'denied' || waiting === 'noFix';
+  const rough = gps.isFollowing && !isStuck ? 'rough' : 'staysRough';
   const status = point ? spellPlace(values, areaAt(areas, point)) : t(`sightings.place.${waiting}`);
 
   return (
@@ -69,8 +63,8 @@ export function PlaceField({ values, gps, error }: Props) {
         </Text>
       )}
       {point && isStuck && <Notice tone="warn" message={t(`sightings.place.${waiting}`)} />}
-      {metres > LIMITS.accuracyWarningM && (
-        <Notice tone="warn" message={t('sightings.place.rough', { metres })} />
+      {isRoughFix(values.accuracyM) && (
+        <Notice tone="warn" message={t(`sightings.place.${rough}`, { metres })} />
       )}
       <FieldMap
         title={t('sightings.place.label')}
@@ -96,7 +90,7 @@ export function PlaceField({ values, gps, error }: Props) {
             pill
             icon="repeat-outline"
             label={t('sightings.place.same')}
-            onPress={() => gps.pin(last, true)}
+            onPress={() => gps.reuse(last)}
           />
         )}
       </View>

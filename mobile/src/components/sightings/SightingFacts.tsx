@@ -46,7 +46,7 @@ export function SightingFacts({ sighting, species, sideBySide }: Props) {
             <View className="flex-row gap-2">
               {sighting.photoUrls.map((url, index) => (
                 <RecordPhoto
-                  key={url}
+                  key={`${index}/${url}`}
                   url={url}
                   number={index + 1}
                   className={`flex-1 ${sighting.photoUrls.length > 1 ? 'h-36' : 'h-56'}`}

@@ -31,6 +31,7 @@ import {
 } from '~/hooks/sightings/values';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useAutosavedForm } from '~/hooks/useAutosavedForm';
+import { useDeletedElsewhere } from '~/hooks/useDeletedElsewhere';
 import { askToDiscard } from '~/hooks/useLeaveGuard';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { successFeedback } from '~/lib/haptics';
@@ -42,8 +43,15 @@ import { PlaceField } from './PlaceField';
 
 type Goal = 'draft' | 'submitted';
 
-/** Edits `stored`, or else starts a report of `speciesId`. */
-export function SightingForm({ stored, speciesId }: { stored?: Sighting; speciesId?: string }) {
+interface Props {
+  /** The sighting to edit. It is not `stored` if only an unfinished edit of it is left. */
+  id?: string;
+  stored?: Sighting;
+  /** What a new report starts with. */
+  speciesId?: string;
+}
+
+export function SightingForm({ id, stored, speciesId }: Props) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
   const settings = useGuide((guide) => guide.settings);
@@ -51,7 +59,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   // Each species has an unfinished report of its own, so one never turns into another's.
   const newHref = speciesId ? (`/sighting/new?speciesId=${speciesId}` as const) : '/sighting/new';
   const { autosave, values, isRestored } = useAutosavedForm(
-    stored ? `/sighting/${stored.id}/edit` : newHref,
+    id ? `/sighting/${id}/edit` : newHref,
     () => (stored ? valuesOf(stored) : blankValues(newId(), speciesId ?? null)),
   );
   const gps = useGpsPlace(autosave, !stored && !isRestored);
@@ -60,7 +68,11 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   const { attempt, busy, problem } = useAttempt();
   const [picking, setPicking] = useState(false);
   const [goal, setGoal] = useState<Goal | null>(null);
-  const isApproved = useRecord('sightings', values.id)?.record.state === 'approved';
+  const current = useRecord('sightings', values.id)?.record;
+  const isApproved = current?.state === 'approved';
+  const { isDeleted, renewIfDeleted } = useDeletedElsewhere('sightings', autosave);
+  // Submit answers a rejection, so one that arrives now shows beside that button.
+  const newRejection = current?.rejectReason !== stored?.rejectReason && current?.rejectReason;
   const problems: SightingProblems = goal ? problemsOf(values, settings, goal === 'draft') : {};
   const obstacle = Object.values(problems).find(Boolean) ?? problem;
 
@@ -68,6 +80,7 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
     attempt(async () => {
       setGoal(state);
       if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
+      await renewIfDeleted();
       const latest = autosave.latest();
       if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
       const { agreedLine } = preview.sighting;
@@ -97,9 +110,13 @@ export function SightingForm({ stored, speciesId }: { stored?: Sighting; species
   );
   const footer = (
     <>
+      {isDeleted && <Notice tone="warn" message={t('sightings.deletedMeanwhile')} />}
+      {newRejection && (
+        <Notice tone="warn" message={t('sightings.rejected', { reason: newRejection })} />
+      )}
       {obstacle && <Notice tone="bad" message={obstacle} />}
       <View className="flex-row gap-2">
-        {(!stored || stored.state === 'draft') && (
+        {(!current || current.state === 'draft') && (
           <Button
             className="shrink"
             label={t('sightings.saveDraft')}

@@ -1,4 +1,4 @@
-import type { Point } from '@field-guide/core';
+import { isRoughFix, type Point } from '@field-guide/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useLocation } from '~/hooks/location/useLocation';
@@ -7,28 +7,49 @@ import type { Fix } from '~/lib/location/positioning';
 
 import type { SightingValues } from './values';
 
-/** After this long the student may have walked on, and a sharper fix would be of somewhere else. */
+/** This long after a good fix the student may have walked on, and a better one would be of elsewhere. */
 const REFINING_MS = 90_000;
+/** With no good fix it goes on for longer, but not all the way home. */
+const SEARCHING_MS = 15 * 60_000;
+
+export type Place = Point & Pick<SightingValues, 'accuracyM'>;
 
 /**
  * Keeps the best fix as the form's place. It starts by itself only in a new report: a pin is never
  * moved, and neither is the place of a report that is finished or mended later, at home.
  */
 export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boolean) {
-  const [isFollowing, setFollowing] = useState(isFresh);
+  const [followsUntil, setFollowsUntil] = useState(() =>
+    isFresh ? Date.now() + SEARCHING_MS : null,
+  );
+  const isFollowing = followsUntil !== null;
   const [recenterCount, setRecenterCount] = useState(0);
   const location = useLocation({ ask: true, enabled: isFollowing });
-  const best = useRef<{ accuracyM: number; since: number } | null>(null);
+  const bestAccuracyM = useRef(Infinity);
+
+  useEffect(() => {
+    if (followsUntil === null) return;
+    const timer = setTimeout(() => setFollowsUntil(null), followsUntil - Date.now());
+    return () => clearTimeout(timer);
+  }, [followsUntil]);
 
   const consider = useEffectEvent((fix: Fix) => {
-    const { accuracyM = Infinity, since = Date.now() } = best.current ?? {};
-    if (fix.accuracyM >= accuracyM || Date.now() - since > REFINING_MS) return;
-    best.current = { accuracyM: fix.accuracyM, since };
+    // Timers stand still while a phone sleeps.
+    if (followsUntil === null || Date.now() > followsUntil) return setFollowsUntil(null);
+    if (fix.accuracyM >= bestAccuracyM.current) return;
+    const isFirstGood = isRoughFix(bestAccuracyM.current) && !isRoughFix(fix.accuracyM);
+    if (isFirstGood) setFollowsUntil(Date.now() + REFINING_MS);
+    bestAccuracyM.current = fix.accuracyM;
     void autosave.fill(fix);
   });
   useEffect(() => {
     if (isFollowing && location.fix) consider(location.fix);
   }, [isFollowing, location.fix, recenterCount]);
+
+  function settleOn({ lat, lng, accuracyM }: Place) {
+    setFollowsUntil(null);
+    void autosave.change({ lat, lng, accuracyM });
+  }
 
   return {
     ...location,
@@ -36,14 +57,15 @@ export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boo
     /** Changes when the map should go back to the place. */
     recenterCount,
     follow() {
-      best.current = null;
-      setFollowing(true);
+      bestAccuracyM.current = Infinity;
+      setFollowsUntil(Date.now() + SEARCHING_MS);
       setRecenterCount(recenterCount + 1);
     },
-    pin({ lat, lng }: Point, showIt = false) {
-      setFollowing(false);
-      if (showIt) setRecenterCount(recenterCount + 1);
-      void autosave.change({ lat, lng, accuracyM: null });
+    pin: (point: Point) => settleOn({ ...point, accuracyM: null }),
+    /** Takes another report's place, which is no surer for being used again. */
+    reuse(place: Place) {
+      settleOn(place);
+      setRecenterCount(recenterCount + 1);
     },
   };
 }

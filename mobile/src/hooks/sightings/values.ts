@@ -47,10 +47,12 @@ export function blankValues(id: string, speciesId: string | null): SightingValue
 export const readingOf = ({ reading, observedAt }: SightingValues, timeZone: string) =>
   reading ?? wallClock(observedAt, timeZone).format('YYYY-MM-DDTHH:mm');
 
+/** A browser's field takes any year from 1 to 275760, and is empty while a date is half typed. */
+const isUsable = (reading: string) => /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d/.test(reading);
+
 export function fieldsOf(values: SightingValues, timeZone: string) {
   const { count, reading, observedAt } = values;
-  // A browser gives an empty reading while a date is half typed.
-  const chosen = reading && instantOfWallClock(reading, timeZone);
+  const chosen = reading && (isUsable(reading) ? instantOfWallClock(reading, timeZone) : '');
   return { ...values, count: Number(count), observedAt: chosen ?? observedAt };
 }
 
@@ -61,7 +63,10 @@ export function problemsOf(values: SightingValues, settings: ServiceSettings, is
   for (const name of ['count', 'note'] as const) {
     problems[name] = sightingFields.shape[name].safeParse(fields[name]).error?.issues[0]?.message;
   }
-  if (!fields.observedAt) problems.observedAt = t('sightings.noTime');
+  if (!fields.observedAt) {
+    const year = new Date().getFullYear();
+    problems.observedAt = values.reading ? t('sightings.badYear', { year }) : t('sightings.noTime');
+  }
   if (isDraft) return problems;
   problems.observedAt ??= timeProblem(fields.observedAt, new Date()) ?? undefined;
   problems.place = placeProblem(fields, settings.serviceBox) ?? undefined;

@@ -2,6 +2,7 @@ export default {
   none: 'No areas published yet',
   noneHint: 'The mitigation lands along the river will show here.',
   youAreIn: 'You are in: {{name}}',
+  rough: 'GPS is only sure to within {{metres}} m, so it cannot tell which area you are in.',
   showMe: 'Show where I am',
   map: 'Mitigation areas',
   mapSummary: 'Map of the mitigation areas. They are also in the list.',

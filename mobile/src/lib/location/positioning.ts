@@ -20,7 +20,13 @@ export async function locationPermission(ask: boolean): Promise<LocationPermissi
 
 /** Gives the function that stops it. */
 export function watchPosition(onFix: (fix: Fix) => void): () => void {
-  const options = { accuracy: Location.Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
+  const options = {
+    accuracy: Location.Accuracy.Highest,
+    timeInterval: 1000,
+    distanceInterval: 0,
+    // Android would ask for Wi-Fi positioning at each watch, and give no GPS either after a No.
+    mayShowUserSettingsDialog: false,
+  };
   const watching = Location.watchPositionAsync(options, ({ coords, timestamp }) => {
     if (Date.now() - timestamp > OLDEST_MS) return;
     onFix({
