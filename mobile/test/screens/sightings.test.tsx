@@ -237,3 +237,35 @@ test('an unfinished edit can still be read after its sighting is approved', asyn
   await press('Discard');
   await waitFor(() => expect(screen.queryByText(/Unfinished/)).toBeNull());
 });
+
+test('GPS works with no dialog on a phone whose Wi-Fi positioning is off', async () => {
+  sensors.hasNetworkProvider = false;
+  await openForm();
+  await see(/GPS within 8/);
+  expect(sensors.settingsDialogs).toBe(0);
+});
+
+test('a rough fix is bettered minutes later, but not after the ride home', async () => {
+  await openForm(false);
+  await fix(ELSEWHERE, 20_000);
+  const start = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(start + 5 * 60_000);
+  await fix(RIVER, 500);
+  clock.mockReturnValue(start + 60 * 60_000);
+  await fix(ELSEWHERE, 5);
+  clock.mockRestore();
+  await see(/GPS was only sure to within 500 m/);
+  expect(await submitted()).toMatchObject({ ...RIVER, accuracyM: 500 });
+});
+
+test('a stored form with a value that crashes it opens with all the rest', async () => {
+  const device = await world.phoneOf(world.student);
+  const values = { count: '4', photoUrls: null, note: 'Still here' };
+  await device.screenState.set('form//sighting/new', { href: '/sighting/new', values });
+  const crashes = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await openApp('/sighting/new');
+  await see(/Part of this form could not be read/);
+  crashes.mockRestore();
+  expect(screen.getByDisplayValue('Still here')).toBeTruthy();
+  expect(screen.getByDisplayValue('4')).toBeTruthy();
+});
