@@ -44,7 +44,9 @@ test('a sighting approved off the page has no line, and still counts in its area
   const [species, area] = [await reviewer.addSpecies(), await reviewer.addArea()];
   const sighting = await student.addSighting({ speciesId: species.id, publicConsent: true });
   const entry = async () =>
-    JSON.stringify((await student.get('/guide')).body.changed.areas.find(({ id }: any) => id === area.id));
+    JSON.stringify(
+      (await student.get('/guide')).body.changed.areas.find(({ id }: any) => id === area.id),
+    );
   expect(await entry()).not.toContain(species.id);
 
   await reviewer.approve(sighting, { offPage: true });
