@@ -87,7 +87,7 @@ test('a damaged file is not kept, a pause holds, and a full disk is named', asyn
   await guide.resume();
   expect(download()).toMatchObject({
     state: 'failed',
-    problem: '3 files of the guide could not be downloaded.',
+    problem: '3 files of the guide could not be downloaded. The app will try again.',
   });
   expect(storedFiles()).toEqual([]);
 

@@ -9,6 +9,7 @@ import { sensors } from './doubles/sensors';
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/asyncStorage'));
 jest.mock('expo-audio', () => require('./doubles/audio'));
 jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./doubles/downloader'));
 jest.mock('expo-image-manipulator', () => require('./doubles/camera').manipulator);
 jest.mock('expo-image-picker', () => require('./doubles/camera').picker);
 jest.mock('expo-location', () => require('./doubles/sensors').location);

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import { importsApi } from '@field-guide/core/api/imports';
 import { DONE } from '@field-guide/core/api/route';
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
@@ -26,6 +26,12 @@ import type { Routes, Serve } from './serve';
 /** Room for the multipart wrapping around a file of the largest size. */
 const WRAPPING_BYTES = 10_000;
 
+/** A phone percent-encodes the part's own name, so it sends the true one in a field before it. */
+function nameOf({ fields: { name }, filename }: MultipartFile): string {
+  const isGiven = name && 'value' in name && typeof name.value === 'string';
+  return isGiven ? basename(name.value as string) : filename;
+}
+
 async function receive(
   { settings }: Context,
   request: FastifyRequest,
@@ -40,7 +46,7 @@ async function receive(
   if (part?.fieldname !== 'file') {
     throw invalid('Send one whole file, as multipart/form-data in a field named "file".');
   }
-  return incoming.save(part.filename, part.file, limitBytes);
+  return incoming.save(nameOf(part), part.file, limitBytes);
 }
 
 function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void {

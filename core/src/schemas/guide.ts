@@ -22,6 +22,8 @@ export const guideSpeciesSchema = speciesSchema
     rangeFile: fileRefSchema.nullable(),
     /** JSON of a `DensityGrid`; null when there are no records. */
     densityFile: fileRefSchema.nullable(),
+    /** How many records that grid counts. */
+    densityCount: z.number().nullable().default(null),
   });
 
 export const guideMediaSchema = mediaAssetSchema.omit({ ...bookkeeping, url: true }).extend({

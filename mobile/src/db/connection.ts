@@ -47,6 +47,8 @@ export function createConnection({ api, fixedServer, storage }: Context) {
       answered = !isNoConnection(error);
       throw error;
     } finally {
+      // A request that was called off says nothing about the link.
+      if (request.signal?.aborted) answered = link.getState().serverAnswers;
       if (answered && wasCutOff) link.setState({ hasNetwork: true });
       if (answered !== link.getState().serverAnswers) link.setState({ serverAnswers: answered });
     }

@@ -85,6 +85,8 @@ export class File extends Entry {
 
   textSync = () => Buffer.from(this.bytesSync()).toString();
 
+  bytes = async () => this.bytesSync();
+
   text = async () => this.textSync();
 
   create = () => this.write('');

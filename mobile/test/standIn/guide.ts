@@ -7,7 +7,7 @@ function entryOf(store: Store, kind: string, { edits, createdAt, updatedAt, ...b
     shape && store.addFile(null, Buffer.from(JSON.stringify(shape)), 'json');
   if (kind === 'species') {
     const { rangePolygon, ...rest } = body;
-    return { ...rest, rangeFile: asFile(rangePolygon), densityFile: null };
+    return { ...rest, rangeFile: asFile(rangePolygon), densityFile: null, densityCount: 0 };
   }
   if (kind === 'map-layers') {
     const { geometry, labels, ...rest } = body;

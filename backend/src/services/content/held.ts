@@ -12,7 +12,13 @@ export function isHeldBack(kind: ContentKind, body: object): boolean {
   return kind === 'cultural-notes' || kind === 'map-layers';
 }
 
-const NO_MAPS = { rangePolygon: null, rangeFile: null, densityFile: null, speciesSeen: [] };
+const NO_MAPS = {
+  rangePolygon: null,
+  rangeFile: null,
+  densityFile: null,
+  densityCount: 0,
+  speciesSeen: [],
+};
 
 /** A species or an area, stored or as a device gets it, less all that says where animals are. */
 export function withoutMaps<Body extends object>(body: Body): Body {

@@ -22,9 +22,15 @@ const staleIds = perDatabase((db) => db.select().from(staleEntries).prepare());
 function derivedFields(context: Context, { id, kind, body }: ContentRow): object {
   const { db } = context;
   switch (kind) {
-    case 'species':
-      densities.write(db, id, densityOf(context, body as SpeciesFacts));
-      return { rangeFile: shapes.refOf(db, id), densityFile: densities.refOf(db, id) };
+    case 'species': {
+      const grid = densityOf(context, body as SpeciesFacts);
+      densities.write(db, id, grid);
+      return {
+        rangeFile: shapes.refOf(db, id),
+        densityFile: densities.refOf(db, id),
+        densityCount: grid?.cells.reduce((sum, [, , , count]) => sum + count, 0) ?? 0,
+      };
+    }
     case 'areas':
       return { speciesSeen: speciesSeenIn(db, body as Area) };
     case 'media-assets': {

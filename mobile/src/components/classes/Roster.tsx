@@ -1,5 +1,6 @@
 import type { Pupil } from '@field-guide/core';
 import { classesApi } from '@field-guide/core/api/classes';
+import { nameAmong } from '@field-guide/core/namesakes';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '~/components/ui/EmptyState';
@@ -42,7 +43,9 @@ export function Roster({ classId }: { classId: string }) {
       }
     >
       {({ id, displayName }) => {
-        const name = displayName || t('common.noName');
+        const name = displayName
+          ? nameAmong(pupils.data ?? [], { id, displayName })
+          : t('common.noName');
         return (
           <Row
             key={id}

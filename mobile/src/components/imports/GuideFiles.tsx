@@ -105,7 +105,7 @@ export function GuideExport() {
   const { t } = useTranslation();
   const { api } = useDevice();
   const save = async () =>
-    saveFile('guide.zip', 'application/zip', await api.call(exportsApi.guide));
+    saveFile('guide.zip', 'application/zip', await api.download(exportsApi.guide));
   return (
     <Section title={t('imports.export.title')}>
       <Text size="sm" color="body">

@@ -34,8 +34,8 @@ export function ExportForm() {
   async function save() {
     const { empty } = await api.call(exportsApi.check, { query: request });
     if (empty) throw new Error(t('staff.export.empty'));
-    const bytes = await api.call(exportsApi.sightings, { query: request });
-    await saveFile(exportFileName(request), EXPORT_TYPES[format], bytes);
+    const file = await api.download(exportsApi.sightings, { query: request });
+    await saveFile(exportFileName(request), EXPORT_TYPES[format], file);
   }
 
   const footer = (

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { expectShape } from '~/lib/api/answers';
 import { call, requestOf, type InputArgument } from '~/lib/api/calls';
-import type { Send } from '~/lib/api/types';
+import type { Download, Send } from '~/lib/api/types';
 
 import type { AccountList } from './accountList';
 
@@ -23,6 +23,12 @@ export function createOnlineApi(accountList: AccountList) {
 
     call: <Declared extends Route>(route: Declared, ...input: InputArgument<Declared>) =>
       call(send, route, ...input),
+
+    /** For a file that may be large, which a phone fetches straight to its disk. */
+    download: <Declared extends Route & { answer: 'bytes' }>(
+      route: Declared,
+      ...input: InputArgument<Declared>
+    ) => send({ ...requestOf(route, ...input), toFile: true }) as Promise<Download>,
 
     /** For a caller that reads the answer itself, part by part. */
     callUnchecked: <Declared extends Route>(route: Declared, ...input: InputArgument<Declared>) =>

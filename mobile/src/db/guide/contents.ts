@@ -25,6 +25,8 @@ export interface GuideText {
   content: GuideContent;
   /** What the server has, and this release cannot read. */
   skippedIds: string[];
+  /** By species: the older squares that its map shows until the new ones are on the device. */
+  heldSquares?: Record<string, FileRef>;
 }
 
 export interface Guide {
@@ -44,6 +46,8 @@ export interface Guide {
   mediaBySpecies: Map<string, GuideMedia[]>;
   mediaByArea: Map<string, GuideMedia[]>;
   notesBySpecies: Map<string, GuideNote[]>;
+  /** The replacements of the squares that are held. */
+  awaitedSquares: FileRef[];
 }
 
 const NO_CONTENT: GuideContent = {
@@ -133,7 +137,13 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
 
 export function indexGuide(text: GuideText | null): Guide {
   const content = text ? shownContent(text) : NO_CONTENT;
-  const { species, areas, activities, 'media-assets': media, 'cultural-notes': notes } = content;
+  const { areas, activities, 'media-assets': media, 'cultural-notes': notes } = content;
+  const held = text?.heldSquares ?? {};
+  const awaiting = content.species.filter(({ id }) => held[id]);
+  const species =
+    awaiting.length === 0
+      ? content.species
+      : content.species.map((one) => (held[one.id] ? { ...one, densityFile: held[one.id]! } : one));
   return {
     version: text?.version ?? null,
     needsNewerApp: Boolean(text?.skippedIds.length),
@@ -149,15 +159,17 @@ export function indexGuide(text: GuideText | null): Guide {
     mediaBySpecies: groupBy(media, ({ speciesId }) => speciesId),
     mediaByArea: groupBy(media, ({ areaId }) => areaId),
     notesBySpecies: groupBy(notes, ({ speciesId }) => speciesId),
+    awaitedSquares: awaiting.flatMap(({ densityFile }) => densityFile ?? []),
   };
 }
 
 /** Every file that the guide names, the most useful first: thumbnails, then maps, then the rest. */
-export function filesOf({ species, layers, media }: Guide): FileRef[] {
+export function filesOf({ species, layers, media, awaitedSquares }: Guide): FileRef[] {
   return [
     ...media.map(({ thumbnail }) => thumbnail),
     ...layers.map(({ shapeFile }) => shapeFile),
     ...species.flatMap(({ rangeFile, densityFile }) => [rangeFile, densityFile]),
+    ...awaitedSquares,
     ...media.map(({ file }) => file),
   ].filter((file) => file !== null);
 }

@@ -14,6 +14,7 @@ import { isWriteFailure } from '../storage/writeFailures';
 import { adoptText, applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
 import { afterFailedWrite, createDownload } from './download';
 import { createGuideFiles } from './guideFiles';
+import { squaresToHold } from './heldSquares';
 import { readGuideUpdate } from './updates';
 
 const TEXT_FILE = 'guide/text.json';
@@ -47,7 +48,13 @@ export function createGuide(context: Context, { connection, accountList, prefere
   const guide = store.getState;
   const guideFiles = createGuideFiles(context, guide, send);
   const canFetch = () => isStarted && connection.link.getState().hasNetwork && Boolean(reader());
-  const download = createDownload(context, { guide, guideFiles, preferences, canFetch });
+  const download = createDownload(context, {
+    guide,
+    guideFiles,
+    preferences,
+    canFetch,
+    afterRun: showArrivedSquares,
+  });
 
   function show(next: StoredText | null) {
     text = next?.server === serverUrl() ? next : null;
@@ -78,15 +85,27 @@ export function createGuide(context: Context, { connection, accountList, prefere
     await section.change(async () => {
       // Another tab has been quicker, and this update may be the older one.
       if (text?.version !== before) return;
-      const next = { ...applyUpdate(text, update), server, schemas };
-      await context.storage.writeFile(TEXT_FILE, next);
-      show(next);
+      await keep({ ...applyUpdate(text, update), server, schemas });
+    });
+  }
+
+  async function keep(next: StoredText) {
+    const heldSquares = await squaresToHold(text, next, guideFiles.isHere);
+    await context.storage.writeFile(TEXT_FILE, { ...next, heldSquares });
+    show({ ...next, heldSquares });
+  }
+
+  async function showArrivedSquares() {
+    const arrived = await Promise.all(guide().awaitedSquares.map(guideFiles.isHere));
+    if (!arrived.includes(true)) return;
+    await section.change(async () => {
+      if (text) await keep(text);
     });
   }
 
   /** Counts the files that are here, and fetches the rest. A start leaves this until it is needed. */
   function checkFiles() {
-    if (download.store.getState().state === 'waiting') void download.run();
+    if (download.isDue()) void download.run();
   }
 
   /** Resolves when the text is up to date. The files follow. */
@@ -109,6 +128,7 @@ export function createGuide(context: Context, { connection, accountList, prefere
     });
     return () => {
       isStarted = false;
+      guideFiles.cancel();
       stopWatching();
     };
   }

@@ -1,17 +1,22 @@
 import { Refusal, type FileRef } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
-import { fetchFile } from '~/lib/api/calls';
-import type { Send } from '~/lib/api/types';
-import { logAs, logError } from '~/lib/errors/errorLog';
+import { isOnDisk, type Download, type Send } from '~/lib/api/types';
+import { logError } from '~/lib/errors/errorLog';
 
 import type { Context } from '../context';
 import type { OpenFile } from '../ports';
-import { storing } from '../storage/writeFailures';
+import { isStorageFull, storing } from '../storage/writeFailures';
 import { filesOf, type Guide } from './contents';
+import { Cancelled, startTransfer } from './transfer';
 
 const FOLDER = 'guide/files';
-const FILE_TIMEOUT_MS = 10 * 60_000;
+
+interface Arrival {
+  bytes: Uint8Array;
+  /** Why it could not be stored. A screen shows it all the same. */
+  writeFailure?: unknown;
+}
 
 /** A phone's player goes by the extension. */
 export function fileNameOf({ url, sha256 }: FileRef): string {
@@ -21,7 +26,7 @@ export function fileNameOf({ url, sha256 }: FileRef): string {
 /** The guide's pictures, sounds and shapes: stored by their hash, and checked against it. */
 export function createGuideFiles(context: Context, guide: () => Guide, send: Send) {
   const { files } = context;
-  const fetches = new Map<string, Promise<Uint8Array>>();
+  const fetches = new Map<string, { arrival: Promise<Arrival>; cancel: () => void }>();
   let wantedCache: { guide: Guide; refs: Map<string, FileRef> } | undefined;
 
   /** By file name, in the order of download. */
@@ -33,42 +38,67 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
     return wantedCache.refs;
   }
 
-  async function fetchChecked(ref: FileRef): Promise<Uint8Array> {
-    const bytes = await fetchFile(send, ref.url, FILE_TIMEOUT_MS);
-    if ((await context.sha256(bytes)) !== ref.sha256) {
-      throw new Refusal(422, 'damaged', 'The file arrived damaged.');
+  async function checkAndKeep(ref: FileRef, download: Download): Promise<Arrival> {
+    const name = fileNameOf(ref);
+    try {
+      const bytes = isOnDisk(download) ? await download.bytes() : download;
+      if ((await context.sha256(bytes)) !== ref.sha256) {
+        throw new Refusal(422, 'damaged', 'The file arrived damaged.');
+      }
+      if (!wanted().has(name)) return { bytes };
+      const write = isOnDisk(download)
+        ? files.copyIn(download.uri, name)
+        : files.write(name, bytes);
+      return await storing(write).then(
+        () => ({ bytes }),
+        (writeFailure: unknown) => ({ bytes, writeFailure }),
+      );
+    } finally {
+      if (isOnDisk(download)) download.discard();
     }
-    return bytes;
   }
 
   /** A screen and the download may ask for one file at the same moment. */
-  function fetchOnce(ref: FileRef): Promise<Uint8Array> {
-    const { sha256 } = ref;
-    if (!fetches.has(sha256)) {
-      const fetching = fetchChecked(ref).finally(() => fetches.delete(sha256));
-      fetches.set(sha256, fetching);
+  function fetchOnce(ref: FileRef, toFile: boolean): Promise<Arrival> {
+    const name = fileNameOf(ref);
+    if (!fetches.has(name)) {
+      const { result, cancel } = startTransfer(context.clock, send, ref.url, toFile);
+      const arrival = result
+        .then((download) => checkAndKeep(ref, download))
+        .finally(() => fetches.delete(name));
+      fetches.set(name, { arrival, cancel });
     }
-    return fetches.get(sha256)!;
+    return fetches.get(name)!.arrival;
   }
 
   /** What a reviewer has not published never reaches the disk. */
-  async function keepIfWanted(name: string, bytes: Uint8Array) {
-    if (wanted().has(name)) await storing(files.write(name, bytes));
+  async function fetchToShow(
+    ref: FileRef,
+    toFile = wanted().has(fileNameOf(ref)),
+  ): Promise<Uint8Array> {
+    try {
+      return (await fetchOnce(ref, toFile)).bytes;
+    } catch (error) {
+      if (error instanceof Cancelled) return fetchToShow(ref);
+      // With no room for a file, it can still be shown from memory.
+      if (toFile && isStorageFull(error)) return fetchToShow(ref, false);
+      throw error;
+    }
   }
 
-  async function fetchToShow(ref: FileRef): Promise<Uint8Array> {
-    const bytes = await fetchOnce(ref);
-    await keepIfWanted(fileNameOf(ref), bytes).catch(logAs('storage.write'));
-    return bytes;
-  }
+  const isHere = (ref: FileRef) => files.has(fileNameOf(ref));
 
   return {
     wanted,
+    isHere,
 
     async download(ref: FileRef) {
-      const name = fileNameOf(ref);
-      if (!(await files.has(name))) await keepIfWanted(name, await fetchOnce(ref));
+      const { writeFailure } = await fetchOnce(ref, true);
+      if (writeFailure) throw writeFailure;
     },
+
+    /** Drops the transfers under way. Those that a screen waits for start afresh. */
+    cancel: () => fetches.forEach(({ cancel }) => cancel()),
 
     /** Removes what was withdrawn, and gives the names of the files that stay. */
     async prune(): Promise<Set<string>> {

@@ -17,7 +17,7 @@ const FULL =
 const FAILED =
   'This could not be saved on this device. Try again. If it keeps failing, share the error log from Settings.';
 
-function meansNoSpace(error: unknown): boolean {
+export function meansNoSpace(error: unknown): boolean {
   const { name, message = '' } = (error ?? {}) as Partial<Error>;
   return name === 'QuotaExceededError' || NO_SPACE_TEXTS.some((text) => text.test(message));
 }

@@ -63,7 +63,7 @@ export async function call<Declared extends Route>(
   return checked as AnswerOf<Declared>;
 }
 
-/** Fetches a photo or a guide's file by the URL that the server gave for it. */
+/** Fetches a photo by the URL that the server gave for it. It stays off the disk. */
 export async function fetchFile(send: Send, url: string, timeoutMs?: number): Promise<Uint8Array> {
   return (await send({ method: 'GET', path: url, wantsBytes: true, timeoutMs })) as Uint8Array;
 }

@@ -16,8 +16,24 @@ export interface ApiRequest {
   upload?: PickedFile;
   /** Answer with a Uint8Array, not with parsed JSON. */
   wantsBytes?: boolean;
+  /** With `wantsBytes`: a phone answers with a DownloadedFile instead. */
+  toFile?: boolean;
   timeoutMs?: number;
+  signal?: AbortSignal;
+  /** Called whenever more of the answer has arrived. */
+  onProgress?: () => void;
 }
+
+/** A temporary file, which whoever asked for it must move or discard. */
+export interface DownloadedFile {
+  uri: string;
+  bytes(): Promise<Uint8Array>;
+  discard(): void;
+}
+
+export type Download = Uint8Array | DownloadedFile;
+
+export const isOnDisk = (download: Download): download is DownloadedFile => 'uri' in download;
 
 export interface Caller {
   server: string;

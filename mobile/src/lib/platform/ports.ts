@@ -1,6 +1,6 @@
 import type { Clock, Ports } from '~/db/ports';
-import { httpClient } from '~/lib/api/httpClient';
 
+import { api } from './api';
 import { files } from './files';
 import { system } from './system';
 import { values } from './values';
@@ -16,5 +16,5 @@ const clock: Clock = {
 export function platformPorts(): Ports {
   const { defaultServer, ...rest } = system;
   const fixedServer = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || defaultServer;
-  return { ...rest, fixedServer, api: httpClient, values, files, clock };
+  return { ...rest, fixedServer, api, values, files, clock };
 }

@@ -1,0 +1,1 @@
+export { httpClient as api } from '~/lib/api/httpClient';
