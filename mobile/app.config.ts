@@ -25,11 +25,11 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: TEAL },
     // A backup would copy children's sign-ins and journals to whoever owns the tablet's account.
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays: the image picker opens no camera without it on Android 7 to 9.
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -67,6 +67,7 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-font',
     '@react-native-community/datetimepicker',
   ],

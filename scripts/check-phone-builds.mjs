@@ -20,6 +20,7 @@ assert.deepEqual(permissions.sort(), [
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
 ]);
 assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
 
@@ -33,6 +34,12 @@ for (const key of reasons) assert.match(ios.infoPlist[key], /^The guide /);
 assert.ok(ios.infoPlist.UIBackgroundModes.includes('processing'));
 assert.ok(!ios.infoPlist.UIBackgroundModes.some((mode) => ['audio', 'location'].includes(mode)));
 assert.equal(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers.length, 1);
+
+const linked = execFileSync('npx', ['expo-modules-autolinking', 'resolve', '-p', 'apple', '-j'], {
+  cwd: mobile,
+});
+assert.ok(linked.includes('NoBackupSubscriber'), 'iOS would back up the documents folder.');
+assert.notEqual(ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false);
 
 const { fileMetadata } = JSON.parse(readFileSync(path.join(mobile, 'dist/metadata.json'), 'utf8'));
 for (const platform of ['ios', 'android']) {

@@ -1,6 +1,9 @@
 // The image picker and manipulator. A "photo" here is a file that describes itself in JSON.
 import { randomUUID } from 'node:crypto';
 
+import { Platform } from 'react-native';
+
+import config from '../../app.config';
 import { File, Paths } from './fileSystem';
 
 function inCache(description: object, bytes = 0) {
@@ -25,7 +28,7 @@ export const camera = {
     Object.assign(this, { isAllowed: true, next: {}, pending: null, picked: done, decoded: done });
   },
 
-  shoot() {
+  shoot(converted = {}) {
     const photo = {
       format: 'heic',
       width: 4032,
@@ -33,6 +36,7 @@ export const camera = {
       turned: true,
       exif: 'GPS',
       ...this.next,
+      ...converted,
     };
     return {
       canceled: false,
@@ -45,10 +49,26 @@ export const camera = {
 
 const launch = () => camera.picked.then(() => camera.shoot());
 
+/** Android 7 to 9 refuses the camera to an app that cannot have this permission. */
+async function launchCamera() {
+  const blocked = config.android?.blockedPermissions ?? [];
+  if (Platform.OS === 'android' && blocked.includes('android.permission.WRITE_EXTERNAL_STORAGE'))
+    throw Object.assign(new Error('Rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  return launch();
+}
+
+/** Unless it is asked for the compatible form, the library hands over the file as it is stored. */
+async function launchLibrary({ preferredAssetRepresentationMode }) {
+  await camera.picked;
+  const isConverted = preferredAssetRepresentationMode === 'compatible';
+  return camera.shoot(isConverted ? { bitDepth: 8 } : {});
+}
+
 export const picker = {
   requestCameraPermissionsAsync: async () => ({ granted: camera.isAllowed }),
-  launchCameraAsync: launch,
-  launchImageLibraryAsync: launch,
+  launchCameraAsync: launchCamera,
+  launchImageLibraryAsync: launchLibrary,
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   getPendingResultAsync: async () => camera.pending,
 };
 
@@ -64,6 +84,7 @@ function manipulate(uri: string) {
       await camera.decoded;
       const photo = describePhoto(new File(uri).bytesSync());
       if (photo.format === 'damaged') throw new Error('Could not load the image');
+      if (photo.bitDepth === 10) throw new Error('Image context has been lost');
       const [across, down] = photo.turned
         ? [photo.height, photo.width]
         : [photo.width, photo.height];

@@ -6,9 +6,9 @@ import { useDevice } from '~/hooks/device';
 import { PICKING_FOR } from '~/hooks/useInterruptedForm';
 import type { FormAutosave } from '~/hooks/useAutosavedForm';
 import { logAs, logError } from '~/lib/errors/errorLog';
-import { messageOf } from '~/lib/messageOf';
 import { pickPhotos, recoverPhotos, type PhotoSource, type Picked } from '~/lib/photos/picker';
 import { shrinkPhoto } from '~/lib/photos/shrink';
+import { discardCopy } from '~/lib/platform/cache';
 
 /** Takes and chooses a form's photos, and stores each one shrunk. */
 export function usePhotoPicker<Values extends { photoUrls: string[] }>(
@@ -45,7 +45,7 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     setWorking((count) => count + picked.length);
     for (const photo of picked) {
       queue.current = queue.current.then(async () => {
-        const wentWell = await store(photo);
+        const wentWell = await store(photo).finally(() => discardCopy(photo.uri));
         setWorking((count) => count - 1);
         return wentWell;
       });
@@ -60,7 +60,11 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     const picked = await pickPhotos(source, most - urls().length - working).catch(
       (error: unknown) => {
         logError('photo.pick', error);
-        setProblem(messageOf(error));
+        setProblem(
+          source === 'camera'
+            ? t('sightings.photos.noCamera')
+            : t('sightings.photos.unreadable', { name: t('sightings.photos.thatOne') }),
+        );
         return [];
       },
     );

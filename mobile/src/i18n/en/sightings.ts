@@ -66,6 +66,7 @@ export default {
     numbered: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
     denied: 'Allow photos in Settings',
+    noCamera: 'The camera gave no photo that can be used here. Try again, or choose a photo.',
     thatOne: 'That photo',
     unreadable:
       '{{name}} cannot be opened here. It may be a HEIC file, or damaged. Choose a JPEG or PNG.',

@@ -14,6 +14,9 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<Pic
       ? ImagePicker.launchCameraAsync(OPTIONS)
       : ImagePicker.launchImageLibraryAsync({
           ...OPTIONS,
+          // iOS then converts a HEIC itself. The manipulator fails on a 10-bit one.
+          preferredAssetRepresentationMode:
+            ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
           allowsMultipleSelection: most > 1,
           selectionLimit: most,
         }));
