@@ -11,6 +11,7 @@ import { Notice } from '~/components/ui/Notice';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Section } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { toastError } from '~/stores/toasts';
 
 export interface QuizSubject {
@@ -37,6 +38,11 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
     chosen.filter((pick, at) => pick === questions[at]?.answer).length;
   const question = questions[index];
   const pick = picks[index];
+  const right = pick === question?.answer;
+  const verdict = t(right ? 'activities.quiz.right' : 'activities.quiz.wrong', {
+    name: question?.answer.name,
+  });
+  useAnnouncement(question ? pick && verdict : t('activities.quiz.score', { score, total }));
 
   if (!question) {
     return (
@@ -66,7 +72,6 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
     setIndex(index + 1);
   }
   const title = t('activities.quiz.progress', { number: index + 1, total });
-  const right = pick === question.answer;
 
   return (
     <Section title={title}>
@@ -74,12 +79,7 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
       <View key={index}>{question.answer.clue}</View>
       <View aria-live="polite" className="gap-2">
         {pick ? (
-          <Notice
-            tone={right ? 'good' : 'warn'}
-            message={t(right ? 'activities.quiz.right' : 'activities.quiz.wrong', {
-              name: question.answer.name,
-            })}
-          />
+          <Notice tone={right ? 'good' : 'warn'} message={verdict} />
         ) : (
           question.choices.map((choice) => (
             <Button key={choice.name} label={choice.name} onPress={() => choose(choice)} />

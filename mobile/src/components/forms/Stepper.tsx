@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { IconButton } from '~/components/ui/IconButton';
+import { useTypedText } from '~/hooks/useTypedText';
 
 interface Props {
   label: string;
@@ -15,6 +16,7 @@ interface Props {
 
 export function Stepper({ label, value, min, max, invalid, onChange }: Props) {
   const { t } = useTranslation();
+  const text = useTypedText(value, onChange);
   const step = (by: number) =>
     onChange(String(Math.min(max, Math.max(min, Math.trunc(Number(value) || 0) + by))));
   const round = 'bg-accent-soft';
@@ -32,8 +34,7 @@ export function Stepper({ label, value, min, max, invalid, onChange }: Props) {
         aria-invalid={invalid}
         inputMode="numeric"
         selectTextOnFocus
-        value={value}
-        onChangeText={onChange}
+        {...text}
         className={`min-h-11 w-16 rounded-xl border text-center text-base font-semibold text-ink ${invalid ? 'border-bad-ink' : 'border-edge'}`}
       />
       <IconButton

@@ -16,6 +16,7 @@ import { Segments } from '~/components/ui/Segments';
 import { Text } from '~/components/ui/Text';
 import { useGuide, useGuideJson } from '~/hooks/device';
 import { useLocation } from '~/hooks/location/useLocation';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { cellNear } from '~/lib/map/density';
 
 import { FieldMap } from './FieldMap';
@@ -62,6 +63,9 @@ export function RangeMap({ species }: { species: GuideSpecies }) {
         .filter(Boolean)
         .join(' ');
 
+  const cellText = cellCount === null ? null : t('map.cell', { count: cellCount });
+  useAnnouncement(cellText);
+
   const legend = (
     <>
       <RangeLegend
@@ -70,7 +74,7 @@ export function RangeMap({ species }: { species: GuideSpecies }) {
         here={Boolean(fix)}
       />
       <Text aria-live="polite" size="sm" color="body">
-        {cellCount === null ? about : t('map.cell', { count: cellCount })}
+        {cellText ?? about}
       </Text>
     </>
   );

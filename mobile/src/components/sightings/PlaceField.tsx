@@ -12,6 +12,7 @@ import { useGuide, useRecords } from '~/hooks/device';
 import { useCurrentClass, useRunningTrip } from '~/hooks/school/trips';
 import type { Place, useGpsPlace } from '~/hooks/sightings/useGpsPlace';
 import type { SightingValues } from '~/hooks/sightings/values';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { boxAround } from '~/lib/map/camera';
 
 import { spellPlace } from './spellPlace';
@@ -52,6 +53,7 @@ export function PlaceField({ values, gps, error }: Props) {
   const isStuck = waiting === 'denied' || waiting === 'noFix';
   const rough = gps.isFollowing && !isStuck ? 'rough' : 'staysRough';
   const status = point ? spellPlace(values, areaAt(areas, point)) : t(`sightings.place.${waiting}`);
+  useAnnouncement(status);
 
   return (
     <Field label={t('sightings.place.label')} error={outside ?? error}>

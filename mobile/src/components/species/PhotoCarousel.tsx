@@ -9,6 +9,7 @@ import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
 import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 import { SourceLine } from './SourceLine';
 import { GuideImage } from './GuideImage';
@@ -19,6 +20,7 @@ export function PhotoCarousel({ name, photos }: { name: string; photos: GuideMed
   const [zoomed, setZoomed] = useState(false);
   const index = Math.min(wanted, photos.length - 1);
   const photo = photos[index];
+  useAnnouncement(photo?.caption);
   if (!photo) return null;
 
   const pages = photos.map(({ id, file, thumbnail }, at) => (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useTypedText } from '~/hooks/useTypedText';
 import { useTheme } from '~/theme/theme';
 
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ interface Props {
 
 export function SearchField({ label, value, onChange }: Props) {
   const { t } = useTranslation();
+  const text = useTypedText(value, onChange);
   const { colors } = useTheme();
   return (
     <View className="justify-center">
@@ -22,8 +24,7 @@ export function SearchField({ label, value, onChange }: Props) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        value={value}
-        onChangeText={onChange}
+        {...text}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
