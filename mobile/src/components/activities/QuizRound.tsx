@@ -42,7 +42,9 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
   const verdict = t(right ? 'activities.quiz.right' : 'activities.quiz.wrong', {
     name: question?.answer.name,
   });
-  useAnnouncement(question ? pick && verdict : t('activities.quiz.score', { score, total }));
+  useAnnouncement(
+    question ? pick && verdict : t('activities.quiz.score', { score: scoreOf(picks), total }),
+  );
 
   if (!question) {
     return (
