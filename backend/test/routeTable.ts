@@ -287,6 +287,15 @@ export const ROUTE_TABLE: Record<string, Rule> = {
 
   'GET /classes/:id/roster': { may: ['teacher'], call: aboutClass('roster') },
   'DELETE /classes/:id/roster/:userId': { may: ['teacher'], call: aboutClass('roster/:userId') },
+  'GET /classes/:id/count-days': { may: ['teacher'], call: aboutClass('count-days') },
+  'GET /classes/:id/sheets': { may: ['teacher'], call: aboutClass('sheets?tripDate=2027-05-04') },
+  'POST /counts/:id/set-aside': {
+    may: ['teacher'],
+    call: async ({ owner }) => {
+      const { id } = await owner.save('counts', { tripDate: '2027-05-04', tallies: {} });
+      return { url: `/counts/${id}/set-aside`, body: { setAside: true } };
+    },
+  },
   'POST /classes/:id/join-code': { may: ['teacher'], call: aboutClass('join-code') },
 
   'POST /sightings/:id/review': {

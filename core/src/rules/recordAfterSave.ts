@@ -87,6 +87,7 @@ const RULES: { [Kind in RecordKind]: Rule<Kind> } = {
     ...sent,
     userId: context.author.id,
     classId: classOf({ ...sent, madeAt }, stored, context),
+    setAside: stored?.setAside ?? false,
   }),
   'journal-entries': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),
   'scavenger-lists': (sent, _stored, { author }) => ({ ...sent, userId: author.id }),

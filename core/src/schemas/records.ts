@@ -88,7 +88,12 @@ export const speciesCountFields = z.object({
     })
     .refine((tallies) => Object.keys(tallies).length <= 1000, 'Tally at most 1000 species.'),
 });
-export const speciesCountSchema = speciesCountFields.extend({ ...owned, classId: id().nullable() });
+export const speciesCountSchema = speciesCountFields.extend({
+  ...owned,
+  classId: id().nullable(),
+  /** Set by the class's teacher: it is left out of the day's totals. */
+  setAside: z.boolean().default(false),
+});
 
 export const journalEntryFields = z.object({
   title: requiredText('Title', LIMITS.journalTitleLength),

@@ -123,6 +123,12 @@ export function createStandIn(
         page(matching(store.readable('sightings', user).map((each) => store.withByline(each)))),
       'POST sightings :id review': () =>
         asReviewer(user, () => store.review(id, user, validate(reviewRequestSchema, body))),
+      'GET classes :id sheets': () =>
+        page(
+          matching(store.readable('counts', user))
+            .filter(({ classId }) => classId === id)
+            .map((sheet) => ({ ...sheet, author: store.users.get(sheet.userId) })),
+        ),
       'GET classes :id roster': () =>
         page(
           [...store.users.values()]

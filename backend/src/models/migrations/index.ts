@@ -6,6 +6,7 @@ import { agreedLines } from './05-agreedLines';
 import { reviewSections } from './06-reviewSections';
 import { quotas } from './07-quotas';
 import { placeNameLanguages } from './08-placeNameLanguages';
+import { oneSheetADay } from './09-oneSheetADay';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -18,4 +19,5 @@ export const STEPS: Step[] = [
   reviewSections,
   quotas,
   placeNameLanguages,
+  oneSheetADay,
 ];

@@ -34,6 +34,7 @@ import {
 import { transact } from '../sources/transaction';
 import { presentLineToAgree } from './agreement';
 import { lackOfRoom, withinQuota } from './quotas';
+import { absorbTwins } from './twins';
 
 function writeContextOf(context: Context, author: User): WriteContext {
   const { db } = context;
@@ -85,11 +86,13 @@ export function saveRecord<Kind extends RecordKind>(
     const stored = found as RecordOf<Kind> | undefined;
     if (!applies) return stored!;
 
-    const record = recordAfterSave(kind, write, stored, writeContextOf(context, author));
-    checkPhotos(context.db, photosOf(record), author);
-    const row = withinQuota(context.db, author.id, () => storeRecord(context.db, kind, record));
+    const sent = recordAfterSave(kind, write, stored, writeContextOf(context, author));
+    checkPhotos(context.db, photosOf(sent), author);
+    const row = withinQuota(context.db, author.id, () =>
+      storeRecord(context.db, kind, absorbTwins(context, kind, sent)),
+    );
     indexRecord(context, row);
-    return record;
+    return row.body as RecordOf<Kind>;
   });
 }
 

@@ -13,7 +13,7 @@ import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { newJoinCode, viewerOf } from './classes';
 
-function taughtClass(db: Db, classId: string, teacher: User): SchoolClass {
+export function taughtClass(db: Db, classId: string, teacher: User): SchoolClass {
   if (viewerOf(db, teacher).taughtClassIds.includes(classId)) {
     return findRecordRow(db, classId)!.body as SchoolClass;
   }

@@ -23,10 +23,11 @@ export function ScavengerList({
   const title = t('activities.scavenger.progress', { found, total: items.length });
 
   const tick = (item: string, isFound: boolean) =>
-    save((stored) => ({
-      activityId,
-      found: items.filter((each) => (each === item ? isFound : stored?.found.includes(each))),
-    }));
+    save((stored) => {
+      // This device's guide may lack a thing that was ticked on another.
+      const others = (stored?.found ?? []).filter((each) => each !== item);
+      return { activityId, found: isFound ? [...others, item] : others };
+    });
   const clear = () =>
     askThen(
       {

@@ -1,67 +1,19 @@
-import {
-  LIMITS,
-  spellDate,
-  type GuideActivity,
-  type GuideSpecies,
-  type SpeciesCount,
-} from '@field-guide/core';
+import { GROUPS, spellDate, type GuideActivity, type SpeciesCount } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 
-import { Stepper } from '~/components/forms/Stepper';
-import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
-import { Section } from '~/components/ui/Section';
+import { ListHeading, Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useGuide, useRecords } from '~/hooks/device';
 import { useCurrentClass, useRunningTrip, useToday } from '~/hooks/school/trips';
 import { useTapRecord } from '~/hooks/school/useTapRecord';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
-import { useTheme } from '~/theme/theme';
 
-interface RowProps {
-  species: GuideSpecies;
-  tally: number;
-  onChange: (speciesId: string, tally: number) => Promise<unknown>;
-}
-
-function TallyRow({ species, tally, onChange }: RowProps) {
-  // What was typed shows until it is saved, and stays if it is not a tally.
-  const [typed, setTyped] = useState<string | null>(null);
-  const { cramped } = useTheme();
-  const isTally = (text: string) => /^\d*$/.test(text) && Number(text) <= LIMITS.tallyMax;
-
-  async function change(text: string) {
-    setTyped(text);
-    if (!isTally(text)) return;
-    await onChange(species.id, Number(text));
-    if (text) setTyped((latest) => (latest === text ? null : latest));
-  }
-
-  const { t } = useTranslation();
-  const isWrong = typed !== null && !isTally(typed);
-  return (
-    <Row
-      leading={!cramped && <SpeciesThumbnail speciesId={species.id} />}
-      title={species.commonName}
-      detail={isWrong ? t('activities.tally.wrong', { most: LIMITS.tallyMax }) : undefined}
-      actions={
-        <Stepper
-          label={species.commonName}
-          value={typed ?? String(tally)}
-          min={0}
-          max={LIMITS.tallyMax}
-          invalid={isWrong}
-          onChange={change}
-        />
-      }
-    />
-  );
-}
+import { TallyRow } from './TallyRow';
 
 /** One sheet for each person, class and day. It joins that day's trip on the server. */
 export function TallySheet({ activity }: { activity: GuideActivity }) {
@@ -71,6 +23,10 @@ export function TallySheet({ activity }: { activity: GuideActivity }) {
     useGuide((guide) => guide.species),
     query,
   );
+  const sections = GROUPS.map((group) => ({
+    key: group,
+    data: matches.filter(({ species }) => species.group === group),
+  })).filter(({ data }) => data.length > 0);
   const tripDate = useToday();
   const trip = useRunningTrip();
   const schoolClass = useCurrentClass();
@@ -103,8 +59,11 @@ export function TallySheet({ activity }: { activity: GuideActivity }) {
       scroll={false}
       footer={<SearchField label={t('species.search')} value={query} onChange={setQuery} />}
     >
-      <FlatList
-        data={matches}
+      <SectionList
+        sections={sections}
+        renderSectionHeader={({ section }) => (
+          <ListHeading title={t(`common.groups.${section.key}`)} />
+        )}
         keyExtractor={({ species }) => species.id}
         renderItem={({ item: { species } }) => (
           <TallyRow species={species} tally={tallies[species.id] ?? 0} onChange={setTally} />

@@ -12,12 +12,13 @@ import { useCurrentClass } from '~/hooks/school/trips';
 import { ActivityChoices, AdoptedArea } from './ClassChoices';
 import { ClassFeed } from './ClassFeed';
 import { ClassHeader } from './ClassHeader';
+import { CountDays } from './CountDays';
 import { JoinCode } from './JoinCode';
 import { NewClassForm } from './NewClassForm';
 import { Roster } from './Roster';
 import { Trips } from './Trips';
 
-const VIEWS = ['plan', 'roster', 'feed'] as const;
+const VIEWS = ['plan', 'roster', 'feed', 'counts'] as const;
 
 function ClassPage() {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ function ClassPage() {
         </>
       )}
       {view === 'roster' && <Roster classId={schoolClass.id} />}
+      {view === 'counts' && <CountDays classId={schoolClass.id} />}
       {view === 'feed' && <ClassFeed classId={schoolClass.id} />}
     </>
   );

@@ -7,8 +7,9 @@ import { AreaChoice } from '~/components/forms/AreaChoice';
 import { DateTimeField } from '~/components/forms/DateTimeField';
 import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Sheet } from '~/components/ui/Sheet';
-import { useDevice } from '~/hooks/device';
+import { useDevice, useGuide } from '~/hooks/device';
 import { useToday } from '~/hooks/school/trips';
+import { ask } from '~/stores/questions';
 
 interface Props {
   schoolClass: SchoolClass;
@@ -22,12 +23,27 @@ export function TripSheet({ schoolClass, trips, onClose }: Props) {
   const { records, newId } = useDevice();
   const today = useToday();
   const [date, setDate] = useState(today);
-  const [areaId, setAreaId] = useState(schoolClass.adoptedAreaId);
+  const areaById = useGuide((guide) => guide.areaById);
+  const [chosenAreaId, setAreaId] = useState<string | null>();
+  // A day's counts make one total, so a day has one trip: starting it again reopens it.
+  const sameDay = trips.find((trip) => trip.date === date);
+  const usualAreaId = sameDay ? sameDay.areaId : schoolClass.adoptedAreaId;
+  const areaId = chosenAreaId === undefined ? usualAreaId : chosenAreaId;
+
+  async function mayReplaceArea() {
+    if (!sameDay?.areaId || sameDay.areaId === areaId) return true;
+    const area = areaById.get(sameDay.areaId)?.name ?? t('classes.trips.otherArea');
+    return ask({
+      title: t('classes.trips.replaceTitle', { date: spellDate(date), area }),
+      message: t('classes.trips.replaceMessage'),
+      confirmLabel: t('classes.trips.replace'),
+    });
+  }
 
   async function save() {
     if (date < today) throw new Error(t('classes.trips.past'));
-    // A day's counts make one total, so a day has one trip: starting it again reopens it.
-    const id = trips.find((trip) => trip.date === date)?.id ?? newId();
+    if (!(await mayReplaceArea())) return;
+    const id = sameDay?.id ?? newId();
     await records.save('trips', id, { classId: schoolClass.id, areaId, date, endedAt: null });
     onClose();
   }

@@ -7,14 +7,13 @@ import { Button } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
-import { Sheet } from '~/components/ui/Sheet';
 import { useDevice, useGuide, useRecords } from '~/hooks/device';
 import { useToday } from '~/hooks/school/trips';
 import { askThen } from '~/stores/questions';
 import { toastError } from '~/stores/toasts';
 
+import { DayCounts } from './DayCounts';
 import { TripSheet } from './TripSheet';
-import { TripTotals } from './TripTotals';
 
 function TripRow({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
@@ -49,11 +48,7 @@ function TripRow({ trip }: { trip: Trip }) {
         actions={actions[stage]}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <Sheet title={t('classes.totals.title', { date })} onClose={() => setOpen(false)}>
-          <TripTotals trip={trip} />
-        </Sheet>
-      )}
+      {open && <DayCounts classId={trip.classId} date={trip.date} onClose={() => setOpen(false)} />}
     </>
   );
 }

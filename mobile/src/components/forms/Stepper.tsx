@@ -8,17 +8,24 @@ interface Props {
   label: string;
   /** As typed, so that a wrong number stays in view beside its error. */
   value: string;
+  /** What the buttons count from, if not the value. */
+  stepFrom?: number;
   min: number;
   max: number;
   invalid?: boolean;
   onChange: (value: string) => void;
+  /** A number is finished: a button was pressed, or the field was left. */
+  onSettle?: () => void;
 }
 
-export function Stepper({ label, value, min, max, invalid, onChange }: Props) {
+export function Stepper({ label, value, stepFrom, min, max, invalid, onChange, onSettle }: Props) {
   const { t } = useTranslation();
   const text = useTypedText(value, onChange);
-  const step = (by: number) =>
-    onChange(String(Math.min(max, Math.max(min, Math.trunc(Number(value) || 0) + by))));
+  function step(by: number) {
+    const from = stepFrom ?? Math.trunc(Number(value) || 0);
+    onChange(String(Math.min(max, Math.max(min, from + by))));
+    onSettle?.();
+  }
   const round = 'bg-accent-soft';
   return (
     <View className="flex-row items-center gap-1.5">
@@ -34,6 +41,7 @@ export function Stepper({ label, value, min, max, invalid, onChange }: Props) {
         aria-invalid={invalid}
         inputMode="numeric"
         selectTextOnFocus
+        onBlur={onSettle}
         {...text}
         className={`min-h-11 w-16 rounded-xl border text-center text-base font-semibold text-ink ${invalid ? 'border-bad-ink' : 'border-edge'}`}
       />

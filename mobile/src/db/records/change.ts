@@ -16,6 +16,8 @@ export interface Change {
   kind: RecordKind;
   /** The version to send, or the last one before a deletion. Photos are named as they are here. */
   record: AnyRecord | null;
+  /** For a sheet or a list, the server's version that this began from. */
+  builtOn?: AnyRecord;
   id: string;
   deleting: boolean;
   edits: string[];

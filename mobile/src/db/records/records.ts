@@ -28,6 +28,7 @@ import { fieldsOf, isOverruled, recordKey, UNTRIED, type Change } from './change
 import type { AccountDataState, AccountDataWriter } from './accountData';
 import type { DataByAccount } from './dataByAccount';
 import { isUnreadable } from './items';
+import { versionBuiltOn } from './mergeTwins';
 import { sweepPhotos, withLocalPhotos } from './photoFiles';
 import { viewOf } from './views';
 
@@ -144,7 +145,7 @@ export function createRecords(
     if (changesNothing(write, kind, record)) return shown!;
     const stamp = context.newId();
     const change = { kind, id, record, deleting: false, edits, sentEdits, stamp, ...UNTRIED };
-    await write.writer.queue(change);
+    await write.writer.queue({ ...change, builtOn: versionBuiltOn(state, key, edits) });
     return record;
   }
 
@@ -175,6 +176,16 @@ export function createRecords(
       input: RecordInput<Kind>,
       { basedOn }: { basedOn?: string[] } = {},
     ) => act(kind, id, (write) => put(write, kind, id, input, basedOn)) as Promise<RecordOf<Kind>>,
+
+    /** Saves a change to the record as it stands when its turn comes, whatever a sync has brought. */
+    update: <Kind extends RecordKind>(
+      kind: Kind,
+      id: string,
+      change: (stored: RecordOf<Kind> | undefined) => RecordInput<Kind>,
+    ) =>
+      act(kind, id, (write) =>
+        put(write, kind, id, change(write.shown as RecordOf<Kind> | undefined)),
+      ),
 
     remove: (kind: RecordKind, id: string) => act(kind, id, (write) => erase(write, kind, id)),
 

@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import { fieldsOf, recordKey, stillQueued, type Change, type Problem } from '../records/change';
 import type { AccountData, AccountDataState } from '../records/accountData';
 import { readItem, sentRecordSchema } from '../records/items';
+import { mergeTwins } from '../records/mergeTwins';
 import { createReceipts } from './receipts';
 import { isDue, retryDelay } from './retries';
 import { uploadPhotos, type Pushing } from './uploadPhotos';
@@ -98,6 +99,7 @@ export async function push(
   send: Send,
   ignoreTimers: boolean,
 ) {
+  await mergeTwins(context, accountData);
   const now = context.clock.now();
   const due = [...accountData.store.getState().changes.values()].filter(
     (change) => !change.failed && (ignoreTimers || isDue(change, now)),
@@ -112,5 +114,7 @@ export async function push(
   await sendAll(due.filter(isNewsOfClass));
   const state = accountData.store.getState();
   await sendAll(due.filter((change) => !isNewsOfClass(change) && !waitsForItsClass(change, state)));
+  // Another device may have got there first.
+  await mergeTwins(context, accountData);
   return due.length > 0;
 }

@@ -19,7 +19,7 @@ export function useTapRecord<Kind extends RecordKind>(
     const saving = Promise.all(turns)
       .then(() => {
         const stored = records.list(kind).find(({ record }) => isIt(record))?.record;
-        return records.save(kind, stored?.id ?? newId(), change(stored));
+        return records.update(kind, stored?.id ?? newId(), change);
       })
       .catch(toastError)
       .finally(() => turns.delete(saving));

@@ -10,7 +10,7 @@ export default {
   },
   tally: {
     summary: '{{date}} · {{animals}} counted · saved as you go',
-    wrong: 'Type a whole number from 0 to {{most}}.',
+    wrong: 'Not saved, so it stays at {{tally}}. Type a whole number from 0 to {{most}}.',
     none: 'No species to count',
   },
   scavenger: {
