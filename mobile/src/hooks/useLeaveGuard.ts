@@ -14,12 +14,16 @@ export const askToDiscard = () =>
   });
 
 /** Asks before unsaved typing is left behind. Call the result to leave freely after a save. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => Promise<void>): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (allowed.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!allowed.current) {
+      if (!(await askToDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

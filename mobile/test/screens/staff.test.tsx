@@ -94,7 +94,9 @@ test("two reviewers who edit one species keep each other's changes", async () =>
     description: 'Also theirs.',
   });
   await press('Save');
-  await see(/another reviewer saved this first[^]*in place of “Also theirs.”/);
+  await press('Compare and choose');
+  await see('Also theirs.');
+  await press('Keep mine: Description');
   await press('Save');
   await onServer('species', [{ description: 'Mine.', climateNote: 'Theirs.' }]);
 });

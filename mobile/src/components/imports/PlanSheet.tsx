@@ -8,6 +8,7 @@ import { Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
+import { fieldLabels } from '~/lib/editing/fieldLabels';
 
 import { Undoings } from './Undoings';
 
@@ -56,7 +57,9 @@ function Changes({ plan: { changes, undoings, unchanged, ignored } }: { plan: Gu
         <Row
           key={index}
           title={name}
-          detail={[t(`imports.guide.kinds.${kind}`), fields.join(', ')].filter(Boolean).join(': ')}
+          detail={[t(`imports.guide.kinds.${kind}`), fieldLabels(kind, fields)]
+            .filter(Boolean)
+            .join(': ')}
           tags={
             <Tag
               tone={action === 'add' ? 'good' : 'warn'}

@@ -5,6 +5,7 @@ import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
 import type { Guide } from '~/hooks/device';
 
+import { UnfinishedForms } from './editing/UnfinishedForms';
 import { FirstDay } from './FirstDay';
 import { GuideScreen } from './GuideScreen';
 
@@ -22,6 +23,7 @@ function Tools({ guide }: { guide: Guide }) {
   });
   return (
     <>
+      <UnfinishedForms />
       <FirstDay guide={guide} />
       <ListHeading title={t('staff.hub.guide')} />
       <Row

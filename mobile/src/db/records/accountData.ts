@@ -75,6 +75,7 @@ export function createAccountData(context: Context, accountKey: string) {
   // The stored name is older than the name in the code.
   const screenStatePrefix = `${root}/kept/`;
   const photoFolder = `${root}/photos`;
+  const formFolder = `${root}/forms`;
   const store = createStore<AccountDataState>(() => EMPTY);
   let hasReadScreenState = false;
 
@@ -128,6 +129,7 @@ export function createAccountData(context: Context, accountKey: string) {
   return {
     store,
     photoFolder,
+    formFolder,
     refresh: section.refresh,
 
     write: <Result>(
@@ -153,6 +155,7 @@ export function createAccountData(context: Context, accountKey: string) {
         for (const [key] of await values.getAll(`${root}/`)) await values.remove(key);
         const damaged = (await storage.readSetAside()).filter(({ text }) => text.startsWith(root));
         const names = [...(await files.list(photoFolder)), ...damaged.map(({ name }) => name)];
+        names.push(...(await files.list(formFolder)));
         for (const name of [...names, confirmedFile]) await files.remove(name);
         store.setState(EMPTY);
       }),

@@ -9,47 +9,46 @@ import {
 } from '@field-guide/core';
 import { contentApi } from '@field-guide/core/api/resources';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, useFormState, type DefaultValues, type Resolver } from 'react-hook-form';
+import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { readToEdit } from '~/db/needsNewerApp';
 import { useDevice } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
-import { useEditChain } from '~/hooks/useEditChain';
 import { useRefresh } from '~/hooks/useServerData';
+import type { ClashChoice, Values } from '~/lib/editing/merge';
+import { openWorkingCopy, type EditorNotice } from '~/lib/editing/workingCopy';
 import { askThen } from '~/stores/questions';
 import { toast } from '~/stores/toasts';
 
-type Values = Record<string, unknown>;
-
-/** What both reviewers changed: the one case in which saving again replaces the other's work. */
-export interface Clash {
-  field: string;
-  theirs: unknown;
-}
-
 export interface ContentFormState {
+  kind: ContentKind;
   isNew: boolean;
   isDirty: boolean;
   busy: boolean;
+  isSendingFile: boolean;
   problem: string | undefined;
-  /** Set once another reviewer's save has been merged into the form. */
-  clashes: Clash[] | null;
+  notice: EditorNotice | null;
+  /** The fields that another reviewer changed too. Nothing is saved until each is settled. */
+  clashes: string[];
+  versions: () => { mine: Values; theirs: Values };
+  settle: (field: string, choice: ClashChoice) => void;
+  whileSendingFile: (work: Promise<unknown>) => Promise<unknown>;
+  startOver: () => void;
+  /** Forgets the unsaved changes of a form that is about to close. */
+  discard: () => Promise<void>;
+  /** `onSaved` is called only when the server has all that the form shows. */
   save: (onSaved: (id: string) => void) => Promise<void>;
   remove: (name: string, onRemoved: () => void) => Promise<void>;
-}
-
-const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
-
-/** Takes their value for each field that I left alone, and keeps mine for the rest. */
-function merge(opened: Values, mine: Values, theirs: Values, fields: string[]) {
-  const changedByMe = fields.filter((field) => !same(mine[field], opened[field]));
-  const clashes = changedByMe
-    .filter((field) => !same(theirs[field], opened[field]) && !same(theirs[field], mine[field]))
-    .map((field) => ({ field, theirs: theirs[field] }));
-  const myChanges = Object.fromEntries(changedByMe.map((field) => [field, mine[field]]));
-  return { values: { ...theirs, ...myChanges }, clashes };
 }
 
 /** The form behind every editor of guide content, checked by the schema that the server uses. */
@@ -60,56 +59,60 @@ export function useContentForm<Kind extends ContentKind>(
 ) {
   type Input = ContentInput<Kind>;
   const { t } = useTranslation();
-  const { api, newId } = useDevice();
+  const device = useDevice();
+  const path = usePathname();
   const refresh = useRefresh();
   const { attempt, busy, problem } = useAttempt();
-  const [id] = useState(() => stored?.id ?? newId());
-  const chain = useEditChain(stored?.edits ?? []);
-  const [clashes, setClashes] = useState<Clash[] | null>(null);
-  const [opened, setOpened] = useState<Values>(stored ?? blank);
   const schema = CONTENT[kind].fields;
   const form = useForm<Input, unknown, ContentFields<Kind>>({
     resolver: zodResolver(schema) as unknown as Resolver<Input, unknown, ContentFields<Kind>>,
-    defaultValues: opened as DefaultValues<Input>,
+    defaultValues: (stored ?? blank) as DefaultValues<Input>,
   });
   const { isDirty } = useFormState({ control: form.control });
+  const [copy] = useState(() =>
+    openWorkingCopy(device, form as unknown as UseFormReturn<Values>, {
+      kind,
+      stored,
+      blank,
+      path,
+    }),
+  );
+  const { saved, clashes, notice, filesUnderWay } = useStore(copy.store);
   const routes = contentApi<ContentKind>(kind);
-  const params = { id };
 
-  function adopt(record: ContentOf<Kind>) {
-    chain.rebase(record.edits);
-    setOpened(record);
-    form.reset(record as Input);
-  }
+  useEffect(() => copy.start(), [copy]);
 
-  function mergeConflict(error: unknown): null {
+  const mergeConflict = (outcome: EditorNotice) => (error: unknown) => {
     if (!(error instanceof Refusal) || error.code !== 'conflict') throw error;
-    const theirs = readToEdit(kind, error.current);
-    const merged = merge(opened, form.getValues(), theirs, Object.keys(schema.shape));
-    adopt(theirs);
-    form.reset(merged.values as Input, { keepDefaultValues: true });
-    setClashes(merged.clashes);
+    copy.acceptTheirs(readToEdit(kind, error.current), outcome);
     return null;
-  }
+  };
 
-  async function send(fields: ContentFields<Kind>, onSaved: (id: string) => void) {
-    setClashes(null);
-    const whole = withUnknownFields(CONTENT[kind].record, fields, opened);
-    const saved = await api
-      .callUnchecked(routes.save, { params, body: { ...whole, edits: chain.extend() } })
-      .catch(mergeConflict);
-    if (!saved) return;
-    adopt(readToEdit(kind, saved));
+  async function send(fields: ContentFields<Kind>, sent: Values, onSaved: (id: string) => void) {
+    const params = { id: copy.id() };
+    const whole = withUnknownFields(CONTENT[kind].record, fields, copy.store.getState().saved);
+    const body = { ...whole, edits: await copy.nextEdits() };
+    const answer = await device.api
+      .callUnchecked(routes.save, { params, body })
+      .catch(mergeConflict('merged'));
+    if (!answer) return;
+    copy.acceptSave(readToEdit(kind, answer), sent);
     await refresh();
+    if (copy.hasUnsavedWork()) return copy.store.setState({ notice: 'typedSince' });
+    if (!stored) void copy.close();
     toast(t('common.saved'));
-    onSaved(id);
+    onSaved(params.id);
   }
 
   const save: ContentFormState['save'] = (onSaved) =>
     attempt(async () => {
+      await copy.restored();
+      if (copy.store.getState().clashes.length > 0) return;
+      copy.store.setState({ notice: null });
+      const sent = { ...form.getValues() };
       let isValid = true;
       await form.handleSubmit(
-        (fields) => send(fields, onSaved),
+        (fields) => send(fields, sent, onSaved),
         () => (isValid = false),
       )();
       if (!isValid) throw new Error(t('staff.editor.mend'));
@@ -124,12 +127,34 @@ export function useContentForm<Kind extends ContentKind>(
         destructive: true,
       },
       async () => {
-        await api.call(routes.remove, { params, query: { edits: chain.extend().join(',') } });
-        onRemoved();
+        const query = { edits: (await copy.nextEdits()).join(',') };
+        const answer = await device.api
+          .call(routes.remove, { params: { id: copy.id() }, query })
+          .catch(mergeConflict('notDeleted'));
+        if (answer) {
+          await copy.close();
+          onRemoved();
+        }
         await refresh();
       },
     );
 
-  const state: ContentFormState = { isNew: !stored, isDirty, busy, problem, clashes, save, remove };
+  const state: ContentFormState = {
+    kind,
+    isNew: !stored,
+    isDirty: isDirty || filesUnderWay > 0,
+    busy,
+    isSendingFile: filesUnderWay > 0,
+    problem,
+    notice,
+    clashes: clashes.map(({ field }) => field),
+    versions: () => ({ mine: form.getValues(), theirs: saved }),
+    settle: copy.settle,
+    whileSendingFile: copy.whileSendingFile,
+    startOver: copy.startOver,
+    discard: copy.close,
+    save,
+    remove,
+  };
   return { form, control: form.control, state };
 }

@@ -3,9 +3,12 @@ import {
   type DocumentPickerAsset,
   type DocumentPickerOptions,
 } from 'expo-document-picker';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from '~/hooks/useAttempt';
+
+import { FileWork } from './fileWork';
 
 type Picked = [DocumentPickerAsset, ...DocumentPickerAsset[]];
 
@@ -16,6 +19,7 @@ export function useFileChoice(
 ) {
   const { t } = useTranslation();
   const { attempt, busy, problem } = useAttempt();
+  const whileSending = useContext(FileWork);
 
   async function choose() {
     // On the web the default reads each whole file into a string first.
@@ -24,7 +28,8 @@ export function useFileChoice(
     if (!first) return;
     const files: Picked = [first, ...others];
     await attempt(async () => {
-      if (files.reduce((sum, { size = 0 }) => sum + size, 0) <= limitBytes) return send(files);
+      if (files.reduce((sum, { size = 0 }) => sum + size, 0) <= limitBytes)
+        return whileSending(send(files));
       const name = others.length === 0 ? first.name : t('imports.theseFiles');
       throw new Error(t('imports.tooLarge', { name, megabytes: limitBytes / 1_000_000 }));
     });

@@ -1,3 +1,4 @@
+import editor from './editor';
 import speciesFields, { OPEN_TO_ALL } from './speciesFields';
 
 export default {
@@ -25,16 +26,7 @@ export default {
     publish: 'Check and publish them',
     areas: 'Add and publish the mitigation areas',
   },
-  editor: {
-    mend: 'Not saved yet. Mend the fields marked in red.',
-    delete: 'Delete {{name}}',
-    deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'It leaves every device at its next sync. This cannot be undone.',
-    merged:
-      'Not saved yet: another reviewer saved this first. Their changes are now in the form with yours. Check it and save again.',
-    clash: 'You both changed the {{name}}. Saving keeps yours.',
-    clashQuoted: 'You both changed the {{name}}. Saving keeps yours, in place of “{{theirs}}”.',
-  },
+  editor,
   desk: {
     title: 'Species',
     search: 'Find a species',

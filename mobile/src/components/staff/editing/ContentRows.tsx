@@ -1,9 +1,12 @@
 import type { ContentKind, ContentOf } from '@field-guide/core';
+import { usePathname } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '~/components/ui/Row';
 import { Sheet } from '~/components/ui/Sheet';
+import { Tag } from '~/components/ui/Tag';
+import { useKeptForms } from '~/hooks/staff/useKeptForms';
 
 import { NEW, Stored } from './Stored';
 
@@ -12,22 +15,39 @@ interface Props<Kind extends ContentKind> {
   rows: (ComponentProps<typeof Row> & { id: string })[];
   /** Left out, nothing can be added. */
   addLabel?: string;
+  /** Where a screen has several lists of one kind: a value that this one's new forms start with. */
+  slot?: string | null;
   editor: (stored: ContentOf<Kind> | undefined, close: () => void) => ReactNode;
 }
 
 /** A list of small pieces of content, each edited in a sheet. */
 export function ContentRows<Kind extends ContentKind>(props: Props<Kind>) {
-  const { kind, rows, addLabel, editor } = props;
+  const { kind, rows, addLabel, slot, editor } = props;
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
   const close = () => setOpenId(null);
+  const path = usePathname();
+  const kept = useKeptForms().filter((form) => form.kind === kind && form.path === path);
+  const isNewKept = kept.some(({ isNew, formKey }) => isNew && formKey.includes(slot ?? ''));
+  const isKept = (id: string) => kept.some((form) => form.id === id);
+  const unfinished = <Tag tone="warn" label={t('staff.editor.unfinished')} />;
   return (
     <>
       {rows.map(({ id, ...row }) => (
-        <Row key={id} {...row} onPress={() => setOpenId(id)} />
+        <Row
+          key={id}
+          {...row}
+          tags={isKept(id) ? unfinished : row.tags}
+          onPress={() => setOpenId(id)}
+        />
       ))}
       {addLabel && (
-        <Row icon="add-circle-outline" title={addLabel} onPress={() => setOpenId(NEW)} />
+        <Row
+          icon="add-circle-outline"
+          title={addLabel}
+          tags={isNewKept ? unfinished : undefined}
+          onPress={() => setOpenId(NEW)}
+        />
       )}
       {openId && (
         <Stored

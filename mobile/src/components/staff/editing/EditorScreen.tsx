@@ -5,6 +5,7 @@ import { Button } from '~/components/ui/Button';
 import { Columns } from '~/components/ui/Columns';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
+import { FileWork } from '~/hooks/staff/fileWork';
 import type { ContentFormState } from '~/hooks/staff/useContentForm';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { goBack } from '~/lib/navigation';
@@ -24,7 +25,7 @@ interface Props {
 
 export function EditorScreen({ title, state, actions, onCreated, first, second }: Props) {
   const { t } = useTranslation();
-  const allowLeaving = useLeaveGuard(state.isDirty);
+  const allowLeaving = useLeaveGuard(state.isDirty, state.discard);
 
   function onSaved(id: string) {
     if (!state.isNew) return;
@@ -53,15 +54,17 @@ export function EditorScreen({ title, state, actions, onCreated, first, second }
       actions={actions}
       footer={<SaveBar state={state} onSaved={onSaved} />}
     >
-      <Columns
-        first={first}
-        second={
-          <>
-            {second}
-            {removal}
-          </>
-        }
-      />
+      <FileWork value={state.whileSendingFile}>
+        <Columns
+          first={first}
+          second={
+            <>
+              {second}
+              {removal}
+            </>
+          }
+        />
+      </FileWork>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
+import { FileWork } from '~/hooks/staff/fileWork';
 import type { ContentFormState } from '~/hooks/staff/useContentForm';
 import { askToDiscard } from '~/hooks/useLeaveGuard';
 
@@ -22,13 +23,15 @@ export function EditorSheet({ title, state, deleteName, onClose, children }: Pro
   const { t } = useTranslation();
 
   async function close() {
-    if (!state.isDirty || (await askToDiscard())) onClose();
+    if (state.isDirty && !(await askToDiscard())) return;
+    if (state.isDirty) await state.discard();
+    onClose();
   }
 
   return (
     <Sheet title={title} onClose={close} footer={<SaveBar state={state} onSaved={onClose} />}>
       <View className="gap-4 p-4">
-        {children}
+        <FileWork value={state.whileSendingFile}>{children}</FileWork>
         {deleteName && !state.isNew && (
           <Button
             variant="danger"

@@ -83,6 +83,7 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
       kind="media-assets"
       rows={rows}
       addLabel={addLabel}
+      slot={owner.language}
       editor={(stored, close) => (
         <MediaSheet
           stored={stored && { ...stored, language: stored.language ?? owner.language ?? null }}

@@ -1,20 +1,38 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
-import type { Clash, ContentFormState } from '~/hooks/staff/useContentForm';
+import type { ContentFormState } from '~/hooks/staff/useContentForm';
+import { askToDiscard } from '~/hooks/useLeaveGuard';
+import { fieldLabels } from '~/lib/editing/fieldLabels';
 
-const QUOTED_LENGTH = 200;
+import { ClashSheet } from './ClashSheet';
 
-function ClashNotice({ clashes }: { clashes: Clash[] }) {
+function ClashBar({ state }: { state: ContentFormState }) {
   const { t } = useTranslation();
-  const lines = clashes.map(({ field, theirs }) => {
-    const name = field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-    return typeof theirs === 'object'
-      ? t('staff.editor.clash', { name })
-      : t('staff.editor.clashQuoted', { name, theirs: String(theirs).slice(0, QUOTED_LENGTH) });
-  });
-  return <Notice tone="warn" message={[t('staff.editor.merged'), ...lines].join('\n')} />;
+  const [isComparing, setComparing] = useState(false);
+  const names = fieldLabels(state.kind, state.clashes);
+  return (
+    <>
+      <Notice tone="warn" message={t('staff.editor.clash.notice', { names })} />
+      <Button
+        variant="primary"
+        label={t('staff.editor.clash.compare')}
+        onPress={() => setComparing(true)}
+      />
+      {isComparing && <ClashSheet state={state} onClose={() => setComparing(false)} />}
+    </>
+  );
+}
+
+function FormNotice({ state: { notice, startOver } }: { state: ContentFormState }) {
+  const { t } = useTranslation();
+  if (!notice) return null;
+  const message = t(`staff.editor.notices.${notice}`);
+  if (notice !== 'restored') return <Notice tone="warn" message={message} />;
+  const onPress = async () => (await askToDiscard()) && startOver();
+  return <Notice message={message} action={{ label: t('common.startOver'), onPress }} />;
 }
 
 interface Props {
@@ -24,14 +42,24 @@ interface Props {
 
 export function SaveBar({ state, onSaved }: Props) {
   const { t } = useTranslation();
+  if (state.clashes.length > 0) {
+    return (
+      <>
+        {state.notice === 'notDeleted' && <FormNotice state={state} />}
+        <ClashBar state={state} />
+      </>
+    );
+  }
   return (
     <>
-      {state.clashes && <ClashNotice clashes={state.clashes} />}
+      <FormNotice state={state} />
+      {state.isSendingFile && <Notice message={t('staff.editor.waitForFile')} />}
       {state.problem && <Notice tone="bad" message={state.problem} />}
       <Button
         variant="primary"
         label={t('common.save')}
         busy={state.busy}
+        disabled={state.isSendingFile}
         onPress={() => state.save(onSaved)}
       />
     </>

@@ -1,0 +1,45 @@
+import { isImageKind, type ContentKind, type Geometry, type MediaKind } from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+
+import { ShapePreview } from '~/components/imports/ShapeSheet';
+import { RecordPhoto } from '~/components/photos/RecordPhoto';
+import { Text } from '~/components/ui/Text';
+import type { Values } from '~/lib/editing/merge';
+
+import { PlayUploaded } from './PlayButtons';
+
+/** Where the words for each choice are. */
+const CHOICE_WORDS: Record<string, string> = {
+  'species.group': 'common.group',
+  'species.conservationStatus': 'common.status',
+  'species.climateSensitivity': 'common.climate',
+  'cultural-notes.nation': 'common.nation',
+  'media-assets.kind': 'staff.media.kinds',
+  'media-assets.language': 'recordings.languages',
+  'map-layers.kind': 'staff.layers.kinds',
+};
+
+interface Props {
+  kind: ContentKind;
+  field: string;
+  values: Values;
+}
+
+/** One field of a piece of content, whole and read-only. */
+export function FieldValue({ kind, field, values }: Props) {
+  const { t } = useTranslation();
+  const value = values[field] ?? '';
+  if (field === 'url' && value) {
+    if (!isImageKind(values.kind as MediaKind)) return <PlayUploaded url={String(value)} />;
+    return <RecordPhoto url={String(value)} number={1} className="h-40" />;
+  }
+  if (typeof value === 'boolean')
+    return <Text>{t(`staff.editor.clash.${value ? 'on' : 'off'}`)}</Text>;
+  if (typeof value === 'object' && !Array.isArray(value)) {
+    return <ShapePreview geometry={value as Geometry} />;
+  }
+  const text = [value].flat().join('\n');
+  if (!text) return <Text color="muted">{t('staff.editor.clash.empty')}</Text>;
+  const words = CHOICE_WORDS[`${kind}.${field}`];
+  return <Text selectable>{words ? t(`${words}.${text}`, { defaultValue: text }) : text}</Text>;
+}
