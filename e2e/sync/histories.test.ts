@@ -7,7 +7,8 @@ import { ApiError, timedOut } from '~/lib/api/ApiError';
 
 import { expectRebuildToChangeNothing } from '../../backend/test/derived';
 import { startServer, type TestServer } from '../../backend/test/harness';
-import { Tablet } from './tablet';
+import { checkSyncedClaim, editionOf, type News } from './syncedClaim';
+import { Tablet, type Link } from './tablet';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 200);
 const SEED = Number(process.env.SEED ?? 1);
@@ -25,8 +26,12 @@ const WEIGHTS = {
   deliverLate: 2,
   killDuringSync: 2,
   restartServer: 1,
+  planTrip: 2,
+  editGuide: 2,
+  toggleReading: 3,
 };
 const FAULTS = ['lostReply', 'late', 'serverError'] as const;
+const FAILING_READS = ['/guide', '/guide', '/sync', null, null];
 
 const step = fc.record({
   act: fc.oneof(
@@ -38,12 +43,17 @@ const step = fc.record({
 
 let server: TestServer;
 let school: Awaited<ReturnType<TestServer['school']>>;
+let species: News['species'];
+let claimsChecked = 0;
 beforeAll(async () => {
   server = await startServer();
   await server.listen();
   school = await server.school();
+  species = await school.reviewer.addSpecies({ description: 'Edition 1' });
 });
 afterAll(() => server.close());
+
+const classSightings = () => school.reviewer.listAll(`/sightings?classId=${school.schoolClass.id}`);
 
 /** Student A has two tablets, and shares the first with student B. Every save has a note of its own. */
 class History {
@@ -58,6 +68,28 @@ class History {
   approved = new Map<string, string>();
   late: (() => Promise<unknown>)[] = [];
   hasRestarted = false;
+  tripIds: string[] = [];
+  failingRead = new Map<Tablet, string | null>();
+  news = new Map<Tablet, News>();
+
+  /** Passes all but the path that is failing for this tablet. */
+  linkOf(tablet: Tablet): Link {
+    return async (request, send) => {
+      if (request.path !== this.failingRead.get(tablet)) return send();
+      throw new ApiError(500, 'internal', 'Something went wrong.');
+    };
+  }
+
+  /** Syncs, after which "Synced" has to cover all that the server held before. */
+  async hearNews(tablet: Tablet) {
+    const news = { species, tripIds: [...this.tripIds], sightings: await classSightings() };
+    await tablet.syncIfDue();
+    this.news.set(tablet, news);
+  }
+
+  checkBadges() {
+    for (const [tablet, news] of this.news) claimsChecked += Number(checkSyncedClaim(tablet, news));
+  }
 
   async begin() {
     const { joinCode } = school.schoolClass;
@@ -68,6 +100,10 @@ class History {
     ]) {
       if (!this.tablets[tablet].device) await this.tablets[tablet].start();
       await this.tablets[tablet].signIn(`${this.names[name]}@example.org`, { joinCode });
+    }
+    for (const tablet of this.tablets) {
+      tablet.link = this.linkOf(tablet);
+      this.news.set(tablet, { species, tripIds: [], sightings: [] });
     }
   }
 
@@ -80,8 +116,8 @@ class History {
   spoil(tablet: Tablet, pick: number) {
     const fault = FAULTS[pick % FAULTS.length];
     tablet.link = async (request, send) => {
-      if (request.method === 'GET') return send();
-      tablet.link = (_request, next) => next();
+      if (request.method === 'GET') return this.linkOf(tablet)(request, send);
+      tablet.link = this.linkOf(tablet);
       if (fault === 'serverError') throw new ApiError(503, 'busy', 'The server is busy.');
       if (fault === 'late') this.late.push(send);
       else await send().catch(() => {});
@@ -150,12 +186,21 @@ class History {
         this.deleted.add(record.id);
       }
     } else if (act === 'review') await this.review(pick);
-    else if (act === 'sync') await tablet.syncIfDue().then(() => tablet.wait(600_000));
+    else if (act === 'sync') await this.hearNews(tablet).then(() => tablet.wait(600_000));
     else if (act === 'mend') await tablet.syncIfDue().then(() => this.mend(tablet, pick));
     else if (act === 'switchUser') await this.tablets[0].switchTo(this.names[pick % 2]);
     else if (act === 'toggleNetwork') tablet.setOnline(pick % 2 === 0);
     else if (act === 'spoil') this.spoil(tablet, pick);
-    else if (act === 'deliverLate')
+    else if (act === 'toggleReading')
+      this.failingRead.set(tablet, FAILING_READS[pick % FAILING_READS.length]);
+    else if (act === 'planTrip') {
+      const date = `2027-05-${String(this.tripIds.length + 1).padStart(2, '0')}`;
+      const trip = await school.teacher.save('trips', { classId: school.schoolClass.id, date });
+      this.tripIds.push(trip.id);
+    } else if (act === 'editGuide') {
+      const description = `Edition ${editionOf(species) + 1}`;
+      species = await school.reviewer.save('species', { ...species, description });
+    } else if (act === 'deliverLate')
       await this.late
         .shift()?.()
         .catch(() => {});
@@ -184,7 +229,11 @@ class History {
         tablet.link = (_request, send) => send();
         await tablet.switchTo(this.names[name]);
         await tablet.reconnect();
-        if (isLast) seen.push(tablet.session);
+        if (!isLast) continue;
+        await this.hearNews(tablet);
+        this.checkBadges();
+        expect(['synced', 'failed']).toContain(tablet.status.badge);
+        seen.push(tablet.session);
       }
     }
     for (const { device } of this.tablets) device.stop();
@@ -194,9 +243,9 @@ class History {
 
 async function check(history: History) {
   const sessions = await history.end();
-  const onServer = (
-    await school.reviewer.listAll(`/sightings?classId=${school.schoolClass.id}`)
-  ).map(({ byline, ...record }) => record);
+  const onServer = (await classSightings()).map(
+    ({ byline, sensitive, unconfirmed, ...record }) => record,
+  );
   const failed = sessions.flatMap(({ waiting }) => waiting);
   const standing = [
     ...onServer,
@@ -241,7 +290,7 @@ async function check(history: History) {
 }
 
 test(
-  `${HISTORIES} random histories end with each record there once and no edit lost in silence`,
+  `${HISTORIES} random histories keep "Synced" true, each record there once and no edit lost in silence`,
   { timeout: HISTORIES * 5000 },
   async () => {
     let played = 0;
@@ -253,11 +302,15 @@ test(
         school.schoolClass = await school.teacher.addClass();
         const history = new History();
         await history.begin();
-        for (const each of steps) await history.take(each);
+        for (const each of steps) {
+          await history.take(each);
+          history.checkBadges();
+        }
         await check(history);
       },
     );
     await fc.assert(property, { seed: SEED, numRuns: HISTORIES, endOnFailure: true });
+    expect(claimsChecked).toBeGreaterThan(HISTORIES);
     expectRebuildToChangeNothing(server.context);
   },
 );
