@@ -1,4 +1,5 @@
 import { RECORD_KINDS, type User } from '@field-guide/core';
+import { nameAmong } from '@field-guide/core/namesakes';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -70,9 +71,14 @@ export function deriveSession(
 
   const queueLength = (key: string) => dataByAccount.of(key).store.getState().changes.size;
   const others = accountList.onThisServer().filter((account) => account !== active);
-  const switchable = others
-    .filter(({ token }) => token)
-    .map(({ key, user: { displayName } }) => ({ key, displayName, pending: queueLength(key) }))
+  const withPins = others.filter(({ token, pin }) => token && pin);
+  const classmates = withPins.map((account) => account.user);
+  const switchable = withPins
+    .map(({ key, user }) => ({
+      key,
+      displayName: nameAmong(classmates, user),
+      pending: queueLength(key),
+    }))
     .sort((a, b) => a.displayName.localeCompare(b.displayName))
     .map((student, index) => reuse(old.switchable[index], student)!);
   const failed = waiting.filter(({ sync }) => sync === 'failed').length;

@@ -1,4 +1,5 @@
 import { firstNameSchema, joinCodeSchema, type User } from '@field-guide/core';
+import { personalNumber } from '@field-guide/core/namesakes';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Row } from '~/components/ui/Row';
 import { useAccounts, useDevice, useRecord } from '~/hooks/device';
 import { toast, toastError } from '~/stores/toasts';
 
-function StudentRows({ classId }: Pick<User, 'classId'>) {
+function StudentRows({ id, classId }: Pick<User, 'id' | 'classId'>) {
   const { t } = useTranslation();
   const { accounts } = useDevice();
   const { hasPin } = useAccounts();
@@ -21,6 +22,11 @@ function StudentRows({ classId }: Pick<User, 'classId'>) {
 
   return (
     <>
+      <Row
+        icon="id-card-outline"
+        title={t('accounts.number', { number: personalNumber(id) })}
+        detail={t('accounts.numberHint')}
+      />
       <Row
         icon="swap-horizontal-outline"
         title={t('settings.switchStudent')}
@@ -72,7 +78,7 @@ export function AccountRows({ user }: { user: User }) {
         detail={t('settings.who', { role: t(`common.role.${user.role}`), email: user.email })}
         onPress={() => setRenaming(true)}
       />
-      {user.role === 'student' && <StudentRows classId={user.classId} />}
+      {user.role === 'student' && <StudentRows id={user.id} classId={user.classId} />}
       {user.role === 'reviewer' && (
         <Row
           icon="create-outline"

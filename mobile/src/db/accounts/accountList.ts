@@ -18,6 +18,8 @@ export interface Account {
   /** Null once signed out. The account stays, and so does its unsent work. */
   token: string | null;
   pin: Pin | null;
+  /** Signed out to the eye. The token is kept only until their work has been sent. */
+  isLeaving?: boolean;
 }
 
 export type SignedInAccount = Account & { token: string };
@@ -43,7 +45,7 @@ export function withAccount(state: AccountListState, key: string, changes: Parti
 export function withSignedOut(state: AccountListState, key: string): AccountListState {
   const { server, token } = state.accounts.find((account) => account.key === key) ?? {};
   return {
-    ...withAccount(state, key, { token: null, pin: null }),
+    ...withAccount(state, key, { token: null, pin: null, isLeaving: false }),
     activeKey: state.activeKey === key ? null : state.activeKey,
     toRevoke: server && token ? [...state.toRevoke, { server, token }] : state.toRevoke,
   };
@@ -52,7 +54,7 @@ export function withSignedOut(state: AccountListState, key: string): AccountList
 /** Only a student with a PIN stays signed in while someone else has the device. */
 function withOnlySwitchableSignedIn(state: AccountListState): AccountListState {
   return state.accounts
-    .filter(({ key, token }) => token && key !== state.activeKey)
+    .filter(({ key, token, isLeaving }) => token && !isLeaving && key !== state.activeKey)
     .filter(({ user, pin }) => user.role !== 'student' || !pin)
     .reduce((result, { key }) => withSignedOut(result, key), state);
 }
@@ -139,6 +141,14 @@ export function createAccountList(
     await updateIfCurrent(account, (state) => withAccount(state, account.key, { user }));
   }
 
+  /** Ends the sign-in of someone who has left, once nothing of theirs can be sent any more. */
+  async function finishLeaving(account: Account) {
+    if (!account.isLeaving) return;
+    const { changes } = dataByAccount.of(account.key).store.getState();
+    if ([...changes.values()].some(({ failed }) => !failed)) return;
+    await updateIfCurrent(account, (state) => withSignedOut(state, account.key));
+  }
+
   return {
     store,
     refresh: section.refresh,
@@ -149,6 +159,7 @@ export function createAccountList(
     requireActive,
     senderFor,
     noteUser,
+    finishLeaving,
   };
 }
 

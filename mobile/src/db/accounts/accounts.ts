@@ -23,7 +23,7 @@ import type { DataByAccount } from '../records/dataByAccount';
 import { syncLockOf } from '../sync/syncAccounts';
 import { validate } from '../validate';
 import { checkPinWait, makePin, pinMatches } from './pin';
-import { withAccount, withSignedOut, type AccountList } from './accountList';
+import { withAccount, withSignedOut, type AccountList, type AccountListState } from './accountList';
 
 const KEY_LENGTH = 24;
 
@@ -43,11 +43,10 @@ export function createAccounts(context: Context, parts: Parts) {
     const key = hash.slice(0, KEY_LENGTH);
 
     await accountList.update((state) => {
-      const oldPin = state.accounts.find((account) => account.key === key)?.pin;
-      const pin = oldPin ? { ...oldPin, wrongTries: 0 } : null;
       const others = state.accounts.filter((account) => account.key !== key);
       return {
-        accounts: [...others, { key, server, user, token, pin }],
+        // A forgotten PIN is the usual reason to sign in again, so the next hand-over asks for one.
+        accounts: [...others, { key, server, user, token, pin: null }],
         activeKey: key,
         refusedEmail: null,
         toRevoke: withSignedOut(state, key).toRevoke,
@@ -64,8 +63,24 @@ export function createAccounts(context: Context, parts: Parts) {
     requestSync();
   }
 
-  async function release(key: string) {
-    await accountList.update((state) => withSignedOut(state, key));
+  /** Makes a change for a student who is waiting for a turn, if the PIN is theirs. */
+  async function withPin(
+    key: string,
+    digits: string,
+    edit: (state: AccountListState) => AccountListState,
+  ) {
+    let isRight = false;
+    await accountList.update(async (state) => {
+      const pin = accountList.signedIn().find((account) => account.key === key)?.pin;
+      if (!pin) throw new Refusal(401, 'signed_out', 'Sign in again with your e-mail address.');
+      const now = context.clock.now();
+      checkPinWait(pin, now);
+      isRight = await pinMatches(context, pin, digits);
+      if (isRight) return edit(withAccount(state, key, { pin: { ...pin, wrongTries: 0 } }));
+      const wrongTries = pin.wrongTries + 1;
+      return withAccount(state, key, { pin: { ...pin, wrongTries, lastWrongAt: now } });
+    });
+    if (!isRight) throw new Refusal(400, 'wrong_pin', 'That PIN is not right. Try again.');
     requestSync();
   }
 
@@ -125,9 +140,15 @@ export function createAccounts(context: Context, parts: Parts) {
       });
     },
 
-    signOut: async () => release(accountList.requireActive().key),
+    async signOut() {
+      const { key } = accountList.requireActive();
+      await accountList.update((state) => withSignedOut(state, key));
+      requestSync();
+    },
 
-    release,
+    /** Signs out a student who is waiting for a turn. What they have queued is still sent. */
+    release: (key: string, digits: string) =>
+      withPin(key, digits, (state) => withAccount(state, key, { pin: null, isLeaving: true })),
 
     async setPin(digits: string) {
       const { key, user } = accountList.requireActive();
@@ -145,23 +166,7 @@ export function createAccounts(context: Context, parts: Parts) {
       await accountList.update((state) => ({ ...state, activeKey: null }));
     },
 
-    async unlock(key: string, digits: string) {
-      let isRight = false;
-      await accountList.update(async (state) => {
-        const pin = accountList.signedIn().find((account) => account.key === key)?.pin;
-        if (!pin) throw new Refusal(401, 'signed_out', 'Sign in again with your e-mail address.');
-        const now = context.clock.now();
-        checkPinWait(pin, now);
-        isRight = await pinMatches(context, pin, digits);
-        if (!isRight) {
-          const wrongTries = pin.wrongTries + 1;
-          return withAccount(state, key, { pin: { ...pin, wrongTries, lastWrongAt: now } });
-        }
-        const unlocked = withAccount(state, key, { pin: { ...pin, wrongTries: 0 } });
-        return { ...unlocked, activeKey: key, refusedEmail: null };
-      });
-      if (!isRight) throw new Refusal(400, 'wrong_pin', 'That PIN is not right. Try again.');
-      requestSync();
-    },
+    unlock: (key: string, digits: string) =>
+      withPin(key, digits, (state) => ({ ...state, activeKey: key, refusedEmail: null })),
   };
 }

@@ -57,6 +57,7 @@ async function exchange(
   const pushed = await push(context, accountData, send, ignoreTimers);
   if (changed || pushed) await sweepPhotos(context, accountData);
   await releaseUploads(accountData, send);
+  await accountList.finishLeaving(account);
 }
 
 /** Syncs one person under their own token, whoever is using the device. */

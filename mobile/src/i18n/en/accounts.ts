@@ -1,6 +1,8 @@
 export default {
   tagline: 'Know the animals along the river, and report what you see. No signal needed.',
   signIn: 'Sign in',
+  number: 'Your number is {{number}}',
+  numberHint: 'It shows beside your name when someone else has the same name.',
   someoneElse: 'Someone else',
   email: 'E-mail address',
   emailHint: 'We send a code to this address. There is no password.',
@@ -83,9 +85,10 @@ export default {
     title: 'Whose turn is it?',
     pending_one: '1 record waiting to be sent',
     pending_other: '{{count}} records waiting to be sent',
-    remove: 'Sign {{name}} out',
+    leave: 'Sign out of this device',
+    remove: 'Sign {{name}} out?',
     removeMessage:
-      '{{name}} will need a connection to sign in here again. Unsent work stays on this device until then.',
+      '{{name}} will need a connection to sign in here again. Unsent work will still be sent.',
     removeConfirm: 'Sign out',
   },
   pin: {
@@ -93,6 +96,7 @@ export default {
     repeat: 'The same PIN again',
     choose: 'Choose a PIN',
     why: 'Your PIN gets you back to your own sightings and journal on this device, even with no signal.',
+    missing: 'Type your PIN first.',
     mismatch: 'The two PINs are not the same.',
     save: 'Save PIN',
     forgot: 'Forgot it? Sign in with your e-mail address when you have a connection.',
