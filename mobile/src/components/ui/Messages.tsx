@@ -8,7 +8,7 @@ const useLayers = create<string[]>(() => []);
 
 /**
  * Shows toasts and questions. The root has one and so does each overlay; only the newest speaks,
- * as a modal covers what is under it, and iOS opens a second modal only from inside the first.
+ * as it covers the others.
  */
 export function Messages() {
   const id = useId();

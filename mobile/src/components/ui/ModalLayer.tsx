@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal } from 'react-native';
 
+import { closeTopLayer, removeLayer, showLayer, useLayerStore } from '~/stores/layers';
 import { ThemeScope } from '~/theme/theme';
 
+import { LayerStack } from './LayerStack';
 import { GestureRoot } from './touch';
 
 export interface LayerProps {
@@ -11,20 +13,39 @@ export interface LayerProps {
   children: ReactNode;
 }
 
+/**
+ * Only the lowest layer is a modal, and the others are drawn inside it, under its contexts. On iOS,
+ * closing a modal that has another above it can leave an unseen view that takes every touch.
+ */
 export function ModalLayer({ label, onClose, children }: LayerProps) {
+  const id = useId();
+  const isLowest = useLayerStore(({ layers }) => layers[0]?.id === id);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id]);
+  useLayoutEffect(
+    () => showLayer({ id, label, onClose, children }),
+    [id, label, onClose, children],
+  );
+
+  if (!isLowest) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      // A fade has no motion. On the web a modal takes the keyboard only once it has faded in.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      // iOS refuses to open a modal while the last one fades out.
+      animationType="none"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={closeTopLayer}
     >
       <GestureRoot>
-        <ThemeScope>{children}</ThemeScope>
+        <ThemeScope>
+          <LayerStack>{children}</LayerStack>
+        </ThemeScope>
       </GestureRoot>
     </Modal>
   );
