@@ -106,6 +106,7 @@ export class Tablet {
       fixedServer: this.server.url,
       lock: createLocalLock(),
       peers: null,
+      secrets: null,
       hasNetwork: {
         read: async () => this.isOnline,
         watch: (listener) => ((this.onNetwork = listener), () => {}),

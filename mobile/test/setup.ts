@@ -4,6 +4,7 @@ import { storedValues } from './doubles/asyncStorage';
 import { players } from './doubles/audio';
 import { camera } from './doubles/camera';
 import { disk } from './doubles/fileSystem';
+import { keychain } from './doubles/secureStore';
 import { sensors } from './doubles/sensors';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/asyncStorage'));
@@ -14,6 +15,7 @@ jest.mock('expo-image-manipulator', () => require('./doubles/camera').manipulato
 jest.mock('expo-image-picker', () => require('./doubles/camera').picker);
 jest.mock('expo-location', () => require('./doubles/sensors').location);
 jest.mock('expo-network', () => require('./doubles/sensors').network);
+jest.mock('expo-secure-store', () => require('./doubles/secureStore').secureStore);
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-font', () => ({
@@ -24,6 +26,7 @@ jest.mock('expo-font', () => ({
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {
+    ...require('./doubles/secureStore').aes,
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     digest: async (algorithm, bytes) => createHash(algorithm).update(bytes).digest(),
@@ -43,5 +46,5 @@ jest.mock('~/lib/platform/device', () => ({ getDevice: jest.fn() }));
 beforeEach(() => {
   storedValues.clear();
   players.length = 0;
-  [disk, camera, sensors].forEach((double) => double.reset());
+  [disk, camera, keychain, sensors].forEach((double) => double.reset());
 });

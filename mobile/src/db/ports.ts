@@ -42,6 +42,13 @@ export interface Peers {
   listen(listener: (topic: string) => void): Unsubscribe;
 }
 
+/** Encryption under a key that the system keeps, and that never leaves the device. */
+export interface Secrets {
+  encrypt(text: string): Promise<string>;
+  /** Null when the key is lost. */
+  decrypt(encrypted: string): Promise<string | null>;
+}
+
 export interface Signal {
   read(): Promise<boolean>;
   watch(listener: (value: boolean) => void): Unsubscribe;
@@ -58,6 +65,7 @@ export interface Ports {
   fixedServer: string | null;
   values: Values;
   files: Files;
+  secrets: Secrets | null;
   /** Holds across everything that shares the storage. */
   lock: Lock;
   peers: Peers | null;

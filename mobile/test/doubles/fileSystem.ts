@@ -3,6 +3,7 @@
 export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set<string>(),
+  modified: new Map<string, number>(),
   container: 'file:///container-1',
   isFull: false,
   /** The app is killed after this many more changes to the disk. */
@@ -76,6 +77,10 @@ export class File extends Entry {
 
   get size() {
     return disk.files.get(this.uri)?.length ?? 0;
+  }
+
+  get modificationTime() {
+    return disk.modified.get(this.uri) ?? Date.now();
   }
 
   bytesSync() {

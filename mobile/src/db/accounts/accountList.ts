@@ -9,6 +9,7 @@ import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { DataByAccount } from '../records/dataByAccount';
 import type { Pin } from './pin';
+import { decryptTokens, encryptTokens } from './storedTokens';
 
 export interface Account {
   /** Made from the server and the e-mail address, which outlast a user id across a restore. */
@@ -78,7 +79,7 @@ export function createAccountList(
       KEY,
       ({ accounts, toRevoke }) => accounts?.every(({ user }) => user.id) && Array.isArray(toRevoke),
     );
-    const state = stored ?? EMPTY;
+    const state = await decryptTokens(context, stored ?? EMPTY);
     const accounts = state.accounts.map((account) => ({
       ...account,
       user: withDefaults(userSchema, account.user),
@@ -89,7 +90,7 @@ export function createAccountList(
   function update(edit: (state: AccountListState) => AccountListState | Promise<AccountListState>) {
     return section.change(async () => {
       const state = withOnlySwitchableSignedIn(await edit(store.getState()));
-      await context.storage.write(KEY, state);
+      await context.storage.write(KEY, await encryptTokens(context, state));
       await publish(state);
     });
   }

@@ -2,6 +2,7 @@ import type { Clock, Ports } from '~/db/ports';
 
 import { api } from './api';
 import { files } from './files';
+import { secrets } from './secrets';
 import { system } from './system';
 import { values } from './values';
 
@@ -16,5 +17,5 @@ const clock: Clock = {
 export function platformPorts(): Ports {
   const { defaultServer, ...rest } = system;
   const fixedServer = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || defaultServer;
-  return { ...rest, fixedServer, api, values, files, clock };
+  return { ...rest, fixedServer, api, values, files, secrets, clock };
 }
