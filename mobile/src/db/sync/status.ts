@@ -1,3 +1,4 @@
+import { nameAmong } from '@field-guide/core/namesakes';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../accounts/accountList';
@@ -49,7 +50,9 @@ function deriveStatus({ connection, accountList, dataByAccount, outcomes }: Part
     return token ? null : 'signIn';
   }
 
-  const backlogs = accountList.store.getState().accounts.map((account): Backlog => {
+  const { accounts } = accountList.store.getState();
+  const people = accounts.map(({ user }) => user);
+  const backlogs = accounts.map((account): Backlog => {
     const { key, server, user } = account;
     const changes = [...dataByAccount.of(key).store.getState().changes.values()];
     const pending = changes.filter(({ failed }) => !failed);
@@ -57,7 +60,7 @@ function deriveStatus({ connection, accountList, dataByAccount, outcomes }: Part
     return {
       key,
       server,
-      displayName: user.displayName,
+      displayName: nameAmong(people, user),
       email: user.email,
       pending: pending.length,
       failed: changes.length - pending.length,
