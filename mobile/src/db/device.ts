@@ -13,6 +13,7 @@ import type { Ports } from './ports';
 import { createPreferences } from './preferences';
 import { createDataByAccount } from './records/dataByAccount';
 import { createKeptForms } from './records/keptForms';
+import { mergeTwins } from './records/mergeTwins';
 import { createPhotos } from './records/photos';
 import { createRecords } from './records/records';
 import type { RecordView } from './records/views';
@@ -65,8 +66,13 @@ export function createDevice(ports: Ports) {
     startup.setState({ ready: true });
 
     // The first screen does not wait for other people's queues to be counted.
-    for (const { key } of accountList.store.getState().accounts)
-      dataByAccount.of(key).refresh().catch(logAs('storage.read'));
+    for (const { key } of accountList.store.getState().accounts) {
+      const accountData = dataByAccount.of(key);
+      accountData
+        .refresh()
+        .then(() => mergeTwins(context, accountData))
+        .catch(logAs('storage.read'));
+    }
     void scheduler.run();
   }
 
