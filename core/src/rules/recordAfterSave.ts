@@ -51,7 +51,16 @@ function classOf(
 /** In any time zone. */
 const lastMomentOf = (date: string) => `${date}T23:59:59-12:00`;
 
-const sightingRule: Rule<'sightings'> = (sent, stored, context, madeAt = sent.observedAt) => {
+/** A review adds no edit, so the lists of edits cannot tell that a save would wipe one unread. */
+function requireRejectionSeen(stored: Sighting | undefined, seen: string | null | undefined) {
+  if (stored?.state !== 'rejected' || seen === undefined || seen === stored.rejectReason) return;
+  const message = `Staff rejected this sighting before your change arrived: ${stored.rejectReason}`;
+  throw new Refusal(409, 'conflict', message, stored);
+}
+
+const sightingRule: Rule<'sightings'> = (fields, stored, context, madeAt = fields.observedAt) => {
+  const { seenRejection, ...sent } = fields;
+  requireRejectionSeen(stored, seenRejection);
   if (sent.state === 'approved') {
     throw new Refusal(403, 'forbidden', 'Only a reviewer can approve a sighting.');
   }

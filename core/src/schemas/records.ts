@@ -64,8 +64,10 @@ export const sightingFields = z.object({
   /** Left out, it is what the server would show when the sighting is submitted. */
   agreedLine: agreedLineSchema.nullable().default(null),
   state: choice('State', SIGHTING_STATES).default('submitted'),
+  /** The `rejectReason` that its author had read, or null for none. Left out, it is not checked. */
+  seenRejection: z.string('seenRejection must be text.').nullable().optional(),
 });
-export const sightingSchema = sightingFields.extend({
+export const sightingSchema = sightingFields.omit({ seenRejection: true }).extend({
   ...owned,
   classId: id().nullable(),
   areaId: id().nullable(),

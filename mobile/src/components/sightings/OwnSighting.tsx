@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { ListHeading, Section } from '~/components/ui/Section';
-import type { RecordView } from '~/hooks/device';
+import { useDevice, type RecordView } from '~/hooks/device';
 import { useSightingActions } from '~/hooks/sightings/useSightingActions';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { goBack } from '~/lib/navigation';
@@ -19,6 +20,7 @@ import { StateTags } from './SightingRow';
 export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
   const { t } = useTranslation();
   const { record, unsentVersion } = view;
+  const { records } = useDevice();
   const nameOf = useSpeciesName();
   const actions = useSightingActions(record, goBack);
   const headingOf = ({ speciesId, count }: typeof record) =>
@@ -29,6 +31,11 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
   if (!record.publicConsent) standing = 'private';
   else if (record.offPage) standing = 'private';
   else if (record.withdrawnAt) standing = 'takenDown';
+
+  function followRecord(newId: string | void) {
+    if (newId) router.replace(`/sighting/${newId}`);
+    else if (!records.get('sightings', record.id)) goBack();
+  }
 
   const footer = actions.length > 0 && (
     <View className="flex-row-reverse gap-2">
@@ -58,7 +65,7 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
               message={t('sightings.rejected', { reason: record.rejectReason })}
             />
           )}
-          <SyncProblem view={view} />
+          <SyncProblem view={view} onDone={followRecord} />
         </Section>
       )}
       <SightingFacts sighting={record} />

@@ -25,6 +25,10 @@ export interface Change {
   sentEdits: number;
   /** New at each save, which tells a sync that what it is sending has been replaced. */
   stamp: string;
+  /** The fields that this device has changed. Left out, it may be any of them. */
+  changedFields?: string[];
+  /** The rejection that its author had read, or null for none. */
+  seenRejection?: string | null;
   /** Refused by the server, so it waits for its author. */
   failed: boolean;
   problem: Problem | null;

@@ -9,8 +9,8 @@ import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Context } from '../context';
 import type { OpenFile } from '../ports';
 import { storing } from '../storage/writeFailures';
-import type { AccountData } from './accountData';
 import type { DataByAccount } from './dataByAccount';
+import { adoptPhoto, photosNotHeld } from './photoCopies';
 import { localNameOf, isLocalPhoto, newLocalPhoto, photoFile } from './photoFiles';
 
 export function createPhotos(
@@ -19,16 +19,6 @@ export function createPhotos(
   dataByAccount: DataByAccount,
 ) {
   const { files } = context;
-
-  /** Keeps a photo that the user took on another device. */
-  function adopt(accountData: AccountData, url: string, bytes: Uint8Array) {
-    return accountData.write(async (writer, { confirmed }) => {
-      const nameHere = localNameOf(confirmed, url);
-      const local = isLocalPhoto(nameHere) ? nameHere : newLocalPhoto(context);
-      await files.write(photoFile(accountData, local), bytes);
-      await writer.confirm({ photoUrls: { ...confirmed.photoUrls, [local]: url } });
-    });
-  }
 
   async function open(account: SignedInAccount, name: string): Promise<OpenFile | null> {
     const accountData = dataByAccount.of(account.key);
@@ -44,7 +34,7 @@ export function createPhotos(
     const isOwn = Object.values(confirmed.items).some(({ record }) =>
       photosOf(record).includes(url),
     );
-    if (isOwn) await adopt(accountData, url, bytes).catch(logAs('photo.store'));
+    if (isOwn) await adoptPhoto(context, accountData, url, bytes).catch(logAs('photo.store'));
     return files.openBytes(baseNameOf(url), bytes);
   }
 
@@ -55,6 +45,12 @@ export function createPhotos(
       const local = newLocalPhoto(context);
       await storing(files.copyIn(uri, photoFile(accountData, local)));
       return local;
+    },
+
+    notHeld(record: object): string[] {
+      const account = accountList.active();
+      if (!account) return [];
+      return photosNotHeld(dataByAccount.of(account.key).store.getState().confirmed, record);
     },
 
     /** Null when it is neither here nor to be had from the server. */

@@ -29,6 +29,7 @@ import type { AccountDataState, AccountDataWriter } from './accountData';
 import type { DataByAccount } from './dataByAccount';
 import { isUnreadable } from './items';
 import { versionBuiltOn } from './mergeTwins';
+import { mineOverTheirs, originOf, wouldSubmitDraft } from './ownVersion';
 import { sweepPhotos, withLocalPhotos } from './photoFiles';
 import { viewOf } from './views';
 
@@ -145,7 +146,9 @@ export function createRecords(
     if (changesNothing(write, kind, record)) return shown!;
     const stamp = context.newId();
     const change = { kind, id, record, deleting: false, edits, sentEdits, stamp, ...UNTRIED };
-    await write.writer.queue({ ...change, builtOn: versionBuiltOn(state, key, edits) });
+    const { confirmed } = state;
+    const origin = originOf(kind, record, { shown, earlier: write.change, confirmed });
+    await write.writer.queue({ ...change, ...origin, builtOn: versionBuiltOn(state, key, edits) });
     return record;
   }
 
@@ -166,6 +169,23 @@ export function createRecords(
     const edits = [...saves, next.edits.at(-1)!];
     const sentEdits = Math.min(next.sentEdits, saves.length);
     await writer.queue({ ...deletion, edits, sentEdits, ...UNTRIED });
+  }
+
+  async function copyAsNew(write: RecordWrite, kind: RecordKind) {
+    const { change, writer, key } = write;
+    if (!change?.failed || change.deleting) {
+      throw new Refusal(404, 'not_found', 'There is no unsent version to save.');
+    }
+    // The stamp as the id makes this safe to repeat if the app is killed before the dequeue.
+    const newId = change.stamp;
+    const newKey = recordKey(kind, newId);
+    if (!viewOf(write.state, newKey)) {
+      const original = change.record!;
+      const fresh = { ...write, key: newKey, change: undefined, shown: undefined, original };
+      await put(fresh, kind, newId, fieldsOf(kind, original));
+    }
+    await writer.dequeue(key);
+    return newId;
   }
 
   return {
@@ -200,36 +220,17 @@ export function createRecords(
         if (change?.failed) await writer.dequeue(key);
       }),
 
-    /** Ends a conflict by putting this device's version on top of the server's. */
+    /** Ends a conflict by putting this device's changes over the server's version, or a draft beside it. */
     keepMine: (kind: RecordKind, id: string) =>
       act(kind, id, async (write) => {
-        const { change } = write;
-        if (!change?.failed) return;
+        const { change, shown } = write;
+        if (!change?.failed || !shown) return;
         if (change.deleting) await erase(write, kind, id);
-        else await put(write, kind, id, fieldsOf(kind, change.record!));
+        else if (wouldSubmitDraft(change.record, shown)) await copyAsNew(write, kind);
+        else await put(write, kind, id, mineOverTheirs(change, shown));
       }),
 
     /** Rescues a failed change as a record of its own, and gives the new id. */
-    saveAsNew: (kind: RecordKind, id: string) =>
-      act(kind, id, async (write) => {
-        const { change, writer, key } = write;
-        if (!change?.failed || change.deleting) {
-          throw new Refusal(404, 'not_found', 'There is no unsent version to save.');
-        }
-        // The stamp as the id makes this safe to repeat if the app is killed before the dequeue.
-        const newId = change.stamp;
-        const newKey = recordKey(kind, newId);
-        if (!viewOf(write.state, newKey)) {
-          const fresh = { ...write, key: newKey, change: undefined, shown: undefined };
-          await put(
-            { ...fresh, original: change.record! },
-            kind,
-            newId,
-            fieldsOf(kind, change.record!),
-          );
-        }
-        await writer.dequeue(key);
-        return newId;
-      }),
+    saveAsNew: (kind: RecordKind, id: string) => act(kind, id, (write) => copyAsNew(write, kind)),
   };
 }

@@ -58,7 +58,10 @@ async function pushChange(pushing: Pushing, change: Change) {
     const answer = await send(
       change.deleting
         ? requestOf(remove, { params, query: { edits: edits.join(',') } })
-        : requestOf(save, { params, body: { ...fields!, edits } }),
+        : requestOf(save, {
+            params,
+            body: { ...fields!, seenRejection: change.seenRejection, edits },
+          }),
     );
     receipts.noteAnswer(change, expectShape(sentRecordSchema, answer));
   }
