@@ -2,11 +2,13 @@ import { accountApi } from '@field-guide/core/api/account';
 
 import { isUnauthorized, isUnexpectedAnswer } from '~/lib/api/ApiError';
 import { requestOf } from '~/lib/api/calls';
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { DataByAccount } from '../records/dataByAccount';
+import { copyEditablePhotos } from '../records/photoCopies';
 import { sweepPhotos } from '../records/photoFiles';
 import { pull } from './pull';
 import { push } from './push';
@@ -57,6 +59,7 @@ async function exchange(
   const pushed = await push(context, accountData, send, ignoreTimers);
   if (changed || pushed) await sweepPhotos(context, accountData);
   await releaseUploads(accountData, send);
+  await copyEditablePhotos(context, accountData, send).catch(logAs('photo.store'));
   await accountList.finishLeaving(account);
 }
 
