@@ -1,7 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { isOnDisk, type Download } from './api/types';
+import { discardCopy } from './platform/cache';
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile(name: string, mimeType: string, content: Download): Promise<void> {
@@ -9,5 +11,10 @@ export async function saveFile(name: string, mimeType: string, content: Download
   if (file.exists) file.delete();
   if (isOnDisk(content)) new File(content.uri).move(file);
   else file.write(content);
-  await shareAsync(file.uri, { mimeType });
+  try {
+    await shareAsync(file.uri, { mimeType });
+  } finally {
+    // On Android the other app reads the file later, so there it waits for this app's next start.
+    if (Platform.OS === 'ios') discardCopy(file.uri);
+  }
 }

@@ -148,14 +148,18 @@ test('activities and layers are edited, reviewers appointed, and files imported 
     await see('records.csv is over the limit of 4000 MB.');
   });
   await visit(/Export sightings/, async () => {
-    const download = jest
-      .spyOn(device.api, 'call')
-      .mockResolvedValueOnce({ empty: false })
-      .mockResolvedValueOnce(Buffer.from('rows'));
+    jest.spyOn(device.api, 'call').mockResolvedValueOnce({ empty: false });
+    const download = jest.spyOn(device.api, 'download').mockResolvedValueOnce(Buffer.from('rows'));
+    let shared = '';
+    jest.mocked(shareAsync).mockImplementationOnce(async (uri) => {
+      shared = new File(uri).textSync();
+    });
     await press('Export');
     expect(download).toHaveBeenCalledWith(exportsApi.sightings, {
       query: { format: 'csv', precision: 'generalised' },
     });
-    expect(await new File(jest.mocked(shareAsync).mock.lastCall![0]).text()).toBe('rows');
+    expect(shared).toBe('rows');
+    expect(new File(jest.mocked(shareAsync).mock.lastCall![0]).exists).toBe(false);
+    expect(new File(Paths.cache, 'records.csv').exists).toBe(false);
   });
 });

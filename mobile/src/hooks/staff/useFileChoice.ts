@@ -7,6 +7,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from '~/hooks/useAttempt';
+import { discardCopy } from '~/lib/platform/cache';
 
 import { FileWork } from './fileWork';
 
@@ -33,6 +34,7 @@ export function useFileChoice(
       const name = others.length === 0 ? first.name : t('imports.theseFiles');
       throw new Error(t('imports.tooLarge', { name, megabytes: limitBytes / 1_000_000 }));
     });
+    for (const { uri } of files) discardCopy(uri);
   }
 
   return { choose, busy, problem };
