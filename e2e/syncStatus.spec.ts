@@ -112,14 +112,16 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
   });
 
   await test.step("the teacher's plans reach the student who is switched out", async () => {
+    await page.unrouteAll();
+    await button(page, 'Sync now').click();
+    await expect(shown(page, 'Nothing is waiting')).toBeVisible();
     const area = await addArea(reviewer);
     const date = new Date().toLocaleDateString('en-CA', { timeZone: 'America/Denver' });
     await teacher.put('classes', { ...schoolClass, adoptedAreaId: area.id });
     await teacher.put('trips', { classId: schoolClass.id, date });
-    await page.unrouteAll();
-    await button(page, 'Sync now').click();
-    await expect(shown(page, 'Nothing is waiting')).toBeVisible();
     await button(page, 'Back').click();
+    await page.reload();
+    await expect(badge).toHaveText(/Synced/);
     await page.context().setOffline(true);
     await handOver(page, true);
     await button(page, /^Student/).click();
