@@ -17,7 +17,9 @@ test('the steps make the tables, columns and indexes that the models describe', 
   const files = readdirSync(new URL('../src/models', import.meta.url)).filter((name) =>
     name.endsWith('.ts'),
   );
-  const modules = await Promise.all(files.map((name) => import(`../src/models/${name}`)));
+  const modules = await Promise.all(
+    files.map((name) => import(`../src/models/${name.replace(/\.ts$/, '')}.ts`)),
+  );
   const described = modules
     .flatMap((module) => Object.values(module))
     .filter((value) => value instanceof SQLiteTable)

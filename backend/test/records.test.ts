@@ -134,9 +134,11 @@ describe('what the server decides', () => {
     const { student, teacher, schoolClass, server } = school;
     const nextTeacher = await server.signIn('teacher');
     const [next, neverJoined] = [await nextTeacher.addClass(), await nextTeacher.addClass()];
+    const createdAt = server.now().toISOString();
+    server.advance(60_000);
     await student.post('/me/class', { joinCode: next.joinCode });
 
-    const late = await student.addSighting({ classId: schoolClass.id });
+    const late = await student.addSighting({ classId: schoolClass.id, createdAt });
     expect((await student.addSighting({ classId: neverJoined.id })).classId).toBeNull();
     await student.save('sightings', { ...late, classId: next.id });
     expect((await teacher.get('/sightings')).body.items).toMatchObject([{ id: late.id }]);
