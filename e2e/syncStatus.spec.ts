@@ -143,7 +143,7 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await page.context().setOffline(false);
     await expect(badge).toHaveText(/Pending 1/);
     await badge.click();
-    await expect(shown(page, /Student must sign in here again, as student@/)).toBeVisible();
+    await expect(shown(page, /Student must sign in here again\./)).toBeVisible();
     await snap(page, 'sign-in-again');
   });
 });

@@ -10,11 +10,11 @@ function BacklogNotice({ backlog }: { backlog: Backlog }) {
   const { t } = useTranslation();
   const { online } = useSyncStatus();
   const withNextTry = useNextTry();
-  const { displayName: name, email, server, pending, failed, needs, reason } = backlog;
+  const { displayName: name, server, pending, failed, needs, reason } = backlog;
   const count = pending + failed;
 
   const sentences = [t(count > 0 ? 'sync.others.waiting' : 'sync.others.behind', { name, count })];
-  if (needs) sentences.push(t(`sync.others.${needs}`, { name, email, server }));
+  if (needs) sentences.push(t(`sync.others.${needs}`, { name, server }));
   else if (!online && pending > 0) sentences.push(t('sync.noSignal'));
   else if (reason) sentences.push(withNextTry(reason));
   else if (pending > 0) sentences.push(t('sync.inLine'));

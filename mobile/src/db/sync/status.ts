@@ -13,7 +13,6 @@ export type Badge = 'failed' | 'pending' | 'offline' | 'stalled' | 'checking' | 
 export interface Backlog {
   key: string;
   displayName: string;
-  email: string;
   server: string;
   pending: number;
   failed: number;
@@ -61,7 +60,6 @@ function deriveStatus({ connection, accountList, dataByAccount, outcomes }: Part
       key,
       server,
       displayName: nameAmong(people, user),
-      email: user.email,
       pending: pending.length,
       failed: changes.length - pending.length,
       needs: needsOf(account),

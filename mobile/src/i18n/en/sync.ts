@@ -20,7 +20,7 @@ export default {
     waiting_one: '{{name}} has 1 record waiting on this device.',
     waiting_other: '{{name}} has {{count}} records waiting on this device.',
     behind: "{{name}}'s records and class could not be synced.",
-    signIn: '{{name}} must sign in here again, as {{email}}.',
+    signIn: '{{name}} must sign in here again.',
     theirServer: '{{name}} must connect this device to {{server}} again, and sign in.',
     failed: 'The server refused {{count}}. {{name}} must take a turn here and open Sync.',
   },
