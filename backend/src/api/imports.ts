@@ -18,9 +18,8 @@ import {
   listOccurrenceImports,
   undoOccurrenceImport,
 } from '../services/imports/occurrences/store';
-import { chooseShape } from '../services/imports/shapes/choose';
-import { readLayers } from '../services/imports/shapes/layers';
 import { invalid } from '../services/refusals';
+import { runTask } from '../workers/pool';
 import type { Routes, Serve } from './serve';
 
 /** Room for the multipart wrapping around a file of the largest size. */
@@ -59,15 +58,16 @@ function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void 
     const files = await incoming.add(keyOf(user, params.id), file);
     return { files: files.length, bytes: files.reduce((sum, { bytes }) => sum + bytes, 0) };
   });
-  serve(importsApi.listLayers, async ({ user, params, query }) => {
-    const layers = await readLayers(filesOf(user, params.id)[0]!, query.purpose);
-    const named = (layer: (typeof layers)[number]) => layer.features.map(({ name }) => name);
-    return { layers: layers.map((layer) => ({ ...layer, features: named(layer) })) };
-  });
-  serve(importsApi.chooseShape, async ({ user, params, query, body }) => {
-    const layers = await readLayers(filesOf(user, params.id)[0]!, query.purpose);
-    return chooseShape(layers, body, query.purpose);
-  });
+  const shapeFileOf = (user: { id: string }, uploadId: string) => {
+    const { path, name } = filesOf(user, uploadId)[0]!;
+    return { path, name };
+  };
+  serve(importsApi.listLayers, async ({ user, params, query }) => ({
+    layers: await runTask('listLayers', shapeFileOf(user, params.id), query.purpose),
+  }));
+  serve(importsApi.chooseShape, ({ user, params, query, body }) =>
+    runTask('previewShape', shapeFileOf(user, params.id), body, query.purpose),
+  );
   serve(importsApi.planGuide, ({ user, params, body }) =>
     withFolderOf(filesOf(user, params.id), (folder) => planGuide(context, folder, body)),
   );

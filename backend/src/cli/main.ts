@@ -8,6 +8,7 @@ import { exportGuide } from '../services/imports/guide/exportGuide';
 import type { ImportOptions } from '../services/imports/guide/writes';
 import { readSettings, SetupError } from '../settings';
 import { openStore } from '../startup/openStore';
+import { stopWorkers } from '../workers/pool';
 import { backup, restore } from './backups';
 import { importPath } from './importPath';
 import { demo, serve } from './serve';
@@ -26,6 +27,7 @@ async function withStore(work: (context: Context) => unknown): Promise<void> {
   try {
     await work(context);
   } finally {
+    await stopWorkers();
     context.close();
   }
 }

@@ -1,0 +1,7 @@
+export const WORKER_LIMITS = {
+  processes: 2,
+  /** Of one process, with what its native libraries hold. */
+  memoryMb: 1500,
+  /** The app stops waiting at 30 minutes. */
+  minutes: 25,
+};

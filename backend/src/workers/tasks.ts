@@ -1,0 +1,13 @@
+/**
+ * What `runTask` can run. A worker loads only the modules that it is asked for. Arguments and
+ * results are copied between processes, so they hold data and Buffers, never functions or classes.
+ */
+export const TASKS = {
+  listLayers: async () => (await import('../services/imports/shapes/preview')).listLayers,
+  previewShape: async () => (await import('../services/imports/shapes/preview')).previewShape,
+};
+
+export type TaskName = keyof typeof TASKS;
+type Task<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
+export type TaskInput<Name extends TaskName> = Parameters<Task<Name>>;
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<Task<Name>>>;

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+export const WORK_STEPS = ['reading', 'checking', 'saving'] as const;
+
+/** How far long work has come. `total` is 0 while it is not known. */
+export const progressSchema = z.object({
+  step: z.enum(WORK_STEPS),
+  done: z.number(),
+  total: z.number(),
+});
+
+export type Progress = z.infer<typeof progressSchema>;
+export type WorkStep = Progress['step'];
