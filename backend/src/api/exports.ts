@@ -17,11 +17,11 @@ export const exportRoutes: Routes = ({ serve }, context) => {
   serve(exportsApi.check, async ({ query }) => ({ empty: await isExportEmpty(context, query) }));
   serve(
     exportsApi.guide,
-    ({ reply }) =>
+    ({ query, reply }) =>
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="guide.zip"')
-        .send(zipGuide(context)),
+        .send(zipGuide(context, query.sheets)),
     { compress: false },
   );
 };

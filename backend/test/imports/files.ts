@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { utils, write, type WorkBook } from '@e965/xlsx';
 import { strToU8, zipSync } from 'fflate';
 
 import { expectOk, type Client } from '../harness';
@@ -24,21 +25,16 @@ export async function sendFiles(reviewer: Client, files: Files): Promise<string>
   return path;
 }
 
-export function workbookOf(rows: string[][]) {
-  const cells = (row: string[], at: number) =>
-    row
-      .map(
-        (text, column) =>
-          `<c r="${'ABCDEFGH'[column]}${at + 1}" t="inlineStr"><is><t>${text}</t></is></c>`,
-      )
-      .join('');
-  const schema = 'http://schemas.openxmlformats.org';
-  return zipOf({
-    'xl/workbook.xml': `<workbook xmlns="${schema}/spreadsheetml/2006/main" xmlns:r="${schema}/officeDocument/2006/relationships"><sheets><sheet name="Sheet1" sheetId="1" r:id="a"/></sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${schema}/package/2006/relationships"><Relationship Id="a" Type="${schema}/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    'xl/worksheets/sheet1.xml': `<worksheet xmlns="${schema}/spreadsheetml/2006/main"><sheetData>${rows.map((row, at) => `<row r="${at + 1}">${cells(row, at)}</row>`).join('')}</sheetData></worksheet>`,
-  });
+/** A workbook of these tabs. `edit` may add what plain rows cannot hold. */
+export function workbookOfTabs(tabs: Record<string, unknown[][]>, edit?: (book: WorkBook) => void) {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(tabs))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  edit?.(book);
+  return write(book, { type: 'buffer', bookType: 'xlsx' }) as Buffer;
 }
+
+export const workbookOf = (rows: string[][]) => workbookOfTabs({ Sheet1: rows });
 
 /** A .shp file of one polygon with one clockwise ring. */
 export function shapefileOf(ring: number[][]): Buffer {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { exportRequestSchema } from '../schemas/exports';
+import { exportRequestSchema, sheetFormatSchema } from '../schemas/exports';
 import { declareRoutes } from './route';
 
 export const exportsApi = declareRoutes('exports', {
@@ -25,8 +25,9 @@ export const exportsApi = declareRoutes('exports', {
   guide: {
     method: 'GET',
     path: '/exports/guide',
-    summary: 'The guide folder, as a zip',
+    summary: 'The guide folder, as a zip, with its sheets as CSV files or one workbook',
     access: 'reviewer',
+    query: z.object({ sheets: sheetFormatSchema.default('csv') }),
     answer: 'bytes',
     slow: true,
   },

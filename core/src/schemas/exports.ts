@@ -24,3 +24,6 @@ export const exportFileName = ({
   precision,
   format,
 }: Pick<ExportRequest, 'precision' | 'format'>) => `sightings-${precision}.${format}`;
+
+export const sheetFormatSchema = z.enum(['csv', 'xlsx']);
+export type SheetFormat = z.infer<typeof sheetFormatSchema>;

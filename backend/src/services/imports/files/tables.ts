@@ -1,17 +1,11 @@
-import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import Papa from 'papaparse';
-import readXlsxFile from 'read-excel-file/node';
 
 import { keyOf } from '../../keyOf';
-import { parseAs, unreadable } from './refusals';
-import { extensionOf, readWhole, type SourceFile } from './sourceFile';
-import { unifyLineEnds } from './text';
-import { withZip } from './zip';
+import { unreadable } from './refusals';
+import { extensionOf } from './sourceFile';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const ROWS_ABOVE_HEADER = 30;
-/** A workbook's XML is many times the size of its cells. */
-const WORKBOOK_XML_BYTES = 5 * IMPORT_LIMITS.sheetBytes;
 
 export const isWorkbook = (name: string) => extensionOf(name) === 'xlsx';
 export const isTextTable = (name: string) =>
@@ -47,17 +41,4 @@ export function brokenQuotes(name: string, row: number) {
   return unreadable(`${name}, row ${row}: a quotation mark is opened and not properly closed.`);
 }
 
-function cellText(cell: unknown): string {
-  return cell instanceof Date ? cell.toISOString().slice(0, 10) : unifyLineEnds(String(cell ?? ''));
-}
-
-export async function readWorkbook(file: SourceFile): Promise<{ tab: string; rows: string[][] }[]> {
-  const bytes = await readWhole(file, IMPORT_LIMITS.sheetBytes);
-  // Listing the zip refuses a workbook that would unpack past the limit.
-  await withZip(file, WORKBOOK_XML_BYTES, async () => undefined);
-  const sheets = await parseAs(file.name, 'an Excel workbook', () => readXlsxFile(bytes));
-  return sheets.map(({ sheet, data }) => ({
-    tab: sheet,
-    rows: data.map((row) => row.map(cellText)),
-  }));
-}
+export { readWorkbook } from './workbook';

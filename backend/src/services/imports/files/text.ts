@@ -1,11 +1,28 @@
-import { isUtf8 } from 'node:buffer';
+import { isAscii, isUtf8 } from 'node:buffer';
 
-import { detect } from 'chardet';
 import iconv from 'iconv-lite';
 
-/** Valid UTF-8 is never left to a guess, which could garble a sheet with only one Salish name. */
+import { unreadable } from './refusals';
+
+const UTF_16_MARKS = ['fffe', 'feff'];
+
+/** UTF-8, unless a byte-order mark says UTF-16. Older encodings cannot be told apart. */
 export function encodingOf(bytes: Buffer): string {
-  return isUtf8(bytes) ? 'UTF-8' : (detect(bytes) ?? 'UTF-8');
+  return UTF_16_MARKS.includes(bytes.toString('hex', 0, 2)) ? 'UTF-16' : 'UTF-8';
+}
+
+/** Plain ASCII shows nothing: it is also what is left when saving drops every other letter. */
+export function showsUnicode(bytes: Buffer): boolean {
+  return encodingOf(bytes) === 'UTF-16' || (isUtf8(bytes) && !isAscii(bytes));
+}
+
+/** Decoding marks the bytes that it cannot read. They matter only in text that is used. */
+export function refuseUnclearText(text: string, advice = 'Save it as .xlsx or CSV UTF-8.'): void {
+  const word = text.includes('\uFFFD') && text.split(/\s/).find((each) => each.includes('\uFFFD'));
+  if (!word) return;
+  throw unreadable(
+    `The file's encoding is unclear, so "${word.slice(0, 40)}" cannot be read. ${advice}`,
+  );
 }
 
 export function unifyLineEnds(text: string): string {

@@ -2,10 +2,12 @@ import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import { basename, dirname, extname, join } from 'node:path';
 
 import { CONTENT_KINDS, type ContentKind, type Geometry } from '@field-guide/core';
+import type { SheetFormat } from '@field-guide/core/schemas/exports';
 import { ZipFile } from 'yazl';
 
 import type { Context } from '../../../context';
 import { BYTE_ORDER_MARK, csvRows } from '../../exports/csv';
+import { workbookOf, type NamedRows } from '../../exports/workbook';
 import { mediaPath } from '../../media/files';
 import { invalid } from '../../refusals';
 import { allContent, findArea, findSpeciesFacts } from '../../sources/content';
@@ -15,7 +17,7 @@ import { SHEETS } from './layout';
 import { SHAPE_COLUMNS } from './rowValues';
 import { shapeAsFeature } from './shapeCells';
 
-type ExportedFile = { name: string } & ({ text: string } | { path: string });
+type ExportedFile = { name: string } & ({ text: string | Buffer } | { path: string });
 
 const slugOf = (name: unknown) =>
   String(name)
@@ -46,8 +48,16 @@ function describe(context: Context, kind: ContentKind, entry: Entry) {
   return { cells, file, order: `${slugOf(owner)} ${String(entry.position).padStart(4)}` };
 }
 
-function guideFiles(context: Context): ExportedFile[] {
-  return CONTENT_KINDS.flatMap((kind) => {
+function sheetFiles(sheets: NamedRows[], format: SheetFormat): ExportedFile[] {
+  if (format === 'xlsx') return [{ name: 'guide.xlsx', text: workbookOf(sheets) }];
+  return sheets.map(({ name, rows }) => ({
+    name: `${name}.csv`,
+    text: BYTE_ORDER_MARK + csvRows(rows),
+  }));
+}
+
+function guideFiles(context: Context, format: SheetFormat): ExportedFile[] {
+  const sheets = CONTENT_KINDS.map((kind) => {
     const columns = Object.keys(SHEETS[kind].columns);
     const described = allContent(context.db, kind)
       .map((entry) => describe(context, kind, entry))
@@ -57,12 +67,10 @@ function guideFiles(context: Context): ExportedFile[] {
         Array.isArray(cells[column]) ? joinList(cells[column]) : cells[column],
       ),
     );
-    const text = BYTE_ORDER_MARK + csvRows([columns, ...rows]);
-    return [
-      { name: `${SHEETS[kind].names[0]}.csv`, text },
-      ...described.flatMap(({ file }) => file ?? []),
-    ];
+    const files = described.flatMap(({ file }) => file ?? []);
+    return { name: SHEETS[kind].names[0], rows: [columns, ...rows], files };
   });
+  return [...sheetFiles(sheets, format), ...sheets.flatMap(({ files }) => files)];
 }
 
 /** Writes the whole guide, drafts included, as a folder that can be imported. */
@@ -71,7 +79,7 @@ export async function exportGuide(context: Context, folder: string): Promise<num
   if ((await readdir(folder)).length > 0) {
     throw invalid(`${basename(folder)} is not empty. Name a new or empty folder.`);
   }
-  const files = guideFiles(context);
+  const files = guideFiles(context, 'csv');
   for (const file of files) {
     const target = join(folder, file.name);
     await mkdir(dirname(target), { recursive: true });
@@ -80,10 +88,10 @@ export async function exportGuide(context: Context, folder: string): Promise<num
   return files.length;
 }
 
-export function zipGuide(context: Context): NodeJS.ReadableStream {
+export function zipGuide(context: Context, format: SheetFormat): NodeJS.ReadableStream {
   const zip = new ZipFile();
   zip.on('error', (error) => zip.outputStream.emit('error', error));
-  for (const file of guideFiles(context)) {
+  for (const file of guideFiles(context, format)) {
     if ('text' in file) zip.addBuffer(Buffer.from(file.text), file.name);
     else zip.addFile(file.path, file.name, { compress: false });
   }

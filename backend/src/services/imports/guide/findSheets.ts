@@ -46,7 +46,9 @@ export async function findSheets(
   const tables = files.filter(({ name }) => isSheetFile(name));
   for (const file of tables) {
     await report.catching({ file: file.name }, async () => {
-      for (const grid of await readGrids(file)) {
+      const listHidden = (tab: string) =>
+        report.ignored.push(`${file.name} (${tab}): a hidden tab`);
+      for (const grid of await readGrids(file, listHidden)) {
         const kind = grid.names.map(kindNamed).find(Boolean) ?? kindByColumns(grid);
         if (kind) sheets.push(toSheet(grid, kind));
         else report.ignored.push(grid.file);

@@ -3,9 +3,9 @@ import type { ShapePurpose } from '@field-guide/core/imports';
 
 import type { Context } from '../../../context';
 import { prepareMedia, type PreparedMedia } from '../../media/uploads';
-import { unreadable } from '../files/refusals';
 import { readWhole } from '../files/sourceFile';
 import type { Catalogue, Values } from './catalogue';
+import { losesLetters, LOST_LETTERS, refuseDamagedCell } from './damage';
 import type { GuideFolder } from './folder';
 import { SHEETS } from './layout';
 import type { Report } from './report';
@@ -33,12 +33,8 @@ export const SHAPE_COLUMNS: Partial<Record<ContentKind, [column: string, ShapePu
 
 /** Leaving one of these blank must not expose a nest, unpublish a species or reorder photos. */
 const KEPT_WHEN_BLANK = ['published', 'sensitiveLocation', 'unchecked', 'position'];
-const NATIVE_TEXT = ['nameSalish', 'nameKootenai'];
 
 function plainValue(sheet: Sheet, column: string, cell: string): unknown {
-  if (!sheet.isUnicode && NATIVE_TEXT.includes(column) && cell.includes('?')) {
-    throw unreadable('Saving has turned some letters into "?". Save as .xlsx or CSV UTF-8.');
-  }
   return cell === '' ? undefined : SHEETS[sheet.kind].columns[column]!(cell, sheet);
 }
 
@@ -52,6 +48,26 @@ function ownerOf({ cells }: SheetRow, catalogue: Catalogue): Values {
   if (areaById && (!area || area === areaById.name)) return { areaId: areaById.id };
   if (area) return { areaId: catalogue.areaNamed(area).id };
   return { speciesId: catalogue.speciesNamed(scientificName).id };
+}
+
+function keepsStoredLetters(
+  { catalogue, report }: Pick<Reading, 'catalogue' | 'report'>,
+  { kind, file }: Sheet,
+  { cells, number: row }: SheetRow,
+  { values, media }: RowValues,
+): boolean {
+  let stored: Values | undefined;
+  try {
+    stored = catalogue.withId(kind, cells.id) ?? catalogue.like(kind, values, media?.sha256);
+  } catch (error) {
+    report.note({ file, row }, error);
+    return false;
+  }
+  const damaged = Object.keys(cells).filter((column) =>
+    losesLetters(cells[column]!, stored?.[column]),
+  );
+  for (const column of damaged) report.add({ file, row, column }, LOST_LETTERS);
+  return damaged.length === 0;
 }
 
 /** A row's cells as fields, with its files read. Undefined when a cell is at fault. */
@@ -97,9 +113,13 @@ export async function readRow(
   let isSound = true;
   for (const [column, step] of Object.entries(steps)) {
     const place = { file: sheet.file, row: row.number, column };
-    const values = await report.catching(place, async () => step());
+    const values = await report.catching(place, async () => {
+      refuseDamagedCell(sheet, row, column);
+      return step();
+    });
     if (values) Object.assign(result.values, values);
     else isSound = false;
   }
+  if (isSound) isSound = keepsStoredLetters({ catalogue, report }, sheet, row, result);
   return isSound ? result : undefined;
 }

@@ -11,10 +11,10 @@ import {
   findHeader,
   findLayout,
   isWorkbook,
-  readWorkbook,
   refuseOtherSpreadsheets,
 } from '../files/tables';
-import { decodeText, encodingOf } from '../files/text';
+import { decodeText, showsUnicode } from '../files/text';
+import { readWorkbook, type Doubt, type Tab } from '../files/workbook';
 import { SHEETS } from './layout';
 
 export interface SheetRow {
@@ -22,6 +22,7 @@ export interface SheetRow {
   number: number | null;
   /** By column name. A column that the sheet lacks is absent. */
   cells: Record<string, string>;
+  doubts?: Record<string, Doubt | undefined>;
   overflows?: boolean;
 }
 
@@ -39,6 +40,7 @@ export interface Sheet {
 export interface Grid extends Pick<Sheet, 'file' | 'delimiter' | 'isUnicode'> {
   names: string[];
   rows: string[][];
+  doubts?: Tab['doubts'];
 }
 
 const COLUMN_OF_KEY = Object.fromEntries(
@@ -68,16 +70,20 @@ export function kindByColumns({ rows }: Grid): ContentKind | undefined {
   return best.known >= 2 ? best.kind : undefined;
 }
 
-export async function readGrids(file: SourceFile): Promise<Grid[]> {
+export async function readGrids(
+  file: SourceFile,
+  onHidden?: (tab: string) => void,
+): Promise<Grid[]> {
   refuseOtherSpreadsheets(file.name);
   const stem = stemOf(file.name);
   if (isWorkbook(file.name)) {
-    const tabs = (await readWorkbook(file)).filter(({ rows }) => rows.length > 0);
+    const tabs = (await readWorkbook(file, onHidden)).filter(({ rows }) => rows.length > 0);
     const hasNamedTab = tabs.some(({ tab }) => kindNamed(tab));
-    return tabs.map(({ tab, rows }, index) => ({
+    return tabs.map(({ tab, rows, doubts }, index) => ({
       file: tabs.length > 1 ? `${file.name} (${tab})` : file.name,
       names: index === 0 && !hasNamedTab ? [tab, stem] : [tab],
       rows,
+      doubts,
       delimiter: ',',
       isUnicode: true,
     }));
@@ -87,7 +93,7 @@ export async function readGrids(file: SourceFile): Promise<Grid[]> {
   const { delimiter, known } = findLayout(text, isAnyColumn);
   const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors[0] && known > 0) throw brokenQuotes(file.name, (errors[0].row ?? 0) + 1);
-  const isUnicode = encodingOf(bytes).startsWith('UTF');
+  const isUnicode = showsUnicode(bytes);
   return [{ file: file.name, names: [stem], rows, delimiter, isUnicode }];
 }
 
@@ -104,7 +110,10 @@ function locate(header: string[], kind: ContentKind, file: string): Map<string, 
   return located;
 }
 
-export function toSheet({ rows, names: _names, ...source }: Grid, kind: ContentKind): Sheet {
+export function toSheet(
+  { rows, doubts, names: _names, ...source }: Grid,
+  kind: ContentKind,
+): Sheet {
   const { index, known } = findHeader(rows, (key) => COLUMN_OF_KEY[kind].has(key));
   if (known === 0) {
     const example = Object.keys(SHEETS[kind].columns).slice(0, 3).join(', ');
@@ -114,20 +123,28 @@ export function toSheet({ rows, names: _names, ...source }: Grid, kind: ContentK
   const located = [...locate(header, kind, source.file)];
   const isFilled = (cell: string) => cell.trim() !== '';
   const data = rows
-    .map((cells, at) => ({ cells, number: at + 1 }))
-    .slice(index + 1)
+    .flatMap((cells, at) => (at > index ? [{ cells, number: at + 1 }] : []))
     .filter(({ cells }) => cells.some(isFilled) && String(cells) !== String(header));
   if (data.length > IMPORT_LIMITS.sheetRows) {
     throw unreadable(`${source.file} has more than ${IMPORT_LIMITS.sheetRows} rows.`);
   }
+  const ignoredColumns = header.flatMap((heading, at) => {
+    if (located.some(([, place]) => place === at)) return [];
+    if (isFilled(heading)) return heading;
+    const first = data.find(({ cells }) => isFilled(cells[at] ?? ''));
+    return first ? `a column with no heading, from row ${first.number}` : [];
+  });
+  const isRead = ({ cells }: (typeof data)[number]) =>
+    cells.length > header.length || located.some(([, at]) => isFilled(cells[at] ?? ''));
   return {
     ...source,
     kind,
-    ignoredColumns: header.filter(
-      (heading, at) => isFilled(heading) && !located.some(([, place]) => place === at),
-    ),
-    rows: data.map(({ cells, number }) => ({
+    ignoredColumns,
+    rows: data.filter(isRead).map(({ cells, number }) => ({
       number,
+      doubts: Object.fromEntries(
+        located.map(([column, at]) => [column, doubts?.[number - 1]?.[at]]),
+      ),
       overflows: cells.slice(header.length).some(isFilled),
       cells: Object.fromEntries(
         located.map(([column, at]) => [column, restoreText((cells[at] ?? '').trim())]),

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import { kmlWithFolders, type Folder, type Root } from '@tmcw/togeojson';
 import type { Feature, FeatureCollection, GeoJSON, Geometry } from 'geojson';
@@ -19,6 +21,9 @@ export interface RawLayer {
 
 const { shapeBytes } = IMPORT_LIMITS;
 const FORMATS = 'GeoJSON, KML, KMZ or a zipped shapefile';
+const HEADER_LENGTH_AT = 8;
+const LANGUAGE_DRIVER_AT = 29;
+const WINDOWS_LANGUAGE_DRIVERS = [0x03, 0x57];
 
 export function isShapeFile(name: string): boolean {
   return ['geojson', 'json', 'kml', 'kmz', 'shp'].includes(extensionOf(name));
@@ -53,6 +58,13 @@ function layersOfFolder(folder: Root | Folder, name: string): RawLayer[] {
   return [{ name, features: drawn }, ...inner];
 }
 
+/** With no .cpg file, a table can name Windows' code page in its header. */
+function codePageOf(dbf: Buffer | undefined): string | undefined {
+  if (!dbf || !WINDOWS_LANGUAGE_DRIVERS.includes(dbf[LANGUAGE_DRIVER_AT] ?? 0)) return undefined;
+  // GIS programs write this mark over UTF-8 text too.
+  return isUtf8(dbf.subarray(dbf.readUInt16LE(HEADER_LENGTH_AT))) ? undefined : 'windows-1252';
+}
+
 async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Promise<RawLayer[]> {
   const read = async (extension: string) => {
     const name = shp.name.toLowerCase().replace(/shp$/, extension);
@@ -60,7 +72,7 @@ async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Prom
     return part && readWhole(part, shapeBytes);
   };
   const [shapes, dbf, cpg, prj] = await Promise.all(['shp', 'dbf', 'cpg', 'prj'].map(read));
-  const parts = { shp: shapes, dbf, cpg, prj } as unknown as ArrayBuffer;
+  const parts = { shp: shapes, dbf, cpg: cpg ?? codePageOf(dbf), prj } as unknown as ArrayBuffer;
   const collection = await parseAs(shp.name, 'a shapefile', () => readShapefile(parts));
   return [{ name: stemOf(shp.name), features: (collection as FeatureCollection).features }];
 }

@@ -4,6 +4,7 @@ import type { GeoJsonProperties, Geometry } from 'geojson';
 
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
+import { refuseUnclearText } from '../files/text';
 import { readRawLayers, type RawLayer } from './formats';
 
 export type Form = 'polygons' | 'lines' | 'points';
@@ -46,10 +47,9 @@ function nameOf(properties: GeoJsonProperties): string {
     ([, value]) => typeof value === 'string' && value.trim(),
   );
   const named = NAME_COLUMNS.map((column) => texts.find(([key]) => column.test(key))).find(Boolean);
-  return String(named?.[1] ?? '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, LIMITS.nameLength);
+  const name = String(named?.[1] ?? '');
+  refuseUnclearText(name, 'Export the shape again as UTF-8.');
+  return name.replace(/\s+/g, ' ').trim().slice(0, LIMITS.nameLength);
 }
 
 function checkedPosition([lng, lat]: Position, fileName: string): Position {
