@@ -194,6 +194,8 @@ export const ROUTE_TABLE: Record<string, Rule> = {
       body: { ids: [await draftSpeciesId(cast)], published: false },
     }),
   },
+  'GET /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
+  'DELETE /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
   'POST /imports/starter': { may: REVIEWER, call: at('/imports/starter') },
   'POST /imports/uploads/:id': {
     may: REVIEWER,

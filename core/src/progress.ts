@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const WORK_STEPS = ['reading', 'checking', 'saving'] as const;
+export const WORK_STEPS = ['sending', 'reading', 'checking', 'saving'] as const;
 
 /** How far long work has come. `total` is 0 while it is not known. */
 export const progressSchema = z.object({

@@ -10,7 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { requireRoom } from '../services/diskSpace';
 import { tooLarge } from '../services/imports/files/refusals';
-import { withFolderOf } from '../services/imports/guide/folder';
+import { addressOfFile } from '../services/imports/files/sourceFile';
 import { importGuide, loadStarter, planGuide } from '../services/imports/guide/importGuide';
 import { Incoming } from '../services/imports/incoming';
 import {
@@ -20,6 +20,7 @@ import {
 } from '../services/imports/occurrences/store';
 import { invalid } from '../services/refusals';
 import { runTask } from '../workers/pool';
+import { jobRoutes } from './jobs';
 import type { Routes, Serve } from './serve';
 
 /** Room for the multipart wrapping around a file of the largest size. */
@@ -45,34 +46,30 @@ async function receive(
   if (part?.fieldname !== 'file') {
     throw invalid('Send one whole file, as multipart/form-data in a field named "file".');
   }
-  return incoming.save(nameOf(part), part.file, limitBytes);
+  return incoming.save(nameOf(part), part.file, limitBytes, bytes);
 }
 
 function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void {
   const keyOf = (user: { id: string }, uploadId: string) => `${user.id}/${uploadId}`;
   const filesOf = (user: { id: string }, uploadId: string) =>
-    incoming.filesOf(keyOf(user, uploadId));
+    incoming.filesOf(keyOf(user, uploadId)).map(addressOfFile);
 
   serve(importsApi.addFile, async ({ user, params, request }) => {
     const file = await receive(context, request, incoming, IMPORT_LIMITS.guideBytes);
     const files = await incoming.add(keyOf(user, params.id), file);
     return { files: files.length, bytes: files.reduce((sum, { bytes }) => sum + bytes, 0) };
   });
-  const shapeFileOf = (user: { id: string }, uploadId: string) => {
-    const { path, name } = filesOf(user, uploadId)[0]!;
-    return { path, name };
-  };
   serve(importsApi.listLayers, async ({ user, params, query }) => ({
-    layers: await runTask('listLayers', shapeFileOf(user, params.id), query.purpose),
+    layers: await runTask('listLayers', filesOf(user, params.id)[0]!, query.purpose),
   }));
   serve(importsApi.chooseShape, ({ user, params, query, body }) =>
-    runTask('previewShape', shapeFileOf(user, params.id), body, query.purpose),
+    runTask('previewShape', filesOf(user, params.id)[0]!, body, query.purpose),
   );
   serve(importsApi.planGuide, ({ user, params, body }) =>
-    withFolderOf(filesOf(user, params.id), (folder) => planGuide(context, folder, body)),
+    planGuide(context, { files: filesOf(user, params.id) }, body),
   );
   serve(importsApi.applyGuide, ({ user, params, body }) =>
-    withFolderOf(filesOf(user, params.id), (folder) => importGuide(context, folder, body)),
+    importGuide(context, { files: filesOf(user, params.id) }, body),
   );
 }
 
@@ -93,6 +90,7 @@ export const importRoutes: Routes = async ({ serve, app }, context) => {
   app.addHook('onClose', () => incoming.clear());
   await app.register(multipart);
 
+  jobRoutes(serve, context);
   uploadRoutes(serve, context, incoming);
   occurrenceRoutes(serve, context, incoming);
   serve(importsApi.loadStarter, () => loadStarter(context, false));

@@ -4,6 +4,7 @@ import type { FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions
 import * as z from 'zod';
 
 import type { Context } from '../context';
+import { runAsJob } from './jobs';
 import { authenticate, reviewersOnly, type App } from './routing';
 
 type Parsed<Declared, Part extends string> =
@@ -79,7 +80,11 @@ export function createServe(app: App, context: Context): Serve {
       handler: (request, reply) => {
         const { user, params, query, body } = request;
         // Fastify has by now parsed each part with the route's schema.
-        return handler({ user, params, query, body, request, reply } as Call<typeof route>);
+        const handle = () =>
+          handler({ user, params, query, body, request, reply } as Call<typeof route>);
+        return route.slow && route.answer !== 'bytes'
+          ? runAsJob(context, request, handle)
+          : handle();
       },
     });
   };

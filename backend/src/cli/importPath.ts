@@ -9,14 +9,15 @@ import {
 } from '@field-guide/core/imports';
 
 import type { Context } from '../context';
-import { diskFile, extensionOf } from '../services/imports/files/sourceFile';
-import { folderOnDisk, withFolderOf, type GuideFolder } from '../services/imports/guide/folder';
+import { addressOfFile, diskFile, extensionOf } from '../services/imports/files/sourceFile';
 import { importGuide } from '../services/imports/guide/importGuide';
+import type { GuideSource } from '../services/imports/guide/source';
 import type { ImportOptions } from '../services/imports/guide/writes';
-import { holdsOccurrences } from '../services/imports/occurrences/read';
 import { importOccurrences } from '../services/imports/occurrences/store';
 import { isShapeFile } from '../services/imports/shapes/formats';
 import { SetupError } from '../settings';
+import { runTask } from '../workers/pool';
+import { showOnOneLine, withProgress } from './progress';
 
 const SKIPS: Record<SkipReason, string> = {
   unknownSpecies: 'species not in the guide',
@@ -53,6 +54,7 @@ function printReport(report: OccurrenceReport): void {
 }
 
 function printPlan({ changes, undoings, ignored, faultCount }: GuidePlan): void {
+  showOnOneLine('');
   for (const name of ignored) console.log(`Not read: ${name}`);
   if (faultCount > 0) return;
   for (const { row, name, undoes } of undoings.filter(({ allowed }) => !allowed)) {
@@ -64,8 +66,10 @@ function printPlan({ changes, undoings, ignored, faultCount }: GuidePlan): void 
   }
 }
 
-async function importFolder(context: Context, folder: GuideFolder, options: ImportOptions) {
-  const plan = await importGuide(context, folder, { ...options, onPlanned: printPlan });
+async function importFolder(context: Context, source: GuideSource, options: ImportOptions) {
+  const plan = await withProgress(() =>
+    importGuide(context, source, { ...options, onPlanned: printPlan }),
+  );
   for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
   if (plan.faultCount > 0)
     throw new SetupError(`Nothing was imported. Problems: ${plan.faultCount}.`);
@@ -85,11 +89,15 @@ export async function importPath(
   if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
   const file = found.isFile() ? await diskFile(path) : null;
 
-  if (file && !isShapeFile(file.name) && (await holdsOccurrences(file))) {
-    printReport((await importOccurrences(context, file)).report);
+  if (
+    file &&
+    !isShapeFile(file.name) &&
+    (await withProgress(() => runTask('holdsOccurrences', addressOfFile(file))))
+  ) {
+    printReport((await withProgress(() => importOccurrences(context, file))).report);
   } else if (file && extensionOf(file.name) === 'zip') {
-    await withFolderOf([file], (folder) => importFolder(context, folder, options));
+    await importFolder(context, { files: [addressOfFile(file)] }, options);
   } else {
-    await importFolder(context, await folderOnDisk(path), options);
+    await importFolder(context, { path }, options);
   }
 }

@@ -9,7 +9,7 @@ import { STEPS } from './migrations';
 /** The number of steps that this release has. A database keeps its own in `user_version`. */
 export const SCHEMA_VERSION = STEPS.length;
 
-const withDrizzle = (client: Database.Database) => drizzle({ client, casing: 'snake_case' });
+export const withDrizzle = (client: Database.Database) => drizzle({ client, casing: 'snake_case' });
 export type Db = ReturnType<typeof withDrizzle>;
 
 /** Called with an older release's database, before anything in it is changed. */

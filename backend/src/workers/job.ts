@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import { Refusal } from '@field-guide/core';
-import type { Progress } from '@field-guide/core/progress';
+import type { Progress, WorkStep } from '@field-guide/core/progress';
 
 /** Whoever waits for long work: a request or the command line. */
 export interface Job {
@@ -22,6 +22,25 @@ export function reportProgress(progress: Progress): void {
   currentJob()?.onProgress(progress);
 }
 
+/** Call it right before the transaction, after which the work can no longer be cancelled. */
+export function beginSaving(): void {
+  stopIfCancelled();
+  reportProgress({ step: 'saving', done: 0, total: 0 });
+}
+
 export function stopIfCancelled(): void {
   if (currentJob()?.signal?.aborted) throw cancelled();
+}
+
+/** Passes a stream's bytes on, and reports how many of `total` have gone by. */
+export function metered(step: WorkStep, total: number) {
+  const job = currentJob();
+  return async function* (chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+    let done = 0;
+    for await (const chunk of chunks) {
+      done += chunk.length;
+      job?.onProgress({ step, done, total });
+      yield chunk;
+    }
+  };
 }

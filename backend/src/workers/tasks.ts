@@ -3,6 +3,12 @@
  * results are copied between processes, so they hold data and Buffers, never functions or classes.
  */
 export const TASKS = {
+  planGuide: async () => (await import('../services/imports/guide/importGuide')).planInWorker,
+  prepareGuide: async () => (await import('../services/imports/guide/importGuide')).prepareInWorker,
+  countOccurrences: async () =>
+    (await import('../services/imports/occurrences/store')).countInWorker,
+  holdsOccurrences: async () =>
+    (await import('../services/imports/occurrences/store')).holdsInWorker,
   listLayers: async () => (await import('../services/imports/shapes/preview')).listLayers,
   previewShape: async () => (await import('../services/imports/shapes/preview')).previewShape,
 };

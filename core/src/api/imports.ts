@@ -35,6 +35,7 @@ export const importsApi = declareRoutes('imports', {
     params: idParams,
     query: purposeQuery,
     answer: shapeFileSchema,
+    slow: true,
   },
   chooseShape: {
     method: 'POST',
@@ -45,6 +46,7 @@ export const importsApi = declareRoutes('imports', {
     query: purposeQuery,
     body: shapeChoiceSchema,
     answer: importedShapeSchema,
+    slow: true,
   },
   planGuide: {
     method: 'POST',

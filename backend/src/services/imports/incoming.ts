@@ -8,6 +8,7 @@ import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@field-guide/core';
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
 
+import { metered, reportProgress, stopIfCancelled } from '../../workers/job';
 import { tooLarge, unreadable } from './files/refusals';
 import { diskFile, type DiskFile } from './files/sourceFile';
 
@@ -31,11 +32,18 @@ export class Incoming {
   }
 
   /** Writes a stream to disk. `truncated` is how the multipart parser says it was too long. */
-  async save(name: string, stream: Readable & { truncated: boolean }, limitBytes: number) {
+  async save(
+    name: string,
+    stream: Readable & { truncated: boolean },
+    limitBytes: number,
+    total: number,
+  ) {
     await mkdir(this.folder, { recursive: true });
     const path = join(this.folder, randomUUID());
     try {
-      await pipeline(stream, createWriteStream(path));
+      await pipeline(stream, metered('sending', total), createWriteStream(path));
+      stopIfCancelled();
+      reportProgress({ step: 'reading', done: 0, total: 0 });
       if (stream.truncated) throw tooLarge(name, limitBytes);
       return await diskFile(path, name);
     } catch (error) {

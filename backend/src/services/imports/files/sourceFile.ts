@@ -18,6 +18,11 @@ export interface DiskFile extends SourceFile {
   path: string;
 }
 
+/** What another process needs to open a file. */
+export type FileAddress = Pick<DiskFile, 'path' | 'name'>;
+
+export const addressOfFile = ({ path, name }: DiskFile): FileAddress => ({ path, name });
+
 export async function diskFile(path: string, name = basename(path)): Promise<DiskFile> {
   const stats = await stat(path).catch(() => null);
   if (!stats?.isFile()) throw unreadable(`There is no file at ${name}.`);

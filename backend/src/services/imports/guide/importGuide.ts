@@ -3,6 +3,9 @@ import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
 
 import type { Context } from '../../../context';
 import { STARTER_DIR } from '../../../installation';
+import { beginSaving, reportProgress } from '../../../workers/job';
+import { runTask } from '../../../workers/pool';
+import { addressOf, withCopyOfGuide, type StoreAddress } from '../../../workers/store';
 import { backUpAutomatically } from '../../backup/automatic';
 import { saveContent } from '../../content/write';
 import { sha256 } from '../../hash';
@@ -11,9 +14,10 @@ import { findContentRow } from '../../sources/content';
 import { transact } from '../../sources/transaction';
 import { Catalogue } from './catalogue';
 import { findSheets } from './findSheets';
-import { folderOnDisk, type GuideFolder } from './folder';
+import type { GuideFolder } from './folder';
 import { Report } from './report';
 import type { SheetRow } from './sheets';
+import { withGuideSource, type GuideSource } from './source';
 import { WriteList, type ImportOptions, type Write } from './writes';
 
 const ROLL_BACK = Symbol('roll back');
@@ -25,7 +29,8 @@ const guideChanged = () =>
 function write(context: Context, writes: Write[], report: Report, keep: boolean): void {
   try {
     transact(context, () => {
-      for (const { id, fields, media, place, change } of writes) {
+      for (const [done, { id, fields, media, place, change }] of writes.entries()) {
+        reportProgress({ step: keep ? 'saving' : 'checking', done, total: writes.length });
         try {
           if (media) registerMedia(context, media);
           saveContent(context, change.kind, { id, fields });
@@ -41,6 +46,11 @@ function write(context: Context, writes: Write[], report: Report, keep: boolean)
     if (error !== ROLL_BACK) throw error;
   }
 }
+
+const faultsOf = ({ faults }: Report) => ({
+  faults: faults.slice(0, IMPORT_LIMITS.listed),
+  faultCount: faults.length,
+});
 
 async function prepare(context: Context, folder: GuideFolder, options: ApplyOptions) {
   const report = new Report();
@@ -59,27 +69,43 @@ async function prepare(context: Context, folder: GuideFolder, options: ApplyOpti
   write(context, writes, report, false);
 
   const changes = writes.map(({ change }) => change);
-  const plan = (): GuidePlan => ({
+  const plan: GuidePlan = {
     changes,
     undoings,
     unchanged,
-    faults: report.faults.slice(0, IMPORT_LIMITS.listed),
-    faultCount: report.faults.length,
+    ...faultsOf(report),
     ignored: report.ignored,
     fingerprint: sha256(JSON.stringify([changes, writes.map(({ id }) => editsAsRead.get(id))])),
-  });
-  /** Reading the files takes a while, and a reviewer's save in that time must not be undone. */
-  const isStale = () =>
-    writes.some(({ id }) => {
-      const stored = findContentRow(context.db, id)?.body as { edits: string[] } | undefined;
-      return stored?.edits.length !== editsAsRead.get(id);
-    });
-  return { writes, report, plan, isStale };
+  };
+  return { writes, plan, editsAsRead };
+}
+
+export function prepareInWorker(store: StoreAddress, source: GuideSource, options: ApplyOptions) {
+  reportProgress({ step: 'reading', done: 0, total: 0 });
+  return withCopyOfGuide(store, (copy) =>
+    withGuideSource(source, (folder) => prepare(copy, folder, options)),
+  );
+}
+
+export async function planInWorker(
+  store: StoreAddress,
+  source: GuideSource,
+  options: ImportOptions,
+) {
+  return (await prepareInWorker(store, source, options)).plan;
 }
 
 /** What importing would change. Nothing is saved. */
-export async function planGuide(context: Context, folder: GuideFolder, options: ImportOptions) {
-  return (await prepare(context, folder, options)).plan();
+export function planGuide(context: Context, source: GuideSource, options: ImportOptions) {
+  return runTask('planGuide', addressOf(context), source, options);
+}
+
+/** Reading the files takes a while, and a reviewer's save in that time must not be undone. */
+function isStale({ db }: Context, writes: Write[], editsAsRead: Map<string, number>): boolean {
+  return writes.some(({ id }) => {
+    const stored = findContentRow(db, id)?.body as { edits: string[] } | undefined;
+    return stored?.edits.length !== editsAsRead.get(id);
+  });
 }
 
 interface ApplyOptions extends ImportOptions {
@@ -91,19 +117,29 @@ interface ApplyOptions extends ImportOptions {
 }
 
 /** Imports all of it or, if there is any fault, none of it. */
-export async function importGuide(context: Context, folder: GuideFolder, options: ApplyOptions) {
-  const { writes, report, plan, isStale } = await prepare(context, folder, options);
-  if (options.fingerprint && options.fingerprint !== plan().fingerprint) throw guideChanged();
-  options.onPlanned?.(plan());
-  if (report.faults.length > 0 || writes.length === 0) return plan();
+export async function importGuide(
+  context: Context,
+  source: GuideSource,
+  { onPlanned, ...options }: ApplyOptions,
+): Promise<GuidePlan> {
+  const { writes, plan, editsAsRead } = await runTask(
+    'prepareGuide',
+    addressOf(context),
+    source,
+    options,
+  );
+  if (options.fingerprint && options.fingerprint !== plan.fingerprint) throw guideChanged();
+  onPlanned?.(plan);
+  if (plan.faultCount > 0 || writes.length === 0) return plan;
 
   await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
-  if (isStale()) throw guideChanged();
+  beginSaving();
+  if (isStale(context, writes, editsAsRead)) throw guideChanged();
+  const report = new Report();
   write(context, writes, report, true);
-  return plan();
+  return { ...plan, ...faultsOf(report) };
 }
 
-export async function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {
-  const folder = await folderOnDisk(STARTER_DIR);
-  return importGuide(context, folder, { publish, onlyNew: true });
+export function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {
+  return importGuide(context, { path: STARTER_DIR }, { publish, onlyNew: true });
 }

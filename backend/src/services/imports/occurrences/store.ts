@@ -12,6 +12,9 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import { occurrenceBlocks, occurrenceImports } from '../../../models/occurrences';
 import { perDatabase } from '../../../models/statements';
+import { beginSaving, reportProgress } from '../../../workers/job';
+import { runTask } from '../../../workers/pool';
+import { addressOf, withReadOnlyStore, type StoreAddress } from '../../../workers/store';
 import { backUpAutomatically } from '../../backup/automatic';
 import {
   distinctRecords,
@@ -22,8 +25,8 @@ import {
 import { notFound } from '../../refusals';
 import { blocksOf, SHARDS } from '../../sources/occurrences';
 import { transact } from '../../sources/transaction';
-import type { SourceFile } from '../files/sourceFile';
-import { Findings, readOccurrences } from './read';
+import { addressOfFile, diskFile, type DiskFile, type FileAddress } from '../files/sourceFile';
+import { Findings, holdsOccurrences, readOccurrences } from './read';
 
 const lockOf = perDatabase(createLocalLock);
 
@@ -65,29 +68,51 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
   return { blocks, grids, repeats, species: species.sort((a, b) => b.count - a.count) };
 }
 
-export function importOccurrences(context: Context, file: SourceFile): Promise<OccurrenceImport> {
+async function count(context: Context, file: DiskFile, id: string) {
+  const findings = await readOccurrences(context, file);
+  const { blocks, grids, repeats, species } = await combine(context, findings, id);
+  if (repeats > 0) findings.skipped.set('alreadyImported', { count: repeats, firstRow: null });
+
+  const report: OccurrenceReport = {
+    rows: findings.rows,
+    withCoordinates: findings.withCoordinates,
+    inServiceBox: findings.inServiceBox,
+    used: species.reduce((sum, { count }) => sum + count, 0),
+    skipped: SKIP_REASONS.flatMap((reason) => {
+      const skip = findings.skipped.get(reason);
+      return skip ? { reason, ...skip } : [];
+    }),
+    species,
+    unknownNames: findings.unknownNames(),
+  };
+  return { blocks, grids, report };
+}
+
+export function countInWorker(store: StoreAddress, { path, name }: FileAddress, id: string) {
+  reportProgress({ step: 'reading', done: 0, total: 0 });
+  return withReadOnlyStore(store, async (context) =>
+    count(context, await diskFile(path, name), id),
+  );
+}
+
+export async function holdsInWorker({ path, name }: FileAddress): Promise<boolean> {
+  return holdsOccurrences(await diskFile(path, name));
+}
+
+export function importOccurrences(context: Context, file: DiskFile): Promise<OccurrenceImport> {
   return oneAtATime(context, async () => {
     const id = randomUUID();
-    const findings = await readOccurrences(context, file);
-    const { blocks, grids, repeats, species } = await combine(context, findings, id);
-    if (repeats > 0) findings.skipped.set('alreadyImported', { count: repeats, firstRow: null });
-
-    const report: OccurrenceReport = {
-      rows: findings.rows,
-      withCoordinates: findings.withCoordinates,
-      inServiceBox: findings.inServiceBox,
-      used: species.reduce((sum, { count }) => sum + count, 0),
-      skipped: SKIP_REASONS.flatMap((reason) => {
-        const skip = findings.skipped.get(reason);
-        return skip ? { reason, ...skip } : [];
-      }),
-      species,
-      unknownNames: findings.unknownNames(),
-    };
+    const { blocks, grids, report } = await runTask(
+      'countOccurrences',
+      addressOf(context),
+      addressOfFile(file),
+      id,
+    );
     const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
     if (report.used === 0) return { ...summary, id: null };
 
     await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
+    beginSaving();
     transact(context, () => {
       context.db.insert(occurrenceImports).values(summary).run();
       for (const block of blocks) insertBlock(context.db).run(block);
