@@ -31,7 +31,7 @@ import { userRoutes } from './api/users';
 import { webAppRoutes } from './api/webApp';
 import type { Context } from './context';
 import { followSettings } from './services/derived/rebuild';
-import { startHousekeeping } from './startup/housekeeping';
+import { finishLongWrites, startHousekeeping } from './startup/housekeeping';
 
 const ROUTES: Routes[] = [
   healthRoutes,
@@ -90,6 +90,7 @@ export interface AppOptions {
 /** The whole server, not yet listening. Closing it leaves the context open. */
 export async function buildApp(context: Context, { onRoute }: AppOptions = {}): Promise<App> {
   followSettings(context);
+  await finishLongWrites(context);
   const app = createServer(context);
   if (onRoute) app.addHook('onRoute', onRoute);
 

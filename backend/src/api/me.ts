@@ -14,8 +14,8 @@ export const accountRoutes: Routes = ({ serve }, context) => {
   serve(accountApi.rename, ({ user, body }) => updateUser(context.db, user.id, body));
   serve(accountApi.joinClass, ({ user, body }) => joinClass(context, user, body.joinCode));
   serve(accountApi.classes, ({ user }) => listTaughtClasses(context.db, user.id));
-  serve(accountApi.remove, ({ user }) => {
-    deleteUser(context, user.id);
+  serve(accountApi.remove, async ({ user }) => {
+    await deleteUser(context, user.id);
     return DONE;
   });
   serve(accountApi.signOut, ({ request }) => {

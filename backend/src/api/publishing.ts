@@ -4,7 +4,7 @@ import { publishSpecies } from '../services/content/publish';
 import type { Routes } from './serve';
 
 export const publishingRoutes: Routes = ({ serve }, context) => {
-  serve(publishingApi.publishSpecies, ({ body }) => ({
-    changed: publishSpecies(context, body.ids, body.published),
+  serve(publishingApi.publishSpecies, async ({ body }) => ({
+    changed: await publishSpecies(context, body.ids, body.published),
   }));
 };

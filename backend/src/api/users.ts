@@ -23,8 +23,8 @@ export const userRoutes: Routes = ({ serve }, context) => {
     revokeTokensOf(db, requireUser(db, params.id).id);
     return DONE;
   });
-  serve(peopleApi.remove, ({ params }) => {
-    deleteUser(context, params.id);
+  serve(peopleApi.remove, async ({ params }) => {
+    await deleteUser(context, params.id);
     return DONE;
   });
 };

@@ -1,8 +1,11 @@
 import type { Context } from '../context';
 import { emptyWriteAheadLog } from '../models/writeAheadLog';
 import { forgetOldAttempts } from '../services/accounts/attempts';
+import { finishErasing } from '../services/accounts/erase';
 import { expireAutomaticBackups } from '../services/backup/automatic';
 import { sweepWorkFolders } from '../services/backup/workFolders';
+import { finishPublishing } from '../services/content/publish';
+import { refreshPostponed } from '../services/derived/slices';
 import { sweepMedia } from '../services/media/cleanup';
 
 const MINUTE_MS = 60_000;
@@ -25,6 +28,15 @@ export function repeatChore(context: Context, everyMs: number, chore: () => unkn
   };
 }
 
+/** Finishes the long writes that a stop or a kill cut short. A full disk must not stop the start. */
+export async function finishLongWrites(context: Context): Promise<void> {
+  for (const finish of [finishPublishing, finishErasing, refreshPostponed]) {
+    await finish(context).catch((error: Error) =>
+      context.print(`Finishing interrupted work failed: ${error.message}`),
+    );
+  }
+}
+
 /** Gives the function that stops it. */
 export function startHousekeeping(context: Context): () => Promise<void> {
   const { dataDir } = context.settings;
@@ -36,6 +48,11 @@ export function startHousekeeping(context: Context): () => Promise<void> {
     repeatChore(context, HOUR_MS, () => {
       sweepWorkFolders(dataDir);
       return expireAutomaticBackups(dataDir, context.now());
+    }),
+    // For work that failed halfway, as on a full disk.
+    repeatChore(context, MINUTE_MS, async () => {
+      await finishErasing(context);
+      await refreshPostponed(context);
     }),
     repeatChore(context, MINUTE_MS, () => emptyWriteAheadLog(context.db)),
   ];

@@ -6,13 +6,12 @@ import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { signInCodes, users } from '../../models/accounts';
 import type { Db } from '../../models/database';
-import { media } from '../../models/media';
 import { perDatabase } from '../../models/statements';
 import { PAGE_SIZE, toPage } from '../paging';
-import { eraseRecordsOf } from '../records/write';
 import { findUser, findUserByEmail, requireUser, updateUser } from '../sources/people';
 import { writeState } from '../sources/serverState';
 import { transact } from '../sources/transaction';
+import { beginErasing, eraseSome, finishErasing } from './erase';
 
 export function createUser(
   { db, now }: Context,
@@ -60,17 +59,27 @@ export function appointReviewer(context: Context, email: string): User {
   });
 }
 
-/** Their records and photos go too. What they added to the guide stays. */
-export function deleteUser(context: Context, id: string): void {
+function closeAccount(context: Context, id: string): void {
   const { db } = context;
   transact(context, () => {
     const user = requireUser(db, id);
     keepLastReviewer(db, user);
-    eraseRecordsOf(context, id);
-    db.update(media).set({ ownerId: null, released: true }).where(eq(media.ownerId, id)).run();
+    beginErasing(context, id);
     db.delete(signInCodes).where(eq(signInCodes.email, user.email)).run();
     db.delete(users).where(eq(users.id, id)).run();
   });
+}
+
+/** Their records and photos go too. What they added to the guide stays. */
+export async function deleteUser(context: Context, id: string): Promise<void> {
+  closeAccount(context, id);
+  await finishErasing(context);
+}
+
+/** The same within the caller's transaction, for when no request is waiting. */
+export function deleteUserInOneGo(context: Context, id: string): void {
+  closeAccount(context, id);
+  while (eraseSome(context)) continue;
 }
 
 const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();

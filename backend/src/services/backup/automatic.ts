@@ -1,18 +1,29 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type Database from 'better-sqlite3';
 
 import { requireRoom } from '../diskSpace';
-import { databaseBytes, mediaBytes } from './contents';
-import { createBackup } from './create';
+import { databaseBytes } from './contents';
+import { createLinkedBackup } from './linked';
+import { withWorkFolder } from './workFolders';
 
 const FOLDER = 'backups';
 const NEWEST_OF_EACH = 3;
 const KEPT_MS = 30 * 86_400_000;
 
 export const timeStamp = () => new Date().toISOString().replace(/[:.]/g, '-');
+
+/** By way of a work folder, so that a kill leaves no half of a backup under its name. */
+function discard(dataDir: string, name: string): Promise<void> {
+  return withWorkFolder(dataDir, 'backup', (work) =>
+    rename(join(dataDir, FOLDER, name), join(work, name)).catch((error: NodeJS.ErrnoException) => {
+      // Another import may have discarded it first.
+      if (error.code !== 'ENOENT') throw error;
+    }),
+  );
+}
 
 /** A backup in the data folder before a step that changes much. The newest few are kept. */
 export async function backUpAutomatically(
@@ -22,18 +33,15 @@ export async function backUpAutomatically(
 ): Promise<void> {
   // A migration may use the reserve, since the server cannot start without it.
   if (before === 'import') {
-    requireRoom(dataDir, 'files', 2 * databaseBytes(client) + mediaBytes(client));
+    requireRoom(dataDir, 'files', 2 * databaseBytes(client));
   }
   const folder = join(dataDir, FOLDER);
   const prefix = `before-${before}-`;
   await mkdir(folder, { recursive: true });
-  await createBackup(client, dataDir, join(folder, `${prefix}${timeStamp()}.zip`));
+  await createLinkedBackup(client, dataDir, join(folder, prefix + timeStamp()));
 
-  const made = (await readdir(folder)).filter(
-    (name) => name.startsWith(prefix) && name.endsWith('.zip'),
-  );
-  for (const name of made.sort().slice(0, -NEWEST_OF_EACH))
-    await rm(join(folder, name), { force: true });
+  const made = (await readdir(folder)).filter((name) => name.startsWith(prefix));
+  for (const name of made.sort().slice(0, -NEWEST_OF_EACH)) await discard(dataDir, name);
 }
 
 /** They hold what has been deleted since, so they are not kept for good. */
@@ -43,6 +51,6 @@ export async function expireAutomaticBackups(dataDir: string, now: Date): Promis
   for (const name of await readdir(folder)) {
     if (!/^before-(import|migration)-/.test(name)) continue;
     const written = await stat(join(folder, name)).catch(() => null);
-    if (written && written.mtimeMs < now.getTime() - KEPT_MS) await rm(join(folder, name));
+    if (written && written.mtimeMs < now.getTime() - KEPT_MS) await discard(dataDir, name);
   }
 }

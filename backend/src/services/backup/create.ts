@@ -1,7 +1,8 @@
-import { constants, createWriteStream, existsSync } from 'node:fs';
-import { copyFile, link, mkdir, readdir, rename } from 'node:fs/promises';
+import { constants, createWriteStream, linkSync } from 'node:fs';
+import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import Database from 'better-sqlite3';
 import { ZipFile } from 'yazl';
@@ -12,36 +13,81 @@ import { databaseBytes, filesNamedBy, hashOfFile, MANIFEST_FILE, type Manifest }
 import { noteUnfinished, withWorkFolder } from './workFolders';
 
 const ALL_PAGES = 0x7fffffff;
+const PAGES_A_STEP = 1000;
+const FILES_A_TURN = 200;
 const TRIES = 3;
 /** A folder of our own, so that a sweep there can meet nobody else's files. */
 const WORK_BESIDE = '.field-guide-work';
 
 /** Keeps a file's bytes, even if the server deletes it while the backup runs. */
-type Keep = (from: string, to: string) => Promise<void>;
+type Keep = (from: string, to: string) => Promise<void> | void;
 
 const copyOnce: Keep = (from, to) => copyFile(from, to, constants.COPYFILE_EXCL);
 
-async function keepFiles(names: string[], from: string, to: string, keep: Keep): Promise<void> {
-  for (const name of names) {
-    await keep(join(from, name), join(to, name)).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'EEXIST' && error.code !== 'ENOENT') throw error;
-    });
+/** Adds to `kept` each file that is still there. */
+async function keepFiles(names: string[], kept: Set<string>, keep: (name: string) => unknown) {
+  for (const [index, name] of names.filter((each) => !kept.has(each)).entries()) {
+    if (index % FILES_A_TURN === 0) await letOthersRun();
+    try {
+      await keep(name);
+      kept.add(name);
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    }
   }
 }
 
-/** Copies the database as it is at one instant, and keeps every file that the copy names. */
-async function snapshot(client: Database.Database, mediaDir: string, stage: string, keep: Keep) {
-  const kept = join(stage, MEDIA_FOLDER);
-  await mkdir(kept, { recursive: true });
-  await keepFiles(await readdir(mediaDir), mediaDir, kept, keep);
-  // In one step, since a copy made in several starts over at each write by the server.
-  await client.backup(join(stage, DATABASE_FILE), { progress: () => ALL_PAGES });
+/** In steps, between which requests are served. */
+async function copyDatabase(client: Database.Database, file: string): Promise<void> {
+  let fewestLeft = Infinity;
+  await client.backup(file, {
+    progress({ remainingPages }) {
+      // Each write by another process starts the copy over, so then only one step is sure to end.
+      if (remainingPages >= fewestLeft) return ALL_PAGES;
+      fewestLeft = remainingPages;
+      return PAGES_A_STEP;
+    },
+  });
+}
 
-  const copy = new Database(join(stage, DATABASE_FILE));
+function namesIn(database: string): string[] {
+  const copy = new Database(database);
   const names = filesNamedBy(copy).map(({ name }) => name);
   copy.close();
-  await keepFiles(names, mediaDir, kept, keep);
-  return { names, missing: names.filter((name) => !existsSync(join(kept, name))) };
+  return names;
+}
+
+/** Copies the database as it is at one instant, and keeps every file that the copy names. */
+export async function snapshot(
+  client: Database.Database,
+  dataDir: string,
+  stage: string,
+  keep: Keep,
+) {
+  const [from, to] = [join(dataDir, MEDIA_FOLDER), join(stage, MEDIA_FOLDER)];
+  const database = join(stage, DATABASE_FILE);
+  const keepOne = (name: string) => keep(join(from, name), join(to, name));
+  const kept = new Set<string>();
+  await mkdir(to, { recursive: true, mode: 0o700 });
+  let names: string[] = [];
+  // A file can be uploaded and deleted between the two passes. One that stays missing is lost.
+  for (let tries = 0; tries < TRIES; tries++) {
+    await keepFiles(await readdir(from), kept, keepOne);
+    await copyDatabase(client, database);
+    names = namesIn(database);
+    await keepFiles(names, kept, keepOne);
+    if (names.every((name) => kept.has(name))) break;
+  }
+  const named = new Set(names);
+  for (const name of kept) if (!named.has(name)) await rm(join(to, name));
+
+  const manifest: Manifest = {
+    format: 1,
+    createdAt: new Date().toISOString(),
+    databaseSha256: await hashOfFile(database),
+    missing: names.filter((name) => !kept.has(name)),
+  };
+  return { manifest, present: names.filter((name) => kept.has(name)) };
 }
 
 async function writeZip(stage: string, names: string[], manifest: Manifest, file: string) {
@@ -58,24 +104,17 @@ async function writeZip(stage: string, names: string[], manifest: Manifest, file
 
 /** Writes one zip of the database and the media. It is safe while the server runs. */
 export async function createBackup(client: Database.Database, dataDir: string, file: string) {
-  const mediaDir = join(dataDir, MEDIA_FOLDER);
   // Links cost nothing, but reach no other disk. A full data disk has the work done beside the zip.
   const isRoomy = hasRoom(dataDir, 'records', databaseBytes(client));
-  const [parent, keep] = isRoomy ? [dataDir, link] : [join(dirname(file), WORK_BESIDE), copyOnce];
+  const [parent, keep] = isRoomy
+    ? [dataDir, linkSync]
+    : [join(dirname(file), WORK_BESIDE), copyOnce];
   await mkdir(parent, { recursive: true, mode: 0o700 });
   return withWorkFolder(parent, 'backup', async (stage) => {
-    let found = await snapshot(client, mediaDir, stage, keep);
-    // A file can be uploaded and deleted between the two passes. One that stays missing is lost.
-    for (let tries = 1; tries < TRIES && found.missing.length > 0; tries++) {
-      found = await snapshot(client, mediaDir, stage, keep);
-    }
-    const { names, missing } = found;
-    const present = names.filter((name) => !missing.includes(name));
-    const databaseSha256 = await hashOfFile(join(stage, DATABASE_FILE));
-    const createdAt = new Date().toISOString();
+    const { manifest, present } = await snapshot(client, dataDir, stage, keep);
     const partial = noteUnfinished(stage, file);
-    await writeZip(stage, present, { format: 1, createdAt, databaseSha256, missing }, partial);
+    await writeZip(stage, present, manifest, partial);
     await rename(partial, file);
-    return { files: present.length, missing };
+    return { files: present.length, missing: manifest.missing };
   });
 }

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../models/accounts';
 import type { Db } from '../../models/database';
-import { changeRole, createUser, deleteUser, hasReviewer } from '../accounts/users';
+import { changeRole, createUser, deleteUserInOneGo, hasReviewer } from '../accounts/users';
 import { findUser, findUserByEmail, updateUser } from '../sources/people';
 
 const RANK: Record<Role, number> = { student: 0, teacher: 1, reviewer: 2 };
@@ -18,7 +18,7 @@ export function reapplyToPeople(context: Context, replaced: Db, sharedUntil: str
     if (!later && user.createdAt <= sharedUntil) {
       // The backup's last reviewer may go too, as their successors are appointed below.
       updateUser(db, user.id, { role: 'student' });
-      deleteUser(context, user.id);
+      deleteUserInOneGo(context, user.id);
       changed++;
     } else if (later && RANK[later.role] < RANK[user.role]) {
       updateUser(db, user.id, { role: later.role, confirmed: later.confirmed });

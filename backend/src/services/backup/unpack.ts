@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -9,9 +9,11 @@ import yauzl from 'yauzl';
 import { DATABASE_FILE, MEDIA_FOLDER } from '../../installation';
 import { checkSchemaVersion } from '../../models/database';
 import { filesNamedBy, hashOfFile, MANIFEST_FILE, manifestSchema } from './contents';
+import { unpackLinkedBackup } from './linked';
 
 export async function unpackBackup(file: string, stage: string): Promise<void> {
   await mkdir(join(stage, MEDIA_FOLDER), { mode: 0o700 });
+  if ((await stat(file)).isDirectory()) return unpackLinkedBackup(file, stage);
   const zip = await yauzl.openPromise(file);
   for await (const entry of zip.eachEntry()) {
     const { fileName } = entry;

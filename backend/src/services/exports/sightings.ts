@@ -5,6 +5,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sightings, type SightingRow } from '../../models/derived';
+import { isStaying } from '../sources/departing';
 import { BYTE_ORDER_MARK, csvRows } from './csv';
 import { TERMS, toOccurrence, type Occurrence } from './occurrences';
 
@@ -21,7 +22,13 @@ function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, las
   return db
     .select()
     .from(sightings)
-    .where(and(isNext, speciesId ? eq(speciesColumn, speciesId) : undefined))
+    .where(
+      and(
+        isNext,
+        isStaying(db, sightings.userId),
+        speciesId ? eq(speciesColumn, speciesId) : undefined,
+      ),
+    )
     .orderBy(...(inTimeOrder ? [observedAt, id] : [id]))
     .limit(BATCH_SIZE)
     .all();

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { pageTotals, sightings } from '../../models/derived';
 import { publicFormOf } from '../derived/sightings';
 import { findSpeciesFacts } from '../sources/content';
+import { isStaying } from '../sources/departing';
 import { isStudentPagePaused } from '../sources/serverState';
 
 const LINES_A_PAGE = 50;
@@ -19,6 +20,7 @@ function readLines(context: Context, group: Group | undefined, after: string) {
     .where(
       and(
         isNotNull(sightings.pageDate),
+        isStaying(context.db, sightings.userId),
         group && eq(sightings.speciesGroup, group),
         date ? lte(sightings.pageDate, date) : undefined,
       ),

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { canReadContent } from '../content/read';
 import { findMedia, usersOf } from '../media/uses';
 import { viewerOf } from '../school/classes';
+import { isDeparting } from '../sources/departing';
 import { findRecordRow } from '../sources/records';
 
 /** A file is open to whoever uploaded it, and to whoever may read something that names it. */
@@ -13,6 +14,7 @@ export function canReadMedia(context: Context, url: string, user: User): boolean
   return usersOf(db, url).some((id) => {
     const record = findRecordRow(db, id);
     if (!record) return canReadContent(context, id, user);
+    if (isDeparting(db, record.ownerId)) return false;
     return !isDeletion(record.body) && canRead(record.kind, record.body, viewerOf(db, user));
   });
 }

@@ -18,6 +18,7 @@ import { records } from '../../models/records';
 import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
 import { viewerOf } from '../school/classes';
+import { isDeparting, isStaying } from '../sources/departing';
 import { findRecordRow, type RecordRow } from '../sources/records';
 
 /** The kinds that a class's students receive from its teacher. */
@@ -34,7 +35,12 @@ export function readRecord<Kind extends RecordKind>(
   user: User,
 ): RecordOf<Kind> {
   const row = findRecordRow(db, id);
-  if (row?.kind !== kind || isDeletion(row.body) || !canRead(kind, row.body, viewerOf(db, user))) {
+  if (
+    row?.kind !== kind ||
+    isDeletion(row.body) ||
+    isDeparting(db, row.ownerId) ||
+    !canRead(kind, row.body, viewerOf(db, user))
+  ) {
     throw notFound(kind === 'classes' ? 'That class' : 'That record');
   }
   return bodyAsSeenBy(row, user) as RecordOf<Kind>;
@@ -60,6 +66,7 @@ export function listRecords(
       and(
         or(...readableScopes(kind, viewer).map(isInScope)),
         eq(records.deleted, false),
+        isStaying(db, records.ownerId),
         classId ? eq(records.classId, classId) : undefined,
         tripDate ? sql`${records.body} ->> 'tripDate' = ${tripDate}` : undefined,
         // The + keeps SQLite from walking everyone's records in the order of their ids.

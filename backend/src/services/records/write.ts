@@ -11,26 +11,16 @@ import {
   type User,
   type WriteContext,
 } from '@field-guide/core';
-import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
-import { records } from '../../models/records';
-import { rowsWhere } from '../../models/statements';
 import { indexRecord } from '../derived/follow';
 import { findMedia } from '../media/uses';
 import { forbidden, idTaken, invalid } from '../refusals';
 import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
 import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
 import { leftClassAfter } from '../sources/people';
-import {
-  deletionOf,
-  findRecordRow,
-  forgetDeletionsOf,
-  storeDeletion,
-  storeRecord,
-  type RecordRow,
-} from '../sources/records';
+import { findRecordRow, storeDeletion, storeRecord, type RecordRow } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { presentLineToAgree } from './agreement';
 import { lackOfRoom, withinQuota } from './quotas';
@@ -103,15 +93,6 @@ function erase(
 ): void {
   indexRecord(context, storeDeletion(context.db, row, deletion));
   if (row.kind === 'classes') dissolveClass(context, deletion.id);
-}
-
-/** Nothing stays of them, but for a bare deletion of each class that students still count with. */
-export function eraseRecordsOf(context: Context, ownerId: string): void {
-  const isLive = and(eq(records.ownerId, ownerId), eq(records.deleted, false));
-  for (const row of rowsWhere(context.db, records, isLive)) {
-    erase(context, row, deletionOf(row.body));
-  }
-  forgetDeletionsOf(context.db, ownerId);
 }
 
 export function deleteRecord<Kind extends RecordKind>(

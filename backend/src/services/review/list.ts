@@ -15,6 +15,7 @@ import type { Db } from '../../models/database';
 import { sightings } from '../../models/derived';
 import { toPage } from '../paging';
 import { viewerOf } from '../school/classes';
+import { isStaying } from '../sources/departing';
 import { findRecordRow } from '../sources/records';
 import { withByline } from './decide';
 import { isFromConfirmedClass } from './standing';
@@ -67,7 +68,7 @@ function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefi
   return db
     .select({ rank, id: sightings.id })
     .from(sightings)
-    .where(and(eq(sightings.state, run.state), ...matches))
+    .where(and(eq(sightings.state, run.state), isStaying(db, sightings.userId), ...matches))
     .orderBy(order(rank), order(sightings.id))
     .limit(SIGHTINGS_PER_PAGE + 1)
     .all()

@@ -8,6 +8,7 @@ import { records } from '../../models/records';
 import { indexRecord } from '../derived/follow';
 import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
+import { isStaying } from '../sources/departing';
 import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { taughtClass } from './roster';
@@ -22,7 +23,9 @@ export function listCountDays(db: Db, classId: string, teacher: User, after?: st
   const days = db
     .select({ date, sheets: count() })
     .from(records)
-    .where(and(isSheetOf(classId), after ? lt(date, after) : undefined))
+    .where(
+      and(isSheetOf(classId), isStaying(db, records.ownerId), after ? lt(date, after) : undefined),
+    )
     .groupBy(date)
     .orderBy(desc(date))
     .limit(PAGE_SIZE + 1)

@@ -57,6 +57,19 @@ export function storeDeletion(
   return write(db, { id: body.id, kind, ownerId, classId, deleted: true, body, approval: null });
 }
 
+const removeRow = perDatabase((db) =>
+  db
+    .delete(records)
+    .where(eq(records.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+/** For an account that is going. It stores no deletion, though it gives one. */
+export function forgetRecord(db: Db, row: RecordRow): RecordRow {
+  removeRow(db).run({ id: row.id });
+  return { ...row, deleted: true, body: deletionOf(row.body), approval: null };
+}
+
 /** For an account that is going. A class that had students keeps its row, with one edit. */
 export function forgetDeletionsOf(db: Db, ownerId: string): void {
   const isTheirs = and(eq(records.ownerId, ownerId), eq(records.deleted, true));

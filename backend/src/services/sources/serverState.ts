@@ -4,6 +4,9 @@ import type { Db } from '../../models/database';
 import { meta } from '../../models/meta';
 import { rowFinder, rowWriter } from '../../models/statements';
 
+/** Work that has been promised and is not yet done. */
+type ListKey = 'departing' | 'publishing' | 'postponedEntries';
+
 type Key =
   | 'epoch'
   | 'seq'
@@ -11,6 +14,7 @@ type Key =
   | 'studentPagePaused'
   | 'guideHeld'
   | 'forks'
+  | ListKey
   | 'speciesStamp'
   | 'areasStamp'
   | 'releaseStamp'
@@ -22,6 +26,12 @@ const writeRow = rowWriter(meta, [meta.key]);
 export const readState = (db: Db, key: Key) => findRow(db, key)?.value ?? '';
 
 export const writeState = (db: Db, key: Key, value: string) => writeRow(db, { key, value });
+
+export const readList = <Item = string>(db: Db, key: ListKey) =>
+  JSON.parse(readState(db, key) || '[]') as Item[];
+
+export const writeList = (db: Db, key: ListKey, items: unknown[]) =>
+  writeState(db, key, JSON.stringify(items));
 
 export function nextSeq(db: Db): number {
   const seq = Number(readState(db, 'seq')) + 1;

@@ -1,0 +1,54 @@
+import { createReadStream, createWriteStream, linkSync } from 'node:fs';
+import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+
+import type Database from 'better-sqlite3';
+
+import { DATABASE_FILE, MEDIA_FOLDER } from '../../installation';
+import { MANIFEST_FILE } from './contents';
+import { snapshot } from './create';
+import { withWorkFolder } from './workFolders';
+
+// A backup as a folder, whose media are hard links. They cost no room, and they keep their bytes
+// since the server only ever replaces or removes a media file, and never writes into one.
+
+const PACKED_DATABASE = `${DATABASE_FILE}.gz`;
+const CHUNK_BYTES = 1 << 20;
+
+const reading = (file: string) => createReadStream(file, { highWaterMark: CHUNK_BYTES });
+const writing = (file: string) => createWriteStream(file, { mode: 0o600, flush: true });
+
+async function flushFolder(folder: string): Promise<void> {
+  const handle = await open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** `folder` is on the data's disk, and appears only once it is whole. */
+export function createLinkedBackup(client: Database.Database, dataDir: string, folder: string) {
+  return withWorkFolder(dataDir, 'backup', async (work) => {
+    const stage = join(work, 'backup');
+    const { manifest } = await snapshot(client, dataDir, stage, linkSync);
+    const database = join(stage, DATABASE_FILE);
+    const gzip = createGzip({ level: 1, chunkSize: CHUNK_BYTES });
+    await pipeline(reading(database), gzip, writing(join(stage, PACKED_DATABASE)));
+    await rm(database);
+    await writeFile(join(stage, MANIFEST_FILE), JSON.stringify(manifest), { flush: true });
+    await flushFolder(join(stage, MEDIA_FOLDER));
+    await flushFolder(stage);
+    await rename(stage, folder);
+    await flushFolder(dirname(folder));
+  });
+}
+
+/** Copies, since the folder may be on another disk by now. */
+export async function unpackLinkedBackup(folder: string, stage: string): Promise<void> {
+  if (!(await readdir(folder)).includes(MANIFEST_FILE)) throw new Error('it is not a backup');
+  const media = (await readdir(join(folder, MEDIA_FOLDER))).map((name) => join(MEDIA_FOLDER, name));
+  for (const name of [MANIFEST_FILE, ...media]) {
+    await pipeline(reading(join(folder, name)), writing(join(stage, name)));
+  }
+  const database = writing(join(stage, DATABASE_FILE));
+  await pipeline(reading(join(folder, PACKED_DATABASE)), createGunzip(), database);
+}

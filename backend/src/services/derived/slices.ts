@@ -1,0 +1,66 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import type { Context } from '../../context';
+import type { Db } from '../../models/database';
+import { staleEntries } from '../../models/derived';
+import { readList, writeList } from '../sources/serverState';
+import { transact } from '../sources/transaction';
+import { refreshGuide } from './guideEntries';
+import { markStale } from './stale';
+
+const SLICE_MS = 20;
+/** An answer takes several turns of the event loop, so one turn between slices is too few. */
+const PAUSE_MS = 5;
+
+/** Does a little of a long write, leaves the data whole, and tells whether there is more. */
+type Step = () => boolean;
+
+function stepForOneSlice(step: Step): boolean {
+  const end = performance.now() + SLICE_MS;
+  while (step()) if (performance.now() >= end) return true;
+  return false;
+}
+
+async function commitSlices(context: Context, slice: Step): Promise<void> {
+  while (transact(context, slice)) await pause(PAUSE_MS);
+}
+
+/** Otherwise whoever reads the guide next would have to make these entries, after every slice. */
+function postponeStale(db: Db): void {
+  const stale = db.delete(staleEntries).returning().all();
+  const ids = new Set([...readList(db, 'postponedEntries'), ...stale.map(({ id }) => id)]);
+  writeList(db, 'postponedEntries', [...ids]);
+}
+
+export async function refreshPostponed(context: Context): Promise<void> {
+  const { db } = context;
+  if (readList(db, 'postponedEntries').length === 0) return;
+  await commitSlices(context, () => {
+    const ids = readList(db, 'postponedEntries');
+    const hasMore = stepForOneSlice(() => {
+      markStale(db, ids.splice(0, 1));
+      refreshGuide(context);
+      return ids.length > 0;
+    });
+    writeList(db, 'postponedEntries', ids);
+    return hasMore;
+  });
+}
+
+/**
+ * Runs a long write as short transactions, with other requests served between them, and then brings
+ * the guide up to date in the same way. The caller stores what a later start needs to finish it.
+ */
+export async function inSlices(context: Context, step: Step): Promise<void> {
+  try {
+    await commitSlices(context, () => {
+      // What others have changed, such as a new protection, must not wait for this work.
+      refreshGuide(context);
+      const hasMore = stepForOneSlice(step);
+      postponeStale(context.db);
+      return hasMore;
+    });
+  } finally {
+    await refreshPostponed(context);
+  }
+}

@@ -1,0 +1,123 @@
+import { cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { backUpAutomatically } from '../src/services/backup/automatic';
+import { readSettings } from '../src/settings';
+import { restoreBackup } from '../src/startup/restore';
+import { scratchFolder } from './command';
+import { expectRebuildToChangeNothing } from './derived';
+import { expectOk, startServer } from './harness';
+import { useSchool } from './useSchool';
+
+const betweenSlices = vi.hoisted(() => vi.fn());
+vi.mock('node:timers/promises', async (original) => ({
+  ...(await original<typeof import('node:timers/promises')>()),
+  setTimeout: betweenSlices,
+}));
+
+const school = useSchool();
+
+afterEach(() => {
+  betweenSlices.mockReset();
+  vi.restoreAllMocks();
+});
+
+/** Makes each slice one step long. After the first, looks, and copies the data as a kill leaves it. */
+function afterFirstSlice(look: () => Promise<void>): string {
+  const copy = join(scratchFolder(), 'killed');
+  let clock = performance.now();
+  vi.spyOn(performance, 'now').mockImplementation(() => (clock += 100));
+  betweenSlices.mockImplementationOnce(async () => {
+    cpSync(school.server.dataDir, copy, { recursive: true });
+    await look();
+  });
+  return copy;
+}
+
+test('a deleted student is out of sight at once, and a start after a kill erases the rest', async () => {
+  const { server, reviewer, teacher, student } = school;
+  const { id: speciesId } = await reviewer.addSpecies({ published: true });
+  const url = await student.addPhoto();
+  let last: any;
+  for (let made = 0; made < 25; made++) {
+    last = await student.addSighting({ speciesId, photoUrls: [url], publicConsent: true });
+    await reviewer.approve(last);
+  }
+  const look = async () => ({
+    listed: (await teacher.listAll('/sightings')).length,
+    lines: (await server.nobody.get('/students.json')).body.items.length,
+    statuses: [
+      (await reviewer.get(`/sightings/${last.id}`)).status,
+      (await reviewer.get(url)).status,
+      (await student.get('/me')).status,
+    ],
+  });
+  expect(await look()).toEqual({ listed: 25, lines: 25, statuses: [200, 200, 200] });
+
+  let meanwhile: unknown;
+  const DATA_DIR = afterFirstSlice(async () => {
+    meanwhile = { ...(await look()), files: server.mediaFiles().length };
+  });
+  expectOk(await reviewer.delete(`/users/${student.user.id}`));
+  expect(meanwhile).toEqual({ listed: 0, lines: 0, statuses: [404, 404, 401], files: 1 });
+
+  const started = await startServer({ env: { DATA_DIR } });
+  for (const each of [server, started]) {
+    expect(each.mediaFiles()).toEqual([]);
+    expect((await each.nobody.get('/students.json')).body.totals.sightings).toBe(0);
+    expectRebuildToChangeNothing(each.context);
+    await each.restart();
+    expect(each.databaseHolds(last.id)).toBe(false);
+  }
+  await started.close();
+});
+
+test('a start after a kill publishes the rest, but for a species that was saved since', async () => {
+  const { server, reviewer } = school;
+  const species: any[] = [];
+  for (const name of ['una', 'duo', 'tres']) {
+    const fields = { commonName: name, scientificName: `Rana ${name}`, published: false };
+    species.push(await reviewer.addSpecies(fields));
+  }
+  const DATA_DIR = afterFirstSlice(async () => {
+    await reviewer.save('species', { ...species[2], description: 'Not ready.' });
+    cpSync(server.dataDir, DATA_DIR, { recursive: true });
+  });
+  const ids = species.map(({ id }) => id);
+  const answer = await reviewer.post('/species/publish', { ids, published: true });
+  expect(answer.body).toEqual({ changed: 3 });
+  expect((await reviewer.get('/guide')).body.changed.species).toHaveLength(3);
+
+  const started = await startServer({ env: { DATA_DIR } });
+  const { body } = await (await started.signIn('teacher')).get('/guide');
+  expect(body.changed.species.map(({ id }: any) => id).sort()).toEqual(ids.slice(0, 2).sort());
+  expectRebuildToChangeNothing(started.context);
+  await started.close();
+});
+
+test('an automatic backup copies no media, yet restores a photo deleted since, and is checked', async () => {
+  const { server, student, reviewer } = school;
+  const url = await student.addPhoto();
+  const sighting = await student.addSighting({ photoUrls: [url] });
+  const photo = (await student.get(url)).bytes;
+  for (let made = 0; made < 4; made++) {
+    await backUpAutomatically(server.context.db.$client, server.dataDir, 'import');
+  }
+  const kept = readdirSync(join(server.dataDir, 'backups'));
+  expect([kept.length, statSync(join(server.dataDir, url)).nlink]).toEqual([3, 4]);
+  expectOk(await student.remove('sightings', sighting));
+  expect(server.mediaFiles()).toEqual([]);
+
+  const backup = join(server.dataDir, 'backups', kept[0]!);
+  const env = { DATA_DIR: join(scratchFolder(), 'data') };
+  await restoreBackup(readSettings(env), backup, false);
+  const restored = await startServer({ env });
+  const there = await restored.signIn('reviewer', { email: reviewer.user.email });
+  expect((await there.get(url)).bytes).toEqual(photo);
+  await restored.close();
+
+  writeFileSync(join(backup, url), 'other bytes');
+  await expect(restoreBackup(readSettings(env), backup, true)).rejects.toThrow(/damaged/);
+});
