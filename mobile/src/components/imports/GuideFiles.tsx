@@ -104,8 +104,10 @@ export function GuideImport() {
 export function GuideExport() {
   const { t } = useTranslation();
   const { api } = useDevice();
-  const save = async () =>
-    saveFile('guide.zip', 'application/zip', await api.download(exportsApi.guide));
+  const save = async () => {
+    const zip = await api.download(exportsApi.guide, { query: { sheets: 'xlsx' } });
+    return saveFile('guide.zip', 'application/zip', zip);
+  };
   return (
     <Section title={t('imports.export.title')}>
       <Text size="sm" color="body">

@@ -65,7 +65,7 @@ export default {
   },
   export: {
     title: 'Export the guide',
-    hint: 'A zip of every sheet, photo, recording and shape, drafts and cultural notes included. Edit it and import it again.',
+    hint: 'A zip of one Excel workbook with every photo, recording and shape, drafts and cultural notes included. Edit it and import it again.',
     start: 'Export as a zip',
   },
   occurrences: {
