@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { Refusal } from './refusal';
+
 export const WORK_STEPS = ['sending', 'reading', 'checking', 'saving'] as const;
 
 /** How far long work has come. `total` is 0 while it is not known. */
@@ -8,6 +10,8 @@ export const progressSchema = z.object({
   done: z.number(),
   total: z.number(),
 });
+
+export const cancelled = () => new Refusal(409, 'cancelled', 'Cancelled. Nothing was changed.');
 
 export type Progress = z.infer<typeof progressSchema>;
 export type WorkStep = Progress['step'];

@@ -1,7 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-import { Refusal } from '@field-guide/core';
-import type { Progress, WorkStep } from '@field-guide/core/progress';
+import { cancelled, type Progress, type WorkStep } from '@field-guide/core/progress';
 
 /** Whoever waits for long work: a request or the command line. */
 export interface Job {
@@ -10,8 +9,6 @@ export interface Job {
 }
 
 const jobs = new AsyncLocalStorage<Job>();
-
-export const cancelled = () => new Refusal(409, 'cancelled', 'Cancelled. Nothing was changed.');
 
 /** All that `work` calls, in this process or a worker, reports to the job and stops with it. */
 export const asJob = <Result>(job: Job, work: () => Result): Result => jobs.run(job, work);

@@ -3,19 +3,20 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { Refusal } from '@field-guide/core';
-import type { Progress } from '@field-guide/core/progress';
+import { cancelled, type Progress } from '@field-guide/core/progress';
 import workerpool, { type Pool } from 'workerpool';
 
 import { PACKAGE_ROOT } from '../installation';
 import { inline } from './inline';
-import { cancelled, currentJob, stopIfCancelled } from './job';
+import { currentJob, stopIfCancelled } from './job';
 import { WORKER_LIMITS } from './limits';
 import type { TaskInput, TaskName, TaskResult } from './tasks';
 
 /** An idle worker ends, and so gives its memory back. */
 const IDLE_MS = 15_000;
 
-let pool: Pool | undefined;
+/** A student's photo, which is no job, must not wait behind a reviewer's imports. */
+const pools = new Map<'jobs' | 'requests', Pool>();
 let running = 0;
 let idleTimer: NodeJS.Timeout | undefined;
 
@@ -47,10 +48,10 @@ function startPool(): Pool {
 }
 
 export async function stopWorkers(): Promise<void> {
-  const stopping = pool;
-  pool = undefined;
+  const stopping = [...pools.values()];
+  pools.clear();
   clearTimeout(idleTimer);
-  await stopping?.terminate(true);
+  await Promise.all(stopping.map((pool) => pool.terminate(true)));
 }
 
 function tooHeavy(need: string): Refusal {
@@ -69,8 +70,9 @@ function revived(error: unknown): unknown {
 async function runInPool(name: TaskName, input: unknown[]): Promise<unknown> {
   const job = currentJob();
   const on = ({ progress }: { progress?: Progress }) => progress && job?.onProgress(progress);
-  pool ??= startPool();
-  const task = pool.exec('perform', [name, input], { on });
+  const lane = job ? 'jobs' : 'requests';
+  if (!pools.has(lane)) pools.set(lane, startPool());
+  const task = pools.get(lane)!.exec('perform', [name, input], { on });
   task.timeout(WORKER_LIMITS.minutes * 60_000);
   const cancel = () => task.cancel();
   job?.signal?.addEventListener('abort', cancel);

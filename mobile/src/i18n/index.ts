@@ -18,6 +18,7 @@ import sightings from './en/sightings';
 import species from './en/species';
 import staff from './en/staff';
 import sync from './en/sync';
+import work from './en/work';
 
 const english = {
   accounts,
@@ -28,6 +29,7 @@ const english = {
   confirming,
   errorLog,
   imports,
+  work,
   journal,
   map,
   recordings,

@@ -9,9 +9,11 @@ import { Field } from '~/components/forms/Field';
 import { Button } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
 import { useFileChoice } from '~/hooks/staff/useFileChoice';
+import { useLongWork } from '~/hooks/staff/useLongWork';
 
 import { ShapePreview, ShapeSheet, type SentShapeFile } from './ShapeSheet';
 import { sendFiles } from './uploads';
+import { WorkProgress } from './WorkProgress';
 
 interface Props {
   label: string;
@@ -24,14 +26,15 @@ interface Props {
 export function ShapeField({ label, purpose, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const device = useDevice();
+  const work = useLongWork();
   const [file, setFile] = useState<SentShapeFile | null>(null);
 
   const { choose, busy, problem } = useFileChoice(
     { limitBytes: IMPORT_LIMITS.shapeBytes },
     async (files) => {
       const [{ name }] = files;
-      const uploadId = await sendFiles(device, files);
-      const { layers } = await device.api.call(importsApi.listLayers, {
+      const uploadId = await sendFiles({ api: work, newId: device.newId }, files);
+      const { layers } = await work.call(importsApi.listLayers, {
         params: { id: uploadId },
         query: { purpose },
       });
@@ -64,6 +67,7 @@ export function ShapeField({ label, purpose, value, error, onChange }: Props) {
           />
         )}
       </View>
+      <WorkProgress work={work} />
       {file && (
         <ShapeSheet
           file={file}

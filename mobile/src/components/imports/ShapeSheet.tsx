@@ -15,7 +15,9 @@ import { Notice } from '~/components/ui/Notice';
 import { SearchField } from '~/components/ui/SearchField';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
-import { useDevice } from '~/hooks/device';
+import { useLongWork } from '~/hooks/staff/useLongWork';
+
+import { WorkProgress } from './WorkProgress';
 
 const FEATURES_LISTED = 60;
 
@@ -111,7 +113,7 @@ interface Props {
 /** The choice of a file's layer and features, with a preview of the shape that they make. */
 export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
   const { t } = useTranslation();
-  const { api } = useDevice();
+  const work = useLongWork();
   const allOf = (layer: number) => ({
     layer,
     features: file.layers[layer]!.features.map((_, index) => index),
@@ -121,12 +123,17 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
   const isChosen = choice.features.length > 0;
   const shape = useQuery({
     queryKey: [file.uploadId, choice],
-    queryFn: () =>
-      api.call(importsApi.chooseShape, {
-        params: { id: file.uploadId },
-        query: { purpose },
-        body: choice,
-      }),
+    // Another choice, or closing the sheet, cancels the work on this one.
+    queryFn: ({ signal }) =>
+      work.call(
+        importsApi.chooseShape,
+        {
+          params: { id: file.uploadId },
+          query: { purpose },
+          body: choice,
+        },
+        signal,
+      ),
     enabled: isChosen,
     staleTime: 'static',
   });
@@ -156,6 +163,7 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
             onChange={(layer) => setChoice(allOf(layer))}
           />
         )}
+        <WorkProgress work={work} />
         <View className="min-h-80">
           {isChosen ? (
             <Fetched query={shape}>{(made) => <ShapePreview {...made} />}</Fetched>

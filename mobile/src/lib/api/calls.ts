@@ -16,8 +16,17 @@ type QueryPart<Declared> = Declared extends { query: z.ZodType<unknown, infer In
     : { query: Input }
   : unknown;
 
-/** What a route takes, as it is declared. `timeoutMs` replaces the wait that it would get. */
-export type InputOf<Declared extends Route> = { timeoutMs?: number } & Part<Declared, 'params'> &
+interface CallOptions {
+  /** Replaces the wait that the route would get. */
+  timeoutMs?: number;
+  /** The id by which a slow call is followed and cancelled. */
+  job?: string;
+  signal?: AbortSignal;
+}
+
+/** What a route takes, as it is declared. */
+export type InputOf<Declared extends Route> = CallOptions &
+  Part<Declared, 'params'> &
   QueryPart<Declared> &
   Part<Declared, 'body'> &
   (Declared extends { upload: true } ? { file: PickedFile } : unknown);
@@ -26,12 +35,11 @@ export type InputOf<Declared extends Route> = { timeoutMs?: number } & Part<Decl
 export type InputArgument<Declared extends Route> =
   object extends InputOf<Declared> ? [input?: InputOf<Declared>] : [input: InputOf<Declared>];
 
-interface AnyInput {
+interface AnyInput extends CallOptions {
   params?: Record<string, string>;
   query?: Query;
   body?: unknown;
   file?: PickedFile;
-  timeoutMs?: number;
 }
 
 /** The body goes as it is given, so that fields which only a newer server knows are kept. */
@@ -39,11 +47,12 @@ export function requestOf<Declared extends Route>(
   route: Declared,
   ...[input]: InputArgument<Declared>
 ): ApiRequest {
-  const { params = {}, query, body, file, timeoutMs }: AnyInput = input ?? {};
+  const { params = {}, query, body, file, timeoutMs, job, signal }: AnyInput = input ?? {};
   return {
     method: route.method,
     path: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),
-    query,
+    query: job ? { ...query, job } : query,
+    signal,
     body,
     upload: file,
     wantsBytes: route.answer === 'bytes',

@@ -1,0 +1,8 @@
+export default {
+  sending: 'Sending…',
+  reading: 'Reading…',
+  checking: 'Checking…',
+  saving: 'Saving…',
+  cancelling: 'Cancelling…',
+  share: '{{doing}} {{percent}}%',
+};
