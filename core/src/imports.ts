@@ -5,6 +5,7 @@ import { WITHDRAWABLE_FIELDS } from './rules/content';
 import { CONTENT_KINDS } from './schemas/content';
 import { id } from './schemas/fields';
 import { geometrySchema } from './schemas/geometry';
+import { MEDIA_KINDS } from './vocabulary';
 
 const MEGABYTE = 1_000_000;
 
@@ -16,6 +17,8 @@ export const IMPORT_LIMITS = {
   guideBytes: 2000 * MEGABYTE,
   guideFiles: 20_000,
   occurrenceBytes: 4000 * MEGABYTE,
+  /** One table's records in an exported guide. */
+  recordsBytes: 500 * MEGABYTE,
   /** How many faults or unknown names a report spells out. */
   listed: 100,
 } as const;
@@ -72,6 +75,26 @@ export function placeOfFault({ file, row, column }: Fault): string {
 export const UNDOABLE = ['removal', 'sensitiveLocation', ...WITHDRAWABLE_FIELDS] as const;
 export type Undoable = (typeof UNDOABLE)[number];
 
+/** A field before and after, as text: a shape's number of points, or a flag's `true`. '' is none. */
+const changedValueSchema = z.object({
+  field: z.string(),
+  form: z.enum(['text', 'flag', 'shape', 'file']),
+  before: z.string(),
+  after: z.string(),
+});
+export type ChangedValue = z.infer<typeof changedValueSchema>;
+
+export const UNUSED_REASONS = [
+  'notNamed',
+  'noSpecies',
+  'severalSpecies',
+  'unclearLanguage',
+  'unclearRecording',
+  'unsuitedKind',
+  'repeat',
+] as const;
+export type UnusedReason = (typeof UNUSED_REASONS)[number];
+
 /** What importing guide files would do, or did. With any fault, nothing is applied. */
 export const guidePlanSchema = z.object({
   changes: z.array(
@@ -81,6 +104,12 @@ export const guidePlanSchema = z.object({
       name: z.string(),
       /** The fields that a change touches. */
       fields: z.array(z.string()),
+      values: z.array(changedValueSchema).default([]),
+      /** Whose photo or recording it is, and of what kind. */
+      media: z
+        .object({ owner: z.string(), kind: z.enum(MEDIA_KINDS) })
+        .nullable()
+        .default(null),
     }),
   ),
   /** Rows that would undo a protection or a withdrawal. They do so only when allowed. */
@@ -100,10 +129,19 @@ export const guidePlanSchema = z.object({
   faultCount: z.number(),
   /** Columns and sheets that were not read. */
   ignored: z.array(z.string()),
+  unused: z.array(z.object({ file: z.string(), reason: z.enum(UNUSED_REASONS) })).default([]),
+  /** How many files of an export did not come with its sheet. They change nothing. */
+  absentFiles: z.number().default(0),
+  /** The imported tables that an exported guide brings with it. */
+  occurrences: z.array(z.object({ name: z.string(), records: z.number() })).default([]),
+  /** The plan that was asked for has been carried out before, so nothing was left to do. */
+  alreadyImported: z.boolean().default(false),
   /** Differs whenever the changes do. */
   fingerprint: z.string(),
 });
 export type GuidePlan = z.infer<typeof guidePlanSchema>;
+
+export const hasWork = (plan: GuidePlan) => plan.changes.length + plan.occurrences.length > 0;
 
 /** `POST /imports/uploads/{id}/apply`. With a plan's fingerprint, only that plan is applied. */
 export const applyGuideSchema = z.object({

@@ -16,6 +16,7 @@ import type { ImportOptions } from '../services/imports/guide/writes';
 import { importOccurrences } from '../services/imports/occurrences/store';
 import { isShapeFile } from '../services/imports/shapes/formats';
 import { SetupError } from '../settings';
+import { printChanges } from './printPlan';
 import { runTask } from '../workers/pool';
 import { showOnOneLine, withProgress } from './progress';
 
@@ -53,7 +54,8 @@ function printReport(report: OccurrenceReport): void {
     console.log(`Not in the guide: ${name} (${count})`);
 }
 
-function printPlan({ changes, undoings, ignored, faultCount }: GuidePlan): void {
+function printPlan(plan: GuidePlan): void {
+  const { undoings, ignored, faultCount } = plan;
   showOnOneLine('');
   for (const name of ignored) console.log(`Not read: ${name}`);
   if (faultCount > 0) return;
@@ -61,9 +63,7 @@ function printPlan({ changes, undoings, ignored, faultCount }: GuidePlan): void 
     const what = undoes.map((each) => UNDOINGS[each]).join(' and ');
     console.log(`Not done: ${name}: this row would ${what}. To allow it, add --allow "${row}"`);
   }
-  for (const { action, kind, name, fields } of changes) {
-    console.log(`${action} ${kind}: ${name}${fields.length > 0 ? ` (${fields.join(', ')})` : ''}`);
-  }
+  printChanges(plan);
 }
 
 async function importFolder(context: Context, source: GuideSource, options: ImportOptions) {

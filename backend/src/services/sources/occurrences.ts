@@ -19,6 +19,8 @@ export interface StoredRecord {
 const RECORD_BYTES = 16;
 const { fine } = CELL_DEGREES;
 
+export const isWholeBlock = (block: Buffer) => block.length % RECORD_BYTES === 0;
+
 export const shardOf = (key: number) => Math.abs(key) % SHARDS;
 
 /** One shard of a species' records, packed as they arrive so that a million stay small. */

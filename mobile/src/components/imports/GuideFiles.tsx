@@ -16,6 +16,7 @@ import { useRefresh } from '~/hooks/useServerData';
 import { saveFile } from '~/lib/saveFile';
 import { toast, toastError } from '~/stores/toasts';
 
+import { FileDrop } from './FileDrop';
 import { PlanSheet } from './PlanSheet';
 import { sendFiles } from './uploads';
 
@@ -48,7 +49,7 @@ export function GuideImport() {
       .finally(() => setChecking(false));
   }
 
-  const { choose, busy, problem } = useFileChoice(
+  const { choose, take, busy, problem } = useFileChoice(
     { multiple: true, limitBytes: IMPORT_LIMITS.guideBytes },
     async (files) => {
       const uploadId = await sendFiles(device, files, (index) =>
@@ -66,7 +67,7 @@ export function GuideImport() {
     });
     if (outcome.faultCount > 0) return setPlanned({ uploadId, ...options, plan: outcome });
     setPlanned(null);
-    toast(t('imports.guide.applied'));
+    toast(t(outcome.alreadyImported ? 'imports.plan.alreadyImported' : 'imports.guide.applied'));
     await refresh();
   }
 
@@ -74,6 +75,9 @@ export function GuideImport() {
     <Section title={t('imports.guide.title')}>
       <Text size="sm" color="body">
         {t('imports.guide.hint')}
+      </Text>
+      <Text size="sm" color="body">
+        {t('imports.plan.looseHint')}
       </Text>
       <ToggleField
         label={t('imports.guide.publish')}
@@ -87,6 +91,7 @@ export function GuideImport() {
         busy={busy}
         onPress={choose}
       />
+      <FileDrop disabled={busy || planned !== null} onDrop={take} />
       {problem && <Notice tone="bad" message={problem} />}
       {planned && (
         <PlanSheet

@@ -1,15 +1,12 @@
-import { IMPORT_LIMITS, placeOfFault, type GuidePlan } from '@field-guide/core/imports';
+import { hasWork, placeOfFault, type GuidePlan } from '@field-guide/core/imports';
 import { useTranslation } from 'react-i18next';
 
 import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
-import { Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
-import { Tag } from '~/components/ui/Tag';
-import { Text } from '~/components/ui/Text';
-import { fieldLabels } from '~/lib/editing/fieldLabels';
 
+import { PlanChanges } from './PlanChanges';
 import { Undoings } from './Undoings';
 
 function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
@@ -31,50 +28,6 @@ function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
   );
 }
 
-function Changes({ plan: { changes, undoings, unchanged, ignored } }: { plan: GuidePlan }) {
-  const { t } = useTranslation();
-  // Changes come first, as they are what can overwrite someone's work.
-  const changed = changes.filter(({ action }) => action === 'change');
-  const added = changes.filter(({ action }) => action === 'add');
-  const listed = [...changed, ...added].slice(0, IMPORT_LIMITS.listed);
-  return (
-    <>
-      <Section>
-        <Text className="font-medium">
-          {changes.length + undoings.length > 0
-            ? t('imports.guide.summary', {
-                added: added.length,
-                changed: changed.length,
-                unchanged,
-              })
-            : t('imports.guide.nothing')}
-        </Text>
-        {ignored.length > 0 && (
-          <Notice tone="warn" message={t('imports.guide.ignored', { names: ignored.join('; ') })} />
-        )}
-      </Section>
-      {listed.map(({ kind, action, name, fields }, index) => (
-        <Row
-          key={index}
-          title={name}
-          detail={[t(`imports.guide.kinds.${kind}`), fieldLabels(kind, fields)]
-            .filter(Boolean)
-            .join(': ')}
-          tags={
-            <Tag
-              tone={action === 'add' ? 'good' : 'warn'}
-              label={t(`imports.guide.action.${action}`)}
-            />
-          }
-        />
-      ))}
-      {changes.length > listed.length && (
-        <Row title={t('imports.guide.more', { count: changes.length - listed.length })} />
-      )}
-    </>
-  );
-}
-
 interface Props {
   plan: GuidePlan;
   onApply: () => Promise<unknown>;
@@ -87,7 +40,7 @@ interface Props {
 export function PlanSheet({ plan, onApply, onAllow, isChecking, onClose }: Props) {
   const { t } = useTranslation();
   const isSound = plan.faultCount === 0;
-  const footer = isSound && !isChecking && plan.changes.length > 0 && (
+  const footer = isSound && !isChecking && hasWork(plan) && (
     <AttemptButton variant="primary" label={t('imports.guide.apply')} work={onApply} />
   );
   return (
@@ -97,7 +50,7 @@ export function PlanSheet({ plan, onApply, onAllow, isChecking, onClose }: Props
       onClose={onClose}
     >
       {isSound && <Undoings undoings={plan.undoings} onAllow={onAllow} />}
-      {isSound ? <Changes plan={plan} /> : <Faults plan={plan} />}
+      {isSound ? <PlanChanges plan={plan} /> : <Faults plan={plan} />}
     </Sheet>
   );
 }

@@ -25,7 +25,10 @@ export function useFileChoice(
   async function choose() {
     // On the web the default reads each whole file into a string first.
     const { assets } = await getDocumentAsync({ ...options, base64: false });
-    const [first, ...others] = assets ?? [];
+    await take(assets ?? []);
+  }
+
+  async function take([first, ...others]: DocumentPickerAsset[]) {
     if (!first) return;
     const files: Picked = [first, ...others];
     await attempt(async () => {
@@ -37,5 +40,5 @@ export function useFileChoice(
     for (const { uri } of files) discardCopy(uri);
   }
 
-  return { choose, busy, problem };
+  return { choose, take, busy, problem };
 }

@@ -1,3 +1,5 @@
+import plan from './importPlan';
+
 export default {
   title: 'Import and export',
   sending: 'Sending file {{number}} of {{total}}',
@@ -34,7 +36,7 @@ export default {
     faults_one: 'Mend this problem, then choose the files again.',
     faults_other: 'Mend these {{count, number}} problems, then choose the files again.',
     more: 'And {{count, number}} more.',
-    nothing: 'The guide already matches these files.',
+    nothing: 'These files are already in the guide. Nothing is left to import.',
     summary: '{{added, number}} new, {{changed, number}} changed, {{unchanged, number}} unchanged',
     action: { add: 'New', change: 'Changed' },
     ignored: 'Not read: {{names}}',
@@ -63,6 +65,7 @@ export default {
       'map-layers': 'Map layers',
     },
   },
+  plan,
   export: {
     title: 'Export the guide',
     hint: 'A zip of one Excel workbook with every photo, recording and shape, drafts and cultural notes included. Edit it and import it again.',

@@ -20,6 +20,8 @@ export class Catalogue {
   /** A sheet from another server knows a species by an id that is not the one here. */
   private readonly localIds = new Map<string, string>();
   private readonly nextPositions = new Map<unknown, number>();
+  /** What the import has renamed, by what it was. Its other sheets may still call it that. */
+  private readonly renamed = new Map<string, Entry>();
   species!: SpeciesIndex<Species>;
 
   constructor(private readonly db: Db) {
@@ -40,7 +42,23 @@ export class Catalogue {
     this.species = new SpeciesIndex(all.map(({ entry }) => entry as Species));
   }
 
+  private noteRename(kind: ContentKind, entry: Entry): void {
+    const earlier = this.byId.get(entry.id)?.entry;
+    const former = earlier && identityOf(kind, earlier);
+    if (!former || former === identityOf(kind, entry)) return;
+    this.renamed.set(former, entry);
+    if (this.byIdentity.get(former)?.id === entry.id) this.byIdentity.delete(former);
+  }
+
+  /** Whether this is the species' or area's name, or was before the import. */
+  isCalled(kind: 'species' | 'areas', entry: Entry, name: string): boolean {
+    const identity = identityOf(kind, { scientificName: name, name });
+    return identity === identityOf(kind, entry) || this.renamed.get(identity)?.id === entry.id;
+  }
+
   remember(kind: ContentKind, entry: Entry, sha256?: string, sheetId?: string): void {
+    if (kind === 'species' || kind === 'areas' || kind === 'map-layers')
+      this.noteRename(kind, entry);
     this.byId.set(entry.id, { kind, entry });
     this.byIdentity.set(identityOf(kind, entry, sha256), entry);
     if (sheetId) this.localIds.set(sheetId, entry.id);
@@ -59,7 +77,9 @@ export class Catalogue {
     const same = this.byIdentity.get(identityOf(kind, values, sha256));
     if (same || kind !== 'species') return same;
     const name = String(values.scientificName ?? '');
-    return this.only(name, this.species.byScientificName(name));
+    const givenUpBy = this.renamed.get(identityOf(kind, values));
+    const found = this.species.byScientificName(name).filter(({ id }) => id !== givenUpBy?.id);
+    return this.only(name, found);
   }
 
   private only(name: string, found: Species[]): Species | undefined {
@@ -70,13 +90,15 @@ export class Catalogue {
 
   speciesNamed(name: string): Species {
     if (!name) throw unreadable('Name the species that this belongs to.');
-    const species = this.only(name, this.species.byAnyName(name));
+    const species =
+      this.only(name, this.species.byAnyName(name)) ??
+      (this.renamed.get(identityOf('species', { scientificName: name })) as Species | undefined);
     if (!species) throw unreadable(`${name} is not in the guide or in the species sheet.`);
     return species;
   }
 
   areaNamed(name: string): Entry {
-    const area = this.like('areas', { name });
+    const area = this.like('areas', { name }) ?? this.renamed.get(identityOf('areas', { name }));
     if (!area) throw unreadable(`${name} is not in the guide or in the areas sheet.`);
     return area;
   }

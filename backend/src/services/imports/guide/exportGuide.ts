@@ -14,6 +14,7 @@ import { allContent, findArea, findSpeciesFacts } from '../../sources/content';
 import type { Entry } from './catalogue';
 import { joinList } from './cells';
 import { SHEETS } from './layout';
+import { occurrenceFiles } from './occurrenceFiles';
 import { SHAPE_COLUMNS } from './rowValues';
 import { shapeAsFeature } from './shapeCells';
 
@@ -70,7 +71,11 @@ function guideFiles(context: Context, format: SheetFormat): ExportedFile[] {
     const files = described.flatMap(({ file }) => file ?? []);
     return { name: SHEETS[kind].names[0], rows: [columns, ...rows], files };
   });
-  return [...sheetFiles(sheets, format), ...sheets.flatMap(({ files }) => files)];
+  return [
+    ...sheetFiles(sheets, format),
+    ...sheets.flatMap(({ files }) => files),
+    ...occurrenceFiles(context),
+  ];
 }
 
 /** Writes the whole guide, drafts included, as a folder that can be imported. */

@@ -62,10 +62,5 @@ export async function findSheets(
       sheets.push(await sheetOfShape(file, species));
     });
   }
-  if (sheets.length === 0 && report.faults.length === 0) {
-    const message =
-      'No sheet of the guide was found. It needs a row of column names, such as group, commonName, scientificName.';
-    report.add({ file: files[0]?.name ?? 'The folder' }, message);
-  }
   return sheets;
 }

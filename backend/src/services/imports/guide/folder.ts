@@ -1,5 +1,5 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
-import { basename, dirname, join, posix, sep } from 'node:path';
+import { basename, dirname, join, posix, relative, sep } from 'node:path';
 
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
 
@@ -12,6 +12,10 @@ import { withZip } from '../files/zip';
 export interface GuideFolder {
   /** The files to look at for sheets. */
   top: SourceFile[];
+  /** Of every file, at any depth. */
+  names: string[];
+  /** Those of `names` that `find` has given. */
+  found: Set<string>;
   /** A file that a sheet names. Throws a Refusal when it is not in the folder. */
   find: (reference: string) => Promise<SourceFile>;
 }
@@ -38,7 +42,17 @@ function relativePath(reference: string): string {
 
 const namesIn = (directory: string) => readdir(directory).catch((): string[] => []);
 
-function finderOnDisk(root: string): GuideFolder['find'] {
+const nameUnder = (root: string, path: string) => relative(root, path).replaceAll(sep, '/');
+
+async function namesUnder(root: string): Promise<string[]> {
+  const entries = await readdir(root, { withFileTypes: true, recursive: true });
+  return entries
+    .filter((entry) => !entry.isDirectory())
+    .map(({ parentPath, name }) => nameUnder(root, join(parentPath, name)))
+    .filter((name) => !isClutter(name));
+}
+
+function finderOnDisk(root: string, found: Set<string>): GuideFolder['find'] {
   const listings = new Map<string, string[]>();
   return async (reference) => {
     let path = root;
@@ -51,6 +65,7 @@ function finderOnDisk(root: string): GuideFolder['find'] {
     }
     const real = await realpath(path).catch(() => path);
     if (!real.startsWith(root.endsWith(sep) ? root : root + sep)) throw leavesFolder(reference);
+    found.add(nameUnder(root, path));
     return diskFile(real, reference);
   };
 }
@@ -59,11 +74,14 @@ function finderOnDisk(root: string): GuideFolder['find'] {
 export async function folderOnDisk(path: string): Promise<GuideFolder> {
   const isFolder = (await stat(path)).isDirectory();
   const root = await realpath(isFolder ? path : dirname(path));
-  const find = finderOnDisk(root);
-  if (!isFolder) return { top: [await diskFile(path, basename(path))], find };
+  const found = new Set<string>();
+  const find = finderOnDisk(root, found);
+  const names = isFolder ? await namesUnder(root) : [basename(path)];
+  if (!isFolder) return { top: [await diskFile(path, basename(path))], names, found, find };
   const entries = await readdir(root, { withFileTypes: true });
   const files = entries.filter((entry) => entry.isFile() && !isClutter(entry.name));
-  return { top: await Promise.all(files.map(({ name }) => diskFile(join(root, name)))), find };
+  const top = await Promise.all(files.map(({ name }) => diskFile(join(root, name))));
+  return { top, names, found, find };
 }
 
 /** Files from a zip or an upload. The root is the topmost folder that has a sheet. */
@@ -74,14 +92,18 @@ function folderOfFiles(files: SourceFile[]): GuideFolder {
   const root = topSheet && posix.dirname(topSheet.name);
   const byName = new Map(files.flatMap((file) => [[fold(file.name), file] as const]));
   for (const file of files) byName.set(file.name, file);
+  const found = new Set<string>();
   return {
+    names: files.map(({ name }) => name),
+    found,
     top: files.filter(({ name }) => !root || posix.dirname(name) === root),
     async find(reference) {
       const path = relativePath(reference);
       // Files that are picked together arrive without their folders.
-      const names = [posix.join(root ?? '.', path), posix.basename(path)];
+      const names = [posix.join(root ?? '.', path), path, posix.basename(path)];
       const file = [...names, ...names.map(fold)].map((name) => byName.get(name)).find(Boolean);
       if (!file) throw missing(reference);
+      found.add(file.name);
       return { ...file, name: reference };
     },
   };

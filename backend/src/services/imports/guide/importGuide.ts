@@ -1,8 +1,10 @@
 import { Refusal } from '@field-guide/core';
-import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
+import { hasWork, type GuidePlan } from '@field-guide/core/imports';
+import { createLocalLock } from '@field-guide/core/tasks';
 
 import type { Context } from '../../../context';
 import { STARTER_DIR } from '../../../installation';
+import { perDatabase } from '../../../models/statements';
 import { beginSaving, reportProgress } from '../../../workers/job';
 import { runTask } from '../../../workers/pool';
 import { addressOf, withCopyOfGuide, type StoreAddress } from '../../../workers/store';
@@ -13,8 +15,9 @@ import { registerMedia } from '../../media/uploads';
 import { findContentRow } from '../../sources/content';
 import { transact } from '../../sources/transaction';
 import { Catalogue } from './catalogue';
-import { findSheets } from './findSheets';
 import type { GuideFolder } from './folder';
+import { readOccurrenceFiles, storeOccurrences } from './occurrenceFiles';
+import { readFolder, unusedFiles } from './readFolder';
 import { Report } from './report';
 import type { SheetRow } from './sheets';
 import { withGuideSource, type GuideSource } from './source';
@@ -47,17 +50,18 @@ function write(context: Context, writes: Write[], report: Report, keep: boolean)
   }
 }
 
-const faultsOf = ({ faults }: Report) => ({
-  faults: faults.slice(0, IMPORT_LIMITS.listed),
-  faultCount: faults.length,
+const faultsOf = (report: Report) => ({
+  faults: report.listedFaults(),
+  faultCount: report.faults.length,
 });
 
 async function prepare(context: Context, folder: GuideFolder, options: ApplyOptions) {
   const report = new Report();
   const catalogue = new Catalogue(context.db);
   const editsAsRead = catalogue.editCounts();
-  const list = new WriteList({ context, folder, catalogue, report }, options);
-  const sheets = await findSheets(folder.top, catalogue.species, report);
+  const reading = { context, folder, catalogue, report };
+  const list = new WriteList(reading, options);
+  const sheets = await readFolder(reading);
   const isNew = ({ cells }: SheetRow) =>
     catalogue.species.byScientificName(cells.scientificName ?? '').length === 0;
   await list.addSheets(
@@ -65,19 +69,27 @@ async function prepare(context: Context, folder: GuideFolder, options: ApplyOpti
       ? sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.filter(isNew) }))
       : sheets,
   );
+  const carried = await readOccurrenceFiles(reading);
   const { writes, undoings, unchanged } = list;
   write(context, writes, report, false);
 
   const changes = writes.map(({ change }) => change);
+  const occurrences = carried.map((each) => ({ name: each.fileName, records: each.report.used }));
   const plan: GuidePlan = {
     changes,
     undoings,
     unchanged,
     ...faultsOf(report),
     ignored: report.ignored,
-    fingerprint: sha256(JSON.stringify([changes, writes.map(({ id }) => editsAsRead.get(id))])),
+    unused: unusedFiles(reading),
+    absentFiles: report.absentFiles,
+    occurrences,
+    alreadyImported: false,
+    fingerprint: sha256(
+      JSON.stringify([changes, occurrences, writes.map(({ id }) => editsAsRead.get(id))]),
+    ),
   };
-  return { writes, plan, editsAsRead };
+  return { writes, carried, plan, editsAsRead };
 }
 
 export function prepareInWorker(store: StoreAddress, source: GuideSource, options: ApplyOptions) {
@@ -116,28 +128,39 @@ interface ApplyOptions extends ImportOptions {
   onPlanned?: (plan: GuidePlan) => void;
 }
 
-/** Imports all of it or, if there is any fault, none of it. */
-export async function importGuide(
+async function apply(
   context: Context,
   source: GuideSource,
   { onPlanned, ...options }: ApplyOptions,
 ): Promise<GuidePlan> {
-  const { writes, plan, editsAsRead } = await runTask(
+  const { writes, carried, plan, editsAsRead } = await runTask(
     'prepareGuide',
     addressOf(context),
     source,
     options,
   );
-  if (options.fingerprint && options.fingerprint !== plan.fingerprint) throw guideChanged();
+  if (options.fingerprint && options.fingerprint !== plan.fingerprint) {
+    if (plan.faultCount > 0 || hasWork(plan)) throw guideChanged();
+    return { ...plan, alreadyImported: true };
+  }
   onPlanned?.(plan);
-  if (plan.faultCount > 0 || writes.length === 0) return plan;
+  if (plan.faultCount > 0 || !hasWork(plan)) return plan;
 
   await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
   beginSaving();
   if (isStale(context, writes, editsAsRead)) throw guideChanged();
   const report = new Report();
   write(context, writes, report, true);
-  return { ...plan, ...faultsOf(report) };
+  if (report.faults.length > 0) return { ...plan, ...faultsOf(report) };
+  for (const each of carried) await storeOccurrences(context, each);
+  return plan;
+}
+
+const lockOf = perDatabase(createLocalLock);
+
+/** Imports all of it or, if there is any fault, none of it. A repeat waits for the first try. */
+export function importGuide(context: Context, source: GuideSource, options: ApplyOptions) {
+  return lockOf(context.db)('import', () => apply(context, source, options));
 }
 
 export function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {

@@ -1,5 +1,5 @@
 import { Refusal } from '@field-guide/core';
-import type { Fault } from '@field-guide/core/imports';
+import { IMPORT_LIMITS, type Fault, type UnusedReason } from '@field-guide/core/imports';
 
 export interface Place {
   file: string;
@@ -11,6 +11,21 @@ export interface Place {
 export class Report {
   readonly faults: Fault[] = [];
   readonly ignored: string[] = [];
+  /** Files that were looked at and left out. */
+  readonly unused = new Map<string, UnusedReason>();
+  /** Exported files that a sheet names and can do without. */
+  absentFiles = 0;
+
+  /** The first faults, file by file and row by row. The last row's are all there. */
+  listedFaults(): Fault[] {
+    const files = [...new Set(this.faults.map(({ file }) => file))];
+    const ranks = new Map(files.map((file, rank) => [file, rank]));
+    const inOrder = (a: Fault, b: Fault) =>
+      ranks.get(a.file)! - ranks.get(b.file)! || (a.row ?? 0) - (b.row ?? 0);
+    const sorted = this.faults.toSorted(inOrder);
+    const last = sorted[IMPORT_LIMITS.listed - 1];
+    return last ? sorted.filter((fault) => inOrder(fault, last) <= 0) : sorted;
+  }
 
   add({ file, row = null, column = null }: Place, message: string): void {
     this.faults.push({ file, row, column, message });

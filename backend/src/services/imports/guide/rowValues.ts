@@ -5,7 +5,7 @@ import type { Context } from '../../../context';
 import { prepareMedia, type PreparedMedia } from '../../media/uploads';
 import { readWhole } from '../files/sourceFile';
 import type { Catalogue, Values } from './catalogue';
-import { losesLetters, LOST_LETTERS, refuseDamagedCell } from './damage';
+import { refuseDamagedCell } from './damage';
 import type { GuideFolder } from './folder';
 import { SHEETS } from './layout';
 import type { Report } from './report';
@@ -23,6 +23,8 @@ export interface RowValues {
   /** A column that the sheet lacks is absent; a blank cell is undefined, which clears the field. */
   values: Values;
   media?: PreparedMedia;
+  /** Their faults are reported, and their fields are absent. */
+  faultyColumns: string[];
 }
 
 export const SHAPE_COLUMNS: Partial<Record<ContentKind, [column: string, ShapePurpose]>> = {
@@ -42,42 +44,24 @@ function ownerOf({ cells }: SheetRow, catalogue: Catalogue): Values {
   const { scientificName = '', area = '' } = cells;
   // The name wins, as whoever moves a row to another species changes that and not the id.
   const byId = catalogue.withId('species', cells.speciesId);
-  const isUnmoved = !scientificName || scientificName === byId?.scientificName;
-  if (byId && isUnmoved) return { speciesId: byId.id };
+  if (byId && (!scientificName || catalogue.isCalled('species', byId, scientificName))) {
+    return { speciesId: byId.id };
+  }
   const areaById = catalogue.withId('areas', cells.areaId);
-  if (areaById && (!area || area === areaById.name)) return { areaId: areaById.id };
+  if (areaById && (!area || catalogue.isCalled('areas', areaById, area)))
+    return { areaId: areaById.id };
   if (area) return { areaId: catalogue.areaNamed(area).id };
   return { speciesId: catalogue.speciesNamed(scientificName).id };
 }
 
-function keepsStoredLetters(
-  { catalogue, report }: Pick<Reading, 'catalogue' | 'report'>,
-  { kind, file }: Sheet,
-  { cells, number: row }: SheetRow,
-  { values, media }: RowValues,
-): boolean {
-  let stored: Values | undefined;
-  try {
-    stored = catalogue.withId(kind, cells.id) ?? catalogue.like(kind, values, media?.sha256);
-  } catch (error) {
-    report.note({ file, row }, error);
-    return false;
-  }
-  const damaged = Object.keys(cells).filter((column) =>
-    losesLetters(cells[column]!, stored?.[column]),
-  );
-  for (const column of damaged) report.add({ file, row, column }, LOST_LETTERS);
-  return damaged.length === 0;
-}
-
-/** A row's cells as fields, with its files read. Undefined when a cell is at fault. */
+/** A row's cells as fields, with its files read. */
 export async function readRow(
   { context, folder, catalogue, report }: Reading,
   sheet: Sheet,
   row: SheetRow,
-): Promise<RowValues | undefined> {
+): Promise<RowValues> {
   const { cells } = row;
-  const result: RowValues = { values: {} };
+  const result: RowValues = { values: {}, faultyColumns: [] };
   const steps: Record<string, () => Promise<Values> | Values> = {};
 
   for (const [column, cell] of Object.entries(cells)) {
@@ -110,7 +94,6 @@ export async function readRow(
     };
   }
 
-  let isSound = true;
   for (const [column, step] of Object.entries(steps)) {
     const place = { file: sheet.file, row: row.number, column };
     const values = await report.catching(place, async () => {
@@ -118,8 +101,7 @@ export async function readRow(
       return step();
     });
     if (values) Object.assign(result.values, values);
-    else isSound = false;
+    else result.faultyColumns.push(column);
   }
-  if (isSound) isSound = keepsStoredLetters({ catalogue, report }, sheet, row, result);
-  return isSound ? result : undefined;
+  return result;
 }

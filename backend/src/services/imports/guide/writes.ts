@@ -15,10 +15,13 @@ import type { GuidePlan, Undoable } from '@field-guide/core/imports';
 import { keyOf } from '../../keyOf';
 import type { PreparedMedia } from '../../media/uploads';
 import { findMedia } from '../../media/uses';
+import { withoutAbsentFiles } from './absentFiles';
 import type { Entry, Values } from './catalogue';
+import { losesLetters, LOST_LETTERS } from './damage';
 import type { Place } from './report';
 import { readRow, type Reading, type RowValues } from './rowValues';
 import type { Sheet, SheetRow } from './sheets';
+import { changedValue, ownerName } from './shownValues';
 import { undoneBy } from './undoings';
 
 export interface ImportOptions {
@@ -37,6 +40,8 @@ export interface Write {
 
 const ROWS_AT_ONCE = 4;
 const COLUMN_OF_FIELD: Record<string, string> = { url: 'file', speciesId: 'scientificName' };
+const OWNER_COLUMNS = ['scientificName', 'area'];
+const ISSUES_PER_FIELD = 3;
 
 /** A sheet cannot tell an empty text from none, or 7 from "7". */
 const isSame = (a: unknown, b: unknown) =>
@@ -65,6 +70,7 @@ export class WriteList {
     kind: ContentKind,
     stored: Entry | undefined,
     { values, media }: RowValues,
+    { cells }: SheetRow,
   ): Values {
     const { catalogue, context } = this.reading;
     const merged: Values = { ...stored, ...values };
@@ -73,7 +79,8 @@ export class WriteList {
       merged.sensitiveLocation = isSensitiveAfterSave(merged as Species, stored as Species);
       // A row that was found by an alias does not rename the species.
       const aliases = (merged.aliases ?? []) as string[];
-      if (stored && aliases.map(keyOf).includes(keyOf(String(merged.scientificName)))) {
+      const isFoundByName = stored && !catalogue.withId(kind, cells.id);
+      if (isFoundByName && aliases.map(keyOf).includes(keyOf(String(merged.scientificName)))) {
         merged.scientificName = stored.scientificName;
       }
     }
@@ -99,6 +106,7 @@ export class WriteList {
     const { catalogue } = this.reading;
     const named = catalogue.withId(kind, cells.id);
     if (named) return named;
+    if (kind === 'media-assets' && !media) return undefined;
     const alike = catalogue.like(kind, values, media?.sha256);
     return alike && cells.id && this.namedIds.has(alike.id) ? undefined : alike;
   }
@@ -110,19 +118,67 @@ export class WriteList {
     return allowed;
   }
 
+  /**
+   * Reports what the schema refuses. The fields are then given without the faulty ones where
+   * they can be, so that the guide's rules judge the rest of the row in the same pass.
+   */
+  private parse(kind: ContentKind, merged: Values, place: Place, { faultyColumns }: RowValues) {
+    const schema = CONTENT[kind].fields;
+    const parsed = schema.safeParse(merged);
+    if (parsed.success) return parsed;
+    const counts = new Map<string, number>();
+    for (const { path, message } of parsed.error.issues) {
+      const field = String(path[0]);
+      const column = COLUMN_OF_FIELD[field] ?? field;
+      counts.set(field, (counts.get(field) ?? 0) + 1);
+      if (faultyColumns.includes(column) || counts.get(field)! > ISSUES_PER_FIELD) continue;
+      this.reading.report.add({ ...place, column }, message);
+    }
+    const sound = Object.entries(merged).filter(([field]) => !counts.has(field));
+    return schema.safeParse(Object.fromEntries(sound));
+  }
+
+  private describe(
+    kind: ContentKind,
+    row: SheetRow,
+    fields: Values,
+    stored?: Entry,
+  ): Write['change'] {
+    const { catalogue } = this.reading;
+    const values = Object.keys(fields).flatMap((field) =>
+      stored && !isSame(fields[field], stored[field])
+        ? [changedValue(catalogue, field, stored, fields)]
+        : [],
+    );
+    const owner = ownerName(catalogue, fields.speciesId ?? fields.areaId);
+    return {
+      kind,
+      action: stored ? 'change' : 'add',
+      name: this.nameOf(fields, row),
+      fields: values.map(({ field }) => field),
+      values,
+      media: kind === 'media-assets' ? { owner, kind: (fields as MediaAsset).kind } : null,
+    };
+  }
+
   private add({ kind, file }: Sheet, row: SheetRow, read: RowValues): void {
     const { catalogue, context, report } = this.reading;
     const { values, media } = read;
     const place = { file, row: row.number };
     const stored = this.findStored(kind, row, read);
 
+    for (const [column, cell] of Object.entries(row.cells)) {
+      const isNews = !read.faultyColumns.includes(column);
+      if (isNews && losesLetters(cell, stored?.[column]))
+        report.add({ ...place, column }, LOST_LETTERS);
+    }
+
     const earlier = stored && this.placeOfId.get(stored.id);
-    if (earlier)
-      return report.add(place, `This is already in ${earlier.file}, row ${earlier.row}.`);
-    const parsed = CONTENT[kind].fields.safeParse(this.merge(kind, stored, read));
-    for (const { path, message } of parsed.error?.issues.slice(0, 10) ?? []) {
-      const field = String(path[0]);
-      report.add({ ...place, column: COLUMN_OF_FIELD[field] ?? field }, message);
+    if (earlier && media && row.number === null) return void report.unused.set(file, 'repeat');
+    const parsed = this.parse(kind, this.merge(kind, stored, read, row), place, read);
+    if (earlier) {
+      const where = earlier.row ? `${earlier.file}, row ${earlier.row}` : earlier.file;
+      return report.add(place, `This is already in ${where}.`);
     }
     const id = stored?.id ?? catalogue.freeId(row.cells.id);
     this.placeOfId.set(id, place);
@@ -138,7 +194,9 @@ export class WriteList {
       ? {}
       : { scientificName: values.scientificName ?? '', name: values.name };
     catalogue.remember(kind, { ...fields, ...named, id }, media?.sha256, row.cells.id);
-    if (!parsed.data || this.leftOutIds.has(fields.speciesId ?? fields.areaId)) return;
+    const lacksOwner = read.faultyColumns.some((column) => OWNER_COLUMNS.includes(column));
+    if (!parsed.data || lacksOwner || this.leftOutIds.has(fields.speciesId ?? fields.areaId))
+      return;
 
     const fileHash = media?.sha256;
     const undoes = undoneBy(context.db, { kind, sheetId: row.cells.id, stored, fields, fileHash });
@@ -147,12 +205,8 @@ export class WriteList {
       for (const field of undoes) fields[field] = stored![field];
     }
 
-    const changed = Object.keys(fields).filter(
-      (field) => stored && !isSame(fields[field], stored[field]),
-    );
-    if (stored && changed.length === 0) return void this.unchanged++;
-    const action = stored ? 'change' : 'add';
-    const change = { kind, action, name: this.nameOf(fields, row), fields: changed } as const;
+    const change = this.describe(kind, row, fields, stored);
+    if (stored && change.values.length === 0) return void this.unchanged++;
     const isUsed = media?.url === fields.url;
     this.writes.push({ id, fields: parsed.data, media: isUsed ? media : undefined, place, change });
   }
@@ -164,7 +218,10 @@ export class WriteList {
     for (let start = 0; start < sheet.rows.length; start += ROWS_AT_ONCE) {
       const rows = sheet.rows.slice(start, start + ROWS_AT_ONCE);
       const reads = await Promise.all(
-        rows.map((row) => (row.overflows ? undefined : readRow(this.reading, sheet, row))),
+        rows.map(async (row) => {
+          if (row.overflows) return undefined;
+          return readRow(this.reading, sheet, await withoutAbsentFiles(this.reading, sheet, row));
+        }),
       );
       rows.forEach((row, at) => {
         const place = { file: sheet.file, row: row.number };

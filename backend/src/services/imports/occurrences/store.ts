@@ -31,7 +31,7 @@ import { Findings, holdsOccurrences, readOccurrences } from './read';
 const lockOf = perDatabase(createLocalLock);
 
 /** Grids are counted between other requests, so two imports must not count at once. */
-const oneAtATime = <Result>({ db }: Context, work: () => Promise<Result>) =>
+export const oneAtATime = <Result>({ db }: Context, work: () => Promise<Result>) =>
   lockOf(db)('grids', work);
 
 const insertBlock = perDatabase((db) => {

@@ -1,0 +1,39 @@
+import type { ChangedValue, GuidePlan, UnusedReason } from '@field-guide/core/imports';
+
+const UNUSED: Record<UnusedReason, string> = {
+  notNamed: 'no row names it',
+  noSpecies: 'it names no species of the guide',
+  severalSpecies: 'its name fits more than one species',
+  unclearLanguage: 'put either Salish or Kootenai in its name',
+  unclearRecording: 'put one of song, call, sound, Salish or Kootenai in its name',
+  unsuitedKind: 'the guide has no such photo or recording for this group of animals',
+  repeat: 'it is a copy of another of these files',
+};
+
+function lineOf({ field, form, before, after }: ChangedValue): string {
+  if (form === 'file') return 'file: replaced';
+  const shown = (value: string) => {
+    if (form === 'flag') return value === 'true' ? 'yes' : 'no';
+    if (value === '') return '(empty)';
+    return form === 'shape' ? `a shape of ${value} points` : JSON.stringify(value);
+  };
+  return `${field}: ${shown(before)} -> ${after === '' ? 'CLEARED' : shown(after)}`;
+}
+
+export function printChanges({ changes, occurrences, unused, absentFiles }: GuidePlan): void {
+  for (const { file, reason } of unused) console.log(`Not used: ${file}: ${UNUSED[reason]}.`);
+  if (absentFiles > 0) {
+    console.log(
+      `Exported files that did not come with the sheet, and change nothing: ${absentFiles}.`,
+    );
+  }
+  for (const { action, kind, name, fields, values, media } of changes) {
+    const owner = media ? ` as ${media.kind} of ${media.owner}` : '';
+    const touched = fields.length > 0 ? ` (${fields.join(', ')})` : '';
+    console.log(`${action} ${kind}: ${name}${owner}${touched}`);
+    for (const value of values) console.log(`  ${lineOf(value)}`);
+  }
+  for (const { name, records } of occurrences) {
+    console.log(`add occurrence records: ${name} (${records})`);
+  }
+}
