@@ -198,3 +198,13 @@ describe('a workbook', () => {
     await other.close();
   });
 });
+
+test('a GBIF key in exponent form is read, unless it was rounded', async () => {
+  for (const cell of ['2.48E+06', 'NaN']) {
+    expect(await faultsOf({ 'species.csv': ospreyWith('gbifTaxonKey', cell) })).toEqual([
+      '2 gbifTaxonKey: The GBIF key must be digits or letters, with no spaces.',
+    ]);
+  }
+  await importFiles({ 'species.csv': ospreyWith('gbifTaxonKey', '2.480726E+06') });
+  expect(await species()).toMatchObject([{ gbifTaxonKey: 2480726 }]);
+});

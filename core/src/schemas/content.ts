@@ -32,6 +32,8 @@ import { geometrySchema, polygonalSchema } from './geometry';
 const { nameLength, shortTextLength, longTextLength } = LIMITS;
 const stored = { ...storedFields, edits: editsSchema };
 
+const GBIF_KEY_RULE = 'The GBIF key must be digits or letters, with no spaces.';
+
 export const speciesFields = z.object({
   group: choice('Group', GROUPS),
   commonName: requiredText('Common name', nameLength),
@@ -51,8 +53,8 @@ export const speciesFields = z.object({
   rangePolygon: polygonalSchema('The range', LIMITS.rangeVertices).nullable().default(null),
   rangeNote: optionalText('Range source', shortTextLength),
   gbifTaxonKey: z
-    .union([z.int().min(0), z.string().regex(/^[A-Za-z0-9]{1,40}$/)], {
-      error: 'The GBIF key must be digits or letters, with no spaces.',
+    .union([z.int().min(0), z.string().regex(/^[A-Za-z0-9]{1,40}$/, GBIF_KEY_RULE)], {
+      error: GBIF_KEY_RULE,
     })
     .nullable()
     .default(null),

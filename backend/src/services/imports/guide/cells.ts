@@ -16,8 +16,16 @@ export const number: CellReader = (cell, { delimiter }) => {
   return parseDecimal(isGrouped ? digits.replaceAll(',', '') : digits);
 };
 
+/** A spreadsheet writes 5219858 as 5.219858E+06, or rounds it to 5.22E+06, which is another key. */
+function isUnroundedExponent(cell: string): boolean {
+  const [, decimals, power] = /^\d[.,](\d+)e\+?(\d+)$/i.exec(cell) ?? [];
+  return decimals?.length === Number(power);
+}
+
 export const taxonKey: CellReader = (cell, sheet) => {
-  const value = /^[\d.,\s]+$/.test(cell) ? number(cell, sheet) : cell;
+  if (/^(NaN|NA|null|-?inf(inity)?)$/i.test(cell)) return NaN;
+  const isNumber = /^[\d.,\s]+$/.test(cell) || isUnroundedExponent(cell);
+  const value = isNumber ? number(cell, sheet) : cell;
   return Number.isSafeInteger(value) ? value : cell;
 };
 

@@ -147,7 +147,10 @@ export function toSheet(
       ),
       overflows: cells.slice(header.length).some(isFilled),
       cells: Object.fromEntries(
-        located.map(([column, at]) => [column, restoreText((cells[at] ?? '').trim())]),
+        located.map(([column, at]) => [
+          column,
+          restoreText((cells[at] ?? '').replaceAll('\0', '').trim()),
+        ]),
       ),
     })),
   };
