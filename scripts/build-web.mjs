@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 const BASE_PATH = '/app';
@@ -23,6 +24,15 @@ execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-d
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   },
+});
+
+await build({
+  entryPoints: [path.join(root, 'mobile/src/lib/photos/heicWorker.ts')],
+  outfile: path.join(outDir, 'heic-worker.js'),
+  bundle: true,
+  minify: true,
+  // The decoder asks for these only under Node.
+  external: ['fs', 'path', 'crypto', 'node:*'],
 });
 
 const { count, warnings } = await generateSW({

@@ -13,6 +13,7 @@ export * from './rules/placeNames';
 export * from './rules/publicSighting';
 export * from './rules/firstName';
 export * from './rules/recordAfterSave';
+export * from './rules/recordings';
 export * from './rules/sightings';
 export * from './schemas/content';
 export * from './schemas/envelopes';

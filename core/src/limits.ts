@@ -9,6 +9,7 @@ export const LIMITS = {
   photosPerSighting: 3,
   photoPixels: 1600,
   photoBytes: MEGABYTE,
+  recordingSeconds: 20 * 60,
   uploadBytes: 25 * MEGABYTE,
   reasonMin: 5,
   reasonLength: 500,

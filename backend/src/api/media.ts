@@ -6,6 +6,7 @@ import { DONE } from '@field-guide/core/api/route';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
 import { mediaUrlOf } from '../services/media/files';
+import { nameToSend } from '../services/media/originals';
 import { prepareMedia, tooLarge } from '../services/media/uploads';
 import { canReadMedia } from '../services/records/mediaAccess';
 import { keepUpload, releaseUpload } from '../services/records/photos';
@@ -59,7 +60,7 @@ export const mediaRoutes: Routes = async ({ serve, app }, context) => {
     mediaApi.read,
     ({ user, params, reply }) => {
       if (!canReadMedia(context, mediaUrlOf(params.name), user)) throw notFound('That file');
-      return reply.sendFile(params.name);
+      return reply.sendFile(nameToSend(context.db, params.name, user));
     },
     { compress: false },
   );

@@ -13,6 +13,8 @@ const helmet = {
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
+      // The HEIC decoder is WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       // The guide's files and a student's photos are shown from the device's own storage.
       imgSrc: ["'self'", 'blob:', 'data:'],
       mediaSrc: ["'self'", 'blob:'],

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { buildApp } from '../app';
 import type { Context } from '../context';
 import { createInvitePath } from '../services/accounts/signIn';
+import { convertStoredRecordings } from '../services/content/storedRecordings';
 import { DEMO_POSITION, seedDemo } from '../services/demo/seed';
 import { holdSpareRoom } from '../services/diskSpace';
 import { readSettings, SetupError } from '../settings';
@@ -16,6 +17,7 @@ import { finishKilledRestore } from '../startup/swapData';
 
 const GRACE_MS = 10_000;
 const SPARE_ROOM_EVERY_MS = 60_000;
+const CONVERT_EVERY_MS = 86_400_000;
 
 /** Listens until the process is told to stop, and gives the address to open. */
 async function listen(context: Context): Promise<string> {
@@ -53,6 +55,7 @@ export async function serve(): Promise<void> {
   const context = await openStore(settings);
   repeatChore(context, SPARE_ROOM_EVERY_MS, () => holdSpareRoom(settings.dataDir));
   const address = await listen(context);
+  repeatChore(context, CONVERT_EVERY_MS, () => convertStoredRecordings(context));
   console.log(`The field guide is running at ${address}/app/`);
   console.log(`Its data is in ${settings.dataDir}`);
   if (!settings.mail) console.log('SMTP_URL is not set, so sign-in codes are shown here.');

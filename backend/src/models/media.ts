@@ -14,12 +14,17 @@ export const media = sqliteTable(
     /** Null for an image. */
     durationSec: real(),
     thumbnail: text({ mode: 'json' }).$type<FileRef | null>(),
+    /** What devices get of a recording. Null for an earlier release's, until it is converted. */
+    playable: text({ mode: 'json' }).$type<FileRef | null>(),
     uploadedAt: integer().notNull(),
     /** Something stopped naming it, so it goes unless something else does. */
     released: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [
     index('media_by_owner').on(table.ownerId),
+    index('media_recordings')
+      .on(table.sha256)
+      .where(sql`duration_sec IS NOT NULL`),
     index('media_released')
       .on(table.url)
       .where(sql`released = 1`),

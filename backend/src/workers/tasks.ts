@@ -11,6 +11,9 @@ export const TASKS = {
     (await import('../services/imports/occurrences/store')).holdsInWorker,
   listLayers: async () => (await import('../services/imports/shapes/preview')).listLayers,
   previewShape: async () => (await import('../services/imports/shapes/preview')).previewShape,
+  convertRecording: async () => (await import('../services/media/sound/convert')).convertRecording,
+  reEncodeImage: async () => (await import('../services/media/reEncode')).reEncodeImage,
+  reEncodeHeic: async () => (await import('../services/media/reEncode')).reEncodeHeic,
 };
 
 export type TaskName = keyof typeof TASKS;

@@ -7,6 +7,7 @@ import { reviewSections } from './06-reviewSections';
 import { quotas } from './07-quotas';
 import { placeNameLanguages } from './08-placeNameLanguages';
 import { oneSheetADay } from './09-oneSheetADay';
+import { playableCopies } from './10-playableCopies';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -20,4 +21,5 @@ export const STEPS: Step[] = [
   quotas,
   placeNameLanguages,
   oneSheetADay,
+  playableCopies,
 ];

@@ -17,13 +17,15 @@ export const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+const copyIn = (json?: string | null) => JSON.parse(json ?? 'null') as FileRef | null;
+
 /** In plain SQL, as it must also read the databases of earlier releases. */
 export function filesNamedBy(client: Database.Database): { name: string; sha256: string }[] {
   const rows = client
-    .prepare<[], FileRef & { thumbnail: string | null }>('select url, sha256, thumbnail from media')
+    .prepare<[], FileRef & { thumbnail: string | null; playable?: string | null }>('select * from media')
     .all();
   return rows
-    .flatMap((row) => [row, JSON.parse(row.thumbnail ?? 'null') as FileRef | null])
+    .flatMap((row) => [row, copyIn(row.thumbnail), copyIn(row.playable)])
     .flatMap((file) => (file ? { name: basename(file.url), sha256: file.sha256 } : []));
 }
 

@@ -34,8 +34,8 @@ function derivedFields(context: Context, { id, kind, body }: ContentRow): object
     case 'areas':
       return { speciesSeen: speciesSeenIn(db, body as Area) };
     case 'media-assets': {
-      const { url, sha256, bytes, thumbnail } = findMedia(db, (body as MediaAsset).url)!;
-      return { url: undefined, file: { url, sha256, bytes }, thumbnail };
+      const { url, sha256, bytes, thumbnail, playable } = findMedia(db, (body as MediaAsset).url)!;
+      return { url: undefined, file: playable ?? { url, sha256, bytes }, thumbnail };
     }
     case 'map-layers':
       return { shapeFile: shapes.refOf(db, id) };

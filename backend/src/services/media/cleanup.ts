@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { opendir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { playableUrlOf } from '@field-guide/core';
 import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -28,8 +29,9 @@ function removeUnused(context: Context, condition: SQL): void {
     .returning({ url: media.url })
     .all();
   for (const { url } of removed) {
-    rmSync(mediaPath(context, url), { force: true });
-    rmSync(mediaPath(context, thumbnailUrlOf(url)), { force: true });
+    for (const file of [url, thumbnailUrlOf(url), playableUrlOf(url)]) {
+      rmSync(mediaPath(context, file), { force: true });
+    }
   }
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
-import type { FileRef } from '@field-guide/core';
+import { originalUrlOf, type FileRef } from '@field-guide/core';
 import { coalesce } from '@field-guide/core/tasks';
 
 import type { Context } from '../../context';
@@ -13,8 +13,8 @@ const THUMBNAIL_PREFIX = 'thumb-';
 
 export const thumbnailUrlOf = (url: string) => MEDIA_PREFIX + THUMBNAIL_PREFIX + basename(url);
 
-/** The URL of the stored file that a name in the media folder is, or is the thumbnail of. */
-export const mediaUrlOf = (name: string) => MEDIA_PREFIX + name.replace(THUMBNAIL_PREFIX, '');
+/** The URL of the stored file that a name in the media folder is, or is a small copy of. */
+export const mediaUrlOf = (name: string) => originalUrlOf(MEDIA_PREFIX + name.replace(THUMBNAIL_PREFIX, ''));
 
 export const mediaPath = (context: Pick<Context, 'mediaDir'>, url: string) =>
   join(context.mediaDir, basename(url));

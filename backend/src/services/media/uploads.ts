@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 
 import { LIMITS, Refusal, type FileRef } from '@field-guide/core';
 import { fileTypeFromBuffer } from 'file-type';
-import { parseBuffer } from 'music-metadata';
 
 import type { Context } from '../../context';
 import { media } from '../../models/media';
@@ -10,10 +9,11 @@ import { rowWriter } from '../../models/statements';
 import { sha256, sha256InBackground } from '../hash';
 import { MEDIA_PREFIX, mediaPath, thumbnailUrlOf, writeDurably } from './files';
 import { cleanImage, makeThumbnail } from './images';
+import { writePlayable } from './recordings';
+import { recordingExtensionOf } from './sound/formats';
 import { findMedia } from './uses';
 
-const IMAGE_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif'];
-const AUDIO_EXTENSIONS: Record<string, string> = { mp3: 'mp3', wav: 'wav', m4a: 'm4a', mp4: 'm4a' };
+const IMAGE_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif', 'heic'];
 
 export interface Uploader {
   /** Null for an import. */
@@ -27,6 +27,7 @@ export interface PreparedMedia extends FileRef {
   ownerId: string | null;
   durationSec: number | null;
   thumbnail: FileRef | null;
+  playable: FileRef | null;
 }
 
 export const tooLarge = () =>
@@ -35,22 +36,6 @@ export const tooLarge = () =>
 const unsupported = (message: string) => new Refusal(415, 'media_unsupported', message);
 
 const isSvg = (bytes: Buffer) => /<svg[\s>]/.test(bytes.toString('utf8', 0, 4096));
-
-async function durationOf(bytes: Buffer): Promise<number> {
-  const found = await parseBuffer(bytes, undefined, { duration: true, skipCovers: true }).catch(
-    () => null,
-  );
-  if (found?.format.hasVideo) throw unsupported('This is a video. Save its sound as MP3 or M4A.');
-  const duration = found?.format.duration;
-  if (!duration || !Number.isFinite(duration)) {
-    throw new Refusal(
-      400,
-      'media_damaged',
-      'This recording is empty or damaged. Try another copy.',
-    );
-  }
-  return Number(duration.toFixed(2));
-}
 
 /** Judges the file by its bytes, whatever it is called. */
 async function convert(bytes: Buffer, forGuide: boolean) {
@@ -61,19 +46,19 @@ async function convert(bytes: Buffer, forGuide: boolean) {
     () => undefined,
   );
   const type = found?.ext ?? '';
-  if (type === 'heic') {
-    throw unsupported('This photo is in HEIC format. Save it as JPEG and try again.');
-  }
   if (IMAGE_TYPES.includes(type) || (forGuide && isSvg(bytes))) {
     const image = await cleanImage(bytes, type, forGuide);
-    return { ...image, durationSec: null, thumbnail: forGuide ? await makeThumbnail(image) : null };
+    const thumbnail = forGuide ? await makeThumbnail(image) : null;
+    return { isRecording: false as const, ...image, thumbnail };
   }
-  if (!forGuide) throw unsupported('This file is not a photo. Choose a JPEG, PNG or WebP image.');
-  const extension = AUDIO_EXTENSIONS[type];
+  if (!forGuide) throw unsupported('This file is not a photo. Choose a JPEG, HEIC or PNG image.');
+  const extension = recordingExtensionOf(type);
   if (!extension) {
-    throw unsupported('Choose a JPEG, PNG, WebP or SVG image, or an MP3, M4A or WAV recording.');
+    throw unsupported(
+      'Choose a JPEG, HEIC, PNG, WebP or SVG image, or an MP3, M4A, WAV, FLAC, Ogg or WebM recording.',
+    );
   }
-  return { bytes, extension, durationSec: await durationOf(bytes), thumbnail: null };
+  return { isRecording: true as const, bytes, extension, thumbnail: null };
 }
 
 /** Checks, converts and writes a file. It touches no table, so it runs outside any transaction. */
@@ -87,6 +72,11 @@ export async function prepareMedia(
   // With the owner in the name, nobody can learn that someone else has the same picture.
   const name = sha256(`${ownerId}:${hash}`).slice(0, 32);
   const url = `${MEDIA_PREFIX}${name}.${converted.extension}`;
+  const file = { url, sha256: hash, bytes: converted.bytes.length };
+  // This comes first, so that a recording that is refused leaves no file.
+  const sound = converted.isRecording
+    ? await writePlayable(context, file, bytes, converted.extension)
+    : { playable: null, durationSec: null };
   await writeDurably(context, url, converted.bytes);
 
   let thumbnail: FileRef | null = null;
@@ -95,8 +85,7 @@ export async function prepareMedia(
     thumbnail = { url: thumbnailUrlOf(url), sha256: sha256(small), bytes: small.length };
     await writeDurably(context, thumbnail.url, small);
   }
-  const { durationSec } = converted;
-  return { url, sha256: hash, bytes: converted.bytes.length, ownerId, durationSec, thumbnail };
+  return { ...file, ...sound, ownerId, thumbnail };
 }
 
 const writeMedia = rowWriter(media, [media.url]);

@@ -1,8 +1,10 @@
+import { decodeHeic } from './decodeHeic';
 import type * as Native from './openImage';
 
 // expo-image-manipulator resizes pixel by pixel in JavaScript on the web; a canvas does it at once.
 export const openImage: typeof Native.openImage = async (uri, pixels) => {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const photo = await (await fetch(uri)).blob();
+  const bitmap = await createImageBitmap(photo).catch(() => decodeHeic(photo));
   const scale = Math.min(1, pixels / Math.max(bitmap.width, bitmap.height));
   const [width = 1, height = 1] = [bitmap.width, bitmap.height].map((side) =>
     Math.max(1, Math.round(side * scale)),

@@ -9,6 +9,7 @@ import { mediaApi } from '@field-guide/core/api/media';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { FormChoice, FormNumber, FormText } from '~/components/forms/bound';
 import { Field } from '~/components/forms/Field';
@@ -22,6 +23,10 @@ import { EditorSheet } from './EditorSheet';
 import { PlayUploaded } from './PlayButtons';
 
 const MEGABYTES = LIMITS.uploadBytes / 1_000_000;
+// A browser matches by extension too, and only so offers a HEIC on Windows.
+const IMAGE_TYPES = Platform.OS === 'web' ? ['image/*', '.heic', '.heif'] : ['image/*'];
+// Systems take what browsers and some recorders save for video.
+const RECORDING_TYPES = ['audio/*', 'video/webm', 'video/3gpp', 'video/mp4', 'application/ogg'];
 
 interface FileFieldProps {
   isImage: boolean;
@@ -36,7 +41,7 @@ function FileField({ isImage, url, error, onChange }: FileFieldProps) {
   const [name, setName] = useState<string>();
 
   const { choose, busy, problem } = useFileChoice(
-    { type: isImage ? 'image/*' : 'audio/*', limitBytes: LIMITS.uploadBytes },
+    { type: isImage ? IMAGE_TYPES : RECORDING_TYPES, limitBytes: LIMITS.uploadBytes },
     async ([file]) => {
       onChange((await api.call(mediaApi.upload, { file })).url);
       setName(file.name);

@@ -1,4 +1,4 @@
-import type { FileRef } from '@field-guide/core';
+import { playableUrlOf, type FileRef } from '@field-guide/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function PlaySaved({ file, name }: { file: FileRef; name: string }) {
 export function PlayUploaded({ url }: { url: string }) {
   const { t } = useTranslation();
   const { photos } = useDevice();
-  const { isPlaying, hasFailed, toggle } = useClips([url], photos.open);
+  const { isPlaying, hasFailed, toggle } = useClips([playableUrlOf(url)], photos.open);
   return (
     <>
       <Button
