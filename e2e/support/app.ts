@@ -74,16 +74,20 @@ export async function listenToAudio(page: Page): Promise<() => Promise<string[]>
   await page.evaluate(() => {
     const heard: string[] = [];
     const { play } = HTMLMediaElement.prototype;
+    // An MP3 is padded by a few hundredths of a second.
+    const lengthOf = ({ duration }: HTMLMediaElement) => Math.round(duration * 2) / 2;
     const players = new Set<HTMLMediaElement>();
     HTMLMediaElement.prototype.play = function () {
       if (!players.has(this))
-        this.addEventListener('playing', () => heard.push(`started ${this.duration}`));
+        this.addEventListener('playing', () => heard.push(`started ${lengthOf(this)}`));
       players.add(this);
       return play.call(this);
     };
     (window as any).audioLog = () => [
       ...heard,
-      ...[...players].filter(({ paused }) => !paused).map(({ duration }) => `playing ${duration}`),
+      ...[...players]
+        .filter(({ paused }) => !paused)
+        .map((player) => `playing ${lengthOf(player)}`),
     ];
   });
   return () => page.evaluate(() => (window as any).audioLog());

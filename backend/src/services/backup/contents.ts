@@ -22,7 +22,9 @@ const copyIn = (json?: string | null) => JSON.parse(json ?? 'null') as FileRef |
 /** In plain SQL, as it must also read the databases of earlier releases. */
 export function filesNamedBy(client: Database.Database): { name: string; sha256: string }[] {
   const rows = client
-    .prepare<[], FileRef & { thumbnail: string | null; playable?: string | null }>('select * from media')
+    .prepare<[], FileRef & { thumbnail: string | null; playable?: string | null }>(
+      'select * from media',
+    )
     .all();
   return rows
     .flatMap((row) => [row, copyIn(row.thumbnail), copyIn(row.playable)])

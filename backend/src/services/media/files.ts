@@ -14,7 +14,8 @@ const THUMBNAIL_PREFIX = 'thumb-';
 export const thumbnailUrlOf = (url: string) => MEDIA_PREFIX + THUMBNAIL_PREFIX + basename(url);
 
 /** The URL of the stored file that a name in the media folder is, or is a small copy of. */
-export const mediaUrlOf = (name: string) => originalUrlOf(MEDIA_PREFIX + name.replace(THUMBNAIL_PREFIX, ''));
+export const mediaUrlOf = (name: string) =>
+  originalUrlOf(MEDIA_PREFIX + name.replace(THUMBNAIL_PREFIX, ''));
 
 export const mediaPath = (context: Pick<Context, 'mediaDir'>, url: string) =>
   join(context.mediaDir, basename(url));
