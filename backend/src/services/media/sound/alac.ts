@@ -10,7 +10,7 @@ function packetsOf(bytes: Buffer): Buffer[] {
   const file = createFile();
   file.appendBuffer(MP4BoxBuffer.fromArrayBuffer(new Uint8Array(bytes).buffer, 0));
   return file
-    .getTrackSamplesInfo(file.getInfo().audioTracks[0]!.id)
+    .getTrackSamplesInfo(file.getInfo().tracks[0]!.id)
     .map(({ offset, size }) => bytes.subarray(offset, offset + size));
 }
 
