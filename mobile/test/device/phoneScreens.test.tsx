@@ -57,7 +57,7 @@ test("a file that the picker refuses gets a plain message, not the library's", a
   camera.picked = Promise.reject(new Error('Unsupported file type: .'));
   camera.picked.catch(() => {});
   await press('Choose photo');
-  await see(/^That photo cannot be opened here. It may be a HEIC file/);
+  await see(/^That photo cannot be opened here. It may be damaged/);
 });
 
 test('VoiceOver is told of a GPS fix, and TalkBack is left to the live region', async () => {

@@ -69,7 +69,7 @@ export default {
     noCamera: 'The camera gave no photo that can be used here. Try again, or choose a photo.',
     thatOne: 'That photo',
     unreadable:
-      '{{name}} cannot be opened here. It may be a HEIC file, or damaged. Choose a JPEG or PNG.',
+      '{{name}} cannot be opened here. It may be damaged, or not a photo. Choose another.',
     tooMany_one: 'There is room for only 1 photo.',
     tooMany_other: 'There is room for only {{count}} photos.',
     lost_one: '1 photo never reached this device, so it cannot be saved again.',
