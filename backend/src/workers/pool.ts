@@ -74,7 +74,8 @@ async function runInPool(name: TaskName, input: unknown[]): Promise<unknown> {
   if (!pools.has(lane)) pools.set(lane, startPool());
   const task = pools.get(lane)!.exec('perform', [name, input], { on });
   task.timeout(WORKER_LIMITS.minutes * 60_000);
-  const cancel = () => task.cancel();
+  // Node would treat the rejected promise that `cancel` returns as an uncaught error.
+  const cancel = () => void task.cancel();
   job?.signal?.addEventListener('abort', cancel);
   try {
     return await task;

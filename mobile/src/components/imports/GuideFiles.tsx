@@ -12,6 +12,7 @@ import { Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
 import { useFileChoice } from '~/hooks/staff/useFileChoice';
+import { useLongWork } from '~/hooks/staff/useLongWork';
 import { useRefresh } from '~/hooks/useServerData';
 import { saveFile } from '~/lib/saveFile';
 import { toast, toastError } from '~/stores/toasts';
@@ -19,6 +20,7 @@ import { toast, toastError } from '~/stores/toasts';
 import { FileDrop } from './FileDrop';
 import { PlanSheet } from './PlanSheet';
 import { sendFiles } from './uploads';
+import { WorkProgress } from './WorkProgress';
 
 interface Planned {
   uploadId: string;
@@ -29,7 +31,8 @@ interface Planned {
 
 export function GuideImport() {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { newId } = useDevice();
+  const work = useLongWork();
   const refresh = useRefresh();
   const [publish, setPublish] = useState(false);
   const [progress, setProgress] = useState('');
@@ -38,7 +41,7 @@ export function GuideImport() {
 
   async function makePlan({ uploadId, publish, allow }: Omit<Planned, 'plan'>): Promise<Planned> {
     const request = { params: { id: uploadId }, body: { publish, allow } };
-    return { uploadId, publish, allow, plan: await device.api.call(importsApi.planGuide, request) };
+    return { uploadId, publish, allow, plan: await work.call(importsApi.planGuide, request) };
   }
 
   function planAgain(choice: Omit<Planned, 'plan'>) {
@@ -52,7 +55,7 @@ export function GuideImport() {
   const { choose, take, busy, problem } = useFileChoice(
     { multiple: true, limitBytes: IMPORT_LIMITS.guideBytes },
     async (files) => {
-      const uploadId = await sendFiles(device, files, (index) =>
+      const uploadId = await sendFiles({ api: work, newId }, files, (index) =>
         setProgress(t('imports.sending', { number: index + 1, total: files.length })),
       );
       setProgress(t('imports.guide.checking'));
@@ -61,7 +64,7 @@ export function GuideImport() {
   );
 
   async function apply({ uploadId, plan, ...options }: Planned) {
-    const outcome = await device.api.call(importsApi.applyGuide, {
+    const outcome = await work.call(importsApi.applyGuide, {
       params: { id: uploadId },
       body: { ...options, fingerprint: plan.fingerprint },
     });
@@ -91,12 +94,14 @@ export function GuideImport() {
         busy={busy}
         onPress={choose}
       />
+      {!planned && <WorkProgress work={work} />}
       <FileDrop disabled={busy || planned !== null} onDrop={take} />
       {problem && <Notice tone="bad" message={problem} />}
       {planned && (
         <PlanSheet
           plan={planned.plan}
           isChecking={isChecking}
+          work={work}
           onAllow={(allow) => planAgain({ ...planned, allow })}
           onApply={() => apply(planned)}
           onClose={() => setPlanned(null)}

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
+import { Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
+import type { LongWork } from '~/hooks/staff/useLongWork';
 
 import { PlanChanges } from './PlanChanges';
 import { Undoings } from './Undoings';
+import { WorkProgress } from './WorkProgress';
 
 function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
   const { t } = useTranslation();
@@ -34,10 +37,11 @@ interface Props {
   onAllow: (rows: string[]) => void;
   /** True while the plan is being made again. */
   isChecking: boolean;
+  work: LongWork;
   onClose: () => void;
 }
 
-export function PlanSheet({ plan, onApply, onAllow, isChecking, onClose }: Props) {
+export function PlanSheet({ plan, onApply, onAllow, isChecking, work, onClose }: Props) {
   const { t } = useTranslation();
   const isSound = plan.faultCount === 0;
   const footer = isSound && !isChecking && hasWork(plan) && (
@@ -49,6 +53,11 @@ export function PlanSheet({ plan, onApply, onAllow, isChecking, onClose }: Props
       footer={footer}
       onClose={onClose}
     >
+      {work.running && (
+        <Section>
+          <WorkProgress work={work} />
+        </Section>
+      )}
       {isSound && <Undoings undoings={plan.undoings} onAllow={onAllow} />}
       {isSound ? <PlanChanges plan={plan} /> : <Faults plan={plan} />}
     </Sheet>

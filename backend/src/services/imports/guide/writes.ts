@@ -12,6 +12,7 @@ import {
 } from '@field-guide/core';
 import type { GuidePlan, Undoable } from '@field-guide/core/imports';
 
+import { reportProgress } from '../../../workers/job';
 import { keyOf } from '../../keyOf';
 import type { PreparedMedia } from '../../media/uploads';
 import { findMedia } from '../../media/uses';
@@ -216,6 +217,7 @@ export class WriteList {
     report.ignored.push(...sheet.ignoredColumns.map((column) => `${sheet.file}: ${column}`));
     for (const { cells } of sheet.rows) if (cells.id) this.namedIds.add(cells.id);
     for (let start = 0; start < sheet.rows.length; start += ROWS_AT_ONCE) {
+      reportProgress({ step: 'reading', done: start, total: sheet.rows.length });
       const rows = sheet.rows.slice(start, start + ROWS_AT_ONCE);
       const reads = await Promise.all(
         rows.map(async (row) => {

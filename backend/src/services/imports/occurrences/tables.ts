@@ -5,6 +5,7 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { metered } from '../../../workers/job';
 import { keyOf } from '../../keyOf';
 import { parseAs, tooLarge, unreadable } from '../files/refusals';
 import { readHead, readWhole, type SourceFile } from '../files/sourceFile';
@@ -42,7 +43,7 @@ const LONGEST_ROW = 2_000_000;
 async function* textOf(file: SourceFile): AsyncGenerator<string> {
   const decoder = iconv.getDecoder(encodingOf(await readHead(file)));
   let carriageReturn = '';
-  for await (const bytes of await file.open()) {
+  for await (const bytes of metered('reading', file.bytes)(await file.open())) {
     const text: string = carriageReturn + decoder.write(bytes);
     carriageReturn = text.endsWith('\r') ? '\r' : '';
     yield unifyLineEnds(carriageReturn ? text.slice(0, -1) : text);
