@@ -2,7 +2,8 @@ import { createReadStream, createWriteStream, linkSync } from 'node:fs';
 import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { createGunzip, gzip } from 'node:zlib';
 
 import type Database from 'better-sqlite3';
 
@@ -16,6 +17,11 @@ import { withWorkFolder } from './workFolders';
 
 const PACKED_DATABASE = `${DATABASE_FILE}.gz`;
 const CHUNK_BYTES = 1 << 20;
+/** One of Node's four threads stays free for requests. */
+const PACKED_AT_ONCE = 3;
+
+/** Gzip files laid end to end are one gzip file, so several cores can share the work. */
+const pack = (chunk: Buffer) => promisify(gzip)(chunk, { level: 1, chunkSize: CHUNK_BYTES });
 
 const reading = (file: string) => createReadStream(file, { highWaterMark: CHUNK_BYTES });
 const writing = (file: string) => createWriteStream(file, { mode: 0o600, flush: true });
@@ -31,8 +37,8 @@ export function createLinkedBackup(client: Database.Database, dataDir: string, f
     const stage = join(work, 'backup');
     const { manifest } = await snapshot(client, dataDir, stage, linkSync);
     const database = join(stage, DATABASE_FILE);
-    const gzip = createGzip({ level: 1, chunkSize: CHUNK_BYTES });
-    await pipeline(reading(database), gzip, writing(join(stage, PACKED_DATABASE)));
+    const packed = reading(database).map(pack, { concurrency: PACKED_AT_ONCE });
+    await pipeline(packed, writing(join(stage, PACKED_DATABASE)));
     await rm(database);
     await writeFile(join(stage, MANIFEST_FILE), JSON.stringify(manifest), { flush: true });
     await flushFolder(join(stage, MEDIA_FOLDER));

@@ -10,7 +10,7 @@ import { markStale } from './stale';
 
 const SLICE_MS = 20;
 /** An answer takes several turns of the event loop, so one turn between slices is too few. */
-const PAUSE_MS = 5;
+const PAUSE_MS = 20;
 
 /** Does a little of a long write, leaves the data whole, and tells whether there is more. */
 type Step = () => boolean;
