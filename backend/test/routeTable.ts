@@ -168,6 +168,13 @@ const aboutUpload =
     body,
   });
 
+const aboutTable =
+  (path: string) =>
+  async ({ reviewer }: Cast) => ({
+    url: `${await sendFiles(reviewer, { 'a.csv': 'species,lat,lng' })}/${path}`,
+    body: { projection: 'degrees' },
+  });
+
 /** Any folder with an index.html will do for the web app's route. */
 export const WEB_DIR = join(import.meta.dirname, '../../mobile/public');
 
@@ -214,6 +221,8 @@ export const ROUTE_TABLE: Record<string, Rule> = {
     may: REVIEWER,
     call: aboutUpload('apply', { publish: false }),
   },
+  'POST /imports/uploads/:id/points': { may: REVIEWER, call: aboutTable('points') },
+  'POST /imports/uploads/:id/occurrences': { may: REVIEWER, call: aboutTable('occurrences') },
   'GET /imports/occurrences': { may: REVIEWER, call: at('/imports/occurrences') },
   'POST /imports/occurrences': {
     may: REVIEWER,
@@ -228,7 +237,7 @@ export const ROUTE_TABLE: Record<string, Rule> = {
       });
       const { body } = await reviewer.post(
         '/imports/occurrences',
-        formWith(`species,lat,lng\n${scientificName},47,-114`, 'a.csv'),
+        formWith(`species,lat,lng\n${scientificName},47.31,-114.31`, 'a.csv'),
       );
       return { url: `/imports/occurrences/${body.id}` };
     },

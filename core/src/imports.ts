@@ -156,9 +156,13 @@ export const SKIP_REASONS = [
   'absent',
   'fossil',
   'captive',
+  'unconfirmed',
   'noCoordinates',
   'badCoordinates',
+  'noMinus',
+  'badUncertainty',
   'tooVague',
+  'ownSighting',
   'alreadyImported',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];

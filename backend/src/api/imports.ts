@@ -16,6 +16,7 @@ import { Incoming } from '../services/imports/incoming';
 import {
   importOccurrences,
   listOccurrenceImports,
+  readingOf,
   undoOccurrenceImport,
 } from '../services/imports/occurrences/store';
 import { invalid } from '../services/refusals';
@@ -65,6 +66,15 @@ function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void 
   serve(importsApi.chooseShape, ({ user, params, query, body }) =>
     runTask('previewShape', filesOf(user, params.id)[0]!, body, query.purpose),
   );
+  serve(importsApi.previewOccurrences, ({ user, params, body }) =>
+    runTask('previewOccurrences', filesOf(user, params.id)[0]!, readingOf(context, body)),
+  );
+  serve(importsApi.applyOccurrences, async ({ user, params, body }) => {
+    const imported = await importOccurrences(context, filesOf(user, params.id)[0]!, body);
+    // The table may name its observers, so it does not wait on disk.
+    await incoming.discard(keyOf(user, params.id));
+    return imported;
+  });
   serve(importsApi.planGuide, ({ user, params, body }) =>
     planGuide(context, { files: filesOf(user, params.id) }, body),
   );

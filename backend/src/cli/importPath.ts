@@ -16,6 +16,7 @@ import type { ImportOptions } from '../services/imports/guide/writes';
 import { importOccurrences } from '../services/imports/occurrences/store';
 import { isShapeFile } from '../services/imports/shapes/formats';
 import { SetupError } from '../settings';
+import { choicesAmong } from './occurrenceOptions';
 import { printChanges } from './printPlan';
 import { runTask } from '../workers/pool';
 import { showOnOneLine, withProgress } from './progress';
@@ -24,9 +25,13 @@ const SKIPS: Record<SkipReason, string> = {
   unknownSpecies: 'species not in the guide',
   absent: 'looked for and not found',
   fossil: 'fossils',
-  captive: 'captive animals',
+  captive: 'captive or escaped animals',
+  unconfirmed: 'refused by eBird, or casual on iNaturalist',
   noCoordinates: 'no coordinates',
   badCoordinates: 'coordinates that cannot be read',
+  noMinus: 'longitudes that lack their minus sign (add --west)',
+  badUncertainty: 'an uncertainty that cannot be read',
+  ownSighting: "this guide's own sightings",
   tooVague: 'location too vague for the map',
   alreadyImported: 'already counted',
 };
@@ -89,12 +94,15 @@ export async function importPath(
   if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
   const file = found.isFile() ? await diskFile(path) : null;
 
+  const choices = choicesAmong(options);
+  const isChosen = Object.keys(choices).length > 0;
+
   if (
     file &&
     !isShapeFile(file.name) &&
-    (await withProgress(() => runTask('holdsOccurrences', addressOfFile(file))))
+    (isChosen || (await withProgress(() => runTask('holdsOccurrences', addressOfFile(file)))))
   ) {
-    printReport((await withProgress(() => importOccurrences(context, file))).report);
+    printReport((await withProgress(() => importOccurrences(context, file, choices))).report);
   } else if (file && extensionOf(file.name) === 'zip') {
     await importFolder(context, { files: [addressOfFile(file)] }, options);
   } else {

@@ -11,6 +11,7 @@ import { openStore } from '../startup/openStore';
 import { stopWorkers } from '../workers/pool';
 import { backup, restore } from './backups';
 import { importPath } from './importPath';
+import { OCCURRENCE_OPTIONS } from './occurrenceOptions';
 import { demo, serve } from './serve';
 
 const SETTINGS_HELP = `
@@ -53,7 +54,7 @@ program
   .command('add-reviewer <email>')
   .description('make this address a reviewer')
   .action(addReviewer);
-program
+const importCommand = program
   .command('import <file-or-folder>')
   .description('import a guide folder or zip, one of its sheets or shapes, or occurrence records')
   .option('--publish', 'publish the imported species and areas, unless a row says no', false)
@@ -61,6 +62,7 @@ program
   .action((path: string, options: ImportOptions) =>
     withStore((context) => importPath(context, path, options)),
   );
+for (const option of OCCURRENCE_OPTIONS) importCommand.addOption(option);
 program
   .command('export-guide <dir>')
   .description('write the whole guide as a folder that import reads')

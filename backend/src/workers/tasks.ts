@@ -9,6 +9,8 @@ export const TASKS = {
     (await import('../services/imports/occurrences/store')).countInWorker,
   holdsOccurrences: async () =>
     (await import('../services/imports/occurrences/store')).holdsInWorker,
+  previewOccurrences: async () =>
+    (await import('../services/imports/occurrences/preview')).previewOccurrences,
   listLayers: async () => (await import('../services/imports/shapes/preview')).listLayers,
   previewShape: async () => (await import('../services/imports/shapes/preview')).previewShape,
   convertRecording: async () => (await import('../services/media/sound/convert')).convertRecording,

@@ -10,6 +10,7 @@ import {
   shapeChoiceSchema,
   shapeFileSchema,
 } from '../imports';
+import { occurrenceChoicesSchema, occurrencePreviewSchema } from '../occurrenceChoices';
 import { pageOf } from '../schemas/envelopes';
 import { choice } from '../schemas/fields';
 import { declareRoutes, doneSchema, idParams } from './route';
@@ -83,6 +84,26 @@ export const importsApi = declareRoutes('imports', {
     access: 'reviewer',
     answer: occurrenceImportSchema,
     upload: true,
+    slow: true,
+  },
+  previewOccurrences: {
+    method: 'POST',
+    path: '/imports/uploads/:id/points',
+    summary: 'Where the first rows of a table of occurrences fall',
+    access: 'reviewer',
+    params: idParams,
+    body: occurrenceChoicesSchema,
+    answer: occurrencePreviewSchema,
+    slow: true,
+  },
+  applyOccurrences: {
+    method: 'POST',
+    path: '/imports/uploads/:id/occurrences',
+    summary: 'Import a table of occurrences by the chosen columns and projection',
+    access: 'reviewer',
+    params: idParams,
+    body: occurrenceChoicesSchema,
+    answer: occurrenceImportSchema,
     slow: true,
   },
   listOccurrences: {

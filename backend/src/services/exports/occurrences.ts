@@ -37,6 +37,10 @@ const HALF_DIAGONAL_M = 78_700;
 
 const TAKEN_DOWN = 'Taken down by a reviewer. Do not publish.';
 
+/** The same in both kinds of file, so that publishing both cannot double a record. */
+export const occurrenceIdOf = (sightingId: string) =>
+  `field-guide:${sha256(sightingId).slice(0, 32)}`;
+
 function exact({ db, settings }: Context, row: SightingRow): Particulars {
   const { accuracyM, note } = findRecordRow(db, row.id)!.body as Sighting;
   return {
@@ -85,8 +89,7 @@ export function toOccurrence(
 
   const species = findSpeciesFacts(context.db, row.speciesId);
   return {
-    // The same in both kinds of file, so that publishing both cannot double a record.
-    occurrenceID: `field-guide:${sha256(row.id).slice(0, 32)}`,
+    occurrenceID: occurrenceIdOf(row.id),
     basisOfRecord: 'HumanObservation',
     occurrenceStatus: 'present',
     scientificName: species?.scientificName ?? 'Animalia',

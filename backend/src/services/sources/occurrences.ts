@@ -53,6 +53,13 @@ export function* unpackRecords(block: Buffer): Generator<StoredRecord> {
   }
 }
 
+/** Holds a key's place, so that a record which comes under it is a repeat. It is on no map. */
+export function markerOf(key: number): StoredRecord {
+  return { key, point: { lat: 0, lng: 0 }, uncertaintyM: Infinity };
+}
+
+export const isMarker = ({ uncertaintyM }: StoredRecord) => uncertaintyM === Infinity;
+
 /** A point that may be more than a cell away says nothing about that cell. */
 export function isTooVague(uncertaintyM: number, cell: Cell): boolean {
   return uncertaintyM > cell.size * METRES_PER_DEGREE;

@@ -1,6 +1,8 @@
-import { spellDateTime } from '@field-guide/core';
+import { Refusal, spellDateTime } from '@field-guide/core';
 import { importsApi } from '@field-guide/core/api/imports';
 import { IMPORT_LIMITS, type OccurrenceImport } from '@field-guide/core/imports';
+import { UNCLEAR_TABLE } from '@field-guide/core/occurrenceChoices';
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +15,14 @@ import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { useDevice, useGuide } from '~/hooks/device';
 import { useFileChoice } from '~/hooks/staff/useFileChoice';
+import { useLongWork } from '~/hooks/staff/useLongWork';
 import { usePages, useRefresh } from '~/hooks/useServerData';
 import { askThen } from '~/stores/questions';
 import { toast } from '~/stores/toasts';
+
+import { OccurrenceTableSheet, type SentTable } from './OccurrenceTableSheet';
+import { sendFiles } from './uploads';
+import { WorkProgress } from './WorkProgress';
 
 function Counts({
   title,
@@ -102,18 +109,34 @@ function ReportSheet({
 
 export function Occurrences() {
   const { t } = useTranslation();
-  const { api } = useDevice();
+  const { newId } = useDevice();
+  const work = useLongWork();
   const refresh = useRefresh();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const [open, setOpen] = useState<OccurrenceImport | null>(null);
 
-  const { choose, busy, problem } = useFileChoice(
-    { limitBytes: IMPORT_LIMITS.occurrenceBytes },
-    async ([file]) => {
-      setOpen(await api.call(importsApi.addOccurrences, { file }));
-      await refresh();
-    },
+  const [table, setTable] = useState<SentTable | null>(null);
+
+  async function showReport(imported: OccurrenceImport) {
+    setTable(null);
+    setOpen(imported);
+    await refresh();
+  }
+
+  async function askAbout(file: DocumentPickerAsset) {
+    setTable({ name: file.name, uploadId: await sendFiles({ api: work, newId }, [file]) });
+  }
+
+  const asItIs = useFileChoice({ limitBytes: IMPORT_LIMITS.occurrenceBytes }, ([file]) =>
+    work.call(importsApi.addOccurrences, { file }).then(showReport, (error: unknown) => {
+      if (error instanceof Refusal && error.code === UNCLEAR_TABLE) return askAbout(file);
+      throw error;
+    }),
   );
+  const byHand = useFileChoice({ limitBytes: IMPORT_LIMITS.guideBytes }, ([file]) =>
+    askAbout(file),
+  );
+  const busy = asItIs.busy || byHand.busy;
 
   return (
     <>
@@ -124,10 +147,18 @@ export function Occurrences() {
         <Button
           icon="grid-outline"
           label={t('imports.occurrences.choose')}
-          busy={busy}
-          onPress={choose}
+          busy={asItIs.busy}
+          onPress={asItIs.choose}
         />
-        {problem && <Notice tone="bad" message={problem} />}
+        {asItIs.problem && <Notice tone="bad" message={asItIs.problem} />}
+        <Button
+          variant="plain"
+          label={t('imports.table.choose')}
+          busy={byHand.busy}
+          onPress={byHand.choose}
+        />
+        <WorkProgress work={work} />
+        {byHand.problem && <Notice tone="bad" message={byHand.problem} />}
       </Section>
       <PagedRows query={usePages(importsApi.listOccurrences, {})} empty={null}>
         {(imported) => (
@@ -139,6 +170,9 @@ export function Occurrences() {
           />
         )}
       </PagedRows>
+      {table && (
+        <OccurrenceTableSheet file={table} onImported={showReport} onClose={() => setTable(null)} />
+      )}
       {open && <ReportSheet imported={open} onClose={() => setOpen(null)} />}
     </>
   );

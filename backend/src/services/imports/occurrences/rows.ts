@@ -1,49 +1,50 @@
-import { hash } from 'node:crypto';
-
-import type { Point } from '@field-guide/core';
+import { boxContains, METRES_PER_DEGREE, type Box, type Point } from '@field-guide/core';
 import type { SkipReason } from '@field-guide/core/imports';
+import { UTM_ZONES } from '@field-guide/core/occurrenceChoices';
 
 import { parseDecimal, parseFlag } from '../files/text';
-import type { Column, Columns } from './columns';
+import { namesNad27, toWgs84 } from '../projections';
+import type { Column } from './columns';
+import { joinDegrees, parseDistance, parseGridNumber } from './coordinates';
+import { identityOf, type Identity } from './identity';
+import type { Layout } from './layout';
 
 /** iNaturalist moves an obscured point anywhere in a 0.2° square. */
 const OBSCURED_M = 27_000;
+/** How far around the service box a local table may reach. */
+const REGION_DEGREES = 15;
 
-const DEGREES_MINUTES_SECONDS =
-  /^([NSEW-])?\s*([\d.,]+)[°º\s]*(?:(?<=[°º\s])([\d.,]+)['′’\s]*(?:(?<=['′’\s])([\d.,]+)["″”\s]*)?)?([NSEW])?$/i;
+const isBlank = (cell: string) => cell === '' || /^(NA|N\/A|null|NaN|unknown|-)$/i.test(cell);
 
-function parseDegrees(cell: string): number {
-  const decimal = parseDecimal(cell);
-  if (!Number.isNaN(decimal)) return decimal;
-  const match = cell.length < 40 ? DEGREES_MINUTES_SECONDS.exec(cell) : null;
-  if (!match) return NaN;
-  const [, before = '', degrees = '', minutes = '0', seconds = '0', after = ''] = match;
-  const size = parseDecimal(degrees) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600;
-  return /[SW-]/i.test(before + after) ? -size : size;
-}
-
-const isBlank = (cell: string) => cell === '' || /^(NA|N\/A|null|NaN|-)$/i.test(cell);
+/** Databases write 0, 0 for "unknown". */
+const isOnEarth = ({ lat, lng }: Point) =>
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
 
 /** One row of an occurrence table, read only as far as it is asked about. */
 export class OccurrenceRow {
   constructor(
     private readonly cells: string[],
-    private readonly columns: Columns,
+    private readonly layout: Layout,
   ) {}
 
+  private cellAt = (index = -1) => this.cells[index]?.trim() ?? '';
+
+  private filled(column: Column): number | undefined {
+    return this.layout.columns[column].find((index) => !isBlank(this.cellAt(index)));
+  }
+
   private text(column: Column): string {
-    for (const index of this.columns[column]) {
-      const cell = this.cells[index]?.trim() ?? '';
-      if (!isBlank(cell)) return cell;
-    }
-    return '';
+    const index = this.filled(column);
+    return index === undefined ? '' : this.cellAt(index);
+  }
+
+  private texts(column: Column): string[] {
+    return this.layout.columns[column].map(this.cellAt).filter((cell) => !isBlank(cell));
   }
 
   /** The names to try, in order. A common name is trusted only where there is no other. */
   names(): string[] {
-    const scientific = this.columns.scientificName
-      .map((index) => this.cells[index]?.trim() ?? '')
-      .filter((name) => !isBlank(name));
+    const scientific = this.texts('scientificName');
     return scientific.length > 0 ? scientific : [this.text('commonName')];
   }
 
@@ -52,49 +53,98 @@ export class OccurrenceRow {
     if (/^absent$/i.test(this.text('status')) || this.text('count') === '0') return 'absent';
     const basis = this.text('basis');
     if (/fossil/i.test(basis)) return 'fossil';
-    return /living/i.test(basis) || parseFlag(this.text('captive')) ? 'captive' : null;
+    const isKept = parseFlag(this.text('captive')) || /captive/i.test(this.text('establishment'));
+    const isEscaped = /^x$/i.test(this.text('exotic'));
+    if (/living/i.test(basis) || isKept || isEscaped) return 'captive';
+    const isRefused = parseFlag(this.text('approved')) === false;
+    return isRefused || /^casual$/i.test(this.text('quality')) ? 'unconfirmed' : null;
+  }
+
+  private writtenDegrees(): Point {
+    const [lat = NaN, lng = NaN] = (['lat', 'lng'] as const).map((axis) =>
+      joinDegrees(this.text(axis), this.text(`${axis}Minutes`), this.text(`${axis}Seconds`)),
+    );
+    return { lat, lng: this.layout.west && !this.saysEast() ? -Math.abs(lng) : lng };
+  }
+
+  private saysEast = () => /^[E+]|E$/i.test(this.text('lng'));
+
+  private projected(): Point | null {
+    const { projection } = this.layout;
+    // GBIF has already moved its points to WGS 84.
+    const isNad27 = namesNad27(this.text('datum')) && !this.text('gbifId');
+    const datum = this.layout.datum ?? (isNad27 ? 'nad27' : 'wgs84');
+    if (projection === 'degrees') {
+      const point = this.writtenDegrees();
+      if (datum === 'wgs84' || !isOnEarth(point)) return point;
+      return toWgs84({ projection, datum }, point.lng, point.lat);
+    }
+    const [x, y] = [parseGridNumber(this.text('lng')), parseGridNumber(this.text('lat'))];
+    // Smaller numbers are degrees, or a database's "unknown".
+    if (!(Number.isFinite(x + y) && x > 180 && y > 90)) return null;
+    if (projection !== 'utm') return toWgs84({ projection, datum }, x, y);
+    const zone = this.layout.zone ?? parseInt(this.text('zone'));
+    const isInZone = zone >= 1 && zone <= UTM_ZONES && x < 1_500_000 && y < 10_000_000;
+    return isInZone ? toWgs84({ projection, datum, zone }, x, y) : null;
   }
 
   point(): Point | 'noCoordinates' | 'badCoordinates' {
-    const [latText, lngText] = [this.text('lat'), this.text('lng')];
-    if (!latText && !lngText) return 'noCoordinates';
-    const [lat, lng] = [parseDegrees(latText), parseDegrees(lngText)];
-    const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-    // Databases write 0, 0 for "unknown".
-    return isOnEarth && (lat !== 0 || lng !== 0) ? { lat, lng } : 'badCoordinates';
+    if (!this.text('lat') && !this.text('lng')) return 'noCoordinates';
+    const point = this.projected();
+    return point && isOnEarth(point) ? point : 'badCoordinates';
   }
 
+  /** Whether a typed point lies across the world, just where a minus sign would bring it home. */
+  lacksMinus({ lat, lng }: Point, [west, south, east, north]: Box): boolean {
+    if (lng <= 0 || east > 0 || this.layout.projection !== 'degrees') return false;
+    const isDownloaded = this.text('gbifId') || /^URN:|inaturalist/i.test(this.source());
+    if (isDownloaded || this.layout.west === false || this.saysEast()) return false;
+    const margin = REGION_DEGREES;
+    const region: Box = [west - margin, south - margin, east + margin, north + margin];
+    return boxContains(region, { lat, lng: -lng });
+  }
+
+  private source = () => this.text('recordId') || this.text('url');
+
+  private roundingDegrees(): number {
+    if (this.layout.projection !== 'degrees') return 0;
+    const { lat, lng } = this.writtenDegrees();
+    const isWhole = Number.isInteger(lat) && Number.isInteger(lng);
+    return isWhole ? 1 : Math.min(1, parseDecimal(this.text('precision')) || 0);
+  }
+
+  /** The widest doubt that anything in the row casts on its point. NaN if that cannot be read. */
   uncertaintyM(): number {
-    // Here a comma or space before three digits groups thousands: nobody measures to a millimetre.
-    // So does a point, in a row whose coordinates have decimal commas.
-    const grouping = this.text('lat').includes(',') ? /[.\s](?=\d{3}\b)/g : /[,\s](?=\d{3}\b)/g;
-    const metres = this.text('uncertainty').replace(grouping, '').replace(/\s*m$/, '');
-    const stated = Math.abs(parseDecimal(metres)) || 0;
-    return parseFlag(this.text('obscured')) ? Math.max(stated, OBSCURED_M) : stated;
-  }
-
-  /**
-   * A number that is the same for this record in any download. It is negative for a row with no
-   * id of its own, as such a row may truly occur several times in one table.
-   */
-  key(point: Point): number {
-    const recordId = this.text('recordId');
-    // GBIF uses the address of an iNaturalist observation as its occurrenceID.
-    const observation = /inaturalist\.[a-z.]+\/observations\/(\d+)/.exec(
-      recordId || this.text('url'),
+    const index = this.filled('uncertainty');
+    const hasDecimalCommas = /,\d*$/.test(this.text('lat'));
+    const stated =
+      index === undefined
+        ? 0
+        : parseDistance(this.cellAt(index), this.layout.unitsM[index] ?? 1, hasDecimalCommas);
+    const isObscured =
+      parseFlag(this.text('obscured')) ||
+      this.texts('geoprivacy').some((privacy) => /obscured|private/i.test(privacy));
+    return Math.max(
+      stated,
+      isObscured ? OBSCURED_M : 0,
+      // The animal may have been anywhere along an eBird checklist's route.
+      (parseDecimal(this.text('travelledKm')) || 0) * 1000,
+      this.roundingDegrees() * METRES_PER_DEGREE,
     );
-    if (observation) return digest(`inaturalist ${observation[1]}`);
-    if (/:|^[\da-f-]{36}$/i.test(recordId)) return digest(recordId);
-    if (/^\d+$/.test(this.text('gbifId'))) return digest(`gbif ${this.text('gbifId')}`);
-
-    // A spreadsheet that saves the table again may put a date's numbers in another order.
-    const date = (this.text('date').match(/\d+/g) ?? []).slice(0, 3).map(Number).sort();
-    const event = digest(`${recordId} ${point.lat.toFixed(5)} ${point.lng.toFixed(5)} ${date}`);
-    return recordId ? event : -event;
   }
-}
 
-/** 52 bits, which a JavaScript number holds exactly. */
-function digest(identity: string): number {
-  return parseInt(hash('sha1', identity).slice(0, 13), 16);
+  /** Whether its id has the form that a field guide's export gives a sighting. */
+  mayBeExported = () => /^(field-guide|urn:uuid):/.test(this.text('recordId'));
+
+  identity(point: Point): Identity {
+    return identityOf({
+      recordId: this.text('recordId'),
+      url: this.text('url'),
+      gbifId: this.text('gbifId'),
+      sharedChecklist: this.text('sharedChecklist'),
+      date: this.text('date'),
+      point,
+      writtenPoint: this.layout.projection === 'degrees' ? this.writtenDegrees() : point,
+    });
+  }
 }

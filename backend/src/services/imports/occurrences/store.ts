@@ -6,6 +6,7 @@ import {
   type OccurrenceImport,
   type OccurrenceReport,
 } from '@field-guide/core/imports';
+import type { OccurrenceChoices } from '@field-guide/core/occurrenceChoices';
 import { createLocalLock } from '@field-guide/core/tasks';
 import { desc, eq, sql } from 'drizzle-orm';
 
@@ -23,10 +24,19 @@ import {
   type GridRow,
 } from '../../derived/occurrenceGrids';
 import { notFound } from '../../refusals';
-import { blocksOf, SHARDS } from '../../sources/occurrences';
+import { allSpeciesFacts } from '../../sources/content';
+import {
+  blocksOf,
+  isMarker,
+  SHARDS,
+  unpackRecords,
+  type StoredRecord,
+} from '../../sources/occurrences';
 import { transact } from '../../sources/transaction';
-import { addressOfFile, diskFile, type DiskFile, type FileAddress } from '../files/sourceFile';
-import { Findings, holdsOccurrences, readOccurrences } from './read';
+import { diskFile, type DiskFile, type FileAddress } from '../files/sourceFile';
+import type { Findings } from './findings';
+import { holdsOccurrences, readOccurrences, type Reading } from './read';
+import { ownSightingKeys, settleKeys } from './repeats';
 
 const lockOf = perDatabase(createLocalLock);
 
@@ -41,36 +51,47 @@ const insertBlock = perDatabase((db) => {
   return db.insert(occurrenceBlocks).values(values).prepare();
 });
 
+const countOf = (records: StoredRecord[]) => records.filter((record) => !isMarker(record)).length;
+
+export function readingOf({ db, settings }: Context, choices: OccurrenceChoices): Reading {
+  return { species: allSpeciesFacts(db), serviceBox: settings.serviceBox, choices };
+}
+
 /** Joins the findings to what is stored, in memory, and tells how many of them are new. */
 async function combine({ db, settings }: Context, findings: Findings, importId: string) {
   const blocks: (typeof occurrenceBlocks.$inferInsert)[] = [];
   const grids: GridRow[] = [];
   const species: OccurrenceReport['species'] = [];
   let repeats = 0;
-  for (const [{ id: speciesId, commonName }, shards] of findings.shards) {
+  let own = 0;
+  const ownKeys = findings.mayHoldExports ? await ownSightingKeys(db) : new Set<number>();
+  for (const found of findings.species) {
+    const { id: speciesId, commonName } = found;
+    const settled = await settleKeys(db, found, ownKeys);
+    own += settled.own;
     const counter = gridCounter(speciesId, settings.serviceBox);
     let count = 0;
-    for (const [shard, builder] of shards.entries()) {
+    for (const [shard, records] of settled.blocks.entries()) {
       const stored = blocksOf(db, speciesId, shard).map(({ records }) => records);
-      const records = builder.block();
       const all = distinctRecords([...stored, records]);
-      const added = all.length - distinctRecords(stored).length;
+      const added = countOf(all) - countOf(distinctRecords(stored));
       count += added;
-      repeats += builder.size - added;
+      repeats += countOf([...unpackRecords(records)]) - added;
       counter.add(all);
       // Repeats are kept too, so that undoing the import that brought them first leaves them.
-      if (builder.size > 0) blocks.push({ importId, speciesId, shard, records });
+      if (records.length > 0) blocks.push({ importId, speciesId, shard, records });
       await letOthersRun();
     }
     grids.push(counter.row());
     if (count > 0) species.push({ id: speciesId, name: commonName, count });
   }
-  return { blocks, grids, repeats, species: species.sort((a, b) => b.count - a.count) };
+  return { blocks, grids, repeats, own, species: species.sort((a, b) => b.count - a.count) };
 }
 
-async function count(context: Context, file: DiskFile, id: string) {
-  const findings = await readOccurrences(context, file);
-  const { blocks, grids, repeats, species } = await combine(context, findings, id);
+async function count(context: Context, file: DiskFile, id: string, choices: OccurrenceChoices) {
+  const findings = await readOccurrences(file, readingOf(context, choices));
+  const { blocks, grids, repeats, own, species } = await combine(context, findings, id);
+  if (own > 0) findings.skipped.set('ownSighting', { count: own, firstRow: null });
   if (repeats > 0) findings.skipped.set('alreadyImported', { count: repeats, firstRow: null });
 
   const report: OccurrenceReport = {
@@ -83,15 +104,20 @@ async function count(context: Context, file: DiskFile, id: string) {
       return skip ? { reason, ...skip } : [];
     }),
     species,
-    unknownNames: findings.unknownNames(),
+    unknownNames: findings.unknownNames,
   };
   return { blocks, grids, report };
 }
 
-export function countInWorker(store: StoreAddress, { path, name }: FileAddress, id: string) {
+export function countInWorker(
+  store: StoreAddress,
+  { path, name }: FileAddress,
+  id: string,
+  choices: OccurrenceChoices,
+) {
   reportProgress({ step: 'reading', done: 0, total: 0 });
   return withReadOnlyStore(store, async (context) =>
-    count(context, await diskFile(path, name), id),
+    count(context, await diskFile(path, name), id, choices),
   );
 }
 
@@ -99,14 +125,19 @@ export async function holdsInWorker({ path, name }: FileAddress): Promise<boolea
   return holdsOccurrences(await diskFile(path, name));
 }
 
-export function importOccurrences(context: Context, file: DiskFile): Promise<OccurrenceImport> {
+export function importOccurrences(
+  context: Context,
+  file: FileAddress,
+  choices: OccurrenceChoices = {},
+): Promise<OccurrenceImport> {
   return oneAtATime(context, async () => {
     const id = randomUUID();
     const { blocks, grids, report } = await runTask(
       'countOccurrences',
       addressOf(context),
-      addressOfFile(file),
+      { path: file.path, name: file.name },
       id,
+      choices,
     );
     const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
     if (report.used === 0) return { ...summary, id: null };

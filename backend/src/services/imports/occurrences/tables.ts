@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 import { Readable } from 'node:stream';
 
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
+import type { OccurrenceChoices } from '@field-guide/core/occurrenceChoices';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -21,7 +22,7 @@ import {
 import { decodeText, encodingOf, unifyLineEnds } from '../files/text';
 import { parseXml } from '../files/xml';
 import { isZip, withZip } from '../files/zip';
-import { isOccurrenceColumn, locateColumns, missingColumns } from './columns';
+import { findOccurrenceHeader, isOccurrenceColumn, locateColumns, missingColumns } from './columns';
 
 type Visit = (cells: string[], row: number) => void;
 
@@ -74,9 +75,9 @@ function streamRows(file: SourceFile, dialect: Dialect, visit: Visit): Promise<v
 }
 
 async function textTable(file: SourceFile): Promise<Table> {
-  const { delimiter, index, header } = findLayout(
-    decodeText(await readHead(file)),
-    isOccurrenceColumn,
+  const head = decodeText(await readHead(file));
+  const { delimiter, index, header } = findOccurrenceHeader((isColumn) =>
+    findLayout(head, isColumn),
   );
   // GBIF and eBird never quote, so a quotation mark in their text is just a character.
   const isUnquoted =
@@ -88,7 +89,10 @@ async function textTable(file: SourceFile): Promise<Table> {
 
 async function workbookTables(file: SourceFile): Promise<Table[]> {
   return (await readWorkbook(file)).map(({ rows }) => {
-    const { index } = findHeader(rows, isOccurrenceColumn);
+    const { index } = findOccurrenceHeader((isColumn) => {
+      const found = findHeader(rows, isColumn);
+      return { ...found, header: rows[found.index] ?? [] };
+    });
     return {
       header: rows[index] ?? [],
       eachRow: async (visit) =>
@@ -153,4 +157,5 @@ export async function withTables<Result>(
   return use([await textTable(file)]);
 }
 
-export const columnsLackedBy = (table: Table) => missingColumns(locateColumns(table.header));
+export const columnsLackedBy = (header: string[], choices?: OccurrenceChoices) =>
+  missingColumns(locateColumns(header, choices));

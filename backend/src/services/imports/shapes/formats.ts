@@ -11,6 +11,7 @@ import { extensionOf, readWhole, stemOf, type SourceFile } from '../files/source
 import { decodeText } from '../files/text';
 import { parseXml } from '../files/xml';
 import { isZip, withZip } from '../files/zip';
+import { definitionOfCode, withDatumShift } from '../projections';
 
 export interface RawLayer {
   name: string;
@@ -32,8 +33,9 @@ export function isShapeFile(name: string): boolean {
 /** GIS programs still write GeoJSON's former `crs` member for data that is not in degrees. */
 function projectionOf(json: { crs?: { properties?: { name?: string } } }, fileName: string) {
   const code = json.crs?.properties?.name?.match(/EPSG\D.*?(\d+)$/i)?.[1];
-  if (!code || !proj4.defs(`EPSG:${code}`)) return undefined;
-  return parseAs(fileName, 'a projection', () => proj4(`EPSG:${code}`, 'WGS84').forward);
+  const definition = code && definitionOfCode(Number(code));
+  if (!definition) return undefined;
+  return parseAs(fileName, 'a projection', () => proj4(definition, 'WGS84').forward);
 }
 
 async function readGeoJson(file: SourceFile, text: string): Promise<RawLayer[]> {
@@ -72,7 +74,12 @@ async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Prom
     return part && readWhole(part, shapeBytes);
   };
   const [shapes, dbf, cpg, prj] = await Promise.all(['shp', 'dbf', 'cpg', 'prj'].map(read));
-  const parts = { shp: shapes, dbf, cpg: cpg ?? codePageOf(dbf), prj } as unknown as ArrayBuffer;
+  const parts = {
+    shp: shapes,
+    dbf,
+    cpg: cpg ?? codePageOf(dbf),
+    prj: prj && withDatumShift(prj.toString()),
+  } as unknown as ArrayBuffer;
   const collection = await parseAs(shp.name, 'a shapefile', () => readShapefile(parts));
   return [{ name: stemOf(shp.name), features: (collection as FeatureCollection).features }];
 }
