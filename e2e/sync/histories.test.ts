@@ -7,6 +7,7 @@ import { ApiError, timedOut } from '~/lib/api/ApiError';
 
 import { expectRebuildToChangeNothing } from '../../backend/test/derived';
 import { startServer, type TestServer } from '../../backend/test/harness';
+import { confirm } from '../../backend/test/quotas';
 import { checkSyncedClaim, editionOf, type News } from './syncedClaim';
 import { Tablet, type Link } from './tablet';
 
@@ -49,6 +50,8 @@ beforeAll(async () => {
   server = await startServer();
   await server.listen();
   school = await server.school();
+  // Each history has a class of its own, which is more than a new teacher may have.
+  await confirm(school.reviewer, school.teacher);
   species = await school.reviewer.addSpecies({ description: 'Edition 1' });
 });
 afterAll(() => server.close());

@@ -25,7 +25,6 @@ export interface Session {
   waiting: RecordView[];
   pending: number;
   failed: number;
-  othersPending: number;
   /** Whether something of theirs is left out until the app is updated. */
   needsNewerApp: boolean;
   screenState: ReadonlyMap<string, unknown>;
@@ -44,7 +43,6 @@ export function createSessionStore() {
     waiting,
     pending: 0,
     failed: 0,
-    othersPending: 0,
     needsNewerApp: false,
     screenState: NO_SCREEN_STATE,
   }));
@@ -92,7 +90,6 @@ export function deriveSession(
     waiting: reuse(old.waiting, waiting),
     pending: (state?.changes.size ?? 0) - failed,
     failed,
-    othersPending: others.reduce((sum, { key }) => sum + queueLength(key), 0),
     needsNewerApp: state !== null && holdsUnreadable(state.confirmed),
     screenState: state?.screenState ?? NO_SCREEN_STATE,
   };

@@ -6,7 +6,7 @@ import { useLayoutEffect, useState } from 'react';
  */
 export function useTypedText(value: string | undefined, onChange?: (text: string) => void) {
   const [typed, setTyped] = useState<string | null>(null);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must last exactly one commit
+  // It must last exactly one commit.
   useLayoutEffect(() => setTyped(null), [typed]);
   return {
     value: value === undefined ? undefined : (typed ?? value),

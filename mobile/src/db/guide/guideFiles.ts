@@ -51,6 +51,7 @@ export function createGuideFiles(context: Context, guide: () => Guide, send: Sen
         : files.write(name, bytes);
       return await storing(write).then(
         () => ({ bytes }),
+        // eslint-disable-next-line no-restricted-syntax -- each caller gets it, to throw or log
         (writeFailure: unknown) => ({ bytes, writeFailure }),
       );
     } finally {

@@ -1,4 +1,3 @@
-import { ignore } from '@field-guide/core/tasks';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 // Only the legacy downloader can be cancelled, tells its progress and gives a refusal's body.
@@ -8,6 +7,7 @@ import { meansNoSpace, storing } from '~/db/storage/writeFailures';
 import { noConnection, timedOut } from '~/lib/api/ApiError';
 import { checkAnswer, DEFAULT_TIMEOUT_MS, httpClient, urlOf } from '~/lib/api/httpClient';
 import type { ApiClient, ApiRequest, Caller, DownloadedFile } from '~/lib/api/types';
+import { logAs } from '~/lib/errors/errorLog';
 
 let hasSwept = false;
 
@@ -32,7 +32,7 @@ async function transfer(caller: Caller, request: ApiRequest, file: File) {
     options,
     request.onProgress,
   );
-  const cancel = () => void task.cancelAsync().catch(ignore);
+  const cancel = () => void task.cancelAsync().catch(logAs('guide.download'));
   let isLate = false;
   const timer = setTimeout(() => {
     isLate = true;
