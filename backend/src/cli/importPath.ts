@@ -10,7 +10,7 @@ import {
 
 import type { Context } from '../context';
 import { addressOfFile, diskFile, extensionOf } from '../services/imports/files/sourceFile';
-import { importGuide } from '../services/imports/guide/importGuide';
+import { importGuide, planGuide } from '../services/imports/guide/importGuide';
 import type { GuideSource } from '../services/imports/guide/source';
 import type { ImportOptions } from '../services/imports/guide/writes';
 import { importOccurrences } from '../services/imports/occurrences/store';
@@ -71,13 +71,26 @@ function printPlan(plan: GuidePlan): void {
   printChanges(plan);
 }
 
-async function importFolder(context: Context, source: GuideSource, options: ImportOptions) {
+export interface CommandOptions extends ImportOptions {
+  /** Shows the plan and saves nothing. */
+  plan?: boolean;
+}
+
+async function importFolder(
+  context: Context,
+  source: GuideSource,
+  { plan: isTrial, ...options }: CommandOptions,
+) {
   const plan = await withProgress(() =>
-    importGuide(context, source, { ...options, onPlanned: printPlan }),
+    isTrial
+      ? planGuide(context, source, options)
+      : importGuide(context, source, { ...options, onPlanned: printPlan }),
   );
+  if (isTrial) printPlan(plan);
   for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
   if (plan.faultCount > 0)
     throw new SetupError(`Nothing was imported. Problems: ${plan.faultCount}.`);
+  if (isTrial) return console.log('Nothing was saved. To import this, leave out --plan.');
   const added = plan.changes.filter(({ action }) => action === 'add').length;
   console.log(
     `Added ${added}, changed ${plan.changes.length - added}, left ${plan.unchanged} as they were.`,
@@ -88,7 +101,7 @@ async function importFolder(context: Context, source: GuideSource, options: Impo
 export async function importPath(
   context: Context,
   path: string,
-  options: ImportOptions,
+  options: CommandOptions,
 ): Promise<void> {
   const found = await stat(path).catch(() => null);
   if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
@@ -102,6 +115,8 @@ export async function importPath(
     !isShapeFile(file.name) &&
     (isChosen || (await withProgress(() => runTask('holdsOccurrences', addressOfFile(file)))))
   ) {
+    if (options.plan)
+      throw new SetupError('--plan is for guide files. This is an occurrence table.');
     printReport((await withProgress(() => importOccurrences(context, file, choices))).report);
   } else if (file && extensionOf(file.name) === 'zip') {
     await importFolder(context, { files: [addressOfFile(file)] }, options);

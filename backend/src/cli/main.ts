@@ -5,12 +5,11 @@ import type { Context } from '../context';
 import { VERSION } from '../installation';
 import { appointReviewer } from '../services/accounts/users';
 import { exportGuide } from '../services/imports/guide/exportGuide';
-import type { ImportOptions } from '../services/imports/guide/writes';
 import { readSettings, SetupError } from '../settings';
 import { openStore } from '../startup/openStore';
 import { stopWorkers } from '../workers/pool';
 import { backup, restore } from './backups';
-import { importPath } from './importPath';
+import { importPath, type CommandOptions } from './importPath';
 import { OCCURRENCE_OPTIONS } from './occurrenceOptions';
 import { demo, serve } from './serve';
 
@@ -58,8 +57,9 @@ const importCommand = program
   .command('import <file-or-folder>')
   .description('import a guide folder or zip, one of its sheets or shapes, or occurrence records')
   .option('--publish', 'publish the imported species and areas, unless a row says no', false)
+  .option('--plan', 'show what would change in the guide, and save nothing')
   .option('--allow <row...>', 'let a row, such as species.csv:4, undo a protection or withdrawal')
-  .action((path: string, options: ImportOptions) =>
+  .action((path: string, options: CommandOptions) =>
     withStore((context) => importPath(context, path, options)),
   );
 for (const option of OCCURRENCE_OPTIONS) importCommand.addOption(option);
