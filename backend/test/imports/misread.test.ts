@@ -208,3 +208,9 @@ test('a GBIF key in exponent form is read, unless it was rounded', async () => {
   await importFiles({ 'species.csv': ospreyWith('gbifTaxonKey', '2.480726E+06') });
   expect(await species()).toMatchObject([{ gbifTaxonKey: 2480726 }]);
 });
+
+test('split accents and no-break spaces are no change to the same text', async () => {
+  await importFiles({ 'species.csv': ospreyWith('description', 'A café') });
+  const copied = ospreyWith('description', 'A\u00A0cafe\u0301');
+  expect(await importFiles({ 'species.csv': copied })).toMatchObject({ changes: [], unchanged: 1 });
+});

@@ -44,11 +44,17 @@ const COLUMN_OF_FIELD: Record<string, string> = { url: 'file', speciesId: 'scien
 const OWNER_COLUMNS = ['scientificName', 'area'];
 const ISSUES_PER_FIELD = 3;
 
+/** Copying may split accents from their letters, or bring no-break spaces. Neither shows. */
+const asSeen = (value: unknown) =>
+  String(value ?? '')
+    .normalize()
+    .replaceAll('\u00A0', ' ');
+
 /** A sheet cannot tell an empty text from none, or 7 from "7". */
 const isSame = (a: unknown, b: unknown) =>
   [a, b].some((value) => value && typeof value === 'object')
     ? isDeepStrictEqual(a, b)
-    : String(a ?? '') === String(b ?? '');
+    : asSeen(a) === asSeen(b);
 
 /** Turns the sheets' rows into the writes that would bring the guide in line with them. */
 export class WriteList {
