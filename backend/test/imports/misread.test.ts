@@ -1,8 +1,14 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { read, utils } from '@e965/xlsx';
 import { CONTENT_KINDS } from '@field-guide/core';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
+import { diskFile } from '../../src/services/imports/files/sourceFile';
+import { holdsOccurrences } from '../../src/services/imports/occurrences/read';
+import { scratchFolder } from '../command';
 import { expectOk, startServer } from '../harness';
 import { useSchool } from '../useSchool';
 import { sendFiles, shapefileOf, workbookOfTabs, zipOf } from './files';
@@ -63,6 +69,18 @@ describe('an older encoding', () => {
       [expect.stringMatching(/^2 description: The file's encoding is unclear/)],
     );
     expect(await faultsOf({ 'species.csv': inLatin1(ospreyWith('remark', 'Crème')) })).toEqual([]);
+  });
+
+  test('is refused in the coordinates of an occurrence table, and not in its remarks', async () => {
+    await school.reviewer.addSpecies();
+    const send = (row: string) =>
+      school.reviewer.upload(
+        inLatin1(`species,lat,lng,remark\nCastor canadensis,${row}`),
+        'a.csv',
+        '/imports/occurrences',
+      );
+    expect((await send('47.51°,-114.11°,')).body.message).toMatch(/encoding is unclear/);
+    expect(expectOk(await send('47.51,-114.11,Café')).report.used).toBe(1);
   });
 
   async function layersOf(languageDriver: number, more = {}) {
@@ -213,4 +231,14 @@ test('split accents and no-break spaces are no change to the same text', async (
   await importFiles({ 'species.csv': ospreyWith('description', 'A café') });
   const copied = ospreyWith('description', 'A\u00A0cafe\u0301');
   expect(await importFiles({ 'species.csv': copied })).toMatchObject({ changes: [], unchanged: 1 });
+});
+
+test('an areas sheet with a latitude and a longitude is no table of occurrences', async () => {
+  const path = join(scratchFolder(), 'guide.zip');
+  const isOccurrences = async (header: string) => {
+    writeFileSync(path, zipOf({ 'areas.csv': header }));
+    return holdsOccurrences(await diskFile(path));
+  };
+  expect(await isOccurrences('name,acres,polygon,latitude,longitude')).toBe(false);
+  expect(await isOccurrences('name,latitude,longitude')).toBe(true);
 });

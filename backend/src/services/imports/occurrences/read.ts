@@ -4,6 +4,7 @@ import { UNCLEAR_TABLE, type OccurrenceChoices } from '@field-guide/core/occurre
 import type { SpeciesFacts } from '../../sources/content';
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
+import { isGuideHeader } from '../guide/isGuideHeader';
 import { Tally, type Findings } from './findings';
 import { layoutOf, type Layout } from './layout';
 import { OccurrenceRow } from './rows';
@@ -59,6 +60,6 @@ export function readOccurrences(file: SourceFile, reading: Reading): Promise<Fin
 /** Whether the file holds a table with names, latitudes and longitudes. */
 export function holdsOccurrences(file: SourceFile): Promise<boolean> {
   return withTables(file, async (tables) =>
-    tables.some(({ header }) => columnsLackedBy(header).length === 0),
+    tables.some(({ header }) => columnsLackedBy(header).length === 0 && !isGuideHeader(header)),
   );
 }

@@ -2,7 +2,7 @@ import { boxContains, METRES_PER_DEGREE, type Box, type Point } from '@field-gui
 import type { SkipReason } from '@field-guide/core/imports';
 import { UTM_ZONES } from '@field-guide/core/occurrenceChoices';
 
-import { parseDecimal, parseFlag } from '../files/text';
+import { parseDecimal, parseFlag, refuseUnclearText } from '../files/text';
 import { namesNad27, toWgs84 } from '../projections';
 import type { Column } from './columns';
 import { joinDegrees, parseDistance, parseGridNumber } from './coordinates';
@@ -45,7 +45,9 @@ export class OccurrenceRow {
   /** The names to try, in order. A common name is trusted only where there is no other. */
   names(): string[] {
     const scientific = this.texts('scientificName');
-    return scientific.length > 0 ? scientific : [this.text('commonName')];
+    if (scientific.length > 0) return scientific;
+    refuseUnclearText(this.text('commonName'));
+    return [this.text('commonName')];
   }
 
   /** Why this is no sign of a wild animal living there. */
@@ -90,6 +92,8 @@ export class OccurrenceRow {
 
   point(): Point | 'noCoordinates' | 'badCoordinates' {
     if (!this.text('lat') && !this.text('lng')) return 'noCoordinates';
+    refuseUnclearText(this.text('lat'));
+    refuseUnclearText(this.text('lng'));
     const point = this.projected();
     return point && isOnEarth(point) ? point : 'badCoordinates';
   }
