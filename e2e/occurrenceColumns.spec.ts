@@ -11,7 +11,9 @@ import {
 test('a reviewer says which column is which, and which projection, over a map', async ({
   deviceOf,
   reviewer,
+  expectedConsole,
 }) => {
+  expectedConsole.push(/400.*\/imports\/occurrences/);
   const { scientificName } = await addSpecies(reviewer);
   const page = await deviceOf(reviewer);
   await page.goto('/app/staff/import');
