@@ -137,6 +137,8 @@ test('the original and its copy come back from an export and from a backup', asy
     const client = await other.signIn('reviewer', { email: reviewer.user.email });
     const [asset] = await client.listAll('/media-assets');
     expect((await client.get(asset.url)).bytes.equals(original)).toBe(true);
+    // A restore holds recordings back until a reviewer resumes.
+    expectOk(await client.put('/student-page', { paused: false }));
     const [entry] = await recordingsOf(client);
     expect(entry.file.sha256).toBe(file.sha256);
     expect((await client.get(entry.file.url)).bytes).toHaveLength(file.bytes);
