@@ -10,6 +10,7 @@ import confirming from './en/confirming';
 import errorLog from './en/errorLog';
 import imports from './en/imports';
 import journal from './en/journal';
+import key from './en/key';
 import map from './en/map';
 import recordings from './en/recordings';
 import review from './en/review';
@@ -31,6 +32,7 @@ const english = {
   imports,
   work,
   journal,
+  key,
   map,
   recordings,
   review,
