@@ -26,3 +26,5 @@ export * from './schemas/records';
 export * from './schemas/review';
 export * from './time';
 export * from './vocabulary';
+export * from './key/traits';
+export * from './schemas/identification';

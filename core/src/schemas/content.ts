@@ -2,14 +2,18 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import {
+  ABUNDANCES,
   ACTIVITY_KINDS,
   CLIMATE_LEVELS,
   CONSERVATION_STATUSES,
   GROUPS,
   LAYER_KINDS,
+  LOCAL_STATUSES,
   MEDIA_KINDS,
   NATIONS,
+  ORIGINS,
   PLACE_NAME_LANGUAGES,
+  TRACK_PARTS,
 } from '../vocabulary';
 import {
   choice,
@@ -26,6 +30,7 @@ import {
   wholeNumber,
 } from './fields';
 import { geometrySchema, polygonalSchema } from './geometry';
+import { lookAlikesSchema, marksSchema, monthsSchema, traitsSchema } from './identification';
 
 // What reviewers write. A `…Fields` schema is what a form or a sheet holds; a PUT adds `edits`.
 
@@ -45,7 +50,21 @@ export const speciesFields = z.object({
     .max(30, 'A species can have at most 30 other names.')
     .default([]),
   description: optionalText('Description', longTextLength),
+  /** What to do on meeting it. Empty for an animal that is no danger. */
+  danger: optionalText('Danger', shortTextLength),
+  /** Of a usual adult, nose to tail. */
+  lengthCm: decimal('Length in cm', 0.1, 1000).nullable().default(null),
+  /** Its song or call, in words. */
+  voice: optionalText('Voice', shortTextLength),
+  /** Of the form in its first picture. */
+  traits: traitsSchema,
+  /** When it can be met here. Empty while nobody has said. */
+  months: monthsSchema,
+  abundance: choice('How common', ABUNDANCES).nullable().default(null),
+  origin: choice('Origin', ORIGINS).nullable().default(null),
+  lookAlikes: lookAlikesSchema,
   conservationStatus: choice('Conservation status', CONSERVATION_STATUSES),
+  localStatus: choice('Status here', LOCAL_STATUSES).nullable().default(null),
   localStatusNote: text('Local status', shortTextLength).trim().nullable().default(null),
   climateSensitivity: choice('Climate sensitivity', CLIMATE_LEVELS),
   climateNote: optionalText('Climate reason', shortTextLength),
@@ -78,6 +97,12 @@ export const mediaAssetFields = z.object({
   durationSec: decimal('Duration', 0, 86_400).nullable().default(null),
   trackSizeMm: decimal('Track size in mm', 1, 1000).nullable().default(null),
   gaitNote: optionalText('Gait', shortTextLength),
+  trackPart: choice('Part of the track', TRACK_PARTS).nullable().default(null),
+  /** What the picture shows, such as "Hen" or "Tadpole". */
+  form: optionalText('Form', 40),
+  /** Of a print, or of a form that differs from its species: see `traitsOfForm`. */
+  traits: traitsSchema,
+  marks: marksSchema,
 });
 export const mediaAssetSchema = mediaAssetFields.extend(stored);
 

@@ -32,6 +32,10 @@ export default {
     durationSec: 'Duration',
     trackSizeMm: 'Track length in mm',
     gaitNote: 'Gait',
+    trackPart: 'Part of the track',
+    form: 'Form',
+    traits: 'Traits',
+    marks: 'Marks',
   },
   'cultural-notes': {
     speciesId: 'Species',

@@ -8,6 +8,18 @@ export interface FieldWords {
 export const OPEN_TO_ALL =
   'What you publish is open to everyone who signs in, and anyone can sign in as a teacher.';
 
+/** The choices of the rows that may be left unanswered. */
+export const speciesChoices = {
+  abundance: { common: 'Common', uncommon: 'Uncommon', rare: 'Rare' },
+  origin: { native: 'Native', introduced: 'Introduced', invasive: 'Invasive' },
+  localStatus: {
+    secure: 'Secure',
+    concern: 'Of concern',
+    threatened: 'Threatened',
+    endangered: 'Endangered',
+  },
+};
+
 /** The words of each row of the species editor. */
 export default {
   group: { label: 'Group' },
@@ -21,6 +33,18 @@ export default {
     label: 'Description',
     hint: 'How to know it, where and when to look, and what it is mistaken for.',
   },
+  danger: { label: 'Danger', hint: 'What to do on meeting it. Leave it empty if it is no danger.' },
+  lengthCm: { label: 'Length in cm', hint: 'Of a usual adult, nose to tail.' },
+  voice: { label: 'Voice', hint: 'Its song or call, in words.' },
+  traits: {
+    label: 'Traits',
+    hint: 'Tap all that are true of the animal in its first picture, the most noticeable first.',
+  },
+  months: { label: 'Months', hint: 'When it can be met here.' },
+  abundance: { label: 'How common' },
+  origin: { label: 'Origin' },
+  lookAlikes: { label: 'Look-alikes' },
+  localStatus: { label: 'Status here' },
   conservationStatus: { label: 'Conservation status (global)' },
   localStatusNote: {
     label: 'Local status',

@@ -13,6 +13,7 @@ import { invalid } from '../../refusals';
 import { allContent, findArea, findSpeciesFacts } from '../../sources/content';
 import type { Entry } from './catalogue';
 import { joinList } from './cells';
+import { itemTexts } from './identificationCells';
 import { SHEETS } from './layout';
 import { occurrenceFiles } from './occurrenceFiles';
 import { SHAPE_COLUMNS } from './rowValues';
@@ -65,7 +66,7 @@ function guideFiles(context: Context, format: SheetFormat): ExportedFile[] {
       .sort((a, b) => a.order.localeCompare(b.order));
     const rows = described.map(({ cells }) =>
       columns.map((column) =>
-        Array.isArray(cells[column]) ? joinList(cells[column]) : cells[column],
+        Array.isArray(cells[column]) ? joinList(itemTexts(column, cells[column])) : cells[column],
       ),
     );
     const files = described.flatMap(({ file }) => file ?? []);

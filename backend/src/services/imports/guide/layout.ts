@@ -14,6 +14,7 @@ import {
 
 import { oneOf, taxonKey } from './cells';
 import { columnsOf, NO_COLUMN, REFERENCE, type Columns } from './columns';
+import { lookAlikes, marks, months } from './identificationCells';
 
 interface SheetLayout {
   /** The file's or tab's name. Exports use the first. */
@@ -51,6 +52,8 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
         climateSensitivity: oneOf(CLIMATE_LEVELS, { medium: 'moderate' }),
         rangePolygon: REFERENCE,
         gbifTaxonKey: taxonKey,
+        months,
+        lookAlikes,
       }),
       id: REFERENCE,
     },
@@ -77,6 +80,7 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
       area: REFERENCE,
       ...columnsOf(mediaAssetFields, {
         kind: oneOf(MEDIA_KINDS, MEDIA_WORDS),
+        marks,
         url: NO_COLUMN,
         durationSec: NO_COLUMN,
         speciesId: NO_COLUMN,

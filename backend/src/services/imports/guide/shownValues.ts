@@ -1,6 +1,7 @@
 import type { ChangedValue } from '@field-guide/core/imports';
 
 import type { Catalogue, Values } from './catalogue';
+import { itemTexts } from './identificationCells';
 
 const isEmpty = (value: unknown) => String(value ?? '') === '';
 
@@ -35,7 +36,7 @@ export function changedValue(
     if (isEmpty(value)) return '';
     if (isShape(value)) return String(pointsIn(value.coordinates));
     if (field === 'speciesId' || field === 'areaId') return ownerName(catalogue, value);
-    return Array.isArray(value) ? value.join(' | ') : String(value);
+    return Array.isArray(value) ? itemTexts(field, value).join(' | ') : String(value);
   };
   const [before, after] = [stored[field], fields[field]];
   const form = formOf(field, [before, after]);

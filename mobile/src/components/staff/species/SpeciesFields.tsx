@@ -2,7 +2,7 @@ import type { SpeciesField } from '@field-guide/core';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormText, FormToggle } from '~/components/forms/bound';
+import { FormNumber, FormText, FormToggle } from '~/components/forms/bound';
 import { FormLines } from '~/components/staff/editing/FormLines';
 import { Section } from '~/components/ui/Section';
 import type { FieldWords } from '~/i18n/en/speciesFields';
@@ -36,7 +36,16 @@ const ROWS: Rows = {
   aliases: { section: 'names', Input: FormLines },
   gbifTaxonKey: { section: 'names', Input: GbifKey },
   description: { section: 'account', Input: LongText },
+  danger: { section: 'account', Input: LongText },
+  lengthCm: { section: 'account', Input: FormNumber },
+  voice: { section: 'account', Input: FormText },
+  traits: { section: 'account', Input: FormLines },
+  months: { section: 'account', Input: () => null },
+  lookAlikes: { section: 'account', Input: () => null },
+  abundance: { section: 'account', Input: () => null },
+  origin: { section: 'account', Input: () => null },
   conservationStatus: { section: 'account', Input: StatusChoice },
+  localStatus: { section: 'account', Input: () => null },
   localStatusNote: { section: 'account', Input: LongText },
   climateSensitivity: { section: 'account', Input: ClimateChoice },
   climateNote: { section: 'account', Input: LongText },
