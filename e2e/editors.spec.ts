@@ -120,7 +120,8 @@ test('a form and a sheet outlast browser Back, a reload and being signed out', a
   await page.reload();
   await field(page, 'Description').fill('Typed before the sign-out.');
   await reviewer.send('POST', `/users/${reviewer.user.id}/sign-out`);
-  await button(page, 'Save').click();
+  // The next request meets the refusal, and it may be a poll's.
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(shown(page, /Your work is still on this device/)).toBeVisible();
   await signIn(page, server, reviewer.user);
   await page.goto('/app/staff');
