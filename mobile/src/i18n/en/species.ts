@@ -25,6 +25,11 @@ export default {
     local: 'Sensitive here',
     show: 'Show {{n}} species',
   },
+  danger: {
+    tag: 'Danger',
+    title: 'Danger. Tell an adult now.',
+    noHelp: 'A report does not call for help.',
+  },
   about: 'About',
   unchecked: 'Draft text, not yet checked by staff',
   noName: 'Name not added yet',
