@@ -1,8 +1,9 @@
-import type { Group } from '@field-guide/core';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
-export type PicturedTrait = `${string}:${string}` | `group:${Group | 'track'}` | 'notSure';
+import { PICTURES, type PicturedTrait } from './pictures';
+
+export type { PicturedTrait };
 
 interface Props {
   trait: PicturedTrait;
@@ -10,11 +11,17 @@ interface Props {
 }
 
 /** The picture of an answer. Screen readers skip it, so its button carries the words. */
-export function TraitPicture({ size }: Props) {
+export function TraitPicture({ trait, size }: Props) {
   return (
-    <View aria-hidden className="overflow-hidden rounded-lg bg-paper">
+    <View
+      aria-hidden
+      className="overflow-hidden rounded-lg bg-paper"
+      style={{ width: size, height: size }}
+    >
       <Svg width={size} height={size} viewBox="0 0 64 64">
-        <Circle cx={32} cy={32} r={16} fill="#8A5A34" />
+        {PICTURES[trait].map((shape, index) => (
+          <Path key={index} {...shape} strokeLinecap="round" strokeLinejoin="round" />
+        ))}
       </Svg>
     </View>
   );
