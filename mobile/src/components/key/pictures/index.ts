@@ -12,7 +12,7 @@ import { TRACK_PICTURES } from './tracks';
 
 const { blue, brown, slate } = COLOURS;
 
-export type PicturedTrait = Trait | `group:${Group | 'track'}` | 'notSure';
+export type PicturedTrait = Trait | `group:${Group}` | keyof typeof TRACK_PICTURES | 'notSure';
 
 export const PICTURES: Record<PicturedTrait, Drawing> = {
   ...LOOK_PICTURES,

@@ -1,6 +1,7 @@
-import { COLOURS, area, mirrored, oval, placed } from './drawing';
+import { COLOURS, area, line, mirrored, outlined, oval, placed, ring } from './drawing';
+import { LOOK_PICTURES } from './looks';
 
-const { orange, red, slate } = COLOURS;
+const { blue, grey, orange, red, silver, slate } = COLOURS;
 
 const PAD = 'M32 33c8 0 19 17 11 22q-11-3-22 0c-8-5 3-22 11-22z';
 const paw = [
@@ -22,4 +23,17 @@ export const TRACK_PICTURES = {
   'claws:no': paw,
   'webbing:yes': [area(orange, 'M32 55L9 21q15 3 23-11 8 14 23 11z'), ...toes],
   'webbing:no': toes,
+  'trackLength:coin': [
+    outlined(oval(silver, 32, 32, 17)),
+    outlined(oval(silver, 32, 32, 13.5), grey),
+    area(grey, 'M25 41l3-6c-6-12 9-16 9-7l2 3-2 1v4l-3 1 2 4z'),
+  ],
+  'trackLength:finger': LOOK_PICTURES['size:finger'],
+  'trackLength:palm': [
+    ...LOOK_PICTURES['size:hand'],
+    line(blue, 2, 'M57 32v20M54 32h6M54 52h6'),
+    ring(33, 42, 9),
+  ],
+  'trackLength:hand': [...LOOK_PICTURES['size:hand'], line(blue, 2, 'M59 4v48M56 4h6M56 52h6')],
+  'trackLength:shoe': LOOK_PICTURES['size:shoe'],
 };
