@@ -10,7 +10,7 @@ import { useGuide, useUser } from '~/hooks/device';
 
 export default function SpeciesScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, picture } = useLocalSearchParams<{ id: string; picture?: string }>();
   const { speciesById, mediaBySpecies, notesBySpecies } = useGuide((guide) => guide);
   const isReviewer = useUser()?.role === 'reviewer';
   const species = speciesById.get(id);
@@ -21,7 +21,8 @@ export default function SpeciesScreen() {
   return (
     <Screen
       title={species.commonName}
-      width="twoColumns"
+      width="whole"
+      scroll={false}
       actions={
         isReviewer && <IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />
       }
@@ -31,6 +32,7 @@ export default function SpeciesScreen() {
     >
       <SpeciesPage
         species={species}
+        pictureId={picture}
         media={mediaBySpecies.get(id)}
         notes={notesBySpecies.get(id)}
       />

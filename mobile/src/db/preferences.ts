@@ -6,10 +6,18 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   textSize: string;
   guidePaused: boolean;
+  marksShown: boolean;
+  speciesGrid: boolean;
 }
 
 const KEY = 'preferences';
-const DEFAULTS: Preferences = { theme: 'system', textSize: 'normal', guidePaused: false };
+const DEFAULTS: Preferences = {
+  theme: 'system',
+  textSize: 'normal',
+  guidePaused: false,
+  marksShown: true,
+  speciesGrid: false,
+};
 
 export function createPreferences({ storage }: Context) {
   const store = createStore<Preferences>(() => DEFAULTS);

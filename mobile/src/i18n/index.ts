@@ -17,6 +17,7 @@ import review from './en/review';
 import settings from './en/settings';
 import sightings from './en/sightings';
 import species from './en/species';
+import speciesPage from './en/speciesPage';
 import staff from './en/staff';
 import sync from './en/sync';
 import work from './en/work';
@@ -39,6 +40,7 @@ const english = {
   settings,
   sightings,
   species,
+  speciesPage,
   staff,
   sync,
 };

@@ -6,7 +6,9 @@ export function goBack() {
   else router.replace('/');
 }
 
-export const openSpecies = (id: string) => router.push(`/species/${id}`);
+/** At one of its pictures, such as the hen's, if that is what was seen. */
+export const openSpecies = (id: string, pictureId?: string) =>
+  router.push(pictureId ? `/species/${id}?picture=${pictureId}` : `/species/${id}`);
 
 /** Closes whatever is open over Home, and shows one of its tabs. */
 export function goToTab(path: '/' | '/areas' | '/sightings') {

@@ -4,7 +4,6 @@ import {
   NATIONS,
   spellDateTime,
   type GuideMedia,
-  type MediaKind,
   type Nation,
   type QuizKind,
 } from '@field-guide/core';
@@ -14,7 +13,12 @@ import { View } from 'react-native';
 
 import { ClipButton } from '~/components/audio/ClipButton';
 import { ChoiceField } from '~/components/forms/ChoiceField';
-import { spellTrackSize, TrackPicture } from '~/components/species/TrackPicture';
+import {
+  isPrint,
+  spellTrackPart,
+  spellTrackSize,
+  TrackPicture,
+} from '~/components/species/TrackPicture';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Row } from '~/components/ui/Row';
 import { ListHeading, Section } from '~/components/ui/Section';
@@ -46,18 +50,18 @@ function PastResults({ kind }: { kind: QuizKind }) {
 
 interface QuizProps {
   kind: QuizKind;
-  /** A species takes part if it has media of this kind. */
-  needs: MediaKind;
+  /** A species takes part if it has such a picture or clip. */
+  isClue: (media: GuideMedia) => boolean;
   clueOf: (media: GuideMedia) => ReactNode;
 }
 
-function Quiz({ kind, needs, clueOf }: QuizProps) {
+function Quiz({ kind, isClue, clueOf }: QuizProps) {
   const { t } = useTranslation();
   const species = useGuide((guide) => guide.species);
   const mediaBySpecies = useGuide((guide) => guide.mediaBySpecies);
   const [round, setRound] = useState(0);
   const subjects = species.flatMap(({ id, commonName }) => {
-    const media = mediaBySpecies.get(id)?.find((each) => each.kind === needs);
+    const media = mediaBySpecies.get(id)?.find(isClue);
     return media ? [{ name: commonName, clue: clueOf(media) }] : [];
   });
 
@@ -83,6 +87,7 @@ export function TrackQuiz() {
   const clueOf = (track: GuideMedia) => (
     <View className="items-center gap-1">
       <TrackPicture track={track} side={200} label={t('activities.quiz.track')} />
+      {track.trackPart && <Text size="sm">{spellTrackPart(track)}</Text>}
       {track.trackSizeMm !== null && (
         <Text size="sm" color="muted">
           {spellTrackSize(track.trackSizeMm)}
@@ -90,7 +95,7 @@ export function TrackQuiz() {
       )}
     </View>
   );
-  return <Quiz kind="tracks" needs="track" clueOf={clueOf} />;
+  return <Quiz kind="tracks" isClue={isPrint} clueOf={clueOf} />;
 }
 
 export function NameQuiz() {
@@ -109,7 +114,12 @@ export function NameQuiz() {
           onChange={setNation}
         />
       </Section>
-      <Quiz key={nation} kind="names" needs={NAME_CLIP_KINDS[nation]} clueOf={clueOf} />
+      <Quiz
+        key={nation}
+        kind="names"
+        isClue={({ kind }) => kind === NAME_CLIP_KINDS[nation]}
+        clueOf={clueOf}
+      />
     </>
   );
 }

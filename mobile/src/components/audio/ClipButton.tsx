@@ -22,18 +22,20 @@ export function ClipButton({ label, files, children, className = '' }: Props) {
   const { t } = useTranslation();
   const { guide } = useDevice();
   const { isPlaying, hasFailed, share, toggle } = useClips(files, guide.open, useIsFocused());
-  const isUnavailable = files.length === 0 || hasFailed;
+  const isEmpty = files.length === 0;
+  const isUnavailable = isEmpty || hasFailed;
+  const shape = isEmpty ? 'min-h-11 gap-1.5 px-2 py-1' : 'min-h-14 gap-2.5 px-3 py-2';
 
   return (
     <Pressable
       role="button"
       aria-live="polite"
       onPress={toggle}
-      className={`min-h-14 flex-row items-center gap-2.5 overflow-hidden rounded-xl px-3 py-2 active:bg-pressed ${isUnavailable ? 'bg-sunken' : 'bg-accent-soft'} ${className}`}
+      className={`flex-row items-center overflow-hidden rounded-xl active:bg-pressed ${shape} ${isUnavailable ? 'bg-sunken' : 'bg-accent-soft'} ${className}`}
     >
       <Icon
         name={isUnavailable ? 'volume-mute-outline' : isPlaying ? 'stop-circle' : 'play-circle'}
-        size={isUnavailable ? 24 : 34}
+        size={isEmpty ? 14 : 34}
         color={isUnavailable ? 'muted' : 'accent-ink'}
       />
       <View className="flex-1">

@@ -17,6 +17,7 @@ export function Pager({ index, onIndex, pages }: PagerProps) {
   return (
     <PagerView
       ref={pager}
+      initialPage={index}
       style={{ flex: 1 }}
       onPageSelected={(event) => onIndex(event.nativeEvent.position)}
     >

@@ -27,12 +27,14 @@ function after(view: Move, move: Move, { width, height }: Size): Move {
 interface Props {
   title: string;
   caption?: string;
+  /** Beside the zoom buttons. */
+  controls?: ReactNode;
   onClose: () => void;
   /** A picture that fills its parent. */
   children: ReactNode;
 }
 
-function Zoomable({ title, children }: Pick<Props, 'title' | 'children'>) {
+function Zoomable({ title, controls, children }: Pick<Props, 'title' | 'controls' | 'children'>) {
   const { t } = useTranslation();
   const [size, ref, onLayout] = useSize();
   const [view, setView] = useState(NO_MOVE);
@@ -55,6 +57,7 @@ function Zoomable({ title, children }: Pick<Props, 'title' | 'children'>) {
         </PanZoom>
       )}
       <View className="absolute bottom-3 right-3 flex-row rounded-full bg-surface">
+        {controls}
         <IconButton
           icon="remove"
           label={t('map.zoomOut')}
@@ -70,14 +73,16 @@ function Zoomable({ title, children }: Pick<Props, 'title' | 'children'>) {
   );
 }
 
-export function PhotoViewer({ title, caption, onClose, children }: Props) {
+export function PhotoViewer({ title, caption, controls, onClose, children }: Props) {
   return (
     <FullScreen
       title={title}
       onClose={onClose}
       footer={caption ? <Text size="sm">{caption}</Text> : undefined}
     >
-      <Zoomable title={title}>{children}</Zoomable>
+      <Zoomable title={title} controls={controls}>
+        {children}
+      </Zoomable>
     </FullScreen>
   );
 }

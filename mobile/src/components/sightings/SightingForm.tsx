@@ -10,6 +10,7 @@ import { Stepper } from '~/components/forms/Stepper';
 import { TextField } from '~/components/forms/TextField';
 import { PhotoField } from '~/components/photos/PhotoField';
 import { usePhotoPicker } from '~/components/photos/usePhotoPicker';
+import { DangerNotice } from '~/components/species/Danger';
 import { SpeciesPicker } from '~/components/species/SpeciesPicker';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { Button } from '~/components/ui/Button';
@@ -55,6 +56,7 @@ export function SightingForm({ id, stored, speciesId }: Props) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
   const settings = useGuide((guide) => guide.settings);
+  const speciesById = useGuide((guide) => guide.speciesById);
   const nameOf = useSpeciesName();
   // Each species has an unfinished report of its own, so one never turns into another's.
   const newHref = speciesId ? (`/sighting/new?speciesId=${speciesId}` as const) : '/sighting/new';
@@ -140,6 +142,7 @@ export function SightingForm({ id, stored, speciesId }: Props) {
 
   const whatAndWhen = (
     <>
+      <DangerNotice species={speciesById.get(values.speciesId ?? '')} />
       {(isRestored || stored?.rejectReason) && (
         <Section>
           {stored?.rejectReason && (

@@ -7,7 +7,6 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { ClipButton } from '~/components/audio/ClipButton';
-import { Text } from '~/components/ui/Text';
 
 import { NativeName } from './NativeName';
 import { SourceLine } from './SourceLine';
@@ -27,13 +26,7 @@ export function NameRecordings({ species, nation, media }: Props) {
   return (
     <>
       <ClipButton label={language} files={first ? [first.file] : []} className="grow">
-        {species[kind] ? (
-          <NativeName size="lg">{species[kind]}</NativeName>
-        ) : (
-          <Text size="xs" color="muted">
-            {t('species.noName')}
-          </Text>
-        )}
+        {species[kind] ? <NativeName size="lg">{species[kind]}</NativeName> : null}
         <SourceLine text={first?.credit} />
       </ClipButton>
       {others.map(({ id, file, credit }, index) => (

@@ -1,10 +1,16 @@
 import type { GuideMedia, GuideNote, GuideSpecies } from '@field-guide/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RangeMap } from '~/components/map/RangeMap';
 import { Columns } from '~/components/ui/Columns';
+import { JumpScroll, JumpTarget } from '~/components/ui/JumpScroll';
 import { Section } from '~/components/ui/Section';
 
+import { DangerNotice } from './Danger';
+import { Facts } from './Facts';
+import { LookAlikes } from './LookAlikes';
+import { MonthStrip } from './MonthStrip';
 import { PhotoCarousel } from './PhotoCarousel';
 import {
   Climate,
@@ -12,44 +18,70 @@ import {
   Description,
   Names,
   Sounds,
+  Sources,
   Status,
-  Tracks,
 } from './SpeciesSections';
+import { Tracks } from './Tracks';
 
 interface Props {
   species: GuideSpecies;
   media?: GuideMedia[];
   notes?: GuideNote[];
+  /** The picture to open at, such as the hen's. */
+  pictureId?: string;
   stacked?: boolean;
 }
 
-export function SpeciesPage({ species, media = [], notes = [], stacked }: Props) {
+export function SpeciesPage({ species, media = [], notes = [], pictureId, stacked }: Props) {
   const { t } = useTranslation();
+  const photos = media.filter(({ kind }) => kind === 'photo');
+  const [shownId, setShownId] = useState(pictureId);
+  const index = Math.max(
+    0,
+    photos.findIndex(({ id }) => id === shownId),
+  );
   return (
-    <Columns
-      stacked={stacked}
-      first={
-        <>
-          <PhotoCarousel
-            name={species.commonName}
-            photos={media.filter(({ kind }) => kind === 'photo')}
-          />
-          <Names species={species} media={media} />
-          <Description species={species} />
-          <Sounds species={species} media={media} />
-        </>
-      }
-      second={
-        <>
-          <Status species={species} />
-          <Climate species={species} />
-          <Section title={t('map.range')}>
-            <RangeMap species={species} />
-          </Section>
-          <Tracks media={media} />
-          <CulturalNotes notes={notes} />
-        </>
-      }
-    />
+    <JumpScroll>
+      <Columns
+        stacked={stacked}
+        first={
+          <>
+            <DangerNotice species={species} />
+            <PhotoCarousel
+              species={species}
+              photos={photos}
+              index={index}
+              onIndex={(at) => setShownId(photos[at]?.id)}
+            />
+            <Facts species={species} />
+            <Names species={species} media={media} />
+            <JumpTarget name="about">
+              <Description species={species} />
+            </JumpTarget>
+            <Sounds species={species} media={media} />
+          </>
+        }
+        second={
+          <>
+            <LookAlikes species={species} picture={photos[index]} />
+            <JumpTarget name="months">
+              <MonthStrip species={species} />
+            </JumpTarget>
+            <JumpTarget name="status">
+              <Status species={species} />
+            </JumpTarget>
+            <JumpTarget name="climate">
+              <Climate species={species} />
+            </JumpTarget>
+            <Section title={t('map.range')}>
+              <RangeMap species={species} />
+            </Section>
+            <Tracks media={media} />
+            <CulturalNotes notes={notes} />
+            <Sources species={species} media={media} />
+          </>
+        }
+      />
+    </JumpScroll>
   );
 }

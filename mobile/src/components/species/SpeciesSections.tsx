@@ -1,8 +1,15 @@
-import { NATIONS, type GuideMedia, type GuideNote, type GuideSpecies } from '@field-guide/core';
+import {
+  isImageKind,
+  NATIONS,
+  type GuideMedia,
+  type GuideNote,
+  type GuideSpecies,
+} from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClipButton } from '~/components/audio/ClipButton';
+import { Notice } from '~/components/ui/Notice';
 import { Section } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
@@ -12,8 +19,9 @@ import { ClimateMeter } from './ClimateMeter';
 import { SourceLine } from './SourceLine';
 import { NameRecordings } from './NameRecordings';
 import { NativeName } from './NativeName';
+import { Paragraph } from './Paragraph';
 import { StatusBadge } from './StatusBadge';
-import { spellTrackSize, TrackPicture } from './TrackPicture';
+import { spellLength } from './spellFacts';
 
 interface About {
   species: GuideSpecies;
@@ -36,45 +44,39 @@ export function Names({ species, media }: About & { media: GuideMedia[] }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         {NATIONS.map((nation) => (
-          <View key={nation} className={`shrink grow gap-2 ${stacked ? 'basis-full' : 'basis-40'}`}>
+          <View key={nation} className={`shrink grow gap-2 ${stacked ? 'basis-full' : 'basis-36'}`}>
             <NameRecordings species={species} nation={nation} media={media} />
           </View>
         ))}
       </View>
+      {species.unchecked && <Notice icon="create-outline" message={t('species.unchecked')} />}
     </Section>
   );
 }
-
-/** A paragraph may open with a few words and a colon, which are set in bold. */
-const LEAD_IN = /^([^:.\n]{1,30}:)(\s[\s\S]*)$/;
 
 export function Description({ species }: About) {
   const { t } = useTranslation();
-  if (!species.description && !species.unchecked) return null;
+  if (!species.description && species.lengthCm === null) return null;
   return (
     <Section title={t('species.about')}>
-      {species.description.split(/\n\s*\n/).map((paragraph, index) => {
-        const [, lead, rest = paragraph] = LEAD_IN.exec(paragraph) ?? [];
-        return (
-          <Text key={index} color="body">
-            {lead && <Text className="font-semibold">{lead}</Text>}
-            {rest}
-          </Text>
-        );
-      })}
-      {species.unchecked && (
-        <View className="flex-row">
-          <Tag tone="warn" icon="create-outline" label={t('species.unchecked')} />
-        </View>
+      {species.lengthCm !== null && (
+        <Paragraph text={t('speciesPage.length.about', { length: spellLength(species) })} />
       )}
+      {species.description.split(/\n\s*\n/).map((paragraph, index) => (
+        <Paragraph key={index} text={paragraph} />
+      ))}
     </Section>
   );
 }
 
-export function Status({ species: { conservationStatus, localStatusNote } }: About) {
+export function Status({
+  species: { conservationStatus, localStatus, localStatusNote, origin },
+}: About) {
   const { t } = useTranslation();
   return (
     <Section title={t('species.status.title')}>
+      {localStatus && <Paragraph text={t(`speciesPage.local.meaning.${localStatus}`)} />}
+      {origin && <Paragraph text={t(`speciesPage.origin.meaning.${origin}`)} />}
       <View className="flex-row items-center gap-2">
         <StatusBadge status={conservationStatus} />
         <Text className="flex-1 font-medium">
@@ -90,7 +92,7 @@ export function Status({ species: { conservationStatus, localStatusNote } }: Abo
   );
 }
 
-export function Climate({ species: { climateSensitivity, climateNote, climateSource } }: About) {
+export function Climate({ species: { climateSensitivity, climateNote } }: About) {
   const { t } = useTranslation();
   return (
     <Section title={t('species.climate.title')}>
@@ -101,7 +103,6 @@ export function Climate({ species: { climateSensitivity, climateNote, climateSou
         </Text>
       </View>
       {climateNote ? <Text color="body">{climateNote}</Text> : null}
-      <SourceLine text={climateSource} />
     </Section>
   );
 }
@@ -113,9 +114,11 @@ export function Sounds({ species, media }: About & { media: GuideMedia[] }) {
       ? { ...clip, kind: clip.kind }
       : [],
   );
-  if (clips.length === 0) return null;
+  if (clips.length === 0 && !species.voice) return null;
+  const recorded = species.group === 'bird' ? 'species.sounds.birds' : 'species.sounds.others';
   return (
-    <Section title={t(species.group === 'bird' ? 'species.sounds.birds' : 'species.sounds.others')}>
+    <Section title={t(clips.length > 0 ? recorded : 'speciesPage.voice')}>
+      <Paragraph text={species.voice} />
       {clips.map((clip) => (
         <ClipButton key={clip.id} label={t(`species.sounds.${clip.kind}`)} files={[clip.file]}>
           {clip.caption ? (
@@ -125,33 +128,6 @@ export function Sounds({ species, media }: About & { media: GuideMedia[] }) {
           ) : null}
           <SourceLine text={clip.credit} />
         </ClipButton>
-      ))}
-    </Section>
-  );
-}
-
-export function Tracks({ media }: { media: GuideMedia[] }) {
-  const { t } = useTranslation();
-  const tracks = media.filter(({ kind }) => kind === 'track');
-  if (tracks.length === 0) return null;
-  return (
-    <Section title={t('species.tracks.title')}>
-      {tracks.map((track) => (
-        <View key={track.id} className="gap-2">
-          <View className="flex-row flex-wrap items-center gap-2">
-            <TrackPicture track={track} side={176} label={t('species.tracks.picture')} />
-            {track.trackSizeMm !== null && (
-              <Text className="grow basis-20 font-medium">{spellTrackSize(track.trackSizeMm)}</Text>
-            )}
-          </View>
-          {track.caption ? <Text color="body">{track.caption}</Text> : null}
-          {track.gaitNote ? (
-            <Text color="body">
-              <Text className="font-semibold">{t('species.tracks.gait')}</Text> {track.gaitNote}
-            </Text>
-          ) : null}
-          <SourceLine text={track.credit} />
-        </View>
       ))}
     </Section>
   );
@@ -173,6 +149,21 @@ export function CulturalNotes({ notes }: { notes: GuideNote[] }) {
           <SourceLine text={t('species.notes.approvedBy', { name: approvedBy })} />
         </View>
       ))}
+    </Section>
+  );
+}
+
+/** Who made the pictures and the climate rating, each said once. */
+export function Sources({ species, media }: About & { media: GuideMedia[] }) {
+  const { t } = useTranslation();
+  const pictures = media.filter(({ kind, credit }) => isImageKind(kind) && credit);
+  const credits = [...new Set(pictures.map(({ credit }) => credit))].join(' · ');
+  const { climateSource: source } = species;
+  if (!credits && !source) return null;
+  return (
+    <Section folded title={t('speciesPage.sources.title')}>
+      <Paragraph text={credits && t('speciesPage.sources.pictures', { credits })} />
+      <Paragraph text={source && t('speciesPage.sources.climate', { source })} />
     </Section>
   );
 }

@@ -9,6 +9,13 @@ import { GuideImage } from './GuideImage';
 const PRINT_SHARE = 0.8;
 const MM_AN_INCH = 25.4;
 
+export const isTrail = ({ kind, trackPart }: GuideMedia) =>
+  kind === 'track' && trackPart === 'trail';
+export const isPrint = (media: GuideMedia) => media.kind === 'track' && !isTrail(media);
+
+export const spellTrackPart = ({ trackPart }: GuideMedia) =>
+  trackPart ? t(`speciesPage.trackParts.${trackPart}`) : '';
+
 export const spellTrackSize = (mm: number) =>
   t('species.tracks.size', { mm, inches: (mm / MM_AN_INCH).toFixed(1) });
 

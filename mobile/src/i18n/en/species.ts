@@ -31,17 +31,10 @@ export default {
     noHelp: 'A report does not call for help.',
   },
   about: 'About',
-  unchecked: 'Draft text, not yet checked by staff',
-  noName: 'Name not added yet',
+  unchecked: 'Draft, not yet checked by staff. It may have been written by an AI model.',
   playing: '{{label}} (playing)',
   unavailable: 'Recording unavailable',
   noPicture: 'Picture not on this device',
-  photo: {
-    open: '{{name}}, picture {{number}}. Open full screen',
-    previous: 'Previous picture',
-    next: 'Next picture',
-    place: '{{number}} of {{total}}',
-  },
   status: { title: 'Conservation status', global: '{{status}} worldwide', local: 'Here:' },
   climate: {
     title: 'Climate sensitivity',
