@@ -3,6 +3,12 @@ import { expect, test } from 'vitest';
 import { createSpeciesSearch } from '../src/search/speciesSearch';
 
 const species = (commonName: string, more = {}) => ({
+  id: commonName,
+  group: 'mammal' as const,
+  traits: [],
+  lengthCm: null,
+  months: [],
+  abundance: null,
   commonName,
   scientificName: '',
   nameSalish: '',
@@ -33,12 +39,21 @@ test.each([
   ['bevaer', ['Beaver']],
   ['gartrsn', ['Common Gartersnake']],
   ['canada gooose', ['Canada Goose']],
+  ['geese', ['Canada Goose']],
+  ['snakes', ['Common Gartersnake']],
+  ['black bare', ['Black Bear']],
   ['zebra', []],
+  ['constructor', []],
   ['.*(', []],
 ])('"%s" finds %j', (query, names) => expect(found(query)).toEqual(names));
 
 test('a match tells which name it was', () => {
   expect(search('wapit')).toMatchObject([{ kind: 'aliases', name: 'Wapiti' }]);
+});
+
+test('a match tells when it is only a near spelling', () => {
+  expect(search('beaver')).toMatchObject([{ how: 'name' }]);
+  expect(search('beever')).toMatchObject([{ how: 'nearSpelling' }]);
 });
 
 // The names here are made up: one letter between "zz" and "qq".
@@ -48,7 +63,7 @@ test.each([
   ['\u026B', ['\u0142', '\u026C', '\u2C61', '\u01C2', '\u019A', 'l']],
   ['\u019B', ['\u03BB', 'tl']],
   ['\u023C', ['\u00A2', 'c', 'ts']],
-  ['k\u034F\u02B7', ['k\u02B7', 'kw']],
+  ['k\u034F\u02B7', ['k\u02B7', 'kw', 'k']],
   ['a\u00B7', ['a\u1427', 'a\u2E31', 'a.', 'a:', 'a']],
   ['\u010D\u0161x\u0323\u00E1', ['c\u030Cs\u030Cx\u0323a\u0301', 'csxa']],
 ])('%s is found however it is written', (letter, others) => {
@@ -61,7 +76,7 @@ test.each([
     ]);
     for (const form of [letter, ...others]) {
       expect(find(spell(form)), form).toMatchObject([
-        { species: { commonName: 'Wanted' }, kind, name: spell(letter) },
+        { species: { commonName: 'Wanted' }, how: 'name', kind, name: spell(letter) },
       ]);
     }
   }

@@ -98,3 +98,9 @@ export function chanceOfMeeting({ species, isUsual }: Form, month?: number): num
   const abundance = BY_ABUNDANCE[species.abundance ?? 'uncommon'];
   return abundance * BY_SEASON[seasonOf(species.months, month)] * (isUsual ? 1 : OTHER_FORM);
 }
+
+/** Keeps the first form of each species. */
+export function bestOfEachSpecies<Ranked extends Form>(ranked: Ranked[]): Ranked[] {
+  const seen = new Set<KeySpecies>();
+  return ranked.filter(({ species }) => !seen.has(species) && seen.add(species));
+}

@@ -1,6 +1,7 @@
 import { GROUPS, type Group } from '../vocabulary';
 import {
   animalForms,
+  bestOfEachSpecies,
   chanceOfMeeting,
   trackForms,
   type Form,
@@ -85,12 +86,7 @@ function createKey<Item extends KeySpecies, Picture extends KeyPicture>(
     const order = scores.map((_, index) => index);
     order.sort((a, b) => scores[b]! - scores[a]! || a - b);
 
-    const bestForms = new Map<Item, Form<Item, Picture>>();
-    for (const index of order) {
-      const form = forms[index]!;
-      if (!bestForms.has(form.species)) bestForms.set(form.species, form);
-    }
-    const matches = [...bestForms.values()];
+    const matches = bestOfEachSpecies(order.map((index) => forms[index]!));
 
     const questions = path.questions(answers, matches[0]);
     const open = questions.filter((question) => !answers[question]);

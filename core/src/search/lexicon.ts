@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 /** How well a typed word fits a known one. Lower is better. */
-export const FIT = { whole: 0, start: 1, inside: 2, typo: 3 } as const;
+export const FIT = { whole: 0, start: 1, inside: 2, typo: 3, sound: 4 } as const;
 
 type Visit = (names: number[], fit: number) => void;
 
@@ -51,6 +51,12 @@ export class Lexicon {
   holding(typed: string, visit: Visit): void {
     if (typed.length < SHORTEST_INSIDE) return;
     this.scan(typed, (word, offset) => offset > 0 && visit(this.names[word]!, FIT.inside));
+  }
+
+  ending(typed: string, visit: Visit): void {
+    this.scan(`${typed} `, (word, offset) =>
+      visit(this.names[word]!, offset === 0 ? FIT.whole : FIT.inside),
+    );
   }
 
   /** Words that start as typed but for one wrong, missing, extra or swapped letter. */

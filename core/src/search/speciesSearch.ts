@@ -1,91 +1,81 @@
-import type { Species } from '../schemas/content';
+import { animalForms, type Form, type KeyPicture, type KeySpecies } from '../key/forms';
+import type { GuideMedia } from '../schemas/guide';
+import { formsDescribed } from './descriptionSearch';
 import { foldedSpellings } from './fold';
-import { FIT, Lexicon } from './lexicon';
+import { createNameSearch, type Named, type NameMatch } from './nameSearch';
+import { readDescription, type Description } from './terms';
 
-/** Between equal fits, an earlier kind of name wins. */
-const NAME_KINDS = [
-  'commonName',
-  'nameSalish',
-  'nameKootenai',
-  'scientificName',
-  'aliases',
-] as const;
-export type NameKind = (typeof NAME_KINDS)[number];
-export type Searchable = Pick<Species, NameKind>;
+export type { NameKind } from './nameSearch';
+export type Searchable = Named & KeySpecies;
 
-export interface Match<Item> {
-  species: Item;
-  kind: NameKind;
-  /** The name that matched, as staff typed it. */
-  name: string;
+export interface Match<Item, Picture = GuideMedia> extends Omit<NameMatch<Item>, 'how'> {
+  how: 'name' | 'nearSpelling' | 'description';
+  /** Set when a description fits a form other than the usual one, such as the hen. */
+  picture?: Picture;
 }
 
-const MOST_WORDS = 8;
+const MOST_WORDS = 16;
+/** A shorter word is still being typed. */
+const SHORTEST_WORD = 3;
 
-/** Gives a function that finds species by any of their names, the best matches first. */
-export function createSpeciesSearch<Item extends Searchable>(all: Item[]) {
-  const names: Match<Item>[] = [];
-  const byWord = new Map<string, number[]>();
-  const byWholeName = new Map<string, number[]>();
-  const file = (index: Map<string, number[]>, key: string) => {
-    const holders = index.get(key);
-    if (holders) holders.push(names.length);
-    else index.set(key, [names.length]);
-  };
+/**
+ * Gives a function that finds species by a name or a description, the best matches first. Near
+ * spellings are given only when no name matches. `month` runs from 1 to 12.
+ */
+export function createSpeciesSearch<
+  Item extends Searchable,
+  Picture extends KeyPicture = GuideMedia,
+>(all: Item[], media: readonly Picture[] = []) {
+  type Found = Match<Item, Picture>;
+  const names = createNameSearch(all);
+  let forms: Form<Item, Picture>[] | undefined;
 
-  for (const kind of NAME_KINDS) {
-    for (const species of all) {
-      for (const name of [species[kind]].flat().filter(Boolean)) {
-        for (const spelling of foldedSpellings(name)) {
-          for (const word of spelling) file(byWord, word);
-          // People leave out spaces, and do not know where the words of another language part.
-          if (spelling.length > 1) file(byWholeName, spelling.join(''));
-        }
-        names.push({ species, kind, name });
-      }
-    }
-  }
-  const words = new Lexicon(byWord);
-  const wholeNames = new Lexicon(byWholeName);
-
-  /** The names that hold every typed word, each with the sum of its fits. */
-  function fitsOf(typed: string[], forgiving: boolean): Map<number, number> {
-    let earlier: Map<number, number> | undefined;
-    for (const word of typed) {
-      const fits = new Map<number, number>();
-      // The better kinds of fit are visited first.
-      const visit = (holders: number[], fit: number) => {
-        for (const name of holders) {
-          const before = earlier ? earlier.get(name) : 0;
-          if (before !== undefined && (fit === FIT.whole || !fits.has(name)))
-            fits.set(name, before + fit);
-        }
-      };
-      words.starting(word, visit);
-      words.holding(word, visit);
-      if (fits.size === 0 && typed.length === 1) wholeNames.starting(word, visit);
-      if (forgiving) words.resembling(word, visit);
-      earlier = fits;
-      if (fits.size === 0) break;
-    }
-    return earlier ?? new Map();
+  function described(
+    { terms }: Description,
+    wanted: { named?: Set<Item>; exactly: boolean; month: number | undefined },
+  ): Found[] {
+    forms ??= animalForms(all, media);
+    return formsDescribed(forms, { terms, ...wanted }).map(({ species, picture, isUsual }) => ({
+      species,
+      how: 'description',
+      kind: 'commonName',
+      name: species.commonName,
+      ...(!isUsual && { picture }),
+    }));
   }
 
-  return (query: string): Match<Item>[] => {
+  function afterNames(byName: Found[], description: Description, month: number | undefined) {
+    const fitting = described(description, { exactly: true, month });
+    const found = new Set(byName.map((match) => match.species));
+    const others = fitting.filter((match) => !found.has(match.species));
+    const isOnlyAKind = description.terms.every((term) => term.is === 'kind');
+    if (!isOnlyAKind || description.terms.length > 1) return [...byName, ...others];
+    // Whoever types "fish" wants the fish before the Fish Hawk.
+    const groups = new Set(fitting.map((match) => match.species.group));
+    const isKin = (match: Found) => groups.has(match.species.group);
+    return [...byName.filter(isKin), ...others, ...byName.filter((match) => !isKin(match))];
+  }
+
+  function withoutNames(typed: string[], description: Description, month: number | undefined) {
+    const words = description.otherWords.filter((word) => word.length >= SHORTEST_WORD);
+    const byName = words.length > 0 ? names.exactly(words) : [];
+    const named = byName.length > 0 ? new Set(byName.map((match) => match.species)) : undefined;
+    if (words.length === 0 || named) {
+      const fitting = described(description, { named, exactly: false, month });
+      return fitting.length > 0 ? fitting : names.nearly(typed);
+    }
+    const near = names.nearly(typed);
+    // Without a kind, the unknown word is the animal, and "red fox" is not whatever is red.
+    const hasKind = description.terms.some((term) => term.is === 'kind');
+    return near.length === 0 && hasKind ? described(description, { exactly: false, month }) : near;
+  }
+
+  return (query: string, month?: number): Found[] => {
     const typed = foldedSpellings(query)[0]!.slice(0, MOST_WORDS);
-    let fits = fitsOf(typed, false);
-    if (fits.size === 0 && typed.length > 1) fits = fitsOf([typed.join('')], false);
-    if (fits.size === 0) fits = fitsOf(typed, true);
-
-    // Sorting numbers is native code too: the fit leads, and the name's place breaks ties.
-    const ranks = new Int32Array(fits.size);
-    let count = 0;
-    fits.forEach((fit, name) => (ranks[count++] = fit * names.length + name));
-    const best = new Map<Item, Match<Item>>();
-    for (const rank of ranks.sort()) {
-      const match = names[rank % names.length]!;
-      if (!best.has(match.species)) best.set(match.species, match);
-    }
-    return [...best.values()];
+    const byName = names.exactly(typed);
+    const description = readDescription(typed);
+    if (description.terms.length === 0) return byName.length > 0 ? byName : names.nearly(typed);
+    if (byName.length === 0) return withoutNames(typed, description, month);
+    return description.otherWords.length > 0 ? byName : afterNames(byName, description, month);
   };
 }

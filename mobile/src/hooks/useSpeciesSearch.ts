@@ -9,7 +9,12 @@ const searches = new WeakMap<GuideSpecies[], (query: string) => SpeciesMatch[]>(
 /** The index is built at the first keystroke, so it costs a start nothing. */
 function search(all: GuideSpecies[], query: string): SpeciesMatch[] {
   if (!query.trim())
-    return all.map((species) => ({ species, kind: 'commonName', name: species.commonName }));
+    return all.map((species) => ({
+      species,
+      how: 'name',
+      kind: 'commonName',
+      name: species.commonName,
+    }));
   if (!searches.has(all)) searches.set(all, createSpeciesSearch(all));
   return searches.get(all)!(query);
 }
