@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
+import { cluesOfQuestion } from '../key/questions';
+import { TRAITS } from '../key/traits';
 import { LIMITS } from '../limits';
-import { QUIZ_KINDS, SIGHTING_STATES } from '../vocabulary';
+import { GROUPS, QUIZ_KINDS, SIGHTING_STATES } from '../vocabulary';
 import {
   calendarDate,
   choice,
@@ -42,10 +44,21 @@ export const agreedLineSchema = z.object(
 );
 export type AgreedLine = z.infer<typeof agreedLineSchema>;
 
+const KEY_ANSWERS = [...TRAITS, ...cluesOfQuestion('trackLength')];
+
 export const sightingFields = z.object({
   classId: stampedClass,
   createdAt: madeAt,
   speciesId: optionalId('The species'),
+  /** With `keyAnswers`, what its author told the key about an animal that they could not name. */
+  group: choice('The group', GROUPS).nullable().default(null),
+  keyAnswers: z
+    .array(
+      z.enum(KEY_ANSWERS, 'Each of keyAnswers must be an answer of the key, such as colour:brown.'),
+      'keyAnswers must be a list.',
+    )
+    .max(KEY_ANSWERS.length, 'That is more answers than the key has.')
+    .default([]),
   count: wholeNumber('Count', LIMITS.countMin, LIMITS.countMax),
   observedAt: instant('The time'),
   lat: decimal('Latitude', -90, 90).nullable().default(null),

@@ -7,6 +7,7 @@ import { frameScreen } from './ScreenFrame';
 const SIGNED_IN_ROUTES = [
   '(tabs)',
   'species/[id]',
+  'identify',
   'tracks',
   'climate',
   'sighting/new',

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Described } from '~/components/key/Described';
 import { FieldMap } from '~/components/map/FieldMap';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
 import { Notice } from '~/components/ui/Notice';
@@ -61,6 +62,7 @@ export function SightingFacts({ sighting, species, sideBySide }: Props) {
             </Text>
           </View>
           {sighting.note ? <Text color="body">{sighting.note}</Text> : null}
+          <Described description={sighting} />
           {range && point && !shapeContains(range, point) && (
             <Notice tone="warn" message={t('sightings.outsideRange')} />
           )}

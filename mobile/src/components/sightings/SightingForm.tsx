@@ -8,6 +8,9 @@ import { Field } from '~/components/forms/Field';
 import { RestoredNotice } from '~/components/forms/RestoredNotice';
 import { Stepper } from '~/components/forms/Stepper';
 import { TextField } from '~/components/forms/TextField';
+import { AnimalKey } from '~/components/key/AnimalKey';
+import { Described } from '~/components/key/Described';
+import { NO_DESCRIPTION, NOTHING_FOUND, type Finding } from '~/components/key/progress';
 import { PhotoField } from '~/components/photos/PhotoField';
 import { usePhotoPicker } from '~/components/photos/usePhotoPicker';
 import { DangerNotice } from '~/components/species/Danger';
@@ -15,16 +18,19 @@ import { SpeciesPicker } from '~/components/species/SpeciesPicker';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { Button } from '~/components/ui/Button';
 import { Columns } from '~/components/ui/Columns';
+import { FullScreen } from '~/components/ui/FullScreen';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import { useDevice, useGuide, useRecord } from '~/hooks/device';
+import { newReportHref } from '~/hooks/sightings/newReport';
 import { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
 import { usePublicSources } from '~/hooks/sightings/usePublicSources';
 import {
   blankValues,
   fieldsOf,
+  monthOf,
   problemsOf,
   readingOf,
   valuesOf,
@@ -49,26 +55,24 @@ interface Props {
   id?: string;
   stored?: Sighting;
   /** What a new report starts with. */
-  speciesId?: string;
+  start?: Finding;
 }
 
-export function SightingForm({ id, stored, speciesId }: Props) {
+export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
   const { t } = useTranslation();
   const { records, newId } = useDevice();
   const settings = useGuide((guide) => guide.settings);
   const speciesById = useGuide((guide) => guide.speciesById);
   const nameOf = useSpeciesName();
-  // Each species has an unfinished report of its own, so one never turns into another's.
-  const newHref = speciesId ? (`/sighting/new?speciesId=${speciesId}` as const) : '/sighting/new';
   const { autosave, values, isRestored } = useAutosavedForm(
-    id ? `/sighting/${id}/edit` : newHref,
-    () => (stored ? valuesOf(stored) : blankValues(newId(), speciesId ?? null)),
+    id ? `/sighting/${id}/edit` : newReportHref(start),
+    () => (stored ? valuesOf(stored) : blankValues(newId(), start)),
   );
   const gps = useGpsPlace(autosave, !stored && !isRestored);
   const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting);
   const preview = usePublicSources(values);
   const { attempt, busy, problem } = useAttempt();
-  const [picking, setPicking] = useState(false);
+  const [naming, setNaming] = useState<'picker' | 'key' | null>(null);
   const [goal, setGoal] = useState<Goal | null>(null);
   const current = useRecord('sightings', values.id)?.record;
   const isApproved = current?.state === 'approved';
@@ -98,6 +102,11 @@ export function SightingForm({ id, stored, speciesId }: Props) {
     await autosave.startOver();
     setGoal(null);
     if (!stored) gps.follow();
+  }
+
+  function takeFinding(finding: Finding) {
+    void autosave.change(finding);
+    setNaming(null);
   }
 
   const tooLate = (
@@ -158,9 +167,10 @@ export function SightingForm({ id, stored, speciesId }: Props) {
         leading={<SpeciesThumbnail speciesId={values.speciesId} />}
         title={nameOf(values.speciesId)}
         detail={t(values.speciesId ? 'sightings.changeSpecies' : 'species.choose')}
-        onPress={() => setPicking(true)}
+        onPress={() => setNaming('picker')}
       />
       <Section>
+        <Described description={values} />
         <Field label={t('sightings.count')} error={problems.count}>
           <Stepper
             label={t('sightings.count')}
@@ -217,12 +227,18 @@ export function SightingForm({ id, stored, speciesId }: Props) {
       footer={isApproved ? tooLate : footer}
     >
       <Columns first={whatAndWhen} second={where} />
-      {picking && (
+      {naming === 'picker' && (
         <SpeciesPicker
           noneLabel={t('common.unknownSpecies')}
-          onPick={(picked) => autosave.change({ speciesId: picked })}
-          onClose={() => setPicking(false)}
+          onPick={(speciesId) => autosave.change({ speciesId, ...(speciesId && NO_DESCRIPTION) })}
+          onOpenKey={() => setNaming('key')}
+          onClose={() => setNaming(null)}
         />
+      )}
+      {naming === 'key' && (
+        <FullScreen title={t('key.title')} onClose={() => setNaming(null)}>
+          <AnimalKey month={monthOf(values, settings.timeZone)} onFind={takeFinding} />
+        </FullScreen>
       )}
     </Screen>
   );

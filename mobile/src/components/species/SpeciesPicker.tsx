@@ -2,6 +2,7 @@ import type { Group, GuideSpecies } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KeyEntry } from '~/components/key/KeyEntry';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Row } from '~/components/ui/Row';
 import { SearchField } from '~/components/ui/SearchField';
@@ -28,10 +29,12 @@ interface Props {
   /** What to call choosing no species. Left out, one must be chosen. */
   noneLabel?: string;
   onPick: (speciesId: string | null) => void;
+  /** Given, the list begins with the way into the key. */
+  onOpenKey?: () => void;
   onClose: () => void;
 }
 
-export function SpeciesPicker({ guide, noneLabel, onPick, onClose }: Props) {
+export function SpeciesPicker({ guide, noneLabel, onPick, onOpenKey, onClose }: Props) {
   const { t } = useTranslation();
   const published = useGuide((held) => held);
   const { species: all, speciesById: byId } = guide ?? published;
@@ -50,6 +53,7 @@ export function SpeciesPicker({ guide, noneLabel, onPick, onClose }: Props) {
 
   const header = (
     <>
+      {onOpenKey && !query && all.length > 0 && <KeyEntry onPress={onOpenKey} />}
       {noneLabel && (
         <Row
           leading={<SpeciesThumbnail speciesId={null} />}

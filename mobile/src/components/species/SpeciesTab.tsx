@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DownloadBanner } from '~/components/guide/DownloadStatus';
+import { KeyEntry } from '~/components/key/KeyEntry';
 import { TabScreen } from '~/components/shell/TabScreen';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
 import { Button } from '~/components/ui/Button';
@@ -132,7 +133,14 @@ export function SpeciesTab() {
           matches={listed}
           grouped={!query.trim()}
           columns={wide ? 2 : 1}
-          header={query || group ? null : <Overviews />}
+          header={
+            query || group ? null : (
+              <>
+                <KeyEntry onPress={() => router.push('/identify')} />
+                <Overviews />
+              </>
+            )
+          }
           empty={noMatch}
           roomBelow={ADD_BUTTON_CLEARANCE}
           onPress={openSpecies}

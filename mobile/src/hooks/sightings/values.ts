@@ -9,8 +9,17 @@ import {
 } from '@field-guide/core';
 import { t } from 'i18next';
 
+import type { Finding } from '~/components/key/progress';
+
 type Written =
-  'speciesId' | 'observedAt' | 'lat' | 'lng' | 'accuracyM' | 'note' | 'photoUrls' | 'publicConsent';
+  | keyof Finding
+  | 'observedAt'
+  | 'lat'
+  | 'lng'
+  | 'accuracyM'
+  | 'note'
+  | 'photoUrls'
+  | 'publicConsent';
 
 /** What the sighting form holds. */
 export interface SightingValues extends Pick<Sighting, 'id' | 'edits' | Written> {
@@ -27,11 +36,11 @@ export const valuesOf = (sighting: Sighting): SightingValues => ({
   reading: null,
 });
 
-export function blankValues(id: string, speciesId: string | null): SightingValues {
+export function blankValues(id: string, start: Finding): SightingValues {
   return {
     id,
     edits: [],
-    speciesId,
+    ...start,
     count: '1',
     observedAt: new Date().toISOString(),
     reading: null,
@@ -55,6 +64,10 @@ export function fieldsOf(values: SightingValues, timeZone: string) {
   const chosen = reading && (isUsable(reading) ? instantOfWallClock(reading, timeZone) : '');
   return { ...values, count: Number(count), observedAt: chosen ?? observedAt };
 }
+
+/** From 1 to 12. While the date is half typed, the one that it had stands. */
+export const monthOf = (values: SightingValues, timeZone: string) =>
+  wallClock(fieldsOf(values, timeZone).observedAt || values.observedAt, timeZone).month() + 1;
 
 /** By the same rules as the server's. A draft may lack a place, and its time is not judged yet. */
 export function problemsOf(values: SightingValues, settings: ServiceSettings, isDraft: boolean) {

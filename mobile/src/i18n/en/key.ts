@@ -1,7 +1,10 @@
-import type { QuestionName, QUESTIONS } from '@field-guide/core';
+import type { KEY_QUESTIONS, KeyQuestion } from '@field-guide/core/key/key';
 
 type Answers = {
-  [Name in QuestionName]: Record<(typeof QUESTIONS)[Name]['answers'][number], string>;
+  [Name in Exclude<KeyQuestion, 'group'>]: Record<
+    (typeof KEY_QUESTIONS)[Name]['answers'][number],
+    string
+  >;
 };
 
 const shape = 'Which shape is closest?';
@@ -10,7 +13,7 @@ const mark = 'Did you see any of these?';
 const questions = {
   group: 'What kind of animal was it?',
   size: 'About how long was it?',
-  colour: 'What colour was most of it?',
+  colour: 'What colours did it have?',
   pattern: 'What pattern did it have?',
   place: 'Where was it?',
   doing: 'What was it doing?',
@@ -231,6 +234,13 @@ const answers = {
   toes: { hoof: 'A split hoof', four: 'Four toes', five: 'Five toes' },
   claws: { yes: 'Claw marks', no: 'No claw marks' },
   webbing: { yes: 'Webbed', no: 'Not webbed' },
+  trackLength: {
+    coin: 'Like a coin',
+    finger: 'Like a finger',
+    palm: 'Like a palm',
+    hand: 'Like a hand',
+    shoe: 'Like a shoe',
+  },
 } as const satisfies Answers;
 
 export default {
@@ -238,4 +248,55 @@ export default {
   questions,
   topics,
   answers,
+  invitation: 'Tap pictures to find its name',
+  track: 'A track',
+  examples: {
+    fish: 'Fins and gills',
+    reptile: 'Snake, turtle, lizard',
+    amphibian: 'Frog, tadpole, salamander',
+    mammal: 'Has fur',
+    bird: 'Has feathers',
+    track: 'In mud or snow',
+  },
+  hints: {
+    group: 'Tap the closest picture. A guess is fine.',
+    size: 'From its nose to the end of its tail.',
+    trackLength: 'From heel to toe.',
+    several: 'Tap one or more, then Next.',
+  },
+  notSure: 'Not sure',
+  next: 'Next',
+  previous: 'Last question',
+  startOver: 'Start over',
+  yourAnswers: 'Your answers',
+  answered: '{{topic}}: {{answer}}',
+  change: '{{topic}}: {{answer}}. Change',
+  matches: {
+    likely: 'You might meet',
+    best: 'Best matches so far',
+    poor: 'Nothing fits well yet',
+  },
+  leaders: 'Best matches: {{names}}.',
+  seeAll: 'See all',
+  results: 'It could be one of these',
+  resultsHint: 'Tap one for a closer look.',
+  keepGoing: 'More questions',
+  none: 'None of these',
+  nothingFits:
+    'Nothing in the guide fits well. Change an answer, or tap None of these to report it as Unknown.',
+  couldBe: 'Could it be: {{name}}?',
+  reasons: {
+    fits: 'Fits: {{answers}}',
+    close: 'Nearly: {{answers}}',
+    differs: 'Does not fit: {{answers}}',
+    here: 'Common here this month',
+    away: 'Not usually seen this month',
+    rare: 'Rare here',
+    undescribed: 'The guide does not say yet how it looks',
+  },
+  trackParts: { front: 'Front foot', hind: 'Hind foot', trail: 'Trail' },
+  lookFor: 'Look for: {{marks}}',
+  read: 'Read about it',
+  report: 'Report this one',
+  described: 'Answers to “What did I see?”',
 } as const;

@@ -1,0 +1,1 @@
+export { KeyScreen as default } from '~/components/key/KeyScreen';
