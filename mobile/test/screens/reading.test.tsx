@@ -40,7 +40,7 @@ test('the list searches, filters and leads to a species with its map, tracks and
   await press('Fish 1', 'checkbox');
   expect(screen.queryByText('Beaver')).toBeNull();
   await press('Fish 1', 'checkbox');
-  await type('Search by any name', 'bilder');
+  await type('Name or description', 'bilder');
   await see('Also called Dam builder');
   await press(/Beaver/);
   for (const text of [

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
 import { EmptyState } from '~/components/ui/EmptyState';
+import { Notice } from '~/components/ui/Notice';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
 import { ListHeading, Section } from '~/components/ui/Section';
@@ -51,6 +52,9 @@ export function TallySheet({ activity }: { activity: GuideActivity }) {
       <Text size="sm" className="font-medium">
         {t('activities.tally.summary', { date: spellDate(tripDate), animals })}
       </Text>
+      {matches[0]?.how === 'nearSpelling' && (
+        <Notice message={t('speciesPage.list.found.nearSpelling')} />
+      )}
     </Section>
   );
   return (

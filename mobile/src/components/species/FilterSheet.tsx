@@ -4,29 +4,36 @@ import {
   type ClimateLevel,
   type GuideSpecies,
 } from '@field-guide/core';
+import { mayBeHereIn } from '@field-guide/core/rules/months';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceField } from '~/components/forms/ChoiceField';
 import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
+import { useThisMonth } from '~/hooks/useThisMonth';
+
+import { isInTrouble } from './LocalTags';
 
 const CONCERNS = {
   global: ({ conservationStatus: status }: GuideSpecies) =>
     status === 'NT' || startsSensitive(status),
   // A species can be common in the world and in trouble here.
-  local: ({ sensitiveLocation }: GuideSpecies) => sensitiveLocation,
+  local: (species: GuideSpecies) => species.sensitiveLocation || isInTrouble(species),
 };
 
 export interface Filters {
+  month: number | null;
   climate: ClimateLevel | null;
   concern: keyof typeof CONCERNS | null;
 }
 
-export const NO_FILTERS: Filters = { climate: null, concern: null };
+export const NO_FILTERS: Filters = { month: null, climate: null, concern: null };
 
-export const passesFilters = (species: GuideSpecies, { climate, concern }: Filters) =>
-  (!climate || species.climateSensitivity === climate) && (!concern || CONCERNS[concern](species));
+export const passesFilters = (species: GuideSpecies, { month, climate, concern }: Filters) =>
+  (!month || mayBeHereIn(species.months, month)) &&
+  (!climate || species.climateSensitivity === climate) &&
+  (!concern || CONCERNS[concern](species));
 
 interface Props {
   filters: Filters;
@@ -37,6 +44,7 @@ interface Props {
 
 export function FilterSheet({ filters, count, onChange, onClose }: Props) {
   const { t } = useTranslation();
+  const thisMonth = useThisMonth();
   const any = { value: null, label: t('common.any') };
   return (
     <Sheet
@@ -51,6 +59,12 @@ export function FilterSheet({ filters, count, onChange, onClose }: Props) {
       }
     >
       <View className="gap-4 p-4">
+        <ChoiceField<Filters['month']>
+          label={t('speciesPage.months.title')}
+          options={[any, { value: thisMonth, label: t('speciesPage.list.hereNow') }]}
+          value={filters.month}
+          onChange={(month) => onChange({ ...filters, month })}
+        />
         <ChoiceField<Filters['climate']>
           label={t('species.climate.title')}
           options={[

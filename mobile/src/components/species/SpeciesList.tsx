@@ -1,45 +1,49 @@
-import { GROUPS, type Group } from '@field-guide/core';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { ListHeading } from '~/components/ui/Section';
 import type { SpeciesMatch } from '~/hooks/useSpeciesSearch';
 
-import { SpeciesRow } from './SpeciesRow';
+import { linesOf, type Line } from './listLines';
+import { SpeciesCell, SpeciesRow } from './SpeciesRow';
 
 interface Props {
   matches: SpeciesMatch[];
   /** Under a heading for each group; otherwise in the order given. */
   grouped: boolean;
-  columns?: 1 | 2;
+  /** Pictures in place of rows. */
+  grid?: boolean;
+  columns?: number;
+  /** What was asked for. The list goes back to its top when this changes. */
+  asked: string;
   header?: ReactElement | null;
   empty: ReactElement;
   roomBelow?: number;
-  onPress: (speciesId: string) => void;
-}
-
-/** A group's heading, or the species that stand side by side. */
-type Line = Group | SpeciesMatch[];
-
-function linesOf(matches: SpeciesMatch[], grouped: boolean, columns: number): Line[] {
-  if (!grouped) {
-    return Array.from({ length: Math.ceil(matches.length / columns) }, (_, line) =>
-      matches.slice(line * columns, (line + 1) * columns),
-    );
-  }
-  return GROUPS.flatMap((group) => {
-    const members = matches.filter(({ species }) => species.group === group);
-    return members.length > 0 ? [group, ...linesOf(members, false, columns)] : [];
-  });
+  onPress: (speciesId: string, pictureId?: string) => void;
 }
 
 export function SpeciesList(props: Props) {
-  const { matches, grouped, columns = 1, header, empty, roomBelow, onPress } = props;
+  const { matches, grouped, grid, columns = 1, asked, header, empty, roomBelow, onPress } = props;
   const { t } = useTranslation();
+  const list = useRef<FlatList<Line>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [asked, grid]);
 
   function renderLine(line: Line) {
-    if (typeof line === 'string') return <ListHeading title={t(`common.groups.${line}`)} />;
+    if (typeof line === 'string') return <ListHeading title={t(line)} />;
+    if (grid) {
+      return (
+        <View className="flex-row bg-surface px-2.5 py-1">
+          {line.map((match) => (
+            <View key={match.species.id} style={{ width: `${100 / columns}%` }}>
+              <SpeciesCell {...match} onPress={onPress} />
+            </View>
+          ))}
+        </View>
+      );
+    }
     if (columns === 1) return <SpeciesRow {...line[0]!} onPress={onPress} />;
     return (
       <View className="flex-row border-l border-line">
@@ -57,12 +61,13 @@ export function SpeciesList(props: Props) {
 
   return (
     <FlatList
+      ref={list}
       data={linesOf(matches, grouped, columns)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item[0]!.species.id)}
       renderItem={({ item }) => renderLine(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={8}
+      initialNumToRender={grid ? 5 : 8}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: roomBelow }}

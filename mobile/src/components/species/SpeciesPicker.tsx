@@ -12,6 +12,7 @@ import { useGuide, useRecords } from '~/hooks/device';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 
 import { GroupChips } from './GroupChips';
+import { HiddenMatches } from './HiddenMatches';
 import { SpeciesList } from './SpeciesList';
 import { SpeciesRow } from './SpeciesRow';
 import { SpeciesThumbnail } from './SpeciesThumbnail';
@@ -41,6 +42,7 @@ export function SpeciesPicker({ guide, noneLabel, onPick, onOpenKey, onClose }: 
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<Group | null>(null);
   const matches = useSpeciesSearch(all, query);
+  const listed = matches.filter(({ species }) => !group || species.group === group);
   const reported = useRecords('sightings').flatMap(
     ({ record }) => byId.get(record.speciesId ?? '') ?? [],
   );
@@ -61,6 +63,9 @@ export function SpeciesPicker({ guide, noneLabel, onPick, onOpenKey, onClose }: 
           onPress={() => pick(null)}
         />
       )}
+      {query.trim() !== '' && (
+        <HiddenMatches count={matches.length - listed.length} onShow={() => setGroup(null)} />
+      )}
       {recent.length > 0 && <ListHeading title={t('species.recent')} />}
       {recent.map((species) => (
         <SpeciesRow key={species.id} species={species} onPress={pick} />
@@ -80,7 +85,8 @@ export function SpeciesPicker({ guide, noneLabel, onPick, onOpenKey, onClose }: 
       }
     >
       <SpeciesList
-        matches={matches.filter(({ species }) => !group || species.group === group)}
+        matches={listed}
+        asked={JSON.stringify([query, group])}
         grouped={!query.trim()}
         header={header}
         empty={

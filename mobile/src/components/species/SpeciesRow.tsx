@@ -7,23 +7,37 @@ import { Text } from '~/components/ui/Text';
 import type { SpeciesMatch } from '~/hooks/useSpeciesSearch';
 
 import { ClimateMeter } from './ClimateMeter';
+import { LocalTags } from './LocalTags';
 import { NativeName } from './NativeName';
 import { SpeciesThumbnail } from './SpeciesThumbnail';
+import { SpeciesTile } from './SpeciesTile';
 import { StatusBadge } from './StatusBadge';
 
 interface Props extends Partial<SpeciesMatch> {
   species: GuideSpecies;
-  onPress: (speciesId: string) => void;
+  onPress: (speciesId: string, pictureId?: string) => void;
   className?: string;
 }
 
-export function SpeciesRow({ species, kind = 'commonName', name, onPress, className }: Props) {
+/** The form or the other name that was found. */
+function WhatMatched({ kind = 'commonName', name, picture }: Partial<SpeciesMatch>) {
   const { t } = useTranslation();
+  const Words = kind === 'nameSalish' || kind === 'nameKootenai' ? NativeName : Text;
+  const words = kind === 'commonName' ? picture?.form : t(`species.matched.${kind}`, { name });
+  if (!words) return null;
+  return (
+    <Words size="xs" color="accent-ink">
+      {words}
+    </Words>
+  );
+}
+
+export function SpeciesRow({ onPress, className, ...match }: Props) {
+  const { species, picture } = match;
   const nativeNames = [species.nameSalish, species.nameKootenai].filter(Boolean).join(' · ');
-  const Matched = kind === 'nameSalish' || kind === 'nameKootenai' ? NativeName : Text;
   return (
     <Row
-      leading={<SpeciesThumbnail speciesId={species.id} />}
+      leading={<SpeciesThumbnail speciesId={species.id} picture={picture} />}
       title={species.commonName}
       trailing={
         <View className="items-end gap-1.5">
@@ -31,7 +45,7 @@ export function SpeciesRow({ species, kind = 'commonName', name, onPress, classN
           <ClimateMeter level={species.climateSensitivity} />
         </View>
       }
-      onPress={() => onPress(species.id)}
+      onPress={() => onPress(species.id, picture?.id)}
       className={className}
     >
       <Text size="sm" color="body" className="italic">
@@ -42,11 +56,26 @@ export function SpeciesRow({ species, kind = 'commonName', name, onPress, classN
           {nativeNames}
         </NativeName>
       ) : null}
-      {kind !== 'commonName' && (
-        <Matched size="xs" color="accent-ink">
-          {t(`species.matched.${kind}`, { name })}
-        </Matched>
-      )}
+      <WhatMatched {...match} />
+      <LocalTags species={species} />
     </Row>
+  );
+}
+
+/** What a row is in the picture grid. */
+export function SpeciesCell({ onPress, ...match }: Props) {
+  const { species, picture } = match;
+  return (
+    <SpeciesTile
+      species={species}
+      picture={picture}
+      onPress={() => onPress(species.id, picture?.id)}
+    >
+      <View className="absolute -top-6 right-1">
+        <StatusBadge status={species.conservationStatus} />
+      </View>
+      <WhatMatched {...match} />
+      <LocalTags species={species} />
+    </SpeciesTile>
   );
 }

@@ -12,15 +12,19 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState, Loading } from '~/components/ui/EmptyState';
 import { IconButton } from '~/components/ui/IconButton';
 import { SearchField } from '~/components/ui/SearchField';
-import { useDevice, useGuide, useSyncStatus, useUser } from '~/hooks/device';
+import { useDevice, useGuide, usePreferences, useSyncStatus, useUser } from '~/hooks/device';
 import { useNextTry } from '~/hooks/useNextTry';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { openSpecies } from '~/lib/navigation';
+import { toastError } from '~/stores/toasts';
 import { useIsWide } from '~/theme/theme';
 
 import { FilterSheet, NO_FILTERS, passesFilters } from './FilterSheet';
 import { GroupChips } from './GroupChips';
+import { HiddenMatches } from './HiddenMatches';
 import { SpeciesList } from './SpeciesList';
+
+const COLUMNS = { rows: { narrow: 1, wide: 2 }, grid: { narrow: 2, wide: 5 } };
 
 function NoSpecies() {
   const { t } = useTranslation();
@@ -82,25 +86,39 @@ export function SpeciesTab() {
   const [group, setGroup] = useState<Group | null>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);
-  const matches = useSpeciesSearch(all, query).filter(({ species }) =>
-    passesFilters(species, filters),
-  );
+  const { preferences } = useDevice();
+  const { speciesGrid: grid } = usePreferences();
+  const found = useSpeciesSearch(all, query);
+  const matches = found.filter(({ species }) => passesFilters(species, filters));
   const listed = matches.filter(({ species }) => !group || species.group === group);
-  const isFiltered = Boolean(filters.climate || filters.concern);
+  const isFiltered = Object.values(filters).some(Boolean);
+  const hiddenCount = query.trim() ? found.length - listed.length : 0;
 
-  function showAll() {
-    setQuery('');
+  function clearFilters() {
     setGroup(null);
     setFilters(NO_FILTERS);
   }
 
+  function showAll() {
+    setQuery('');
+    clearFilters();
+  }
+
+  const layoutButton = (
+    <IconButton
+      icon={grid ? 'list-outline' : 'grid-outline'}
+      label={t(grid ? 'speciesPage.list.asRows' : 'speciesPage.list.asGrid')}
+      onPress={() => preferences.set({ speciesGrid: !grid }).catch(toastError)}
+    />
+  );
   const footer = (
     <>
       <GroupChips matches={matches} group={group} onChange={setGroup} />
-      <View className="flex-row items-center gap-1">
+      <View className="-mr-2 flex-row items-center">
         <View className="flex-1">
           <SearchField label={t('species.search')} value={query} onChange={setQuery} />
         </View>
+        {layoutButton}
         <IconButton
           icon={isFiltered ? 'funnel' : 'funnel-outline'}
           color={isFiltered ? 'accent-ink' : 'body'}
@@ -132,9 +150,13 @@ export function SpeciesTab() {
         <SpeciesList
           matches={listed}
           grouped={!query.trim()}
-          columns={wide ? 2 : 1}
+          grid={grid}
+          columns={COLUMNS[grid ? 'grid' : 'rows'][wide ? 'wide' : 'narrow']}
+          asked={JSON.stringify([query, group, filters])}
           header={
-            query || group ? null : (
+            query || group ? (
+              <HiddenMatches count={hiddenCount} onShow={clearFilters} />
+            ) : (
               <>
                 <KeyEntry onPress={() => router.push('/identify')} />
                 <Overviews />

@@ -6,7 +6,7 @@ export default {
   add: 'Add species',
   notDownloaded: 'The guide is not on this device yet',
   notDownloadedHint: 'Connect once to download it. After that it works with no signal.',
-  search: 'Search by any name',
+  search: 'Name or description',
   noMatch: 'No species match',
   showAll: 'Show all species',
   choose: 'Choose a species',
