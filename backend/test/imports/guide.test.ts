@@ -191,10 +191,8 @@ test('the starter guide loads as drafts, complete but for what only the Tribes c
   ).toEqual([8, 5, 6, 11, 12]);
   expect(changed['cultural-notes']).toEqual([]);
   for (const species of changed.species.filter(({ id }) => id !== own.id)) {
-    const gaps = gapsOf(
-      species,
-      changed['media-assets'].filter(({ speciesId }) => speciesId === species.id),
-    );
+    const media = changed['media-assets'].filter(({ speciesId }) => speciesId === species.id);
+    const gaps = gapsOf(species, media);
     expect(gaps.filter((gap) => gap !== 'song')).toEqual([
       'nameSalish',
       'nameKootenai',
@@ -206,6 +204,19 @@ test('the starter guide loads as drafts, complete but for what only the Tribes c
       unchecked: true,
       rangeNote: expect.stringMatching(/approximate/i),
     });
+
+    const plates = media.filter(({ kind }) => kind === 'photo');
+    expect(plates.filter(({ marks }) => marks.length === 0)).toEqual([]);
+    if (plates.length > 1) expect(plates.map(({ form }) => form)).not.toContain('');
+    expect(media.flatMap(({ trackPart }) => trackPart ?? []).sort()).toEqual(
+      species.group === 'mammal' ? ['front', 'hind', 'trail'] : [],
+    );
+    for (const { name } of species.lookAlikes.filter(({ notInGuide }) => !notInGuide)) {
+      const other = changed.species.find(({ scientificName }) => scientificName === name);
+      expect(other, name).toBeDefined();
+      if (other.id === own.id) continue;
+      expect(other.lookAlikes.map((each) => each.name)).toContain(species.scientificName);
+    }
   }
 
   const ids = changed.species.map(({ id }) => id);
