@@ -28,3 +28,4 @@ export * from './time';
 export * from './vocabulary';
 export * from './key/traits';
 export * from './schemas/identification';
+export * from './rules/suitedTraits';

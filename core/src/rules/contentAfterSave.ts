@@ -1,10 +1,12 @@
 import { boundsOf, boxesMeet, polygonsOf } from '../geometry/shapes';
 import type { Box } from '../geometry/types';
+import { questionsFor, type QuestionName, type Trait } from '../key/traits';
 import { mediaMissing, Refusal } from '../refusal';
-import type { ContentFields, ContentKind, ContentOf } from '../schemas/content';
+import type { ContentFields, ContentKind, ContentOf, MediaAsset } from '../schemas/content';
 import type { Group, MediaKind } from '../vocabulary';
 import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
 import { languageAfterSave } from './placeNames';
+import { questionsForMedia, unsuitedTraits } from './suitedTraits';
 
 export interface UploadedFile {
   /** Null for a file that an import brought. */
@@ -22,7 +24,7 @@ export interface ContentContext {
   serviceBox: Box;
   /** Undefined when there is no such species. */
   groupOf: (speciesId: string) => Group | undefined;
-  mediaKindsOf: (speciesId: string) => MediaKind[];
+  mediaOf: (speciesId: string) => Pick<MediaAsset, 'kind' | 'form' | 'traits'>[];
   hasSightings: (speciesId: string) => boolean;
   hasArea: (areaId: string) => boolean;
   findFile: (url: string) => UploadedFile | undefined;
@@ -60,6 +62,12 @@ const withArticle = (subject: string) => `${/^[aeiou]/.test(subject) ? 'an' : 'a
 const unsuited = (kind: MediaKind, subject: Group | 'area') =>
   `${NAMES_OF_KINDS[kind]} does not suit ${withArticle(subject)}.`;
 
+function requireSuited(traits: Trait[], questions: QuestionName[], subject: string, holder = '') {
+  const misfits = unsuitedTraits(traits, questions);
+  if (misfits.length === 0) return;
+  throw invalid(`Remove the traits${holder} that do not suit ${subject}: ${misfits.join(', ')}.`);
+}
+
 function requireGroup(speciesId: string, context: ContentContext): Group {
   const group = context.groupOf(speciesId);
   if (!group) throw new Refusal(400, 'species_missing', 'That species is not in the guide.');
@@ -86,9 +94,16 @@ function mayEnterGuide(file: UploadedFile, authorId: string | undefined): boolea
 
 const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
   const suited = mediaKindsFor(fields.group);
-  const misfit = context.mediaKindsOf(id).find((kind) => !suited.includes(kind));
+  const media = context.mediaOf(id);
+  const misfit = media.find(({ kind }) => !suited.includes(kind));
   if (misfit) {
-    throw invalid(`${unsuited(misfit, fields.group)} Remove it before changing the group.`);
+    throw invalid(`${unsuited(misfit.kind, fields.group)} Remove it before changing the group.`);
+  }
+  const animal = withArticle(fields.group);
+  requireSuited(fields.traits, questionsFor(fields.group), animal);
+  for (const { kind, form, traits } of media) {
+    const holder = form ? ` of its photo "${form}"` : ' of its photo';
+    requireSuited(traits, questionsForMedia(kind, fields.group), animal, holder);
   }
   return { ...fields, sensitiveLocation: isSensitiveAfterSave(fields, stored) };
 };
@@ -96,6 +111,8 @@ const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
 const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, stored, context) => {
   const subject = subjectOf(fields, context);
   if (!mediaKindsFor(subject).includes(fields.kind)) throw invalid(unsuited(fields.kind, subject));
+  const shown = fields.kind === 'photo' ? withArticle(subject) : 'this kind of file';
+  requireSuited(fields.traits, questionsForMedia(fields.kind, subject), shown);
   const file = context.findFile(fields.url);
   if (!file || !mayEnterGuide(file, authorId)) throw mediaMissing();
   if (isImageKind(fields.kind) !== (file.durationSec === null)) {

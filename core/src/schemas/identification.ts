@@ -4,6 +4,11 @@ import { TRAITS } from '../key/traits';
 import { LIMITS } from '../limits';
 import { decimal, flag, optionalText, requiredText, wholeNumber } from './fields';
 
+export const MOST_LOOK_ALIKES = 12;
+export const MOST_MARKS = 8;
+
+const withoutRepeats = <Item>(items: Item[]) => [...new Set(items)];
+
 export const traitsSchema = z
   .array(
     z.enum(TRAITS, {
@@ -12,11 +17,13 @@ export const traitsSchema = z
     'Traits must be a list.',
   )
   .max(TRAITS.length, 'That is more traits than there are.')
+  .overwrite(withoutRepeats)
   .default([]);
 
 export const monthsSchema = z
   .array(wholeNumber('Each month', 1, 12), 'Months must be a list.')
   .max(12, 'A year has 12 months.')
+  .overwrite((months) => withoutRepeats(months).sort((a, b) => a - b))
   .default([]);
 
 const lookAlikeSchema = z.object({
@@ -34,7 +41,7 @@ export type LookAlike = z.infer<typeof lookAlikeSchema>;
 
 export const lookAlikesSchema = z
   .array(lookAlikeSchema, 'Look-alikes must be a list.')
-  .max(12, 'A species can have at most 12 look-alikes.')
+  .max(MOST_LOOK_ALIKES, `A species can have at most ${MOST_LOOK_ALIKES} look-alikes.`)
   .default([]);
 
 /** A label that points at a spot, given in shares of the picture's width and height. */
@@ -50,5 +57,5 @@ export type Mark = z.infer<typeof markSchema>;
 
 export const marksSchema = z
   .array(markSchema, 'Marks must be a list.')
-  .max(8, 'A picture can have at most 8 marks.')
+  .max(MOST_MARKS, `A picture can have at most ${MOST_MARKS} marks.`)
   .default([]);

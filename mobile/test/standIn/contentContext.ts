@@ -11,7 +11,7 @@ export function contentContextOf(store: Store): ContentContext {
     now: new Date(),
     serviceBox: DEFAULT_SETTINGS.serviceBox,
     groupOf: (id) => store.find('species', id)?.group,
-    mediaKindsOf: (id) => media.filter(({ speciesId }) => speciesId === id).map(({ kind }) => kind),
+    mediaOf: (id) => media.filter(({ speciesId }) => speciesId === id),
     hasSightings: (id) => store.live('sightings').some(({ speciesId }) => speciesId === id),
     hasArea: (id) => Boolean(store.find('areas', id)),
     findFile(url) {

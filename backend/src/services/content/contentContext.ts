@@ -13,10 +13,10 @@ export function contentContextOf(context: Context): ContentContext {
     now: context.now(),
     serviceBox: context.settings.serviceBox,
     groupOf: (speciesId) => findSpeciesFacts(db, speciesId)?.group,
-    mediaKindsOf: (speciesId) =>
+    mediaOf: (speciesId) =>
       childrenOf(db, speciesId)
         .filter((child) => child.kind === 'media-assets')
-        .map((child) => (child.body as MediaAsset).kind),
+        .map((child) => child.body as MediaAsset),
     hasSightings: (speciesId) =>
       Boolean(db.select().from(sightings).where(eq(sightings.speciesId, speciesId)).get()),
     hasArea: (areaId) => findArea(db, areaId) !== null,

@@ -8,18 +8,6 @@ export interface FieldWords {
 export const OPEN_TO_ALL =
   'What you publish is open to everyone who signs in, and anyone can sign in as a teacher.';
 
-/** The choices of the rows that may be left unanswered. */
-export const speciesChoices = {
-  abundance: { common: 'Common', uncommon: 'Uncommon', rare: 'Rare' },
-  origin: { native: 'Native', introduced: 'Introduced', invasive: 'Invasive' },
-  localStatus: {
-    secure: 'Secure',
-    concern: 'Of concern',
-    threatened: 'Threatened',
-    endangered: 'Endangered',
-  },
-};
-
 /** The words of each row of the species editor. */
 export default {
   group: { label: 'Group' },

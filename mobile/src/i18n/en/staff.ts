@@ -1,4 +1,5 @@
 import editor from './editor';
+import identifying from './identifying';
 import speciesFields, { OPEN_TO_ALL } from './speciesFields';
 
 export default {
@@ -27,6 +28,7 @@ export default {
     areas: 'Add and publish the mitigation areas',
   },
   editor,
+  identifying,
   desk: {
     title: 'Species',
     search: 'Find a species',
@@ -48,6 +50,8 @@ export default {
       range: 'No range',
       track: 'No track',
       song: 'No song',
+      traits: 'No traits',
+      months: 'No months',
       nameSalish: 'No Salish name',
       nameKootenai: 'No Kootenai name',
       recordingSalish: 'No Salish recording',
@@ -58,6 +62,8 @@ export default {
       range: 'range',
       track: 'track',
       song: 'song',
+      traits: 'traits',
+      months: 'months',
       nameSalish: 'Salish name',
       nameKootenai: 'Kootenai name',
       recordingSalish: 'Salish recording',
@@ -69,6 +75,8 @@ export default {
     new: 'New species',
     names: 'Names',
     account: 'About the animal',
+    knowing: 'How to know it',
+    here: 'In this region',
     range: 'Range',
     nowSensitive: 'The new status turns this on. Save first, if you then need to turn it off.',
     publishing: 'Publishing',

@@ -15,6 +15,7 @@ import { FieldValue } from './FieldValue';
 /** Paragraphs and lists, where one version can follow the other. */
 const JOINABLE = [
   'description',
+  'danger',
   'localStatusNote',
   'climateNote',
   'body',
@@ -22,6 +23,8 @@ const JOINABLE = [
   'gaitNote',
   'aliases',
   'items',
+  'traits',
+  'months',
 ];
 
 function Comparison({ state, field }: { state: ContentFormState; field: string }) {

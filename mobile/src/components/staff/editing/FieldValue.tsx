@@ -1,8 +1,17 @@
-import { isImageKind, type ContentKind, type Geometry, type MediaKind } from '@field-guide/core';
+import {
+  isImageKind,
+  type ContentKind,
+  type Geometry,
+  type LookAlike,
+  type Mark,
+  type MediaKind,
+  type Trait,
+} from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 
 import { ShapePreview } from '~/components/imports/ShapeSheet';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
+import { markWithPlace, monthLabel, traitWithTopic } from '~/components/staff/identifying/words';
 import { Text } from '~/components/ui/Text';
 import type { Values } from '~/lib/editing/merge';
 
@@ -13,11 +22,26 @@ const CHOICE_WORDS: Record<string, string> = {
   'species.group': 'common.group',
   'species.conservationStatus': 'common.status',
   'species.climateSensitivity': 'common.climate',
+  'species.abundance': 'staff.identifying.choices.abundance',
+  'species.origin': 'staff.identifying.choices.origin',
+  'species.localStatus': 'staff.identifying.choices.localStatus',
+  'media-assets.trackPart': 'staff.identifying.choices.trackPart',
   'cultural-notes.nation': 'common.nation',
   'media-assets.kind': 'staff.media.kinds',
   'media-assets.language': 'recordings.languages',
   'map-layers.kind': 'staff.layers.kinds',
 };
+
+const lookAlikeLine = ({ name, difference }: LookAlike) =>
+  [name, difference].filter(Boolean).join(': ');
+
+function linesOf(field: string, items: unknown[]): unknown[] {
+  if (field === 'traits') return (items as Trait[]).map(traitWithTopic);
+  if (field === 'months') return [(items as number[]).map(monthLabel).join(', ')];
+  if (field === 'lookAlikes') return (items as LookAlike[]).map(lookAlikeLine);
+  if (field === 'marks') return (items as Mark[]).map(markWithPlace);
+  return items;
+}
 
 interface Props {
   kind: ContentKind;
@@ -38,7 +62,7 @@ export function FieldValue({ kind, field, values }: Props) {
   if (typeof value === 'object' && !Array.isArray(value)) {
     return <ShapePreview geometry={value as Geometry} />;
   }
-  const text = [value].flat().join('\n');
+  const text = Array.isArray(value) ? linesOf(field, value).join('\n') : String(value);
   if (!text) return <Text color="muted">{t('staff.editor.clash.empty')}</Text>;
   const words = CHOICE_WORDS[`${kind}.${field}`];
   return <Text selectable>{words ? t(`${words}.${text}`, { defaultValue: text }) : text}</Text>;

@@ -44,8 +44,11 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
     }
   }
 
-  const titleOf = ({ kind, language }: GuideMedia) =>
-    language ? t(`recordings.placeName.${language}`) : t(`staff.media.kinds.${kind}`);
+  const titleOf = ({ kind, language, form, trackPart }: GuideMedia) => {
+    if (language) return t(`recordings.placeName.${language}`);
+    const shows = trackPart ? t(`staff.identifying.choices.trackPart.${trackPart}`) : form;
+    return [t(`staff.media.kinds.${kind}`), shows].filter(Boolean).join(': ');
+  };
 
   function actionsOf(asset: GuideMedia, above: GuideMedia | undefined) {
     const canMoveUp = above?.kind === asset.kind && !asset.language;

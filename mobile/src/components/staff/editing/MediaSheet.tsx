@@ -14,6 +14,7 @@ import { Platform } from 'react-native';
 import { FormChoice, FormNumber, FormText } from '~/components/forms/bound';
 import { Field } from '~/components/forms/Field';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
+import { PictureFields } from '~/components/staff/identifying/PictureFields';
 import { Button } from '~/components/ui/Button';
 import { useDevice } from '~/hooks/device';
 import { useContentForm } from '~/hooks/staff/useContentForm';
@@ -138,6 +139,7 @@ export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
           <FormText control={control} name="gaitNote" multiline label={t('staff.media.gait')} />
         </>
       )}
+      {placing.speciesId && <PictureFields control={control} speciesId={placing.speciesId} />}
     </EditorSheet>
   );
 }

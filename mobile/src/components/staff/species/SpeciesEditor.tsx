@@ -91,11 +91,13 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
         <>
           {stored && <Attachments id={stored.id} />}
           <SpeciesFields section="names" control={control} />
+          <SpeciesFields section="knowing" control={control} />
         </>
       }
       second={
         <>
           <SpeciesFields section="account" control={control} />
+          <SpeciesFields section="here" control={control} />
           <SpeciesFields section="range" control={control} />
           <SpeciesFields section="publishing" control={control} />
           {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}

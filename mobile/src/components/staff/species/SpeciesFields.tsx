@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormNumber, FormText, FormToggle } from '~/components/forms/bound';
 import { FormLines } from '~/components/staff/editing/FormLines';
+import { FormMonths } from '~/components/staff/identifying/FormMonths';
+import { LookAlikesInput } from '~/components/staff/identifying/LookAlikesInput';
+import { OptionalChoice } from '~/components/staff/identifying/OptionalChoice';
 import { Section } from '~/components/ui/Section';
 import type { FieldWords } from '~/i18n/en/speciesFields';
 
@@ -15,12 +18,13 @@ import {
   LongText,
   RangeShape,
   SensitiveToggle,
+  SpeciesTraits,
   StatusChoice,
   type InputProps,
   type SpeciesControl,
 } from './SpeciesInputs';
 
-type SectionName = 'names' | 'account' | 'range' | 'publishing';
+type SectionName = 'names' | 'knowing' | 'account' | 'here' | 'range' | 'publishing';
 
 type Rows = {
   [Field in SpeciesField]: { section: SectionName; Input: ComponentType<InputProps<Field>> };
@@ -35,21 +39,21 @@ const ROWS: Rows = {
   nameKootenai: { section: 'names', Input: ExactText },
   aliases: { section: 'names', Input: FormLines },
   gbifTaxonKey: { section: 'names', Input: GbifKey },
+  traits: { section: 'knowing', Input: SpeciesTraits },
+  lengthCm: { section: 'knowing', Input: FormNumber },
+  voice: { section: 'knowing', Input: FormText },
+  lookAlikes: { section: 'knowing', Input: LookAlikesInput },
   description: { section: 'account', Input: LongText },
   danger: { section: 'account', Input: LongText },
-  lengthCm: { section: 'account', Input: FormNumber },
-  voice: { section: 'account', Input: FormText },
-  traits: { section: 'account', Input: FormLines },
-  months: { section: 'account', Input: () => null },
-  lookAlikes: { section: 'account', Input: () => null },
-  abundance: { section: 'account', Input: () => null },
-  origin: { section: 'account', Input: () => null },
   conservationStatus: { section: 'account', Input: StatusChoice },
-  localStatus: { section: 'account', Input: () => null },
-  localStatusNote: { section: 'account', Input: LongText },
   climateSensitivity: { section: 'account', Input: ClimateChoice },
   climateNote: { section: 'account', Input: LongText },
   climateSource: { section: 'account', Input: FormText },
+  months: { section: 'here', Input: FormMonths },
+  abundance: { section: 'here', Input: OptionalChoice },
+  origin: { section: 'here', Input: OptionalChoice },
+  localStatus: { section: 'here', Input: OptionalChoice },
+  localStatusNote: { section: 'here', Input: LongText },
   rangePolygon: { section: 'range', Input: RangeShape },
   rangeNote: { section: 'range', Input: FormText },
   sensitiveLocation: { section: 'publishing', Input: SensitiveToggle },

@@ -4,6 +4,7 @@ import {
   CONSERVATION_STATUSES,
   GROUPS,
   isSensitiveAfterSave,
+  questionsFor,
   type ContentFields,
   type ContentInput,
   type SpeciesField,
@@ -12,16 +13,18 @@ import { useController, useFormState, useWatch, type Control } from 'react-hook-
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormText } from '~/components/forms/bound';
+import { Field } from '~/components/forms/Field';
 import { TextField } from '~/components/forms/TextField';
 import { ToggleField } from '~/components/forms/ToggleField';
 import { ShapeField } from '~/components/imports/ShapeField';
+import { FormTraits } from '~/components/staff/identifying/FormTraits';
 import type { FieldWords } from '~/i18n/en/speciesFields';
 
 export type SpeciesControl = Control<ContentInput<'species'>, unknown, ContentFields<'species'>>;
 
-export interface InputProps<Field extends SpeciesField = SpeciesField> extends FieldWords {
+export interface InputProps<Name extends SpeciesField = SpeciesField> extends FieldWords {
   control: SpeciesControl;
-  name: Field;
+  name: Name;
 }
 
 // A keyboard's corrections would change names that must be stored exactly as typed.
@@ -54,6 +57,17 @@ export function ClimateChoice(props: InputProps<'climateSensitivity'>) {
   const { t } = useTranslation();
   const options = CLIMATE_LEVELS.map((value) => ({ value, label: t(`common.climate.${value}`) }));
   return <FormChoice {...props} options={options} />;
+}
+
+export function SpeciesTraits(props: InputProps<'traits'>) {
+  const { t } = useTranslation();
+  const group = useWatch({ control: props.control, name: 'group' });
+  if (group) return <FormTraits {...props} questions={questionsFor(group)} />;
+  return (
+    <Field label={props.label} hint={t('staff.identifying.traits.groupFirst')}>
+      {null}
+    </Field>
+  );
 }
 
 export function GbifKey({ control, name, ...words }: InputProps<'gbifTaxonKey'>) {

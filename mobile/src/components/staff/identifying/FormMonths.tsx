@@ -1,0 +1,40 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Bound } from '~/components/forms/bound';
+import { Field, type FieldProps } from '~/components/forms/Field';
+import { Chip } from '~/components/ui/Chip';
+
+import { useListField } from './useListField';
+import { monthLabel, MONTHS } from './words';
+
+export function FormMonths<Values extends FieldValues, Parsed>(
+  props: Bound<Values, Parsed, FieldProps>,
+) {
+  const { control, name, ...words } = props;
+  const { t } = useTranslation();
+  const { items, set, error } = useListField<number, Values, Parsed>(control, name);
+  const isAllYear = items.length === MONTHS.length;
+  const toggle = (tapped: number) =>
+    set(MONTHS.filter((month) => items.includes(month) !== (month === tapped)));
+  return (
+    <Field {...words} error={error}>
+      <View role="group" aria-label={words.label} className="flex-row flex-wrap gap-x-2">
+        {MONTHS.map((month) => (
+          <Chip
+            key={month}
+            label={monthLabel(month)}
+            selected={items.includes(month)}
+            onPress={() => toggle(month)}
+          />
+        ))}
+        <Chip
+          label={t('staff.identifying.allYear')}
+          selected={isAllYear}
+          onPress={() => set(isAllYear ? [] : MONTHS)}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,57 @@
+/** The editors' words for traits, months, look-alikes and marks. */
+export default {
+  notSet: 'Not set',
+  choices: {
+    abundance: { common: 'Common', uncommon: 'Uncommon', rare: 'Rare' },
+    origin: { native: 'Native', introduced: 'Introduced', invasive: 'Invasive' },
+    localStatus: {
+      secure: 'Secure',
+      concern: 'Of concern',
+      threatened: 'Threatened',
+      endangered: 'Endangered',
+    },
+    trackPart: { front: 'Front foot', hind: 'Hind foot', trail: 'Trail' },
+  },
+  traits: {
+    question: '{{topic}}: {{answers}}',
+    groupFirst: 'Choose a group first.',
+    unsuited: 'These no longer suit it, and it cannot be saved with them: {{list}}.',
+    removeUnsuited: 'Remove them',
+  },
+  allYear: 'All year',
+  lookAlikes: {
+    add: 'Add a look-alike',
+    outside: 'An animal that is not in the guide',
+    notInGuide: 'Not in the guide',
+    name: 'Common name of look-alike {{number}}',
+    unnamed: 'look-alike {{number}}',
+    difference: 'How to tell it from {{name}}',
+    remove: 'Remove {{name}}',
+    unknown: 'No species has this scientific name yet.',
+  },
+  picture: {
+    form: 'Form',
+    formHint: 'Such as Hen, Young or Tadpole, if the animal has more than one look.',
+    formTraits: 'Traits of this form',
+    formTraitsHint:
+      'Set only what differs from the species, and all of the marks that this form has.',
+    trackPart: 'Part of the track',
+    trackTraits: 'Traits of this print',
+  },
+  marks: {
+    title: 'Marks on the picture',
+    hint: 'Tap the picture to add a mark. Tap a mark to move it.',
+    fullHint: 'A picture holds {{most}} marks. Tap a mark to move it.',
+    movingHint: 'Tap the new place for mark {{number}}, or use the arrows.',
+    add: 'Add a mark',
+    label: 'Label of mark {{number}}',
+    move: 'Move mark {{number}}',
+    remove: 'Remove mark {{number}}',
+    place: '{{label}}: {{x}}% across, {{y}}% down',
+    done: 'Done',
+    left: 'Move it left',
+    right: 'Move it right',
+    up: 'Move it up',
+    down: 'Move it down',
+  },
+};
