@@ -13,7 +13,6 @@ export default {
     trackPart: { front: 'Front foot', hind: 'Hind foot', trail: 'Trail' },
   },
   traits: {
-    question: '{{topic}}: {{answers}}',
     groupFirst: 'Choose a group first.',
     unsuited: 'These no longer suit it, and it cannot be saved with them: {{list}}.',
     removeUnsuited: 'Remove them',

@@ -10,8 +10,10 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { ShapePreview } from '~/components/imports/ShapeSheet';
+import { spellByQuestion } from '~/components/key/words';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
-import { markWithPlace, monthLabel, traitWithTopic } from '~/components/staff/identifying/words';
+import { spellMonths } from '~/components/species/spellFacts';
+import { markWithPlace } from '~/components/staff/identifying/markWithPlace';
 import { Text } from '~/components/ui/Text';
 import type { Values } from '~/lib/editing/merge';
 
@@ -36,8 +38,8 @@ const lookAlikeLine = ({ name, difference }: LookAlike) =>
   [name, difference].filter(Boolean).join(': ');
 
 function linesOf(field: string, items: unknown[]): unknown[] {
-  if (field === 'traits') return (items as Trait[]).map(traitWithTopic);
-  if (field === 'months') return [(items as number[]).map(monthLabel).join(', ')];
+  if (field === 'traits') return spellByQuestion(items as Trait[]);
+  if (field === 'months' && items.length > 0) return [spellMonths(items as number[], 'MMM')];
   if (field === 'lookAlikes') return (items as LookAlike[]).map(lookAlikeLine);
   if (field === 'marks') return (items as Mark[]).map(markWithPlace);
   return items;

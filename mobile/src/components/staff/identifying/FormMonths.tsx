@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import type { Bound } from '~/components/forms/bound';
 import { Field, type FieldProps } from '~/components/forms/Field';
+import { spellMonth } from '~/components/species/spellFacts';
 import { Chip } from '~/components/ui/Chip';
 
 import { useListField } from './useListField';
-import { monthLabel, MONTHS } from './words';
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function FormMonths<Values extends FieldValues, Parsed>(
   props: Bound<Values, Parsed, FieldProps>,
@@ -24,7 +26,7 @@ export function FormMonths<Values extends FieldValues, Parsed>(
         {MONTHS.map((month) => (
           <Chip
             key={month}
-            label={monthLabel(month)}
+            label={spellMonth(month, 'MMM')}
             selected={items.includes(month)}
             onPress={() => toggle(month)}
           />

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import type { Bound } from '~/components/forms/bound';
 import { Field, type FieldProps } from '~/components/forms/Field';
 import { TraitPicture } from '~/components/key/TraitPicture';
+import { spellByQuestion, spellChoice, spellChoices } from '~/components/key/words';
 import { Icon } from '~/components/ui/Icon';
 import { Notice } from '~/components/ui/Notice';
 import { Pressable } from '~/components/ui/Pressable';
@@ -20,7 +21,6 @@ import { Text } from '~/components/ui/Text';
 import { pressOnSpace } from '~/lib/spaceKey';
 
 import { useListField } from './useListField';
-import { traitLabel, traitWithTopic } from './words';
 
 /** `rank` counts from 1, and is 0 for an answer that is not chosen. */
 function Answer({ trait, rank, onPress }: { trait: Trait; rank: number; onPress: () => void }) {
@@ -28,7 +28,7 @@ function Answer({ trait, rank, onPress }: { trait: Trait; rank: number; onPress:
   return (
     <Pressable
       role="checkbox"
-      aria-label={traitLabel(trait)}
+      aria-label={spellChoice(trait)}
       aria-checked={isChosen}
       onPress={onPress}
       {...pressOnSpace(onPress)}
@@ -36,7 +36,7 @@ function Answer({ trait, rank, onPress }: { trait: Trait; rank: number; onPress:
     >
       <TraitPicture trait={trait} size={56} />
       <Text size="xs" className="text-center font-medium">
-        {traitLabel(trait)}
+        {spellChoice(trait)}
       </Text>
       {isChosen && (
         <View className="absolute right-0.5 top-0.5 min-w-5 items-center rounded-full bg-accent px-1 py-0.5">
@@ -59,12 +59,12 @@ function QuestionRow({ question, chosen, onToggle }: QuestionProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const topic = t(`key.topics.${question}`);
-  const answers = chosen.map(traitLabel).join(', ') || t('staff.identifying.notSet');
+  const answers = spellChoices(chosen) || t('staff.identifying.notSet');
   return (
     <View className="border-b border-line">
       <Pressable
         role="button"
-        aria-label={t('staff.identifying.traits.question', { topic, answers })}
+        aria-label={t('key.answered', { topic, answer: answers })}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         className="min-h-12 flex-row items-center gap-3 py-2 active:bg-pressed"
@@ -99,7 +99,7 @@ function QuestionRow({ question, chosen, onToggle }: QuestionProps) {
 export function FormTraits<Values extends FieldValues, Parsed>(
   props: Bound<Values, Parsed, FieldProps & { questions: QuestionName[] }>,
 ) {
-  const { control, name, questions, ...words } = props;
+  const { control, name, questions, label, hint } = props;
   const { t } = useTranslation();
   const { items, set, toggle, error } = useListField<Trait, Values, Parsed>(control, name);
   const unsuited = unsuitedTraits(items, questions);
@@ -107,7 +107,7 @@ export function FormTraits<Values extends FieldValues, Parsed>(
     <Notice
       tone="warn"
       message={t('staff.identifying.traits.unsuited', {
-        list: unsuited.map(traitWithTopic).join('; '),
+        list: spellByQuestion(unsuited).join('; '),
       })}
       action={{
         label: t('staff.identifying.traits.removeUnsuited'),
@@ -117,7 +117,12 @@ export function FormTraits<Values extends FieldValues, Parsed>(
   );
   if (questions.length === 0) return warning;
   return (
-    <Field {...words} error={error}>
+    <Field label={label} error={error}>
+      {hint ? (
+        <Text size="xs" color="muted">
+          {hint}
+        </Text>
+      ) : null}
       {warning}
       <View className="border-t border-line">
         {questions.map((question) => (

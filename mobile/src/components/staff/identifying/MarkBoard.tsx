@@ -9,7 +9,7 @@ import { Text } from '~/components/ui/Text';
 import { usePhotoSource } from '~/hooks/device';
 import { useMeantPress } from '~/hooks/useMeantPress';
 
-import { markWithPlace } from './words';
+import { markWithPlace } from './markWithPlace';
 
 export type Spot = Pick<Mark, 'x' | 'y'>;
 

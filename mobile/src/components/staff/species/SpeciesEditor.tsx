@@ -55,7 +55,7 @@ function Attachments({ id }: { id: string }) {
 function Preview({ id, unsaved, onClose }: { id: string; unsaved: boolean; onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('staff.species.previewTitle')} onClose={onClose}>
+    <Sheet tall title={t('staff.species.previewTitle')} onClose={onClose}>
       {unsaved && <Notice tone="warn" className="m-4" message={t('staff.species.previewSaved')} />}
       <Fetched query={useDraftGuide()}>
         {(guide) => {
