@@ -1,4 +1,5 @@
 import type { LookAlike, Mark } from '@field-guide/core';
+import { MONTHS } from '@field-guide/core/rules/months';
 
 import { keyOf } from '../../keyOf';
 import { parseDecimal } from '../files/text';
@@ -18,23 +19,22 @@ const MONTH_NAMES = [
   'november',
   'december',
 ];
-const ALL_MONTHS = MONTH_NAMES.map((_, index) => index + 1);
 
 /** From a number, a name or its first three letters or more. */
 function monthOf(word: string): number | undefined {
-  if (/^\d+$/.test(word)) return ALL_MONTHS.find((month) => month === Number(word));
+  if (/^\d+$/.test(word)) return MONTHS.find((month) => month === Number(word));
   const start = word.toLowerCase();
   if (start.length < 3) return undefined;
-  return ALL_MONTHS.find((month) => MONTH_NAMES[month - 1]!.startsWith(start));
+  return MONTHS.find((month) => MONTH_NAMES[month - 1]!.startsWith(start));
 }
 
 /** `4`, `Apr`, `Apr-Sep`, or `Nov-Mar` over the new year. */
 function monthsInSpan(span: string): (number | string)[] {
-  if (keyOf(span) === keyOf('all year')) return ALL_MONTHS;
+  if (keyOf(span) === keyOf('all year')) return MONTHS;
   const ends = span.split(/[-–]/).map((word) => monthOf(word.trim()));
   const [first, last] = [ends[0], ends.at(-1)];
   if (!first || !last || ends.length > 2) return [span];
-  return ALL_MONTHS.filter((month) =>
+  return MONTHS.filter((month) =>
     first <= last ? month >= first && month <= last : month >= first || month <= last,
   );
 }

@@ -1,3 +1,4 @@
+import { MONTHS } from '@field-guide/core/rules/months';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +9,6 @@ import { spellMonth } from '~/components/species/spellFacts';
 import { Chip } from '~/components/ui/Chip';
 
 import { useListField } from './useListField';
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function FormMonths<Values extends FieldValues, Parsed>(
   props: Bound<Values, Parsed, FieldProps>,
