@@ -22,7 +22,7 @@ export default {
     title: 'First day',
     starter: 'Load the starter guide',
     starterHint:
-      'The starter guide has local animals with drawings, ranges and model-written text. It loads unpublished, for you to check.',
+      'The starter guide has local animals with drawings, ranges and text written by an AI model. It loads unpublished, for you to check.',
     species: 'Add species',
     publish: 'Check and publish them',
     areas: 'Add and publish the mitigation areas',
