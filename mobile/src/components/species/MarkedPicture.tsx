@@ -32,7 +32,12 @@ function Marks({ marks, form, frame, aspect }: MarksProps) {
   const picture = pictureIn(frame, aspect);
   const labels = marks.map((mark) => ({ spot: spotOn(picture, mark), size: sizeOf(mark.label) }));
   const { width, height } = sizeOf(form);
-  const formCorner = { x: 0, y: 0, width: 2 * (width + 16), height: 2 * (height + 12) };
+  const formCorner = {
+    x: 0,
+    y: 0,
+    width: 2 * (width + FORM_INSET),
+    height: 2 * (height + 4 + FORM_INSET),
+  };
   const boxes = placeLabels(labels, frame, picture, form ? [formCorner] : []);
 
   return (
@@ -62,8 +67,8 @@ function Marks({ marks, form, frame, aspect }: MarksProps) {
           className="absolute items-center"
           style={{ left: x - width / 2, top: y - height / 2, width }}
         >
-          <View className="max-w-full rounded-md bg-surface px-1.5 py-0.5">
-            <Text size="xs" className="text-center font-medium">
+          <View className="max-w-full rounded-md bg-on-fill px-1.5 py-0.5">
+            <Text size="xs" className="text-center font-medium" style={{ color: colors.toast }}>
               {marks[index]!.label}
             </Text>
           </View>

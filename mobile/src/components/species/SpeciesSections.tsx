@@ -77,17 +77,13 @@ export function Status({
     <Section title={t('species.status.title')}>
       {localStatus && <Paragraph text={t(`speciesPage.local.meaning.${localStatus}`)} />}
       {origin && <Paragraph text={t(`speciesPage.origin.meaning.${origin}`)} />}
+      <Paragraph text={localStatusNote ?? ''} />
       <View className="flex-row items-center gap-2">
         <StatusBadge status={conservationStatus} />
         <Text className="flex-1 font-medium">
           {t('species.status.global', { status: t(`common.status.${conservationStatus}`) })}
         </Text>
       </View>
-      {localStatusNote ? (
-        <Text color="body">
-          <Text className="font-semibold">{t('species.status.local')}</Text> {localStatusNote}
-        </Text>
-      ) : null}
     </Section>
   );
 }

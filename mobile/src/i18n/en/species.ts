@@ -35,7 +35,7 @@ export default {
   playing: '{{label}} (playing)',
   unavailable: 'Recording unavailable',
   noPicture: 'Picture not on this device',
-  status: { title: 'Conservation status', global: '{{status}} worldwide', local: 'Here:' },
+  status: { title: 'Conservation status', global: '{{status}} worldwide' },
   climate: {
     title: 'Climate sensitivity',
     short: 'Climate',

@@ -6,9 +6,11 @@ export type Box = Spot & Size;
 const EDGE = 4;
 const DIRECTIONS = 16;
 /** Lengths of the line from a spot to the near edge of its label. */
-const REACHES = [14, 30, 50, 75, 105];
+const REACHES = [20, 36, 54, 74, 98, 126];
 const AROUND_A_SPOT = 22;
-const COSTS = { overlap: 1000, crossing: 120, lineLength: 0.55, nearMiddle: 130 };
+const COSTS = { overlap: 1000, crossing: 120, lineLength: 0.55, onAnimal: 140 };
+/** In shares of the way from the picture's middle to its edge. */
+const MARGIN = { starts: 0.6, clear: 0.9 };
 
 /** Where a picture of this width over height lies when it is shown whole in a frame. */
 export function pictureIn(frame: Size, aspect: number): Box {
@@ -31,6 +33,15 @@ const isLeftTurn = (a: Spot, b: Spot, c: Spot) =>
 const crosses = (a: Spot, b: Spot, c: Spot, d: Spot) =>
   isLeftTurn(a, b, c) !== isLeftTurn(a, b, d) && isLeftTurn(c, d, a) !== isLeftTurn(c, d, b);
 
+/** A guess from 0 to 1, by the part of the label that is nearest to the picture's middle. */
+function shareOnAnimal(box: Box, picture: Box): number {
+  const fromMiddle = Math.max(
+    (Math.abs(box.x - picture.x) - box.width / 2) / (picture.width / 2),
+    Math.abs(box.y - picture.y) / (picture.height / 2),
+  );
+  return clamp((MARGIN.clear - fromMiddle) / (MARGIN.clear - MARGIN.starts), 0, 1);
+}
+
 function placesAround(spot: Spot, size: Size, frame: Size): Box[] {
   const within = (middle: number, side: number, room: number) =>
     clamp(middle, side / 2 + EDGE, room - side / 2 - EDGE);
@@ -50,7 +61,7 @@ function placesAround(spot: Spot, size: Size, frame: Size): Box[] {
 
 /**
  * Places each label near its spot, inside the frame and clear of the others and of what is `taken`.
- * The animal fills the picture's middle, so labels lean outwards.
+ * The animal fills the picture's middle, so labels keep to its margins.
  */
 export function placeLabels(
   labels: { spot: Spot; size: Size }[],
@@ -68,15 +79,11 @@ export function placeLabels(
   function costOf(box: Box, spot: Spot) {
     const covered = [...taken, ...spots, ...placed].filter((other) => overlaps(box, other));
     const crossed = placed.filter((other, index) => crosses(spot, box, spots[index]!, other));
-    const fromMiddle = Math.hypot(
-      (box.x - picture.x) / (picture.width / 2),
-      (box.y - picture.y) / (picture.height / 2),
-    );
     return (
       covered.length * COSTS.overlap +
       crossed.length * COSTS.crossing +
       Math.hypot(box.x - spot.x, box.y - spot.y) * COSTS.lineLength +
-      Math.max(0, 0.85 - fromMiddle) * COSTS.nearMiddle
+      shareOnAnimal(box, picture) * COSTS.onAnimal
     );
   }
 
