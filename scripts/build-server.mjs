@@ -8,29 +8,25 @@ const root = path.join(import.meta.dirname, '..');
 const { bin, dependencies } = JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8'));
 const outfile = path.join(root, bin['field-guide']);
 
-const workerFolder = path.join(root, 'dist/worker');
+const outdir = path.dirname(outfile);
 
-const forNode = {
+// Split, so that a command or a worker loads only the libraries that it uses.
+for (const folder of ['parts', 'worker']) {
+  rmSync(path.join(outdir, folder), { recursive: true, force: true });
+}
+await build({
+  entryPoints: {
+    [path.basename(outfile, '.js')]: path.join(root, 'backend/src/cli/main.ts'),
+    'worker/worker': path.join(root, 'backend/src/workers/worker.ts'),
+  },
+  outdir,
+  chunkNames: 'parts/[name]-[hash]',
   bundle: true,
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',
   external: Object.keys(dependencies),
-};
-
-await build({
-  ...forNode,
-  entryPoints: [path.join(root, 'backend/src/cli/main.ts')],
-  outfile,
   banner: { js: '#!/usr/bin/env node' },
 });
 chmodSync(outfile, 0o755);
-
-// Split, so that a worker loads only the libraries of its task.
-rmSync(workerFolder, { recursive: true, force: true });
-await build({
-  ...forNode,
-  entryPoints: [path.join(root, 'backend/src/workers/worker.ts')],
-  outdir: workerFolder,
-  splitting: true,
-});

@@ -3,15 +3,11 @@ import { Command } from 'commander';
 
 import type { Context } from '../context';
 import { VERSION } from '../installation';
-import { appointReviewer } from '../services/accounts/users';
-import { exportGuide } from '../services/imports/guide/exportGuide';
 import { readSettings, SetupError } from '../settings';
-import { openStore } from '../startup/openStore';
-import { stopWorkers } from '../workers/pool';
-import { backup, restore } from './backups';
-import { importPath, type CommandOptions } from './importPath';
+import type { CommandOptions } from './importPath';
 import { OCCURRENCE_OPTIONS } from './occurrenceOptions';
-import { demo, serve } from './serve';
+
+// Each command imports its own code as it runs, so that none waits for another's libraries.
 
 const SETTINGS_HELP = `
 Settings, read from the environment:
@@ -23,6 +19,8 @@ Settings, read from the environment:
   TRUST_PROXY          the address of the HTTPS proxy in front, if there is one`;
 
 async function withStore(work: (context: Context) => unknown): Promise<void> {
+  const { openStore } = await import('../startup/openStore');
+  const { stopWorkers } = await import('../workers/pool');
   const context = await openStore(readSettings(process.env));
   try {
     await work(context);
@@ -35,6 +33,7 @@ async function withStore(work: (context: Context) => unknown): Promise<void> {
 async function addReviewer(address: string): Promise<void> {
   const { data: email, error } = emailSchema.safeParse(address);
   if (error) throw new SetupError(error.issues[0]!.message);
+  const { appointReviewer } = await import('../services/accounts/users');
   await withStore((context) => appointReviewer(context, email));
   console.log(`${email} is a reviewer, and can sign in now.`);
 }
@@ -44,11 +43,14 @@ const program = new Command('field-guide')
   .version(VERSION)
   .addHelpText('after', SETTINGS_HELP);
 
-program.command('serve').description('run the API, the web app and the student page').action(serve);
+program
+  .command('serve')
+  .description('run the API, the web app and the student page')
+  .action(async () => (await import('./serve')).serve());
 program
   .command('demo')
   .description('run with made-up data in a throwaway folder, on this computer only')
-  .action(demo);
+  .action(async () => (await import('./serve')).demo());
 program
   .command('add-reviewer <email>')
   .description('make this address a reviewer')
@@ -60,7 +62,10 @@ const importCommand = program
   .option('--plan', 'show what would change in the guide, and save nothing')
   .option('--allow <row...>', 'let a row, such as species.csv:4, undo a protection or withdrawal')
   .action((path: string, options: CommandOptions) =>
-    withStore((context) => importPath(context, path, options)),
+    withStore(async (context) => {
+      const { importPath } = await import('./importPath');
+      await importPath(context, path, options);
+    }),
   );
 for (const option of OCCURRENCE_OPTIONS) importCommand.addOption(option);
 program
@@ -68,18 +73,21 @@ program
   .description('write the whole guide as a folder that import reads')
   .action((folder: string) =>
     withStore(async (context) => {
+      const { exportGuide } = await import('../services/imports/guide/exportGuide');
       console.log(`Wrote ${await exportGuide(context, folder)} files to ${folder}`);
     }),
   );
 program
   .command('backup <file>')
   .description('write the database and media to one zip; safe while the server runs')
-  .action(backup);
+  .action(async (file: string) => (await import('./backups')).backup(file));
 program
   .command('restore <file>')
   .description('check a backup and put it in DATA_DIR; stop the server first')
   .option('--replace', 'replace the data that is there, which is moved aside')
-  .action(restore);
+  .action(async (file: string, options: { replace?: boolean }) =>
+    (await import('./backups')).restore(file, options),
+  );
 
 await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // These are the operator's to mend, so a line is enough. Anything else is a bug, with its stack.

@@ -9,6 +9,8 @@ import { createInvitePath } from '../services/accounts/signIn';
 import { convertStoredRecordings } from '../services/content/storedRecordings';
 import { DEMO_POSITION, seedDemo } from '../services/demo/seed';
 import { holdSpareRoom } from '../services/diskSpace';
+// Loaded now, so that a broken image library stops the start and not a student's first photo.
+import '../services/media/images';
 import { readSettings, SetupError } from '../settings';
 import { lockFolder } from '../startup/folderLock';
 import { repeatChore } from '../startup/housekeeping';

@@ -58,7 +58,7 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
     backUpAutomatically(client, settings.dataDir, 'migration'),
   );
   followUsage(db);
-  const sendCode = options.sendCode ?? createCodeSender(settings.mail, print);
+  const sendCode = options.sendCode ?? (await createCodeSender(settings.mail, print));
   const close = () => void db.$client.close();
   const context = { settings, db, mediaDir, now, sendCode, print, demo, close };
   fitDataToRelease(context);

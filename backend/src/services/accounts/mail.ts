@@ -2,7 +2,6 @@ import { isIPv4 } from 'node:net';
 
 import { Refusal } from '@field-guide/core';
 import { CODE_MINUTES } from '@field-guide/core/schemas/signInCodes';
-import { createTransport } from 'nodemailer';
 
 import type { SendCode } from '../../context';
 import type { Settings } from '../../settings';
@@ -28,7 +27,10 @@ function withTlsRequired(smtpUrl: string): string {
 }
 
 /** Sends codes by mail or, on a server with no mail set up, prints them for the operator. */
-export function createCodeSender(mail: Settings['mail'], print: (line: string) => void): SendCode {
+export async function createCodeSender(
+  mail: Settings['mail'],
+  print: (line: string) => void,
+): Promise<SendCode> {
   if (!mail) {
     return async (email, code, longCode) => {
       print(`Long code for ${email}: ${longCode}`);
@@ -36,6 +38,7 @@ export function createCodeSender(mail: Settings['mail'], print: (line: string) =
     };
   }
 
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: withTlsRequired(mail.smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -41,6 +41,3 @@ export function databaseBytes(client: Database.Database): number {
   const read = (name: string) => client.pragma(name, { simple: true }) as number;
   return read('page_count') * read('page_size');
 }
-
-export const mediaBytes = (client: Database.Database) =>
-  client.prepare('select total(bytes) from media').pluck().get() as number;

@@ -1,14 +1,12 @@
 import { existsSync } from 'node:fs';
 
 import { LIMITS, Refusal, type FileRef } from '@field-guide/core';
-import { fileTypeFromBuffer } from 'file-type';
 
 import type { Context } from '../../context';
 import { media } from '../../models/media';
 import { rowWriter } from '../../models/statements';
 import { sha256, sha256InBackground } from '../hash';
 import { MEDIA_PREFIX, mediaPath, thumbnailUrlOf, writeDurably } from './files';
-import { cleanImage, makeThumbnail } from './images';
 import { writePlayable } from './recordings';
 import { recordingExtensionOf } from './sound/formats';
 import { findMedia } from './uses';
@@ -41,12 +39,14 @@ const isSvg = (bytes: Buffer) => /<svg[\s>]/.test(bytes.toString('utf8', 0, 4096
 async function convert(bytes: Buffer, forGuide: boolean) {
   if (bytes.length === 0) throw new Refusal(400, 'media_damaged', 'This file is empty.');
   if (bytes.length > LIMITS.uploadBytes) throw tooLarge();
+  const { fileTypeFromBuffer } = await import('file-type');
   // Editors leave padding or a second tag before an MP3's first frame.
   const found = await fileTypeFromBuffer(bytes, { mpegOffsetTolerance: 4096 }).catch(
     () => undefined,
   );
   const type = found?.ext ?? '';
   if (IMAGE_TYPES.includes(type) || (forGuide && isSvg(bytes))) {
+    const { cleanImage, makeThumbnail } = await import('./images');
     const image = await cleanImage(bytes, type, forGuide);
     const thumbnail = forGuide ? await makeThumbnail(image) : null;
     return { isRecording: false as const, ...image, thumbnail };

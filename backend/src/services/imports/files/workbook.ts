@@ -1,4 +1,4 @@
-import { read, utils, type CellObject, type Range, type WorkSheet } from '@e965/xlsx';
+import type { CellAddress, CellObject, Range, WorkSheet } from '@e965/xlsx';
 import { IMPORT_LIMITS } from '@field-guide/core/imports';
 
 import { parseAs, unreadable } from './refusals';
@@ -34,12 +34,14 @@ function textOf(cell: CellObject): string {
   return shown?.endsWith('%') ? shown : String(Number(value.toPrecision(DIGITS)));
 }
 
-function filledCells(sheet: WorkSheet) {
+type DecodeAddress = (address: string) => CellAddress;
+
+function filledCells(sheet: WorkSheet, decodeAddress: DecodeAddress) {
   return Object.keys(sheet)
     .filter((address) => !address.startsWith('!'))
     .map((address) => {
       const cell = sheet[address] as CellObject;
-      return { ...utils.decode_cell(address), cell, text: textOf(cell) };
+      return { ...decodeAddress(address), cell, text: textOf(cell) };
     })
     .filter(({ text }) => text !== '');
 }
@@ -64,8 +66,8 @@ function spreadMerge(tab: Tab, { s: first, e: last }: Range, columns: number[]):
 }
 
 /** Costs what the filled cells do, however far apart they lie. */
-function readTab(name: string, sheet: WorkSheet): Tab {
-  const cells = filledCells(sheet);
+function readTab(name: string, sheet: WorkSheet, decodeAddress: DecodeAddress): Tab {
+  const cells = filledCells(sheet, decodeAddress);
   const columns = [...new Set(cells.map(({ c }) => c))].sort((a, b) => a - b);
   if (columns.length * new Set(cells.map(({ r }) => r)).size > MOST_CELLS) {
     throw unreadable(`The tab ${name} has more than ${MOST_CELLS} cells.`);
@@ -90,6 +92,7 @@ export async function readWorkbook(
   const bytes = await readWhole(file, IMPORT_LIMITS.sheetBytes);
   // Listing the zip refuses a workbook that would unpack past the limit.
   await withZip(file, WORKBOOK_XML_BYTES, async () => undefined);
+  const { read, utils } = await import('@e965/xlsx');
   const book = await parseAs(file.name, 'an Excel workbook', () =>
     read(bytes, { cellDates: true, cellHTML: false, sheetStubs: true }),
   );
@@ -100,6 +103,6 @@ export async function readWorkbook(
     }
     const sheet = book.Sheets[name];
     if (!sheet) throw unreadable(`${file.name} is damaged: its tab ${name} cannot be read.`);
-    return readTab(name, sheet);
+    return readTab(name, sheet, utils.decode_cell);
   });
 }

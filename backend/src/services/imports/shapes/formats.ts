@@ -4,7 +4,6 @@ import { IMPORT_LIMITS } from '@field-guide/core/imports';
 import { kmlWithFolders, type Folder, type Root } from '@tmcw/togeojson';
 import type { Feature, FeatureCollection, GeoJSON, Geometry } from 'geojson';
 import proj4 from 'proj4';
-import readShapefile from 'shpjs';
 
 import { parseAs, unreadable } from '../files/refusals';
 import { extensionOf, readWhole, stemOf, type SourceFile } from '../files/sourceFile';
@@ -80,6 +79,7 @@ async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Prom
     cpg: cpg ?? codePageOf(dbf),
     prj: prj && withDatumShift(prj.toString()),
   } as unknown as ArrayBuffer;
+  const { default: readShapefile } = await import('shpjs');
   const collection = await parseAs(shp.name, 'a shapefile', () => readShapefile(parts));
   return [{ name: stemOf(shp.name), features: (collection as FeatureCollection).features }];
 }
