@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { staleEntries } from '../../models/derived';
+import { countReleased } from '../media/cleanup';
 import { readList, writeList } from '../sources/serverState';
 import { transact } from '../sources/transaction';
 import { refreshGuide } from './guideEntries';
@@ -11,13 +12,16 @@ import { markStale } from './stale';
 const SLICE_MS = 20;
 /** An answer takes several turns of the event loop, so one turn between slices is too few. */
 const PAUSE_MS = 20;
+/** Files are removed after the commit, which the slice's clock does not see. */
+const FILES_A_SLICE = 100;
 
 /** Does a little of a long write, leaves the data whole, and tells whether there is more. */
 type Step = () => boolean;
 
-function stepForOneSlice(step: Step): boolean {
+function stepForOneSlice(context: Context, step: Step): boolean {
   const end = performance.now() + SLICE_MS;
-  while (step()) if (performance.now() >= end) return true;
+  const isFull = () => performance.now() >= end || countReleased(context) >= FILES_A_SLICE;
+  while (step()) if (isFull()) return true;
   return false;
 }
 
@@ -37,7 +41,7 @@ export async function refreshPostponed(context: Context): Promise<void> {
   if (readList(db, 'postponedEntries').length === 0) return;
   await commitSlices(context, () => {
     const ids = readList(db, 'postponedEntries');
-    const hasMore = stepForOneSlice(() => {
+    const hasMore = stepForOneSlice(context, () => {
       markStale(db, ids.splice(0, 1));
       refreshGuide(context);
       return ids.length > 0;
@@ -56,7 +60,7 @@ export async function inSlices(context: Context, step: Step): Promise<void> {
     await commitSlices(context, () => {
       // What others have changed, such as a new protection, must not wait for this work.
       refreshGuide(context);
-      const hasMore = stepForOneSlice(step);
+      const hasMore = stepForOneSlice(context, step);
       postponeStale(context.db);
       return hasMore;
     });

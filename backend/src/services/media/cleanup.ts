@@ -3,7 +3,7 @@ import { opendir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { playableUrlOf } from '@field-guide/core';
-import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { mediaUses } from '../../models/derived';
@@ -19,6 +19,13 @@ const isReleased = sql`${media.released} = 1`;
 const firstReleased = perDatabase((db) =>
   db.select({ url: media.url }).from(media).where(isReleased).limit(1).prepare(),
 );
+
+const releasedCount = perDatabase((db) =>
+  db.select({ files: count() }).from(media).where(isReleased).prepare(),
+);
+
+/** How many files the next commit may have to remove. */
+export const countReleased = ({ db }: Context) => releasedCount(db).get()!.files;
 
 function removeUnused(context: Context, condition: SQL): void {
   const { db } = context;
