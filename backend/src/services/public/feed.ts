@@ -1,11 +1,13 @@
 import { GROUPS, type Group } from '@field-guide/core';
 import { FEED_CURSOR, type Feed } from '@field-guide/core/api/studentPage';
-import { and, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { content } from '../../models/content';
+import type { Db } from '../../models/database';
 import { pageTotals, sightings } from '../../models/derived';
 import { publicFormOf } from '../derived/sightings';
-import { findSpeciesFacts } from '../sources/content';
+import { isLiveContent } from '../sources/content';
 import { isStaying } from '../sources/departing';
 import { isStudentPagePaused } from '../sources/serverState';
 
@@ -40,6 +42,20 @@ function readLines(context: Context, group: Group | undefined, after: string) {
   };
 }
 
+/** In one query, as any save of a species empties the cache of them all. */
+function totalsBySpecies(db: Db) {
+  return db
+    .select({
+      lines: pageTotals.lines,
+      animals: pageTotals.animals,
+      speciesGroup: sql<Group | null>`${content.body} ->> 'group'`,
+    })
+    .from(pageTotals)
+    .leftJoin(content, and(eq(content.id, pageTotals.speciesId), isLiveContent('species')))
+    .where(gt(pageTotals.lines, 0))
+    .all();
+}
+
 export function readFeed(
   context: Context,
   { group, after = '' }: { group?: Group; after?: string },
@@ -52,13 +68,12 @@ export function readFeed(
   if (isStudentPagePaused(db))
     return { items: [], next: null, totals, sightingsByGroup, paused: true };
 
-  for (const row of db.select().from(pageTotals).where(gt(pageTotals.lines, 0)).all()) {
-    const species = findSpeciesFacts(db, row.speciesId);
-    if (species) sightingsByGroup[species.group] += row.lines;
-    if (group && species?.group !== group) continue;
-    totals.sightings += row.lines;
-    totals.animals += row.animals;
-    if (species) totals.species++;
+  for (const { speciesGroup, lines, animals } of totalsBySpecies(db)) {
+    if (speciesGroup) sightingsByGroup[speciesGroup] += lines;
+    if (group && speciesGroup !== group) continue;
+    totals.sightings += lines;
+    totals.animals += animals;
+    if (speciesGroup) totals.species++;
   }
   return { ...readLines(context, group, after), totals, sightingsByGroup, paused: false };
 }
