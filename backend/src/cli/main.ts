@@ -38,6 +38,16 @@ async function addReviewer(address: string): Promise<void> {
   console.log(`${email} is a reviewer, and can sign in now.`);
 }
 
+async function runImport(path: string, options: CommandOptions): Promise<void> {
+  const { stopWorkers, warmUpForImport } = await import('../workers/pool');
+  const workerReady = warmUpForImport();
+  await withStore(async (context) => {
+    const { importPath } = await import('./importPath');
+    await workerReady;
+    await importPath(context, path, options);
+  }).finally(stopWorkers);
+}
+
 const program = new Command('field-guide')
   .description("The Wildlife Field Guide's server and its tools.")
   .version(VERSION)
@@ -61,12 +71,7 @@ const importCommand = program
   .option('--publish', 'publish the imported species and areas, unless a row says no', false)
   .option('--plan', 'show what would change in the guide, and save nothing')
   .option('--allow <row...>', 'let a row, such as species.csv:4, undo a protection or withdrawal')
-  .action((path: string, options: CommandOptions) =>
-    withStore(async (context) => {
-      const { importPath } = await import('./importPath');
-      await importPath(context, path, options);
-    }),
-  );
+  .action(runImport);
 for (const option of OCCURRENCE_OPTIONS) importCommand.addOption(option);
 program
   .command('export-guide <dir>')

@@ -8,7 +8,7 @@ import workerpool, { type Pool } from 'workerpool';
 
 import { PACKAGE_ROOT } from '../installation';
 import { inline } from './inline';
-import { currentJob, stopIfCancelled } from './job';
+import { asJob, currentJob, stopIfCancelled } from './job';
 import { WORKER_LIMITS } from './limits';
 import type { TaskInput, TaskName, TaskResult } from './tasks';
 
@@ -102,4 +102,10 @@ export async function runTask<Name extends TaskName>(
   } finally {
     if (--running === 0) idleTimer = setTimeout(() => void stopWorkers(), IDLE_MS).unref();
   }
+}
+
+/** Readies a worker while the caller does other things. The import itself reports any fault. */
+export function warmUpForImport(): Promise<void> {
+  const job = { onProgress: () => undefined };
+  return asJob(job, () => runTask('loadImporters')).catch(() => undefined);
 }

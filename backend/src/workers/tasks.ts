@@ -3,6 +3,10 @@
  * results are copied between processes, so they hold data and Buffers, never functions or classes.
  */
 export const TASKS = {
+  loadImporters: async () => {
+    await import('../services/imports/guide/importGuide');
+    return () => undefined;
+  },
   planGuide: async () => (await import('../services/imports/guide/importGuide')).planInWorker,
   prepareGuide: async () => (await import('../services/imports/guide/importGuide')).prepareInWorker,
   countOccurrences: async () =>

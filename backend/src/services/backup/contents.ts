@@ -7,6 +7,7 @@ import type Database from 'better-sqlite3';
 import * as z from 'zod';
 
 export const MANIFEST_FILE = 'backup.json';
+export const CHUNK_BYTES = 1 << 20;
 
 export const manifestSchema = z.object({
   format: z.literal(1),
@@ -33,7 +34,8 @@ export function filesNamedBy(client: Database.Database): { name: string; sha256:
 
 export async function hashOfFile(path: string): Promise<string> {
   const hash = createHash('sha256');
-  for await (const chunk of createReadStream(path)) hash.update(chunk);
+  for await (const chunk of createReadStream(path, { highWaterMark: CHUNK_BYTES }))
+    hash.update(chunk);
   return hash.digest('hex');
 }
 

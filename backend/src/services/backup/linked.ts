@@ -8,7 +8,7 @@ import { createGunzip, gzip } from 'node:zlib';
 import type Database from 'better-sqlite3';
 
 import { DATABASE_FILE, MEDIA_FOLDER } from '../../installation';
-import { MANIFEST_FILE } from './contents';
+import { CHUNK_BYTES, MANIFEST_FILE } from './contents';
 import { snapshot } from './create';
 import { withWorkFolder } from './workFolders';
 
@@ -16,7 +16,6 @@ import { withWorkFolder } from './workFolders';
 // since the server only ever replaces or removes a media file, and never writes into one.
 
 const PACKED_DATABASE = `${DATABASE_FILE}.gz`;
-const CHUNK_BYTES = 1 << 20;
 /** One of Node's four threads stays free for requests. */
 const PACKED_AT_ONCE = 3;
 
