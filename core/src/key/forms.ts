@@ -82,7 +82,8 @@ export function trackForms<Item extends KeySpecies, Picture extends KeyPicture>(
   });
 }
 
-const BY_ABUNDANCE = { common: 1, uncommon: 0.55, rare: 0.25 };
+/** Gentler than the true odds, since children look up the animals that they seldom see. */
+const BY_ABUNDANCE = { common: 1, uncommon: 0.7, rare: 0.5 };
 const BY_SEASON = { here: 1, unknown: 0.8, nearly: 0.4, away: 0.12 };
 const OTHER_FORM = 0.8;
 

@@ -11,7 +11,9 @@ import {
 import { questionsFor } from './traits';
 
 /** A trait is named this much as often as the one listed before it. */
-const LATER_TRAIT = 0.7;
+const LATER_TRAIT = 0.85;
+/** Reviewers list the nearest answers as true already, so mistakes must not count in full again. */
+const MISTAKEN = 0.6;
 
 const QUESTIONS = Object.keys(KEY_QUESTIONS) as KeyQuestion[];
 const CLUES = QUESTIONS.flatMap(cluesOfQuestion);
@@ -35,7 +37,7 @@ function weightsOf(clues: Clue[]): Map<KeyQuestion, Map<Clue, number>> {
     listed.set(question, place + 1);
     const weight = LATER_TRAIT ** place;
     raise(clue, weight);
-    mistakesAbout(clue).forEach((share, said) => raise(said, weight * share));
+    mistakesAbout(clue).forEach((share, said) => raise(said, weight * share * MISTAKEN));
   }
   return weights;
 }

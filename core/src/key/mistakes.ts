@@ -9,7 +9,7 @@ const TAKEN_FOR: Mistake[] = [
   ['amphibianShape:tadpole', 'group:fish', 0.5],
   ['amphibianShape:tadpole', 'fishShape:bigHead', 1],
   ['amphibianShape:tadpole', 'fishShape:minnow', 0.6],
-  ['amphibianShape:eggs', 'group:fish', 0.3],
+  ['amphibianShape:eggs', 'group:fish', 0.15],
   ['amphibianShape:salamander', 'group:reptile', 0.6],
   ['amphibianShape:salamander', 'reptileShape:lizard', 1],
   ['amphibianShape:frog', 'group:reptile', 0.1],

@@ -11,12 +11,23 @@ import { FORM_WORDS } from './everydayWords';
 import { wordsOf, type FormName, type SizeName, type Term } from './terms';
 
 /** How far a form is from one term. */
-const MISS = { none: 0, near: 0.5, whole: 1 };
+const MISS = { none: 0, lesser: 0.125, near: 0.5, whole: 1 };
+/** Forms this much further off than the best one are still shown. */
+const LEEWAY = 0.375;
 const SIZES = cluesOfQuestion('size');
 
-function missOfClues({ clues }: Form, meanings: Clue[]): number {
-  if (meanings.some((clue) => clues.includes(clue))) return MISS.none;
-  return meanings.some((clue) => isCloseTo(clues, clue)) ? MISS.near : MISS.whole;
+/** A bird that is mostly white is more of a "white bird" than one with a white collar. */
+function missOfColour({ clues }: Form, colour: Clue): number {
+  const place = clues.filter((clue) => questionOfClue(clue) === 'colour').indexOf(colour);
+  return Math.min(place * MISS.lesser, MISS.near);
+}
+
+function missOfClues(form: Form, meanings: Clue[]): number {
+  const misses = meanings.map((clue) => {
+    if (!form.clues.includes(clue)) return isCloseTo(form.clues, clue) ? MISS.near : MISS.whole;
+    return questionOfClue(clue) === 'colour' ? missOfColour(form, clue) : MISS.none;
+  });
+  return Math.min(...misses);
 }
 
 function isCalled({ picture }: Form, name: FormName): boolean {
@@ -32,18 +43,12 @@ function missOfSize(name: SizeName, kin: Form[]): (form: Form) => number {
   const known = sizes.filter((size) => size >= 0);
   const missBySize = SIZES.map((_, size) => {
     const beyond = known.filter((other) => (name === 'small' ? other < size : other > size));
-    if (beyond.length <= known.length * 0.35) return MISS.none;
-    return beyond.length <= known.length * 0.6 ? MISS.near : MISS.whole;
+    const alike = known.filter((other) => other === size);
+    const standing = (beyond.length + alike.length / 2) / known.length;
+    if (standing <= 0.4) return MISS.none;
+    return standing <= 0.6 ? MISS.near : MISS.whole;
   });
   return (form) => missBySize[sizeOf(form)] ?? MISS.whole;
-}
-
-/** Lower where the traits that were named are the animal's most noticeable ones. */
-function obscurityOf({ clues }: Form, named: Clue[]): number {
-  return named.reduce((sum, clue) => {
-    const alike = clues.filter((other) => questionOfClue(other) === questionOfClue(clue));
-    return sum + Math.max(0, alike.indexOf(clue));
-  }, 0);
 }
 
 interface Wanted<Item> {
@@ -88,15 +93,12 @@ export function formsDescribed<Item extends KeySpecies, Picture extends KeyPictu
   }));
 
   const least = scored.reduce((lowest, { miss }) => Math.min(lowest, miss), Infinity);
-  const leeway = details.length > 1 ? MISS.near : 0;
-  const most = exactly ? 0 : Math.min(least + leeway, Math.max(MISS.near, details.length / 2));
-  const traits = details.flatMap((term) => (term.is === 'trait' ? term.meanings : []));
+  const most = exactly
+    ? MISS.lesser
+    : Math.min(least + LEEWAY, Math.max(MISS.near, details.length / 2));
   const ranked = scored
     .filter(({ miss }) => miss <= most)
-    .map((each) => ({
-      ...each,
-      chance: chanceOfMeeting(each.form, month) / 2 ** obscurityOf(each.form, traits),
-    }))
+    .map((each) => ({ ...each, chance: chanceOfMeeting(each.form, month) }))
     .sort((a, b) => a.miss - b.miss || b.chance - a.chance);
   return bestOfEachSpecies(ranked.map(({ form }) => form));
 }

@@ -76,6 +76,9 @@ export function createSpeciesSearch<
     const description = readDescription(typed);
     if (description.terms.length === 0) return byName.length > 0 ? byName : names.nearly(typed);
     if (byName.length === 0) return withoutNames(typed, description, month);
-    return description.otherWords.length > 0 ? byName : afterNames(byName, description, month);
+    // "Bull" begins a name more often than it asks for every male.
+    const isName =
+      description.otherWords.length > 0 || description.terms.every((term) => term.is === 'form');
+    return isName ? byName : afterNames(byName, description, month);
   };
 }
