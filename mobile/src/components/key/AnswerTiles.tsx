@@ -78,7 +78,7 @@ export function AnswerTiles({ label, choices, chosen, several, onPress }: Props)
 
   return (
     <View ref={ref} onLayout={onLayout} className="mx-3 flex-1">
-      <ScrollView contentContainerClassName="grow justify-center">
+      <ScrollView contentContainerClassName={wide ? '' : 'grow justify-center'}>
         <View
           role={several ? 'group' : 'radiogroup'}
           aria-label={label}

@@ -34,7 +34,7 @@ export function MatchStrip({ title, matches, onPress, onSeeAll }: Props) {
         onPress={() => onPress(match)}
         className="flex-1 gap-0.5 rounded-lg active:bg-pressed"
       >
-        <MatchPicture match={match} className={cramped ? 'h-14' : 'h-[72px]'} />
+        <MatchPicture match={match} className="h-16" />
         <View className="absolute left-0.5 top-0.5">
           <DangerTag species={species} />
         </View>
@@ -49,24 +49,25 @@ export function MatchStrip({ title, matches, onPress, onSeeAll }: Props) {
   }
 
   return (
-    <View className="border-t border-line bg-page pb-1">
-      <Pressable
-        role="button"
-        onPress={onSeeAll}
-        className="min-h-11 flex-row items-center gap-1 px-3 active:bg-pressed"
-      >
-        <Text size="sm" className="flex-1 font-semibold">
-          {title}
-        </Text>
-        {!cramped && (
-          <Text size="sm" color="accent-ink" className="font-semibold">
+    <View className="gap-1 border-t border-line bg-page py-1 pl-3 pr-1">
+      <Text size="xs" color="muted" className="font-semibold">
+        {title}
+      </Text>
+      <View className="flex-row gap-1">
+        <View role="group" aria-label={title} className="flex-1 flex-row gap-1.5">
+          {matches.slice(0, SHOWN).map(renderMatch)}
+        </View>
+        <Pressable
+          role="button"
+          aria-label={t('key.seeAll')}
+          onPress={onSeeAll}
+          className="h-16 min-w-12 items-center justify-center rounded-lg px-0.5 active:bg-pressed"
+        >
+          <Icon name="list" size={22} color="accent-ink" />
+          <Text size="xs" color="accent-ink" className="font-semibold">
             {t('key.seeAll')}
           </Text>
-        )}
-        <Icon name="chevron-forward" size={16} color="accent-ink" />
-      </Pressable>
-      <View role="group" aria-label={title} className="flex-row gap-2 px-3">
-        {matches.slice(0, SHOWN).map(renderMatch)}
+        </Pressable>
       </View>
     </View>
   );

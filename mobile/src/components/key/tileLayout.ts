@@ -1,9 +1,9 @@
 import type { Size } from '~/lib/map/camera';
 
-export const TILE_GAP = 6;
+export const TILE_GAP = 4;
 /** A tile's border and padding, on both sides. */
 const FRAME = 8;
-const SMALLEST_PICTURE = 48;
+const SMALLEST_PICTURE = 44;
 const LARGEST_PICTURE = 136;
 /** Of one letter and one line of a label, at the normal text size. */
 const LETTER_WIDTH = 6.9;
