@@ -10,9 +10,23 @@ export interface Cell {
   size: number;
 }
 
+/** January is 1. */
+export type MonthCount = [month: number, count: number];
+
+/** Records whose month is unknown or withheld are in `count` alone. */
+export type DensityCell = [
+  west: number,
+  south: number,
+  size: number,
+  count: number,
+  months?: MonthCount[],
+];
+
 /** A species' density file. Cells are tuples to keep the download small. */
 export interface DensityGrid {
-  cells: [west: number, south: number, size: number, count: number][];
+  cells: DensityCell[];
+  /** Twelve totals for the service box, from January. */
+  months?: number[];
 }
 
 function floorTo(degrees: number, size: number): number {

@@ -36,7 +36,8 @@ export function densityOf({ db, settings }: Context, species: SpeciesFacts): Den
     add(west, south, size, cell.sightings);
   }
 
-  for (const cell of importedCells(db, species.id, isSensitive(species))) add(...cell);
+  for (const [west, south, size, count] of importedCells(db, species.id, isSensitive(species)))
+    add(west, south, size, count);
   // Sorted, so that the order tells nothing of the finer cells or the areas behind the counts.
   const sorted = [...cells.values()].sort((a, b) => b[2] - a[2] || a[1] - b[1] || a[0] - b[0]);
   return sorted.length > 0 ? { cells: sorted } : null;
