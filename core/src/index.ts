@@ -5,6 +5,7 @@ export * from './limits';
 export * from './refusal';
 export * from './rules/access';
 export * from './rules/areas';
+export * from './rules/climate';
 export * from './rules/content';
 export * from './rules/contentAfterSave';
 export * from './rules/edits';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { CLIMATE_CAUSES, CLIMATE_OUTLOOKS, WATER_LIMIT_MEASURES } from '../rules/climate';
 import {
   ABUNDANCES,
   ACTIVITY_KINDS,
@@ -69,6 +70,19 @@ export const speciesFields = z.object({
   climateSensitivity: choice('Climate sensitivity', CLIMATE_LEVELS),
   climateNote: optionalText('Climate reason', shortTextLength),
   climateSource: optionalText('Climate source', shortTextLength),
+  climateCauses: z
+    .array(choice('Each climate cause', CLIMATE_CAUSES), 'Climate causes must be a list.')
+    .refine((causes) => new Set(causes).size === causes.length, 'Give each climate cause once.')
+    .default([]),
+  climateOutlook: choice('Climate outlook', CLIMATE_OUTLOOKS).nullable().default(null),
+  /** What people here can do. */
+  climateHelp: optionalText('What helps', shortTextLength),
+  /** Shown only with its measure and its source: see `waterLimitOf`. */
+  waterLimitC: decimal('Water limit in °C', 0, 45).nullable().default(null),
+  waterLimitMeasure: choice('What the water limit measures', WATER_LIMIT_MEASURES)
+    .nullable()
+    .default(null),
+  waterLimitSource: optionalText('Source of the water limit', shortTextLength),
   rangePolygon: polygonalSchema('The range', LIMITS.rangeVertices).nullable().default(null),
   rangeNote: optionalText('Range source', shortTextLength),
   gbifTaxonKey: z

@@ -5,6 +5,7 @@ import accounts from './en/accounts';
 import activities from './en/activities';
 import areas from './en/areas';
 import classes from './en/classes';
+import climate from './en/climate';
 import common from './en/common';
 import confirming from './en/confirming';
 import errorLog from './en/errorLog';
@@ -27,6 +28,7 @@ const english = {
   activities,
   areas,
   classes,
+  climate,
   common,
   confirming,
   errorLog,

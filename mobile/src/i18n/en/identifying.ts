@@ -10,6 +10,13 @@ export default {
       threatened: 'Threatened',
       endangered: 'Endangered',
     },
+    climateOutlook: { lose: 'May lose', gain: 'May gain', mixed: 'Some of each' },
+    waterLimitMeasure: {
+      lethalLab: 'Long-term lethal limit',
+      criticalLab: 'Critical thermal maximum',
+      growthLab: 'Upper limit of growth',
+      fieldLimit: 'Warmest water it is found in',
+    },
     trackPart: { front: 'Front foot', hind: 'Hind foot', trail: 'Trail' },
   },
   traits: {

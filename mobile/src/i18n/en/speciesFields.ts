@@ -41,6 +41,15 @@ export default {
   climateSensitivity: { label: 'Climate sensitivity' },
   climateNote: { label: 'Climate reason' },
   climateSource: { label: 'Source of the climate rating' },
+  climateCauses: { label: 'Climate causes', hint: 'Tap all that touch it, the greatest first.' },
+  climateOutlook: { label: 'As the climate warms' },
+  climateHelp: { label: 'What helps', hint: 'Things that people here can do.' },
+  waterLimitC: { label: 'Water limit in °C', hint: 'The warmest water that it can stand.' },
+  waterLimitMeasure: {
+    label: 'What the limit measures',
+    hint: 'The thermometer compares only figures that measure the same thing.',
+  },
+  waterLimitSource: { label: 'Source of the water limit', hint: 'The study: authors and year.' },
   rangePolygon: { label: 'Range shape' },
   rangeNote: { label: 'Source of the range' },
   sensitiveLocation: {

@@ -76,6 +76,7 @@ export default {
     names: 'Names',
     account: 'About the animal',
     knowing: 'How to know it',
+    climate: 'Climate',
     here: 'In this region',
     range: 'Range',
     nowSensitive: 'The new status turns this on. Save first, if you then need to turn it off.',

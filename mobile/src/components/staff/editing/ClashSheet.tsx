@@ -18,6 +18,8 @@ const JOINABLE = [
   'danger',
   'localStatusNote',
   'climateNote',
+  'climateCauses',
+  'climateHelp',
   'body',
   'instructions',
   'gaitNote',

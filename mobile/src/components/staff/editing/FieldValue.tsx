@@ -24,6 +24,9 @@ const CHOICE_WORDS: Record<string, string> = {
   'species.group': 'common.group',
   'species.conservationStatus': 'common.status',
   'species.climateSensitivity': 'common.climate',
+  'species.climateCauses': 'climate.causes',
+  'species.climateOutlook': 'staff.identifying.choices.climateOutlook',
+  'species.waterLimitMeasure': 'staff.identifying.choices.waterLimitMeasure',
   'species.abundance': 'staff.identifying.choices.abundance',
   'species.origin': 'staff.identifying.choices.origin',
   'species.localStatus': 'staff.identifying.choices.localStatus',
@@ -64,8 +67,11 @@ export function FieldValue({ kind, field, values }: Props) {
   if (typeof value === 'object' && !Array.isArray(value)) {
     return <ShapePreview geometry={value as Geometry} />;
   }
-  const text = Array.isArray(value) ? linesOf(field, value).join('\n') : String(value);
-  if (!text) return <Text color="muted">{t('staff.editor.clash.empty')}</Text>;
   const words = CHOICE_WORDS[`${kind}.${field}`];
-  return <Text selectable>{words ? t(`${words}.${text}`, { defaultValue: text }) : text}</Text>;
+  const text = (Array.isArray(value) ? linesOf(field, value) : [value])
+    .map(String)
+    .map((line) => (words && line ? t(`${words}.${line}`, { defaultValue: line }) : line))
+    .join('\n');
+  if (!text) return <Text color="muted">{t('staff.editor.clash.empty')}</Text>;
+  return <Text selectable>{text}</Text>;
 }

@@ -6,7 +6,8 @@ import type { Bound } from '~/components/forms/bound';
 import { ChoiceField } from '~/components/forms/ChoiceField';
 import type { FieldProps } from '~/components/forms/Field';
 
-type Name = 'abundance' | 'origin' | 'localStatus' | 'trackPart';
+type Name =
+  'abundance' | 'origin' | 'localStatus' | 'trackPart' | 'climateOutlook' | 'waterLimitMeasure';
 
 /** A choice that may be left unanswered. */
 export function OptionalChoice<Values extends FieldValues, Parsed>(

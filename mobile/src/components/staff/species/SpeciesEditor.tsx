@@ -97,6 +97,7 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
       second={
         <>
           <SpeciesFields section="account" control={control} />
+          <SpeciesFields section="climate" control={control} />
           <SpeciesFields section="here" control={control} />
           <SpeciesFields section="range" control={control} />
           <SpeciesFields section="publishing" control={control} />

@@ -10,6 +10,7 @@ import { OptionalChoice } from '~/components/staff/identifying/OptionalChoice';
 import { Section } from '~/components/ui/Section';
 import type { FieldWords } from '~/i18n/en/speciesFields';
 
+import { CausesInput, WaterLimitInput } from './ClimateInputs';
 import {
   ClimateChoice,
   ExactText,
@@ -24,7 +25,7 @@ import {
   type SpeciesControl,
 } from './SpeciesInputs';
 
-type SectionName = 'names' | 'knowing' | 'account' | 'here' | 'range' | 'publishing';
+type SectionName = 'names' | 'knowing' | 'account' | 'climate' | 'here' | 'range' | 'publishing';
 
 type Rows = {
   [Field in SpeciesField]: { section: SectionName; Input: ComponentType<InputProps<Field>> };
@@ -46,9 +47,15 @@ const ROWS: Rows = {
   description: { section: 'account', Input: LongText },
   danger: { section: 'account', Input: LongText },
   conservationStatus: { section: 'account', Input: StatusChoice },
-  climateSensitivity: { section: 'account', Input: ClimateChoice },
-  climateNote: { section: 'account', Input: LongText },
-  climateSource: { section: 'account', Input: FormText },
+  climateSensitivity: { section: 'climate', Input: ClimateChoice },
+  climateNote: { section: 'climate', Input: LongText },
+  climateSource: { section: 'climate', Input: FormText },
+  climateCauses: { section: 'climate', Input: CausesInput },
+  climateOutlook: { section: 'climate', Input: OptionalChoice },
+  climateHelp: { section: 'climate', Input: LongText },
+  waterLimitC: { section: 'climate', Input: WaterLimitInput },
+  waterLimitMeasure: { section: 'climate', Input: OptionalChoice },
+  waterLimitSource: { section: 'climate', Input: FormText },
   months: { section: 'here', Input: FormMonths },
   abundance: { section: 'here', Input: OptionalChoice },
   origin: { section: 'here', Input: OptionalChoice },
