@@ -105,3 +105,10 @@ export function bestOfEachSpecies<Ranked extends Form>(ranked: Ranked[]): Ranked
   const seen = new Set<KeySpecies>();
   return ranked.filter(({ species }) => !seen.has(species) && seen.add(species));
 }
+
+/** Each form's part of its species, so that more pictures do not make an animal likelier. */
+export function sharesOfSpecies(forms: Form[]): number[] {
+  const counts = new Map<KeySpecies, number>();
+  for (const { species } of forms) counts.set(species, (counts.get(species) ?? 0) + 1);
+  return forms.map(({ species }) => 1 / counts.get(species)!);
+}

@@ -3,6 +3,7 @@ import {
   animalForms,
   bestOfEachSpecies,
   chanceOfMeeting,
+  sharesOfSpecies,
   trackForms,
   type Form,
   type KeyPicture,
@@ -58,9 +59,10 @@ function createKey<Item extends KeySpecies, Picture extends KeyPicture>(
   path: Path,
 ): Key<Item, Picture> {
   const table = likelihoodsOf(forms);
+  const shares = sharesOfSpecies(forms);
 
   function scoresFor(answers: Answers, month: number | undefined): number[] {
-    const scores = forms.map((form) => chanceOfMeeting(form, month));
+    const scores = forms.map((form, index) => chanceOfMeeting(form, month) * shares[index]!);
     for (const clue of cluesIn(answers)) {
       const chances = table.get(clue)!;
       for (let index = 0; index < scores.length; index++) scores[index]! *= chances[index]!;
@@ -86,7 +88,14 @@ function createKey<Item extends KeySpecies, Picture extends KeyPicture>(
     const order = scores.map((_, index) => index);
     order.sort((a, b) => scores[b]! - scores[a]! || a - b);
 
-    const matches = bestOfEachSpecies(order.map((index) => forms[index]!));
+    // A species is as likely as all its forms together.
+    const totals = new Map<Item, number>();
+    forms.forEach(({ species }, index) => {
+      totals.set(species, (totals.get(species) ?? 0) + scores[index]!);
+    });
+    const matches = bestOfEachSpecies(order.map((index) => forms[index]!)).sort(
+      (a, b) => totals.get(b.species)! - totals.get(a.species)!,
+    );
 
     const questions = path.questions(answers, matches[0]);
     const open = questions.filter((question) => !answers[question]);
