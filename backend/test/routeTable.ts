@@ -112,6 +112,11 @@ const KINDS: Record<string, Kind> = {
     body: 'Test text.',
     approvedBy: 'Test approver',
   })),
+  ranges: guide(REVIEWER, async (cast) => ({
+    speciesId: await draftSpeciesId(cast),
+    kind: 'summer',
+    geometry: square(-115, 47, 1),
+  })),
   activities: guide(SIGNED_IN, () => ({ kind: 'fun', title: 'Winter hunt' })),
   'map-layers': guide(SIGNED_IN, () => ({
     name: 'Pond',

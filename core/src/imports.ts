@@ -23,7 +23,8 @@ export const IMPORT_LIMITS = {
   listed: 100,
 } as const;
 
-export const SHAPE_PURPOSES = ['range', 'area', 'layer'] as const;
+/** `range` is a species' overall range, and `rangePart` one of its `ranges`, which may be lines. */
+export const SHAPE_PURPOSES = ['range', 'rangePart', 'area', 'layer'] as const;
 export type ShapePurpose = (typeof SHAPE_PURPOSES)[number];
 
 /** `POST /imports/uploads/{id}` adds a file to an upload, whose id the sender makes. */

@@ -6,6 +6,7 @@ import type { ContentFields, ContentKind, ContentOf, MediaAsset } from '../schem
 import type { Group, MediaKind } from '../vocabulary';
 import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
 import { languageAfterSave } from './placeNames';
+import { faultOfRange } from './ranges';
 import { questionsForMedia, unsuitedTraits } from './suitedTraits';
 
 export interface UploadedFile {
@@ -135,9 +136,17 @@ const areaRule: Rule<'areas'> = ({ fields }, _stored, { serviceBox }) => {
   return fields;
 };
 
+const rangeRule: Rule<'ranges'> = ({ fields }, _stored, context) => {
+  requireGroup(fields.speciesId, context);
+  const fault = faultOfRange(fields);
+  if (fault) throw invalid(fault);
+  return fields;
+};
+
 const RULES: { [Kind in ContentKind]?: Rule<Kind> } = {
   species: speciesRule,
   areas: areaRule,
+  ranges: rangeRule,
   'media-assets': mediaRule,
   'cultural-notes': ({ fields }, _stored, context) => {
     requireGroup(fields.speciesId, context);

@@ -32,6 +32,7 @@ import {
 } from './fields';
 import { geometrySchema, polygonalSchema } from './geometry';
 import { lookAlikesSchema, marksSchema, monthsSchema, traitsSchema } from './identification';
+import { rangeFields, rangeSchema } from './ranges';
 
 // What reviewers write. A `…Fields` schema is what a form or a sheet holds; a PUT adds `edits`.
 
@@ -181,6 +182,7 @@ export const CONTENT = {
   'cultural-notes': { fields: culturalNoteFields, record: culturalNoteSchema },
   activities: { fields: activityFields, record: activitySchema },
   'map-layers': { fields: mapLayerFields, record: mapLayerSchema },
+  ranges: { fields: rangeFields, record: rangeSchema },
 } as const;
 
 export type ContentKind = keyof typeof CONTENT;

@@ -47,6 +47,11 @@ const polygonalTypes = [
   geometryOf('MultiPolygon', listOf(polygon, 1, 'A MultiPolygon needs a polygon.')),
 ] as const;
 
+const lineTypes = [
+  geometryOf('LineString', line),
+  geometryOf('MultiLineString', listOf(line, 1, 'A MultiLineString needs a line.')),
+] as const;
+
 function vertexLimit(label: string, max: number) {
   return z.refine<Geometry>((geometry) => countVertices(geometry) <= max, {
     error: `${label} can have at most ${max} points. Import it from a file to simplify it.`,
@@ -61,6 +66,14 @@ export function polygonalSchema(label: string, max: number): z.ZodType<Polygonal
     .check(vertexLimit(label, max));
 }
 
+export function linesOrPolygonsSchema(label: string, max: number): z.ZodType<Geometry, Geometry> {
+  return z
+    .discriminatedUnion('type', [...polygonalTypes, ...lineTypes], {
+      error: `${label} must be GeoJSON lines or polygons.`,
+    })
+    .check(vertexLimit(label, max));
+}
+
 export function geometrySchema(label: string, max: number): z.ZodType<Geometry, Geometry> {
   return z
     .discriminatedUnion(
@@ -69,8 +82,7 @@ export function geometrySchema(label: string, max: number): z.ZodType<Geometry, 
         ...polygonalTypes,
         geometryOf('Point', position),
         geometryOf('MultiPoint', listOf(position, 1, 'A MultiPoint needs a point.')),
-        geometryOf('LineString', line),
-        geometryOf('MultiLineString', listOf(line, 1, 'A MultiLineString needs a line.')),
+        ...lineTypes,
       ],
       { error: `${label} must be GeoJSON points, lines or polygons.` },
     )

@@ -10,6 +10,7 @@ import {
   type ContentKind,
 } from './content';
 import { fileRefSchema, id } from './fields';
+import { rangeSchema } from './ranges';
 
 // The guide as a device holds it. Large shapes are files, read only when a map is drawn.
 
@@ -41,6 +42,11 @@ export const guideLayerSchema = mapLayerSchema
     shapeFile: fileRefSchema,
   });
 
+export const guideRangeSchema = rangeSchema.omit({ ...bookkeeping, geometry: true }).extend({
+  /** JSON of `{geometry}`. */
+  shapeFile: fileRefSchema,
+});
+
 export const guideNoteSchema = culturalNoteSchema.omit(bookkeeping);
 export const guideActivitySchema = activitySchema.omit(bookkeeping);
 
@@ -51,6 +57,7 @@ const guideContentSchema = z.object({
   'cultural-notes': z.array(guideNoteSchema),
   activities: z.array(guideActivitySchema),
   'map-layers': z.array(guideLayerSchema),
+  ranges: z.array(guideRangeSchema),
 } satisfies Record<ContentKind, z.ZodType>);
 
 export const serviceSettingsSchema = z.object({
@@ -78,6 +85,7 @@ export type GuideSpecies = z.infer<typeof guideSpeciesSchema>;
 export type GuideMedia = z.infer<typeof guideMediaSchema>;
 export type GuideArea = z.infer<typeof guideAreaSchema>;
 export type GuideLayer = z.infer<typeof guideLayerSchema>;
+export type GuideRange = z.infer<typeof guideRangeSchema>;
 export type GuideNote = z.infer<typeof guideNoteSchema>;
 export type GuideActivity = z.infer<typeof guideActivitySchema>;
 export type GuideContent = z.infer<typeof guideContentSchema>;

@@ -9,7 +9,7 @@ function entryOf(store: Store, kind: string, { edits, createdAt, updatedAt, ...b
     const { rangePolygon, ...rest } = body;
     return { ...rest, rangeFile: asFile(rangePolygon), densityFile: null, densityCount: 0 };
   }
-  if (kind === 'map-layers') {
+  if (kind === 'map-layers' || kind === 'ranges') {
     const { geometry, labels, ...rest } = body;
     return { ...rest, shapeFile: asFile({ geometry, labels }) };
   }

@@ -9,7 +9,7 @@ export const isHeldFrom = (db: Db, user: User) => user.role !== 'reviewer' && is
 
 export function isHeldBack(kind: ContentKind, body: object): boolean {
   if (kind === 'media-assets') return !isImageKind((body as MediaAsset).kind);
-  return kind === 'cultural-notes' || kind === 'map-layers';
+  return kind === 'cultural-notes' || kind === 'map-layers' || kind === 'ranges';
 }
 
 const NO_MAPS = {

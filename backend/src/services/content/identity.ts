@@ -12,6 +12,7 @@ export function identityOf(
     species: [keyOf(String(values.scientificName))],
     areas: [keyOf(String(values.name))],
     'map-layers': [keyOf(String(values.name))],
+    ranges: [values.speciesId, values.kind, keyOf(String(values.label ?? ''))],
     activities: [values.kind],
     'media-assets': [values.speciesId ?? values.areaId, values.kind, sha256],
     'cultural-notes': [values.speciesId, values.nation, values.body],

@@ -38,6 +38,7 @@ function derivedFields(context: Context, { id, kind, body }: ContentRow): object
       return { url: undefined, file: playable ?? { url, sha256, bytes }, thumbnail };
     }
     case 'map-layers':
+    case 'ranges':
       return { shapeFile: shapes.refOf(db, id) };
     case 'cultural-notes':
     case 'activities':

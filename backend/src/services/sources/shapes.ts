@@ -1,4 +1,4 @@
-import type { ContentKind, MapLayer, Species } from '@field-guide/core';
+import type { ContentKind, MapLayer, Species, SpeciesRange } from '@field-guide/core';
 
 import { contentShapes } from '../../models/content';
 import type { Db } from '../../models/database';
@@ -18,11 +18,15 @@ export function splitShape(kind: ContentKind, record: object) {
     const { geometry, labels, ...body } = record as MapLayer;
     return { body, shape: { geometry, labels } };
   }
+  if (kind === 'ranges') {
+    const { geometry, ...body } = record as SpeciesRange;
+    return { body, shape: { geometry } };
+  }
   return { body: record, shape: null };
 }
 
 export function joinShape(db: Db, kind: ContentKind, contentId: string, body: object): object {
-  if (kind !== 'species' && kind !== 'map-layers') return body;
+  if (kind !== 'species' && kind !== 'map-layers' && kind !== 'ranges') return body;
   const shape = JSON.parse(shapes.read(db, contentId) ?? 'null') as object | null;
   return kind === 'species' ? { ...body, rangePolygon: shape } : { ...body, ...shape };
 }

@@ -3,6 +3,7 @@ import {
   CONTENT_KINDS,
   DEFAULT_SETTINGS,
   guideUpdateSchema,
+  RANGE_KINDS,
   serviceSettingsSchema,
   withDefaults,
   type FileRef,
@@ -12,6 +13,7 @@ import {
   type GuideLayer,
   type GuideMedia,
   type GuideNote,
+  type GuideRange,
   type GuideSpecies,
   type ServiceSettings,
 } from '@field-guide/core';
@@ -41,11 +43,14 @@ export interface Guide {
   layers: GuideLayer[];
   media: GuideMedia[];
   notes: GuideNote[];
+  ranges: GuideRange[];
   speciesById: Map<string, GuideSpecies>;
   areaById: Map<string, GuideArea>;
   mediaBySpecies: Map<string, GuideMedia[]>;
   mediaByArea: Map<string, GuideMedia[]>;
   notesBySpecies: Map<string, GuideNote[]>;
+  /** In the order of `RANGE_KINDS`, then by label. */
+  rangesBySpecies: Map<string, GuideRange[]>;
   /** The replacements of the squares that are held. */
   awaitedSquares: FileRef[];
 }
@@ -57,6 +62,7 @@ const NO_CONTENT: GuideContent = {
   'cultural-notes': [],
   activities: [],
   'map-layers': [],
+  ranges: [],
 };
 
 type Order<Item> = (a: Item, b: Item) => number;
@@ -70,6 +76,8 @@ function orders(): { [Kind in keyof GuideContent]: Order<GuideContent[Kind][numb
     'cultural-notes': (a, b) => compare(b.nation, a.nation),
     activities: (a, b) => ACTIVITY_KINDS.indexOf(a.kind) - ACTIVITY_KINDS.indexOf(b.kind),
     'map-layers': (a, b) => compare(a.name, b.name),
+    ranges: (a, b) =>
+      RANGE_KINDS.indexOf(a.kind) - RANGE_KINDS.indexOf(b.kind) || compare(a.label, b.label),
   };
 }
 
@@ -137,7 +145,7 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
 
 export function indexGuide(text: GuideText | null): Guide {
   const content = text ? shownContent(text) : NO_CONTENT;
-  const { areas, activities, 'media-assets': media, 'cultural-notes': notes } = content;
+  const { areas, activities, ranges, 'media-assets': media, 'cultural-notes': notes } = content;
   const held = text?.heldSquares ?? {};
   const awaiting = content.species.filter(({ id }) => held[id]);
   const species =
@@ -154,21 +162,24 @@ export function indexGuide(text: GuideText | null): Guide {
     layers: content['map-layers'],
     media,
     notes,
+    ranges,
     speciesById: new Map(species.map((one) => [one.id, one])),
     areaById: new Map(areas.map((area) => [area.id, area])),
     mediaBySpecies: groupBy(media, ({ speciesId }) => speciesId),
     mediaByArea: groupBy(media, ({ areaId }) => areaId),
     notesBySpecies: groupBy(notes, ({ speciesId }) => speciesId),
+    rangesBySpecies: groupBy(ranges, ({ speciesId }) => speciesId),
     awaitedSquares: awaiting.flatMap(({ densityFile }) => densityFile ?? []),
   };
 }
 
 /** Every file that the guide names, the most useful first: thumbnails, then maps, then the rest. */
-export function filesOf({ species, layers, media, awaitedSquares }: Guide): FileRef[] {
+export function filesOf({ species, layers, ranges, media, awaitedSquares }: Guide): FileRef[] {
   return [
     ...media.map(({ thumbnail }) => thumbnail),
     ...layers.map(({ shapeFile }) => shapeFile),
     ...species.flatMap(({ rangeFile, densityFile }) => [rangeFile, densityFile]),
+    ...ranges.map(({ shapeFile }) => shapeFile),
     ...awaitedSquares,
     ...media.map(({ file }) => file),
   ].filter((file) => file !== null);

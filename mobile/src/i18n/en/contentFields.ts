@@ -57,4 +57,11 @@ export default {
     labels: 'Names of the places',
     credit: 'Credit',
   },
+  ranges: {
+    speciesId: 'Species',
+    kind: 'Kind',
+    label: 'Label',
+    geometry: 'Shape',
+    credit: 'Source',
+  },
 } satisfies { [Kind in ContentKind]: Labels<Kind> };

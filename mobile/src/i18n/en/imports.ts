@@ -63,6 +63,7 @@ export default {
       'cultural-notes': 'Cultural notes',
       activities: 'Activities',
       'map-layers': 'Map layers',
+      ranges: 'Ranges',
     },
   },
   plan,

@@ -8,6 +8,8 @@ import {
   mapLayerFields,
   MEDIA_KINDS,
   mediaAssetFields,
+  RANGE_KINDS,
+  rangeFields,
   speciesFields,
   type ContentKind,
 } from '@field-guide/core';
@@ -38,6 +40,13 @@ const MEDIA_WORDS = {
   picture: 'photo',
   'Salish name': 'nameSalish',
   'Kootenai name': 'nameKootenai',
+};
+const RANGE_WORDS = {
+  'all year': 'yearRound',
+  resident: 'yearRound',
+  breeding: 'summer',
+  nonbreeding: 'winter',
+  passage: 'migration',
 };
 const SPECIES_HEADINGS = { species: 'scientificName', 'Latin name': 'scientificName' };
 
@@ -115,5 +124,25 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
       id: REFERENCE,
     },
     headings: { shape: 'geometry' },
+  },
+  ranges: {
+    names: ['ranges'],
+    columns: {
+      scientificName: REFERENCE,
+      ...columnsOf(rangeFields, {
+        kind: oneOf(RANGE_KINDS, RANGE_WORDS),
+        geometry: REFERENCE,
+        speciesId: NO_COLUMN,
+      }),
+      speciesId: REFERENCE,
+      id: REFERENCE,
+    },
+    headings: {
+      ...SPECIES_HEADINGS,
+      commonName: 'scientificName',
+      season: 'kind',
+      shape: 'geometry',
+      source: 'credit',
+    },
   },
 };

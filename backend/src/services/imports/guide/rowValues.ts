@@ -31,6 +31,7 @@ export const SHAPE_COLUMNS: Partial<Record<ContentKind, [column: string, ShapePu
   species: ['rangePolygon', 'range'],
   areas: ['polygon', 'area'],
   'map-layers': ['geometry', 'layer'],
+  ranges: ['geometry', 'rangePart'],
 };
 
 /** Leaving one of these blank must not expose a nest, unpublish a species or reorder photos. */
@@ -77,7 +78,7 @@ export async function readRow(
       return { [shapeColumn]: shape?.geometry, labels: shape?.labels };
     };
   }
-  const isAttached = sheet.kind === 'media-assets' || sheet.kind === 'cultural-notes';
+  const isAttached = 'speciesId' in SHEETS[sheet.kind].columns;
   const namesOwner = cells.scientificName || cells.area || cells.speciesId || cells.areaId;
   if (isAttached && (namesOwner || !cells.id)) {
     steps[cells.area ? 'area' : 'scientificName'] = () => ({

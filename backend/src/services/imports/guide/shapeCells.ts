@@ -1,6 +1,12 @@
 import { Readable } from 'node:stream';
 
-import { areaFields, mapLayerFields, speciesFields, type Geometry } from '@field-guide/core';
+import {
+  areaFields,
+  mapLayerFields,
+  rangeFields,
+  speciesFields,
+  type Geometry,
+} from '@field-guide/core';
 import { IMPORT_LIMITS, type ShapeChoice, type ShapePurpose } from '@field-guide/core/imports';
 import * as z from 'zod';
 
@@ -19,6 +25,7 @@ interface LabelledShape {
 
 const GEOMETRY_SCHEMAS = {
   range: speciesFields.shape.rangePolygon.unwrap().unwrap(),
+  rangePart: rangeFields.shape.geometry,
   area: areaFields.shape.polygon,
   layer: mapLayerFields.shape.geometry,
 };

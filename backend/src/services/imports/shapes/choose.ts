@@ -8,6 +8,7 @@ import { countPoints, simplifyParts } from './simplify';
 /** A shape over its `aim` is simplified to what a phone draws smoothly. */
 const POINTS: Record<ShapePurpose, { aim: number; limit: number }> = {
   range: { aim: 10_000, limit: LIMITS.rangeVertices },
+  rangePart: { aim: 10_000, limit: LIMITS.rangeVertices },
   area: { aim: LIMITS.areaVertices, limit: LIMITS.areaVertices },
   layer: { aim: 20_000, limit: LIMITS.layerVertices },
 };
