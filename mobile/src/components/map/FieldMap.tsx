@@ -6,6 +6,7 @@ import { FullScreen } from '~/components/ui/FullScreen';
 import { IconButton } from '~/components/ui/IconButton';
 import type { Camera } from '~/lib/map/camera';
 
+import { BaseLegend } from './BaseLegend';
 import { MAP_BUTTON, MapView, type MapProps } from './MapView';
 import { useStaffLayers } from './useStaffLayers';
 
@@ -33,6 +34,12 @@ export function FieldMap({ title, viewKey, legend, onTap, ...map }: Props) {
     onCamera: (camera: Camera) => setMoved({ key, camera }),
     onTap: (...tap: Parameters<NonNullable<typeof onTap>>) => onTap?.(...tap) && setFull(false),
   };
+  const footer = (
+    <>
+      {legend}
+      <BaseLegend layers={layers} hasAreas={Boolean(map.areas?.length)} />
+    </>
+  );
   const expand = (
     <IconButton
       icon="expand-outline"
@@ -47,9 +54,9 @@ export function FieldMap({ title, viewKey, legend, onTap, ...map }: Props) {
       <View className="h-72 overflow-hidden rounded-xl border border-line">
         <MapView {...shared} inPage corner={expand} />
       </View>
-      {legend}
+      {footer}
       {isFull && (
-        <FullScreen title={title} footer={legend} onClose={() => setFull(false)}>
+        <FullScreen title={title} footer={footer} onClose={() => setFull(false)}>
           <MapView {...shared} />
         </FullScreen>
       )}

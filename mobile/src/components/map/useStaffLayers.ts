@@ -1,13 +1,10 @@
-import type { Geometry, GuideLayer, LayerKind } from '@field-guide/core';
+import type { GuideLayer } from '@field-guide/core';
 import { useEffect, useState } from 'react';
 
 import { useDevice, useGuide, useOnline } from '~/hooks/device';
+import type { StaffLayer } from '~/lib/map/base';
 
-export interface StaffLayer {
-  kind: LayerKind;
-  geometry: Geometry;
-  labels: string[];
-}
+export type { StaffLayer };
 
 const NONE: StaffLayer[] = [];
 /** Read once for all maps, so that each shape is also projected only once. */

@@ -1,4 +1,7 @@
+import base from './baseMap';
+
 export default {
+  base,
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fullScreen: 'Show the map full screen',

@@ -5,14 +5,14 @@ import { projected, type Outline } from './paths';
 
 export interface Place extends Point {
   name: string;
-  kind: 'state' | 'town' | 'area';
+  kind: 'state' | 'town' | 'area' | 'water' | 'home';
   /** The scales between which its name shows. */
   from: number;
   until?: number;
 }
 
 /** Cities first, then towns, then smaller places. */
-const TOWN_SCALES = [70, 130, 260];
+export const TOWN_SCALES = [70, 130, 260];
 
 function once<Value>(make: () => Value): () => Value {
   let made: Value | undefined;

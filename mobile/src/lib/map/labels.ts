@@ -1,56 +1,132 @@
-import type { Place } from './basemap';
+import { extentInView, seatsAlong, type Seat } from './alongLines';
+import { TOWN_SCALES, type Place } from './basemap';
 import { toScreen, type Camera, type Size, type Spot } from './camera';
+import { touch, type Extent } from './extent';
+import type { NamedLine } from './names';
 
 export const LABEL_SIZE = 11;
 /** How far above its place a name is set. */
-export const LABEL_RISE = 5;
+const LABEL_RISE = 5;
+const LINE_RISE = 3;
 const LETTER_WIDTH = 0.62 * LABEL_SIZE;
 const ROOM = 8;
-/** Where an area's name may stand, in half its length from the middle. A town's stays at its dot. */
+/** Where an area's name may stand, in half its length from the middle. */
 const AREA_SHIFTS = [0, -0.5, 0.5, -1, 1];
-
-export type Label = Spot & { place: Place };
+/** Only the longest lines in view are tried, and few are named, so that the map stays a map. */
+const LINES_TRIED = 24;
+const ROOM_A_LINE_NAME = 20_000;
 
 /** A part of the view, in screen points. */
-export interface Patch {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
+export type Patch = Extent;
+
+/** A name, by the middle of its baseline. */
+export interface Label extends Seat {
+  name: string;
+  kind: Place['kind'] | 'road';
+  dot?: Spot;
 }
 
-const touch = (a: Patch, b: Patch, room: number) =>
-  a.left < b.right + room &&
-  b.left < a.right + room &&
-  a.top < b.bottom + room &&
-  b.top < a.bottom + room;
+const isMinor = ({ from }: Place) => from >= TOWN_SCALES.at(-1)!;
+const widthOf = (name: string) => name.length * LETTER_WIDTH;
 
-/** The names that fit whole in the view, clear of each other and of `covered`. Earlier places win. */
+/** A slanting name is covered by a chain of small patches, as one box would take far too much. */
+function patchesOf({ name, x, y, angle }: Label): Patch[] {
+  const reach = widthOf(name) / 2;
+  if (angle === 0) return [{ left: x - reach, top: y - LABEL_SIZE, right: x + reach, bottom: y }];
+  const [cos, sin, half] = [Math.cos(angle), Math.sin(angle), LABEL_SIZE / 2];
+  const links = Math.ceil(reach / half);
+  return Array.from({ length: links }, (_, link) => {
+    const along = ((2 * link + 1) / links - 1) * reach;
+    const [midX, midY] = [x + along * cos + half * sin, y + along * sin - half * cos];
+    return { left: midX - half, top: midY - half, right: midX + half, bottom: midY + half };
+  });
+}
+
+/** The ways to set a place's name, best first. */
+function choicesFor({ name, kind }: Place, at: Spot): Label[] {
+  const shifted = (dx: number, dy: number) => ({
+    name,
+    kind,
+    angle: 0,
+    x: at.x + dx,
+    y: at.y + dy,
+  });
+  const reach = widthOf(name) / 2;
+  const level = LABEL_SIZE / 2 - 1;
+  if (kind === 'area') return AREA_SHIFTS.map((shift) => shifted(shift * reach, -LABEL_RISE));
+  if (kind === 'state' || kind === 'water') {
+    return [level, level - 2 * LABEL_SIZE, level + 2 * LABEL_SIZE].map((dy) => shifted(0, dy));
+  }
+  const around = [
+    shifted(0, -LABEL_RISE),
+    shifted(0, LABEL_SIZE + 3),
+    shifted(reach + 2, level),
+    shifted(-reach - 2, level),
+  ];
+  // Home is where the records are, so its name may have to stand clear of a mark.
+  if (kind === 'home') around.push(shifted(0, -2 * LABEL_SIZE), shifted(0, 3 * LABEL_SIZE));
+  return around.map((label) => ({ ...label, dot: at }));
+}
+
+/** The names that fit whole in the view, clear of each other and of `covered`. Earlier ones win. */
 export function placeLabels(
-  places: Place[],
+  { places, lines }: { places: Place[]; lines: NamedLine[] },
   camera: Camera,
   size: Size,
   covered: Patch[],
 ): Label[] {
-  const placed: (Label & Patch)[] = [];
+  const labels: Label[] = [];
+  const taken: Patch[] = [];
+  const isInView = ({ left, top, right, bottom }: Patch) =>
+    left >= 0 && top >= 0 && right <= size.width && bottom <= size.height;
   const isFree = (patch: Patch) =>
-    patch.left >= 0 &&
-    patch.top >= 0 &&
-    patch.right <= size.width &&
-    patch.bottom <= size.height &&
-    !covered.some((other) => touch(patch, other, 0)) &&
-    !placed.some((other) => touch(patch, other, ROOM));
+    isInView(patch) &&
+    !covered.some((other) => touch(patch, other)) &&
+    !taken.some((other) => touch(patch, other, ROOM));
 
-  for (const place of places) {
-    if (camera.scale < place.from || camera.scale > (place.until ?? Infinity)) continue;
-    const { x: middle, y } = toScreen(place, camera, size);
-    const reach = (place.name.length * LETTER_WIDTH) / 2;
-    const top = y - LABEL_RISE - LABEL_SIZE;
-    const label = (place.kind === 'area' ? AREA_SHIFTS : [0])
-      .map((shift) => middle + shift * reach)
-      .map((x) => ({ place, x, y, top, bottom: y, left: x - reach, right: x + reach }))
-      .find(isFree);
-    if (label) placed.push(label);
+  function setFirstFree(choices: Label[]): boolean {
+    const label = choices.find((choice) => patchesOf(choice).every(isFree));
+    if (!label) return false;
+    labels.push(label);
+    taken.push(...patchesOf(label));
+    return true;
   }
-  return placed;
+
+  function setPlace(place: Place) {
+    if (camera.scale < place.from || camera.scale > (place.until ?? Infinity)) return;
+    const at = toScreen(place, camera, size);
+    const spot = { left: at.x, top: at.y, right: at.x, bottom: at.y };
+    if (!isInView(spot) || taken.some((other) => touch(spot, other, 2))) return;
+    setFirstFree(choicesFor(place, at));
+  }
+
+  function setLine(line: NamedLine): boolean {
+    const choices = seatsAlong(line, widthOf(line.name), camera, size).map(
+      ({ x, y, angle }): Label => ({
+        name: line.name,
+        kind: line.isWater ? 'water' : 'road',
+        angle,
+        x: x + LINE_RISE * Math.sin(angle),
+        y: y - LINE_RISE * Math.cos(angle),
+      }),
+    );
+    return setFirstFree(choices);
+  }
+
+  // Streams matter more to this guide than the smallest places do.
+  places.filter((place) => !isMinor(place)).forEach(setPlace);
+  const view = extentInView(camera, size);
+  let lineNamesLeft = Math.ceil((size.width * size.height) / ROOM_A_LINE_NAME);
+  const longEnough = lines.filter(
+    (line) => touch(line, view) && line.length * camera.scale >= widthOf(line.name),
+  );
+  let tried = 0;
+  for (const line of longEnough) {
+    if (lineNamesLeft === 0 || tried === LINES_TRIED) break;
+    if (!line.outlines.some((outline) => touch(outline, view))) continue;
+    tried++;
+    if (setLine(line)) lineNamesLeft--;
+  }
+  places.filter(isMinor).forEach(setPlace);
+  return labels;
 }

@@ -1,0 +1,63 @@
+import type { Spot } from './camera';
+import { extentOf, lengthOf, outlineAround, type Extent } from './extent';
+import type { Outline } from './paths';
+
+// Where the staff's layers take the place of the bundled lines. Lengths are in map degrees, of
+// which a hundredth is about 750 m on the reservation.
+
+/** A bundled line is up to 3.9 km from the true one, so within a cell of this side. */
+const CELL = 0.055;
+const STEP = 0.01;
+const RIVER_BANK = { widest: 0.006, shortest: 0.05 };
+
+const cellAt = (x: number, y: number) => Math.floor(x / CELL) * 100_000 + Math.floor(y / CELL);
+
+/** Visits every vertex, and spots between those that are more than a step apart. */
+function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => void) {
+  visit(xy[0]!, xy[1]!);
+  for (let at = 2; at < xy.length; at += 2) {
+    const dx = xy[at]! - xy[at - 2]!;
+    const dy = xy[at + 1]! - xy[at - 1]!;
+    const steps = Math.ceil(Math.hypot(dx, dy) / step);
+    for (let left = steps - 1; left >= 0; left--) {
+      visit(xy[at]! - (dx * left) / steps, xy[at + 1]! - (dy * left) / steps);
+    }
+  }
+}
+
+/** What is left of the rough lines, once the stretches that lie by surveyed ones are cut out. */
+export function withoutReplaced(rough: Outline[], surveyed: Outline[]): Outline[] {
+  if (surveyed.length === 0) return rough;
+  const cells = new Set<number>();
+  for (const line of surveyed) walk(line, CELL / 2, (x, y) => cells.add(cellAt(x, y)));
+  const around = [-CELL, 0, CELL];
+  const isReplaced = (x: number, y: number) =>
+    around.some((dx) => around.some((dy) => cells.has(cellAt(x + dx, y + dy))));
+
+  return rough.flatMap((line) => {
+    const runs: Spot[][] = [[]];
+    walk(line, STEP, (x, y) => {
+      const run = runs[runs.length - 1]!;
+      if (!isReplaced(x, y)) run.push({ x, y });
+      else if (run.length > 0) runs.push([]);
+    });
+    return runs.filter((run) => run.length > 1).map(outlineAround);
+  });
+}
+
+/** A wide river is surveyed as a long, thin polygon. */
+export function isRiverBank(ring: Outline): boolean {
+  const { xy, left, top, right, bottom } = ring;
+  if (Math.hypot(right - left, bottom - top) < RIVER_BANK.shortest) return false;
+  let doubleArea = 0;
+  for (let at = 2; at < xy.length; at += 2) {
+    doubleArea += xy[at - 2]! * xy[at + 1]! - xy[at]! * xy[at - 1]!;
+  }
+  return Math.abs(doubleArea) / lengthOf(ring) < RIVER_BANK.widest;
+}
+
+const areaOf = ({ left, top, right, bottom }: Extent) => (right - left) * (bottom - top);
+
+/** Two drawings of one lake take up much the same extent. A pond on its shore does not. */
+export const isSameLake = (rough: Outline, surveyed: Outline) =>
+  Math.min(areaOf(rough), areaOf(surveyed)) > areaOf(extentOf([rough, surveyed])) / 3;
