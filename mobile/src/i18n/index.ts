@@ -14,6 +14,7 @@ import journal from './en/journal';
 import key from './en/key';
 import map from './en/map';
 import recordings from './en/recordings';
+import records from './en/records';
 import review from './en/review';
 import settings from './en/settings';
 import sightings from './en/sightings';
@@ -38,6 +39,7 @@ const english = {
   key,
   map,
   recordings,
+  records,
   review,
   settings,
   sightings,

@@ -1,4 +1,4 @@
-import type { Box, Point } from '@field-guide/core';
+import type { Box, DensityGrid, Point } from '@field-guide/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,20 +7,24 @@ import { PanZoom } from '~/components/gestures/PanZoom';
 import { IconButton } from '~/components/ui/IconButton';
 import { useSize } from '~/hooks/useSize';
 import {
-  centredOn,
   fitting,
+  isSameView,
   moved,
-  NO_MOVE,
   toPoint,
   toScreen,
+  zoomedAt,
   type Camera,
   type Size,
   type Spot,
 } from '~/lib/map/camera';
+import { markPatch, patchAround, spotOf, type Mark } from '~/lib/map/recordMarks';
 
 import { Drawing, type MapContents } from './Drawing';
 import { useMapPalette } from './palette';
 import { Pin, pinPatch } from './Pin';
+import { MarkCaption } from './records/MarkCaption';
+import { DOT_RADIUS, RecordMarks } from './records/RecordMarks';
+import { useMarks } from './records/useMarks';
 import { ScaleBar, scaleBarPatch } from './ScaleBar';
 import type { StaffLayer } from './useStaffLayers';
 
@@ -29,6 +33,10 @@ export interface MapProps extends MapContents {
   summary: string;
   /** The view goes back to this box whenever it changes. */
   fit: Box;
+  /** Records, which are merged into marks that can be tapped. */
+  density?: DensityGrid | null;
+  /** The reader's own sightings. */
+  own?: Point[];
   pin?: Point | null;
   /** Lets the pin be placed by a tap, a drag or a button. */
   onPin?: (point: Point) => void;
@@ -49,13 +57,16 @@ const FINGERTIP = 18;
 const BUTTON_ROOM = 52;
 export const MAP_BUTTON = 'bg-surface shadow';
 
-function Canvas({ size, ...props }: Props & { size: Size }) {
-  const { summary, fit, pin, onPin, onTap, onCamera, inPage, corner } = props;
-  const { layers, shape, density, areas, points, here } = props;
+function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
+  const { summary, fit, pin, onPin, onTap, onCamera, inPage, corner, ...contents } = props;
   const { t } = useTranslation();
-  const [tapped, setTapped] = useState<Point | null>(null);
+  const [focus, setFocus] = useState<{ at: Spot; camera: Camera } | null>(null);
   const [west, south, east, north] = fit;
   const camera = props.camera ?? fitting([west, south, east, north], size);
+  const view = { camera, size };
+  const middle = { x: size.width / 2, y: size.height / 2 };
+  const marks = useMarks(density, view);
+  const hasMarks = marks.inView.length > 0;
   const pinAt = pin && toScreen(pin, camera, size);
   const buttonCount = 2 + Number(Boolean(corner)) + Number(Boolean(onPin));
   const covered = [
@@ -66,28 +77,36 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
       bottom: buttonCount * BUTTON_ROOM,
     },
     scaleBarPatch(size),
+    ...(hasMarks ? [patchAround({ x: size.width, y: size.height }, BUTTON_ROOM)] : []),
+    ...marks.inView.map((mark) => markPatch(mark, view)),
+    ...own.map((point) => patchAround(toScreen(point, camera, size), DOT_RADIUS)),
     ...(pinAt ? [pinPatch(pinAt)] : []),
   ];
 
   function placePin(spot: Spot) {
     // The view stays put, though the box to fit may follow the pin.
     onCamera(camera);
+    setFocus({ at: spot, camera });
     onPin?.(toPoint(spot, camera, size));
   }
 
   function tap(spot: Spot) {
-    const point = toPoint(spot, camera, size);
-    setTapped(point);
     if (onPin) placePin(spot);
-    onTap?.(point, FINGERTIP / camera.scale);
+    else focusOn(marks.chooseAt(spot));
+    onTap?.(toPoint(spot, camera, size), FINGERTIP / camera.scale);
   }
 
-  /** Zooms in on the last tap, which is how to get anywhere without dragging. */
+  function focusOn(mark: Mark | undefined) {
+    setFocus(mark ? { at: spotOf(mark, view), camera } : null);
+  }
+
+  /** What was just marked stays where it is, which is how to get to it without dragging. */
   function zoom(factor: number) {
-    onCamera(
-      moved(tapped ? centredOn(tapped, camera.scale) : camera, { ...NO_MOVE, zoom: factor }),
-    );
-    setTapped(null);
+    const isCurrent = focus && isSameView(focus.camera, camera) && (marks.chosen || pin);
+    const at = isCurrent ? focus.at : middle;
+    const zoomed = zoomedAt(camera, factor, { x: at.x - middle.x, y: at.y - middle.y });
+    setFocus(isCurrent ? { at, camera: zoomed } : null);
+    onCamera(zoomed);
   }
 
   return (
@@ -98,15 +117,22 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
         inPage={inPage}
         view={camera}
         onTap={tap}
-        onMove={(move) => {
-          setTapped(null);
-          onCamera(moved(camera, move));
-        }}
+        onMove={(move) => onCamera(moved(camera, move))}
       >
-        <Drawing {...{ size, covered, camera, layers, shape, density, areas, points, here }} />
+        <Drawing {...contents} {...{ size, covered, camera }} />
+        {(marks.all.length > 0 || own.length > 0) && (
+          <RecordMarks
+            {...view}
+            marks={marks.all}
+            chosen={marks.chosen}
+            own={own}
+            here={props.here}
+          />
+        )}
         {pinAt && <Pin at={pinAt} onDrop={onPin && placePin} />}
       </PanZoom>
       <ScaleBar camera={camera} />
+      {density && <MarkCaption mark={marks.chosen} view={view} />}
       <View className="absolute right-2 top-2 gap-1.5">
         {corner}
         <IconButton
@@ -126,10 +152,20 @@ function Canvas({ size, ...props }: Props & { size: Size }) {
             icon="location-outline"
             label={t('map.pinAtCentre')}
             className={MAP_BUTTON}
-            onPress={() => placePin({ x: size.width / 2, y: size.height / 2 })}
+            onPress={() => placePin(middle)}
           />
         )}
       </View>
+      {hasMarks && (
+        <View className="absolute bottom-2 right-2">
+          <IconButton
+            icon="play-skip-forward-outline"
+            label={t('records.next')}
+            className={MAP_BUTTON}
+            onPress={() => focusOn(marks.chooseNext())}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -83,6 +83,15 @@ export function moved(camera: Camera, { dx, dy, zoom }: Move): Camera {
   };
 }
 
+/** Keeps `about`, measured from the middle of the view, where it is, also at the zoom's limits. */
+export function zoomedAt(camera: Camera, factor: number, about: Spot): Camera {
+  const zoom = clamp(camera.scale * factor, SCALES.least, SCALES.most) / camera.scale;
+  return moved(camera, { zoom, dx: about.x * (1 - zoom), dy: about.y * (1 - zoom) });
+}
+
+export const isSameView = (a: Camera, b: Camera) =>
+  a.x === b.x && a.y === b.y && a.scale === b.scale;
+
 /** Adds a zoom that keeps `about`, measured from the middle of the view, where it is. */
 export function zoomedAbout(move: Move, factor: number, about: Spot): Move {
   'worklet';

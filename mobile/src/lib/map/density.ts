@@ -6,6 +6,9 @@ import { pathSpace, UNITS_A_POINT } from './paths';
 /** The fewest records of each shade, lightest first. */
 export const DENSITY_STEPS = [1, 2, 5, 20];
 
+export const densityStepOf = (count: number) =>
+  DENSITY_STEPS.filter((least) => count >= least).length - 1;
+
 /** Zoomed out, a cell would vanish. */
 const LEAST_SIDE = 3 * UNITS_A_POINT;
 

@@ -1,0 +1,135 @@
+import type { Point } from '@field-guide/core';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+
+import { clamp, overdrawn, toScreen, type Size, type Spot } from '~/lib/map/camera';
+import { DENSITY_STEPS, densityStepOf } from '~/lib/map/density';
+import type { Patch } from '~/lib/map/labels';
+import {
+  besideMarks,
+  isInView,
+  MARK_SIDE,
+  outlinedPatches,
+  spotOf,
+  type Mark,
+  type Viewport,
+} from '~/lib/map/recordMarks';
+
+import { useMapPalette } from '../palette';
+import { useMarkColours } from './useMarkColours';
+
+interface Props extends Viewport {
+  marks: Mark[];
+  chosen?: Mark;
+  /** The reader's own sightings. Marks are square, and these exact places are round. */
+  own?: Point[];
+  here?: Point | null;
+}
+
+export const DOT_RADIUS = 5.5;
+const MOST_WRITTEN = 99;
+const CORNER = 5;
+const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
+
+function tileData({ x, y }: Spot, side: number): string {
+  const edge = side - 2 * CORNER;
+  const turn = (dx: number, dy: number) => `a${CORNER} ${CORNER} 0 0 1 ${dx} ${dy}`;
+  return (
+    `M${Math.round(x) - edge / 2} ${Math.round(y) - side / 2}` +
+    `h${edge}${turn(CORNER, CORNER)}v${edge}${turn(-CORNER, CORNER)}` +
+    `h${-edge}${turn(-CORNER, -CORNER)}v${-edge}${turn(CORNER, -CORNER)}Z`
+  );
+}
+
+/** Cut just past the drawing's edge, as a phone would dash every point of a far longer line. */
+function outlineData({ left, top, right, bottom }: Patch, { width, height }: Size): string {
+  const across = (x: number) => Math.round(clamp(x, -4, width + 4));
+  const down = (y: number) => Math.round(clamp(y, -4, height + 4));
+  return `M${across(left)} ${down(top)}H${across(right)}V${down(bottom)}H${across(left)}Z`;
+}
+
+/** Lies over the map's drawing and its names. */
+export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Props) {
+  const { t } = useTranslation();
+  const colours = useMarkColours();
+  const palette = useMapPalette();
+  const { margin, drawn } = overdrawn(size);
+  const view = { camera, size: drawn };
+  const shown = marks.filter((mark) => isInView(mark, view));
+  const tiles = shown.map((mark) => ({ ...spotOf(mark, view), count: mark.count }));
+  const outlinesOf = (some: Mark[]) =>
+    some
+      .flatMap((mark) => outlinedPatches(mark, view))
+      .map((patch) => outlineData(patch, drawn))
+      .join('');
+  const outlines = outlinesOf(shown);
+  const chosenOutlines = chosen ? outlinesOf([chosen]) : '';
+  const shades = DENSITY_STEPS.map((_, step) =>
+    tiles
+      .filter(({ count }) => densityStepOf(count) === step)
+      .map((tile) => tileData(tile, MARK_SIDE))
+      .join(''),
+  );
+
+  function dot(point: Point, fill: string, testID: string, key?: number) {
+    const { x, y } = besideMarks(toScreen(point, camera, drawn), DOT_RADIUS, tiles);
+    const look = { fill, stroke: colours.ring, strokeWidth: 1.5 };
+    return <Circle key={key} testID={testID} cx={x} cy={y} r={DOT_RADIUS} {...look} />;
+  }
+
+  return (
+    <View className="absolute" style={{ left: -margin.x, top: -margin.y }}>
+      <Svg width={drawn.width} height={drawn.height} aria-hidden>
+        {outlines !== '' && (
+          <Path
+            testID="map-squares"
+            d={outlines}
+            fill={colours.shades[0]}
+            fillOpacity={0.1}
+            stroke={colours.shades[0]}
+            strokeWidth={1.25}
+            strokeDasharray="4 3"
+          />
+        )}
+        {chosenOutlines !== '' && (
+          <Path d={chosenOutlines} fill="none" stroke={colours.chosen} strokeWidth={2} />
+        )}
+        {chosen && (
+          <Path
+            testID="map-chosen"
+            d={tileData(spotOf(chosen, view), MARK_SIDE + 8)}
+            fill={colours.chosen}
+          />
+        )}
+        {shades.map(
+          (d, step) =>
+            d !== '' && (
+              <Path
+                key={step}
+                testID="map-density"
+                d={d}
+                fill={colours.shades[step]}
+                stroke={colours.ring}
+                strokeWidth={1.5}
+              />
+            ),
+        )}
+        <G fill={colours.ring} fontFamily={FONT} fontWeight="700" textAnchor="middle">
+          {tiles.map(({ x, y, count }, index) => (
+            <Text
+              key={index}
+              x={Math.round(x)}
+              y={Math.round(y) + 4}
+              fontSize={count > MOST_WRITTEN ? 9 : 12}
+            >
+              {count > MOST_WRITTEN ? t('records.many', { most: MOST_WRITTEN }) : count}
+            </Text>
+          ))}
+        </G>
+        {own.map((point, index) => dot(point, colours.own, 'map-own', index))}
+        {here && dot(here, palette.here, 'map-here')}
+      </Svg>
+    </View>
+  );
+}

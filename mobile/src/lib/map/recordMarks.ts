@@ -1,0 +1,145 @@
+import type { DensityGrid } from '@field-guide/core';
+
+import { yOfLat, type Camera, type Size, type Spot } from './camera';
+import type { Patch } from './labels';
+
+export type Square = DensityGrid['cells'][number];
+
+/** In screen points, at every zoom. */
+export const MARK_SIDE = 22;
+const MARK_SPACING = MARK_SIDE + 5;
+const FINGER_REACH = 22;
+
+/**
+ * One or more squares, drawn as one. It stands at the middle of the fullest of them, so it tells
+ * no more than that square does. `x` and `y` are in the camera's degrees.
+ */
+export interface Mark extends Spot {
+  count: number;
+  squares: [fullest: Square, ...others: Square[]];
+}
+
+export interface Viewport {
+  camera: Camera;
+  size: Size;
+}
+
+const fullestFirst = (a: Square, b: Square) =>
+  b[3] - a[3] || a[2] - b[2] || a[1] - b[1] || a[0] - b[0];
+
+/** More than the rows of a world at the closest zoom, so that a column and a row make one key. */
+const ROWS = 2 ** 23;
+
+/** Every square is in exactly one mark, and no two marks touch. A pan changes none of them. */
+export function marksOf(squares: Square[], scale: number): Mark[] {
+  const spacing = MARK_SPACING / scale;
+  const marks: Mark[] = [];
+  // Marks are a spacing apart, so a slot of that size holds one at most.
+  const slots = new Map<number, Mark>();
+
+  function nearestMark(x: number, y: number, slot: number): Mark | undefined {
+    let nearest: Mark | undefined;
+    let least = spacing;
+    for (let column = -1; column <= 1; column++)
+      for (let row = -1; row <= 1; row++) {
+        const mark = slots.get(slot + column * ROWS + row);
+        const gap = mark ? Math.max(Math.abs(mark.x - x), Math.abs(mark.y - y)) : Infinity;
+        if (gap >= least) continue;
+        nearest = mark;
+        least = gap;
+      }
+    return nearest;
+  }
+
+  for (const square of [...squares].sort(fullestFirst)) {
+    const x = square[0] + square[2] / 2;
+    const y = yOfLat(square[1] + square[2] / 2);
+    const slot = Math.floor(x / spacing) * ROWS + Math.floor(y / spacing);
+    const near = nearestMark(x, y, slot);
+    if (near) {
+      near.count += square[3];
+      near.squares.push(square);
+    } else {
+      const mark: Mark = { x, y, count: square[3], squares: [square] };
+      slots.set(slot, mark);
+      marks.push(mark);
+    }
+  }
+  return marks;
+}
+
+export const spotOf = ({ x, y }: Spot, { camera, size }: Viewport): Spot => ({
+  x: (x - camera.x) * camera.scale + size.width / 2,
+  y: (y - camera.y) * camera.scale + size.height / 2,
+});
+
+export const patchAround = ({ x, y }: Spot, reach: number): Patch => ({
+  left: x - reach,
+  top: y - reach,
+  right: x + reach,
+  bottom: y + reach,
+});
+
+export const markPatch = (mark: Mark, view: Viewport) =>
+  patchAround(spotOf(mark, view), MARK_SIDE / 2);
+
+export function squarePatch([west, south, side]: Square, view: Viewport): Patch {
+  const { x: left, y: top } = spotOf({ x: west, y: yOfLat(south + side) }, view);
+  const { x: right, y: bottom } = spotOf({ x: west + side, y: yOfLat(south) }, view);
+  return { left, top, right, bottom };
+}
+
+export const holds = ({ left, top, right, bottom }: Patch, { x, y }: Spot) =>
+  x >= left && x <= right && y >= top && y <= bottom;
+
+const reachesInto = ({ left, top, right, bottom }: Patch, { width, height }: Size) =>
+  right >= 0 && bottom >= 0 && left <= width && top <= height;
+
+/** A mark alone would claim a closer spot than such a square gives, so the square is drawn too. */
+export const isOutlined = (square: Square, { scale }: Camera) =>
+  (yOfLat(square[1]) - yOfLat(square[1] + square[2])) * scale > MARK_SIDE;
+
+export const outlinedPatches = (mark: Mark, view: Viewport): Patch[] =>
+  mark.squares
+    .filter((square) => isOutlined(square, view.camera))
+    .map((square) => squarePatch(square, view))
+    .filter((patch) => reachesInto(patch, view.size));
+
+export const isInView = (mark: Mark, view: Viewport) =>
+  reachesInto(markPatch(mark, view), view.size) || outlinedPatches(mark, view).length > 0;
+
+/** The mark that a tap is on. Where squares can be told apart, one beside them is on none. */
+export function markAt(marks: Mark[], tap: Spot, view: Viewport): Mark | undefined {
+  const touched = marks.find((mark) => holds(markPatch(mark, view), tap));
+  if (touched) return touched;
+
+  const [finest] = marks
+    .flatMap((mark) => outlinedPatches(mark, view).map((patch) => ({ mark, patch })))
+    .filter(({ patch }) => holds(patch, tap))
+    .sort((a, b) => a.patch.right - a.patch.left - (b.patch.right - b.patch.left));
+  const gapOf = (mark: Mark) => {
+    const { x, y } = spotOf(mark, view);
+    return Math.hypot(x - tap.x, y - tap.y);
+  };
+  const [nearest] = marks
+    .filter((mark) => gapOf(mark) <= FINGER_REACH && !isOutlined(mark.squares[0], view.camera))
+    .sort((a, b) => gapOf(a) - gapOf(b));
+  return nearest ?? finest?.mark;
+}
+
+/** The mark that now holds the square at this place, whatever its count has become. */
+export const markHolding = (marks: Mark[], [west, south, side]: Square) =>
+  marks.find(({ squares }) =>
+    squares.some((square) => square[0] === west && square[1] === south && square[2] === side),
+  );
+
+/** A dot that would hide a mark's number moves to that mark's nearest corner. */
+export function besideMarks(dot: Spot, radius: number, marks: Spot[]): Spot {
+  const reach = MARK_SIDE / 2;
+  const under = marks.find((mark) => holds(patchAround(mark, reach + radius / 2), dot));
+  if (!under) return dot;
+  return {
+    x: under.x + (dot.x < under.x ? -reach : reach),
+    y: under.y + (dot.y > under.y ? reach : -reach),
+  };
+}
