@@ -1,4 +1,4 @@
-// Renders the starter guide's plates, which take too long to rasterise at each import.
+// Renders the starter guide's plates and tracks, which take too long to rasterise at each import.
 // It renders those that starter/media.csv names and that are new or changed.
 // Usage: node scripts/render-plates.mjs
 import { createHash } from 'node:crypto';
@@ -10,6 +10,15 @@ import Papa from 'papaparse';
 import sharp from 'sharp';
 
 const NICE = 10;
+// A track is shown life size, so it gets all the pixels that the server keeps.
+const TRACK_PIXELS = 1600;
+// The server checks a baseline JPEG from its first rows, but must decode all of a progressive one.
+const JPEG = {
+  quality: 82,
+  trellisQuantisation: true,
+  overshootDeringing: true,
+  quantisationTable: 3,
+};
 const root = path.join(import.meta.dirname, '..');
 // A checkout resets file times, so a drawing's hash tells whether it has changed.
 const hashesFile = path.join(root, 'artwork/rendered.json');
@@ -19,7 +28,7 @@ const media = Papa.parse(readFileSync(path.join(root, 'starter/media.csv'), 'utf
   header: true,
   skipEmptyLines: true,
 });
-const plates = media.data.map(({ file }) => file).filter((file) => file.startsWith('plates/'));
+const plates = media.data.map(({ file }) => file);
 
 setPriority(NICE);
 const hashes = {};
@@ -29,7 +38,9 @@ for (const plate of plates.sort()) {
   hashes[plate] = createHash('sha256').update(drawing).digest('hex').slice(0, 16);
   if (hashes[plate] === renderedHashes[plate] && existsSync(target)) continue;
 
-  await sharp(drawing).jpeg({ quality: 82, mozjpeg: true }).toFile(target);
+  const picture = sharp(drawing);
+  if (plate.startsWith('tracks/')) picture.resize(TRACK_PIXELS, TRACK_PIXELS, { fit: 'inside' });
+  await picture.jpeg(JPEG).toFile(target);
   console.log(`Rendered ${plate}`);
 }
 writeFileSync(hashesFile, `${JSON.stringify(hashes, null, 2)}\n`);
