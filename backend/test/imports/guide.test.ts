@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { CONTENT_KINDS, gapsOf, GROUPS } from '@field-guide/core';
+import { CONTENT_KINDS, gapsOf, GROUPS, SEASON_KINDS, shapeContains } from '@field-guide/core';
 import { describe, expect, test } from 'vitest';
 
 import { expectOk, makePhoto, makeRecording, square, startServer, type Client } from '../harness';
@@ -179,6 +179,13 @@ test('a zip that unpacks past the limit is refused at once', async () => {
   });
 });
 
+const RESERVATION_MIDDLE = { lat: 47.5, lng: -114.25 };
+
+function seasonOf(months: number[]) {
+  if (months.includes(1)) return months.includes(7) ? 'yearRound' : 'winter';
+  return months.includes(7) ? 'summer' : 'migration';
+}
+
 test('the starter guide loads as drafts, complete but for what only the Tribes can add', async () => {
   const { reviewer } = school;
   const own = await reviewer.addSpecies({ description: 'Written by staff.', published: false });
@@ -190,6 +197,8 @@ test('the starter guide loads as drafts, complete but for what only the Tribes c
     GROUPS.map((group) => changed.species.filter((each) => each.group === group).length),
   ).toEqual([8, 5, 6, 11, 12]);
   expect(changed['cultural-notes']).toEqual([]);
+  const ranges = await reviewer.listAll('/ranges');
+  expect(new Set(ranges.map(({ kind }) => kind))).toEqual(new Set(SEASON_KINDS));
   for (const species of changed.species.filter(({ id }) => id !== own.id)) {
     const media = changed['media-assets'].filter(({ speciesId }) => speciesId === species.id);
     const gaps = gapsOf(species, media);
@@ -204,6 +213,16 @@ test('the starter guide loads as drafts, complete but for what only the Tribes c
       unchecked: true,
       rangeNote: expect.stringMatching(/approximate/i),
     });
+
+    expect(species.climateHelp).not.toBe('');
+    if (species.climateSensitivity !== 'low') expect(species.climateCauses).not.toEqual([]);
+
+    const seasons = ranges.filter(({ speciesId }) => speciesId === species.id);
+    const here = seasons.filter(({ geometry }) => shapeContains(geometry, RESERVATION_MIDDLE));
+    expect(
+      here.map(({ kind }) => kind),
+      species.commonName,
+    ).toEqual(seasons.length > 0 ? [seasonOf(species.months)] : []);
 
     const plates = media.filter(({ kind }) => kind === 'photo');
     expect(plates.filter(({ marks }) => marks.length === 0)).toEqual([]);
