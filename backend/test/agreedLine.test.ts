@@ -103,7 +103,7 @@ test('points that round to one place share a square, on the map and in the share
   expect(await exported()).toMatchObject([centre, centre]);
   const [{ densityFile }] = expectOk(await school.student.get('/guide')).changed.species;
   expect(expectOk(await school.student.get(densityFile.url)).cells).toEqual([
-    [-114.2, 47.4, 0.02, 2],
+    [-114.2, 47.4, 0.02, 2, [[11, 2]]],
   ]);
 });
 

@@ -174,6 +174,10 @@ export const occurrenceReportSchema = z.object({
   withCoordinates: z.number(),
   inServiceBox: z.number(),
   used: z.number(),
+  /** Of those used, how many do not plainly say their month. */
+  withoutMonth: z.number().default(0),
+  /** Repeats that gave a month to a stored record. */
+  monthsFilled: z.number().default(0),
   skipped: z.array(
     z.object({
       reason: z.enum(SKIP_REASONS),

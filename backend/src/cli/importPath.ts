@@ -47,12 +47,14 @@ const UNDOINGS: Record<Undoable, string> = {
 };
 
 function printReport(report: OccurrenceReport): void {
-  const { rows, withCoordinates, inServiceBox, used } = report;
+  const { rows, withCoordinates, inServiceBox, used, withoutMonth, monthsFilled } = report;
   console.log(
     `${rows} rows, ${withCoordinates} with coordinates, ${inServiceBox} in the service box.`,
   );
   console.log(`Used ${used}.`);
   for (const { name, count } of report.species) console.log(`  ${name}: ${count}`);
+  if (withoutMonth > 0) console.log(`Used with no clear month: ${withoutMonth}.`);
+  if (monthsFilled > 0) console.log(`Earlier records that gained a month: ${monthsFilled}.`);
   for (const { reason, count } of report.skipped)
     console.log(`Skipped ${count}: ${SKIPS[reason]}.`);
   for (const { name, count } of report.unknownNames)

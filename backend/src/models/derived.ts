@@ -38,6 +38,10 @@ export const sightings = sqliteTable(
     byline: text({ mode: 'json' }).$type<Byline | null>(),
     /** The date on its public line (a month for a sensitive species), or null if it has none. */
     pageDate: text(),
+    /** In the server's time zone, from 1. It is 0 until the sighting is public. */
+    month: integer().notNull().default(0),
+    /** Whether its place would be withheld even if its species were ordinary. */
+    placeWithheld: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => {
     const inOrder = [table.state, table.observedAt, table.id] as const;
@@ -63,8 +67,8 @@ export const sightings = sqliteTable(
 export type SightingRow = typeof sightings.$inferSelect;
 
 /**
- * Running counts of a species' approved sightings, by finest cell and area ('' for none). They are
- * private: the guide makes its grids and area lists from them by the public rules.
+ * Running counts of a species' approved sightings, by finest cell, month and area ('' for none).
+ * They are private: the guide makes its grids and area lists from them by the public rules.
  */
 export const sightingCells = sqliteTable(
   'sighting_cells',
@@ -73,10 +77,21 @@ export const sightingCells = sqliteTable(
     areaId: text().notNull(),
     west: real().notNull(),
     south: real().notNull(),
+    month: integer().notNull(),
+    placeWithheld: integer({ mode: 'boolean' }).notNull(),
     sightings: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.speciesId, table.areaId, table.west, table.south] }),
+    primaryKey({
+      columns: [
+        table.speciesId,
+        table.areaId,
+        table.west,
+        table.south,
+        table.month,
+        table.placeWithheld,
+      ],
+    }),
     index('sighting_cells_by_area').on(table.areaId, table.speciesId),
   ],
 );
@@ -115,7 +130,7 @@ export const mediaUses = sqliteTable(
   ],
 );
 
-/** A species' records counted both ways, since it can become sensitive at any time. */
+/** A species' records counted both ways, since it can become sensitive at any time. Private. */
 export const occurrenceGrids = sqliteTable('occurrence_grids', {
   speciesId: text('species_id').primaryKey(),
   ordinary: text('ordinary', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),

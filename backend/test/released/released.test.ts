@@ -34,11 +34,20 @@ const answerTo = (client: Client, path: string) =>
     return { type: answer.headers['content-type'], bytes: answer.bytes };
   }, path);
 
+/** A square may have gained its months, as a fifth item. */
+function withReleasedCells(entry) {
+  if (!entry.densityFile) return entry;
+  return {
+    ...entry,
+    densityFile: { cells: entry.densityFile.cells.map((cell) => cell.slice(0, 4)) },
+  };
+}
+
 /** The guide's lists have no order of their own. */
 function inIdOrder(guide) {
   const lists = Object.entries<any[]>(guide.changed).map(([kind, items]) => [
     kind,
-    items.toSorted((a, b) => a.id.localeCompare(b.id)),
+    items.map(withReleasedCells).toSorted((a, b) => a.id.localeCompare(b.id)),
   ]);
   return { ...guide, changed: Object.fromEntries(lists) };
 }

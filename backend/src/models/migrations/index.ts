@@ -8,6 +8,7 @@ import { quotas } from './07-quotas';
 import { placeNameLanguages } from './08-placeNameLanguages';
 import { oneSheetADay } from './09-oneSheetADay';
 import { playableCopies } from './10-playableCopies';
+import { recordMonths } from './11-recordMonths';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -22,4 +23,5 @@ export const STEPS: Step[] = [
   placeNameLanguages,
   oneSheetADay,
   playableCopies,
+  recordMonths,
 ];

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { areaAt, boundsOf, boxesMeet, pointOf, type Area, type Sighting } from '@field-guide/core';
 import { and, between } from 'drizzle-orm';
 
-import type { Db } from '../../models/database';
+import type { Context } from '../../context';
 import { sightings } from '../../models/derived';
 import { rowsWhere } from '../../models/statements';
 import { indexNewArea } from '../derived/sightings';
@@ -15,7 +15,12 @@ const extentOf = (area: Area | undefined) =>
   area?.published ? { polygon: area.polygon, acres: area.acres } : null;
 
 /** Moves sightings into and out of an area that was drawn, redrawn, published or withdrawn. */
-export function placeSightings(db: Db, before: Area | undefined, after: Area | undefined) {
+export function placeSightings(
+  context: Context,
+  before: Area | undefined,
+  after: Area | undefined,
+) {
+  const { db } = context;
   const extents = [extentOf(before), extentOf(after)];
   if (isDeepStrictEqual(extents[0], extents[1])) return;
   for (const extent of extents) {
@@ -29,7 +34,7 @@ export function placeSightings(db: Db, before: Area | undefined, after: Area | u
       if (areaId === row.areaId) continue;
       const { body, approval } = findRecordRow(db, row.id)!;
       storeRecord(db, 'sightings', { ...(body as Sighting), areaId }, approval);
-      indexNewArea(db, row, areaId);
+      indexNewArea(context, row, areaId);
     }
   }
 }

@@ -65,7 +65,7 @@ export function saveContent<Kind extends ContentKind>(
     if ('language' in record && record.language) settleLanguages(context, record as MediaAsset);
     noteWithdrawals(db, kind, stored, record);
     indexContent(context, storeContent(db, kind, record), stored);
-    if (kind === 'areas') placeSightings(db, stored as Area | undefined, record as Area);
+    if (kind === 'areas') placeSightings(context, stored as Area | undefined, record as Area);
     return record;
   });
 }
@@ -90,7 +90,7 @@ export function deleteContent<Kind extends ContentKind>(
     const deletion: Deletion = { id, edits, deleted: true };
     erase(context, kind, deletion);
     if (kind === 'areas' && stored && !isDeletion(stored)) {
-      placeSightings(db, stored as Area, undefined);
+      placeSightings(context, stored as Area, undefined);
     }
     return deletion;
   });

@@ -1,10 +1,4 @@
-import {
-  CELL_DEGREES,
-  densityCell,
-  type Cell,
-  type Box,
-  type DensityGrid,
-} from '@field-guide/core';
+import { densityCell, type Box } from '@field-guide/core';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -19,6 +13,7 @@ import {
   unpackRecords,
   type StoredRecord,
 } from '../sources/occurrences';
+import { CellCounter } from './cellCounter';
 import { markStale } from './stale';
 
 export type GridRow = typeof occurrenceGrids.$inferSelect;
@@ -27,52 +22,51 @@ const findGrid = rowFinder(occurrenceGrids, occurrenceGrids.speciesId);
 const writeGrid = rowWriter(occurrenceGrids, [occurrenceGrids.speciesId]);
 
 /**
- * The records of several imports, each counted once. Rows with no id of their own may repeat
- * within a table, so such a record counts as often as the table that has most of it.
+ * The records of several imports, each once, in the order that they came. Rows with no id of their
+ * own may repeat within a table, so such a record counts as often as the table that has most of
+ * it. A repeat fills in a date that was unknown.
  */
 export function distinctRecords(blocks: Buffer[]): StoredRecord[] {
-  const counted = new Map<number, number>();
+  const byKey = new Map<number, StoredRecord[]>();
   const distinct: StoredRecord[] = [];
   for (const block of blocks) {
     const inBlock = new Map<number, number>();
     for (const record of unpackRecords(block)) {
-      const nth = record.key < 0 ? (inBlock.get(record.key) ?? 0) + 1 : 1;
-      inBlock.set(record.key, nth);
-      if (nth <= (counted.get(record.key) ?? 0)) continue;
-      counted.set(record.key, nth);
+      const place = record.key < 0 ? (inBlock.get(record.key) ?? 0) : 0;
+      inBlock.set(record.key, place + 1);
+      const namesakes = byKey.get(record.key);
+      const known = namesakes?.[place];
+      if (known) {
+        fillInDate(known, record);
+        continue;
+      }
+      if (namesakes) namesakes.push(record);
+      else byKey.set(record.key, [record]);
       distinct.push(record);
     }
   }
   return distinct;
 }
 
-const inFineCells = (degrees: number) => Math.round(degrees / CELL_DEGREES.fine);
-
-/** A number, since a text key for each of a million records takes 100 MB to collect. */
-const keyOf = ({ west, south, size }: Cell) =>
-  (inFineCells(west) * 10_000 + inFineCells(south)) * 100 + inFineCells(size);
+function fillInDate(known: StoredRecord, repeat: StoredRecord): void {
+  known.month ??= repeat.month;
+  known.year ??= repeat.year;
+}
 
 /** Counts a species' records into cells, a shard at a time. */
 export function gridCounter(speciesId: string, serviceBox: Box) {
-  const grids = [false, true].map((sensitive) => ({
-    sensitive,
-    cells: new Map<number, DensityGrid['cells'][number]>(),
-  }));
+  const grids = [false, true].map((sensitive) => ({ sensitive, counter: new CellCounter() }));
   return {
     add(records: StoredRecord[]) {
-      for (const { sensitive, cells } of grids) {
-        for (const { point, uncertaintyM } of records) {
+      for (const { sensitive, counter } of grids) {
+        for (const { point, uncertaintyM, month } of records) {
           const cell = densityCell(point, sensitive, serviceBox);
-          if (isTooVague(uncertaintyM, cell)) continue;
-          const key = keyOf(cell);
-          const known = cells.get(key);
-          if (known) known[3]++;
-          else cells.set(key, [cell.west, cell.south, cell.size, 1]);
+          if (!isTooVague(uncertaintyM, cell)) counter.add(cell, 1, month);
         }
       }
     },
     row(): GridRow {
-      const [ordinary = [], sensitive = []] = grids.map(({ cells }) => [...cells.values()]);
+      const [ordinary = [], sensitive = []] = grids.map(({ counter }) => counter.cells());
       return { speciesId, ordinary, sensitive };
     },
   };

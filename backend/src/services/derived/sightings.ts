@@ -1,4 +1,5 @@
 import {
+  CELL_DEGREES,
   isDeletion,
   isSensitive,
   isSensitiveReport,
@@ -9,7 +10,6 @@ import {
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import type { Db } from '../../models/database';
 import { sightings, type SightingRow } from '../../models/derived';
 import { perDatabase, rowFinder, rowsWhere, rowWriter } from '../../models/statements';
 import { allAreas, findArea, findSpeciesFacts, type SpeciesFacts } from '../sources/content';
@@ -26,7 +26,7 @@ const writeSightingRow = rowWriter(sightings, [sightings.id]);
 
 const statements = perDatabase((db) => {
   const isIt = eq(sightings.id, sql.placeholder('id'));
-  const set = (column: 'areaId' | 'pageDate' | 'sensitive') =>
+  const set = (column: 'areaId' | 'pageDate' | 'sensitive' | 'placeWithheld') =>
     db
       .update(sightings)
       .set({ [column]: sql`${sql.placeholder(column)}` })
@@ -34,14 +34,17 @@ const statements = perDatabase((db) => {
       .prepare();
   return {
     setArea: set('areaId'),
+    setPlaceWithheld: set('placeWithheld'),
     setPageDate: set('pageDate'),
     setSensitive: set('sensitive'),
     remove: db.delete(sightings).where(isIt).prepare(),
   };
 });
 
+type SightingFacts = Omit<SightingRow, 'pageDate' | 'month' | 'placeWithheld'>;
+
 /** The public form of a sighting, by its species and area as they are now. */
-export function publicFormOf({ db, settings }: Context, row: Omit<SightingRow, 'pageDate'>) {
+export function publicFormOf({ db, settings }: Context, row: SightingFacts) {
   return toPublicSighting({
     sighting: row,
     species: findSpeciesFacts(db, row.speciesId),
@@ -51,8 +54,17 @@ export function publicFormOf({ db, settings }: Context, row: Omit<SightingRow, '
   });
 }
 
-const pageDateOf = (context: Context, row: Omit<SightingRow, 'pageDate'>) =>
+const pageDateOf = (context: Context, row: SightingFacts) =>
   publicFormOf(context, row)?.line?.date ?? null;
+
+/** Its species is left out, since that is applied to the totals whenever they are read. */
+function countingOf(context: Context, row: SightingFacts) {
+  const shown = publicFormOf(context, { ...row, speciesId: null });
+  return {
+    month: shown ? Number(shown.date.split('-')[1]) : 0,
+    placeWithheld: shown?.cell.size === CELL_DEGREES.sensitive,
+  };
+}
 
 export function indexSighting(context: Context, { id, body, approval, arrival }: RecordRow): void {
   const { db } = context;
@@ -68,16 +80,21 @@ export function indexSighting(context: Context, { id, body, approval, arrival }:
     sensitive: isSensitiveReport({ sighting, species }),
     byline: approval?.byline ?? null,
   };
-  const row = { ...facts, pageDate: pageDateOf(context, facts) };
+  const row = { ...facts, ...countingOf(context, facts), pageDate: pageDateOf(context, facts) };
   writeSightingRow(db, row);
   addToTotals(db, row, 1);
 }
 
 /** Far cheaper than `indexSighting`, for when an area is redrawn around many. */
-export function indexNewArea(db: Db, row: SightingRow, areaId: string | null): void {
+export function indexNewArea(context: Context, row: SightingRow, areaId: string | null): void {
+  const { db } = context;
+  const { placeWithheld } = countingOf(context, { ...row, areaId });
   addToCell(db, row, -1);
   statements(db).setArea.run({ id: row.id, areaId });
-  addToCell(db, { ...row, areaId }, 1);
+  addToCell(db, { ...row, areaId, placeWithheld }, 1);
+  if (placeWithheld === row.placeWithheld) return;
+  statements(db).setPlaceWithheld.run({ id: row.id, placeWithheld: Number(placeWithheld) });
+  markStale(db, [row.speciesId]);
 }
 
 export function followSpecies(context: Context, before: SpeciesFacts, after: SpeciesFacts): void {

@@ -15,6 +15,8 @@ const statements = perDatabase((db) => {
     areaId: placeholder('areaId'),
     west: placeholder('west'),
     south: placeholder('south'),
+    month: placeholder('month'),
+    placeWithheld: placeholder('placeWithheld'),
   };
   const cells = sightingCells;
   return {
@@ -22,7 +24,14 @@ const statements = perDatabase((db) => {
       .insert(cells)
       .values({ speciesId, ...cell, sightings: placeholder('sign') })
       .onConflictDoUpdate({
-        target: [cells.speciesId, cells.areaId, cells.west, cells.south],
+        target: [
+          cells.speciesId,
+          cells.areaId,
+          cells.west,
+          cells.south,
+          cells.month,
+          cells.placeWithheld,
+        ],
         set: { sightings: sql`sightings + excluded.sightings` },
       })
       .prepare(),
@@ -38,11 +47,11 @@ const statements = perDatabase((db) => {
 });
 
 export function addToCell(db: Db, row: SightingRow, sign: 1 | -1): void {
-  const { speciesId, areaId } = row;
+  const { speciesId, areaId, month, placeWithheld } = row;
   const point = pointOf(row);
   if (!speciesId || !point || !isPublic(row)) return;
   const cell = finestCellOf(point);
-  statements(db).cell.run({ speciesId, areaId: areaId ?? '', ...cell, sign });
+  statements(db).cell.run({ speciesId, areaId: areaId ?? '', ...cell, month, placeWithheld, sign });
   markStale(db, [areaId]);
 }
 

@@ -78,6 +78,9 @@ function ReportSheet({
     detail: firstRow ? t('imports.occurrences.firstRow', { row: firstRow }) : undefined,
     count,
   }));
+  const months = (['withoutMonth', 'monthsFilled'] as const)
+    .filter((part) => report[part] > 0)
+    .map((part) => ({ name: t(`imports.occurrences.${part}`), count: report[part] }));
   const unknown = report.unknownNames.map(({ name, count }) => ({
     name: name || t('imports.occurrences.noName'),
     count,
@@ -98,6 +101,7 @@ function ReportSheet({
         </Text>
       </Section>
       <Counts title={t('imports.occurrences.bySpecies')} rows={report.species} />
+      <Counts title={t('imports.occurrences.months')} rows={months} />
       <Counts title={t('imports.occurrences.skipped')} rows={skips} />
       <Counts title={t('imports.occurrences.unknownNames')} rows={unknown} />
       {unknown.length > 0 && (

@@ -110,6 +110,9 @@ export default {
     located:
       '{{withCoordinates, number}} have coordinates, {{inServiceBox, number}} of them on or near the reservation.',
     bySpecies: 'Used',
+    months: 'Months',
+    withoutMonth: 'Used with no clear month',
+    monthsFilled: 'Earlier records that gained a month',
     skipped: 'Skipped',
     unknownNames: 'Names that are not in the guide',
     unknownHint: 'Add the species, or add the name to one as another name, then import again.',

@@ -8,7 +8,7 @@ import type { Context } from '../../../context';
 import { occurrenceBlocks, occurrenceImports } from '../../../models/occurrences';
 import { distinctRecords, gridCounter, saveGrids } from '../../derived/occurrenceGrids';
 import { findSpeciesFacts } from '../../sources/content';
-import { blocksOf, isWholeBlock, SHARDS } from '../../sources/occurrences';
+import { blocksOf, isWholeBlock, RECORD_BYTES, SHARDS } from '../../sources/occurrences';
 import { transact } from '../../sources/transaction';
 import { parseAs } from '../files/refusals';
 import { extensionOf, readWhole } from '../files/sourceFile';
@@ -27,6 +27,7 @@ const fileSchema = z.object({
   fileName: z.string(),
   importedAt: z.iso.datetime(),
   report: occurrenceReportSchema,
+  recordBytes: z.literal(RECORD_BYTES),
   blocks: z.array(blockSchema).min(1),
 });
 export type CarriedImport = z.infer<typeof fileSchema>;
@@ -52,7 +53,8 @@ export function occurrenceFiles({ db }: Context): { name: string; text: string }
         records: records.toString('base64'),
       }));
     const name = `records/${summary.id}.${EXTENSION}`;
-    return blocks.length > 0 ? [{ name, text: JSON.stringify({ ...summary, blocks }) }] : [];
+    const text = JSON.stringify({ ...summary, recordBytes: RECORD_BYTES, blocks });
+    return blocks.length > 0 ? [{ name, text }] : [];
   });
 }
 
@@ -79,7 +81,8 @@ export async function readOccurrenceFiles({ context, folder, catalogue, report }
 }
 
 export function storeOccurrences(context: Context, carried: CarriedImport) {
-  const { blocks: packed, ...summary } = carried;
+  const { id, fileName, importedAt, report, blocks: packed } = carried;
+  const summary = { id, fileName, importedAt, report };
   const blocks = packed.map((block) => ({
     ...block,
     records: Buffer.from(block.records, 'base64'),

@@ -57,6 +57,8 @@ const HEADINGS = {
   gbifId: ['gbifID'],
   url: ['url'],
   date: ['eventDate', 'observedOn', 'observationDate', 'observedAt', 'date', 'year'],
+  month: ['month'],
+  year: ['year'],
 } as const;
 
 type Named = keyof typeof HEADINGS;

@@ -110,7 +110,7 @@ export class Tally {
 
     const { shards, formerKeys, copyKeys } = this.gatheredOf(species);
     const { key, copyKey, formerKeys: former } = row.identity(point);
-    shards[shardOf(key)]!.add({ key, point, uncertaintyM });
+    shards[shardOf(key)]!.add({ key, point, uncertaintyM, ...row.date() });
     for (const formerKey of former) formerKeys.push(key, formerKey);
     if (copyKey) copyKeys.push(key, copyKey);
     this.mayHoldExports ||= row.mayBeExported();

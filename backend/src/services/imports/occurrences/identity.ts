@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 
 import type { Point } from '@field-guide/core';
 
+import { dateParts, numbersIn } from './dates';
+
 export interface Marks {
   recordId: string;
   url: string;
@@ -28,28 +30,6 @@ export interface Identity {
 /** 52 bits, which a JavaScript number holds exactly. */
 export function digest(identity: string): number {
   return parseInt(hash('sha1', identity).slice(0, 13), 16);
-}
-
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH_NAME = new RegExp(`(${MONTHS.join('|')})[a-z]*`, 'i');
-const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
-
-const numbersIn = (date: string) => (date.match(/\d+/g) ?? []).slice(0, 3).map(Number);
-
-/** A date's year, month and day, in whichever order they were written. */
-function dateParts(date: string): number[] {
-  if (/^\d{5}([.,]\d+)?$/.test(date)) {
-    return numbersIn(new Date(SPREADSHEET_DAY_ZERO + parseInt(date) * DAY_MS).toISOString());
-  }
-  const parts = numbersIn(
-    date
-      .replace(/^(\d{4})(\d\d)(\d\d)(?!\d)/, '$1-$2-$3')
-      .replace(MONTH_NAME, (_, month: string) => ` ${MONTHS.indexOf(month.toLowerCase()) + 1} `),
-  );
-  const shortYear = parts.every((part) => part < 100) ? parts[2] : undefined;
-  if (shortYear !== undefined) parts[2] = shortYear + (shortYear < 50 ? 2000 : 1900);
-  return parts;
 }
 
 function eventKey(recordId: string, { lat, lng }: Point, date: number[]): number {

@@ -2,10 +2,12 @@ import { boxContains, METRES_PER_DEGREE, type Box, type Point } from '@field-gui
 import type { SkipReason } from '@field-guide/core/imports';
 import { UTM_ZONES } from '@field-guide/core/occurrenceChoices';
 
+import type { RecordDate } from '../../sources/occurrences';
 import { parseDecimal, parseFlag, refuseUnclearText } from '../files/text';
 import { namesNad27, toWgs84 } from '../projections';
 import type { Column } from './columns';
 import { joinDegrees, parseDistance, parseGridNumber } from './coordinates';
+import { readDate } from './dates';
 import { identityOf, type Identity } from './identity';
 import type { Layout } from './layout';
 
@@ -139,6 +141,14 @@ export class OccurrenceRow {
 
   /** Whether its id has the form that a field guide's export gives a sighting. */
   mayBeExported = () => /^(field-guide|urn:uuid):/.test(this.text('recordId'));
+
+  date(): RecordDate {
+    return readDate({
+      date: this.text('date'),
+      month: this.text('month'),
+      year: this.text('year'),
+    });
+  }
 
   identity(point: Point): Identity {
     return identityOf({

@@ -52,6 +52,7 @@ const insertBlock = perDatabase((db) => {
 });
 
 const countOf = (records: StoredRecord[]) => records.filter((record) => !isMarker(record)).length;
+const datedAmong = (records: StoredRecord[]) => countOf(records.filter(({ month }) => month));
 
 export function readingOf({ db, settings }: Context, choices: OccurrenceChoices): Reading {
   return { species: allSpeciesFacts(db), serviceBox: settings.serviceBox, choices };
@@ -64,6 +65,7 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
   const species: OccurrenceReport['species'] = [];
   let repeats = 0;
   let own = 0;
+  const months = { withoutMonth: 0, monthsFilled: 0 };
   const ownKeys = findings.mayHoldExports ? await ownSightingKeys(db) : new Set<number>();
   for (const found of findings.species) {
     const { id: speciesId, commonName } = found;
@@ -74,7 +76,11 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
     for (const [shard, records] of settled.blocks.entries()) {
       const stored = blocksOf(db, speciesId, shard).map(({ records }) => records);
       const all = distinctRecords([...stored, records]);
-      const added = countOf(all) - countOf(distinctRecords(stored));
+      const before = distinctRecords(stored);
+      const fresh = all.slice(before.length);
+      const added = countOf(fresh);
+      months.withoutMonth += added - datedAmong(fresh);
+      months.monthsFilled += datedAmong(all.slice(0, before.length)) - datedAmong(before);
       count += added;
       repeats += countOf([...unpackRecords(records)]) - added;
       counter.add(all);
@@ -85,12 +91,19 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
     grids.push(counter.row());
     if (count > 0) species.push({ id: speciesId, name: commonName, count });
   }
-  return { blocks, grids, repeats, own, species: species.sort((a, b) => b.count - a.count) };
+  return {
+    blocks,
+    grids,
+    repeats,
+    own,
+    months,
+    species: species.sort((a, b) => b.count - a.count),
+  };
 }
 
 async function count(context: Context, file: DiskFile, id: string, choices: OccurrenceChoices) {
   const findings = await readOccurrences(file, readingOf(context, choices));
-  const { blocks, grids, repeats, own, species } = await combine(context, findings, id);
+  const { blocks, grids, repeats, own, months, species } = await combine(context, findings, id);
   if (own > 0) findings.skipped.set('ownSighting', { count: own, firstRow: null });
   if (repeats > 0) findings.skipped.set('alreadyImported', { count: repeats, firstRow: null });
 
@@ -99,6 +112,7 @@ async function count(context: Context, file: DiskFile, id: string, choices: Occu
     withCoordinates: findings.withCoordinates,
     inServiceBox: findings.inServiceBox,
     used: species.reduce((sum, { count }) => sum + count, 0),
+    ...months,
     skipped: SKIP_REASONS.flatMap((reason) => {
       const skip = findings.skipped.get(reason);
       return skip ? { reason, ...skip } : [];
@@ -140,7 +154,7 @@ export function importOccurrences(
       choices,
     );
     const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
-    if (report.used === 0) return { ...summary, id: null };
+    if (report.used + report.monthsFilled === 0) return { ...summary, id: null };
 
     await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
     beginSaving();
