@@ -13,6 +13,7 @@ import imports from './en/imports';
 import journal from './en/journal';
 import key from './en/key';
 import map from './en/map';
+import ranges from './en/ranges';
 import recordings from './en/recordings';
 import records from './en/records';
 import review from './en/review';
@@ -38,6 +39,7 @@ const english = {
   journal,
   key,
   map,
+  ranges,
   recordings,
   records,
   review,

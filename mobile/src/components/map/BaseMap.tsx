@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 
 import { baseOf, isPolygons, roughStrength, type StaffLayer } from '~/lib/map/base';
 import { basemap } from '~/lib/map/basemap';
@@ -12,7 +12,7 @@ import { trace, type Style } from './trace';
 /** Below this scale the region's rivers and roads would be a smudge. */
 export const REGIONAL_SCALE = 30;
 /** Streams thicken as the view closes in, or the whole reservation's would be a blue mat. */
-const THIN_STREAMS_UNTIL = 600;
+export const THIN_STREAMS_UNTIL = 600;
 
 /** The view comes as plain numbers, so that paths are built again only when it changes. */
 type View = Camera & Size;
@@ -25,11 +25,17 @@ function pen({ width, height, ...camera }: View) {
   };
 }
 
-/** The states and countries. */
-export const Land = memo(function Land(view: View) {
+/** The states and countries. Children are painted on the land, under its borders. */
+export const Land = memo(function Land({ children, ...view }: View & { children?: ReactNode }) {
   const palette = useMapPalette();
-  const style = { ...baseStyles(palette).border, fill: palette.land };
-  return pen(view)(basemap.land(), style, { fillRule: 'nonzero' });
+  const data = pathData(basemap.land(), view, view, true);
+  return (
+    <>
+      {trace(data, { fill: palette.land, fillRule: 'nonzero' })}
+      {children}
+      {trace(data, baseStyles(palette).border)}
+    </>
+  );
 });
 
 /** Water, roads and boundaries. */

@@ -12,16 +12,19 @@ import { isPoints, isPolygons, type StaffLayer } from '~/lib/map/base';
 import { metresAPoint, overdrawn, toScreen, type Camera, type Size } from '~/lib/map/camera';
 import type { Patch } from '~/lib/map/labels';
 import { circlesData, outlinesOf, pathData, UNITS_A_POINT, type Outline } from '~/lib/map/paths';
+import type { RangePicture } from '~/lib/map/range/picture';
 
 import { BaseLines, Land } from './BaseMap';
 import { baseStyles } from './baseStyles';
 import { useMapPalette } from './palette';
 import { PlaceNames } from './PlaceNames';
+import { RangeGround, RangeWaters } from './range/RangeShapes';
 import { trace, type Style } from './trace';
 
 /** What a map shows over its base. */
 export interface MapContents {
-  /** A species' range, or any shape to preview. */
+  range?: RangePicture | null;
+  /** Any shape to preview. */
   shape?: Geometry | null;
   density?: DensityGrid | null;
   areas?: GuideArea[];
@@ -42,7 +45,7 @@ const IN_PATH_UNITS = `scale(${1 / UNITS_A_POINT})`;
 const RINGED = { stroke: 'white', strokeWidth: 2 };
 
 export function Drawing({ camera, size: view, covered, layers, ...contents }: Props) {
-  const { shape, areas = [], points = [], here } = contents;
+  const { range, shape, areas = [], points = [], here } = contents;
   const palette = useMapPalette();
   const { margin, drawn: size } = overdrawn(view);
   const draw = (outlines: Outline[], style: Style, key?: string | number) =>
@@ -65,8 +68,11 @@ export function Drawing({ camera, size: view, covered, layers, ...contents }: Pr
     <View className="absolute" style={{ left: -margin.x, top: -margin.y }}>
       <Svg width={size.width} height={size.height} aria-hidden>
         <G transform={IN_PATH_UNITS}>
-          <Land {...camera} {...size} />
+          <Land {...camera} {...size}>
+            {range && <RangeGround {...{ range, camera, size, view }} />}
+          </Land>
           <BaseLines {...camera} {...size} layers={layers} />
+          {range && <RangeWaters {...{ range, layers, camera, size }} />}
           {shape &&
             isPolygons(shape) &&
             trace(shapeData, { fill: palette.range, fillOpacity: 0.2 })}

@@ -22,6 +22,7 @@ import { markPatch, patchAround, spotOf, type Mark } from '~/lib/map/recordMarks
 import { Drawing, type MapContents } from './Drawing';
 import { useMapPalette } from './palette';
 import { Pin, pinPatch } from './Pin';
+import { CAPTION_PATCH, captionOf, RangeCaption } from './range/RangeCaption';
 import { MarkCaption } from './records/MarkCaption';
 import { DOT_RADIUS, RecordMarks } from './records/RecordMarks';
 import { useMarks } from './records/useMarks';
@@ -69,6 +70,7 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
   const hasMarks = marks.inView.length > 0;
   const pinAt = pin && toScreen(pin, camera, size);
   const buttonCount = 2 + Number(Boolean(corner)) + Number(Boolean(onPin));
+  const caption = props.range && captionOf(props.range, camera, size);
   const covered = [
     {
       left: size.width - BUTTON_ROOM,
@@ -77,6 +79,7 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
       bottom: buttonCount * BUTTON_ROOM,
     },
     scaleBarPatch(size),
+    ...(caption ? [CAPTION_PATCH] : []),
     ...(hasMarks ? [patchAround({ x: size.width, y: size.height }, BUTTON_ROOM)] : []),
     ...marks.inView.map((mark) => markPatch(mark, view)),
     ...own.map((point) => patchAround(toScreen(point, camera, size), DOT_RADIUS)),
@@ -132,6 +135,7 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
         {pinAt && <Pin at={pinAt} onDrop={onPin && placePin} />}
       </PanZoom>
       <ScaleBar camera={camera} />
+      {caption && !marks.chosen && <RangeCaption paint={caption} />}
       {density && <MarkCaption mark={marks.chosen} view={view} />}
       <View className="absolute right-2 top-2 gap-1.5">
         {corner}

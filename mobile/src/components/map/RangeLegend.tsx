@@ -1,62 +1,68 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '~/components/ui/Text';
-import { DENSITY_STEPS } from '~/lib/map/density';
+import type { Painted, RangePicture } from '~/lib/map/range/picture';
 
 import { useMapPalette } from './palette';
+import { RangeSwatch } from './range/RangeSwatch';
+import { RecordKeys } from './records/RecordKeys';
+import type { SpeciesRecords } from './records/useSpeciesRecords';
 
-function Key({
-  label,
-  fill,
-  edge,
-  round,
-}: {
-  label: string;
-  fill: string;
-  edge?: string;
-  round?: boolean;
-}) {
+function Key({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <View className="flex-row items-center gap-1">
-      <View
-        className={`h-3.5 w-3.5 border ${round ? 'rounded-full' : ''}`}
-        style={{ backgroundColor: fill, borderColor: edge ?? fill }}
-      />
-      <Text size="xs" color="body">
+    <View className="max-w-full flex-row items-center gap-1.5">
+      {children}
+      <Text size="xs" color="body" className="shrink">
         {label}
       </Text>
     </View>
   );
 }
 
-function spanOf(step: number): string {
-  const [least = 1, next] = DENSITY_STEPS.slice(step);
-  if (!next) return `${least}+`;
-  return next - least > 1 ? `${least}–${next - 1}` : String(least);
+/** The topmost first. */
+const paintsOf = (layers: Painted[]) => [...new Set(layers.map(({ paint }) => paint))].reverse();
+
+function RangeKeys({ range: { ground, patches, lines, closeUp } }: { range: RangePicture }) {
+  const { t } = useTranslation();
+  const keyOf = (isLine: boolean) => (paint: Painted['paint']) => (
+    <Key key={paint} label={t(`ranges.paints.${paint}`)}>
+      <RangeSwatch paint={paint} isLine={isLine} />
+    </Key>
+  );
+  return (
+    <>
+      {paintsOf(lines).map(keyOf(true))}
+      {paintsOf([...ground, ...patches]).map(keyOf(false))}
+      {closeUp !== 'ground' && ground.length > 0 && keyOf(true)('edge')}
+      {closeUp === 'water' && ground.length > 0 && (
+        <Key label={t('ranges.maybeWater')}>
+          <RangeSwatch paint="local" isLine />
+        </Key>
+      )}
+    </>
+  );
 }
 
-export function RangeLegend({
-  range,
-  density,
-  here,
-}: Record<'range' | 'density' | 'here', boolean>) {
+interface Props {
+  range: RangePicture | null;
+  records: SpeciesRecords | null;
+  here: boolean;
+}
+
+export function RangeLegend({ range, records, here }: Props) {
   const { t } = useTranslation();
   const palette = useMapPalette();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      {range && <Key label={t('map.range')} fill={`${palette.range}33`} edge={palette.range} />}
-      {density && (
-        <View className="shrink flex-row flex-wrap items-center gap-x-2">
-          <Text size="xs" color="body">
-            {t('map.records')}
-          </Text>
-          {palette.density.map((fill, step) => (
-            <Key key={fill} label={spanOf(step)} fill={fill} />
-          ))}
-        </View>
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      {range && <RangeKeys range={range} />}
+      {records && <RecordKeys records={records} />}
+      {here && (
+        <Key label={t('map.here')}>
+          <View className="h-3.5 w-3.5 rounded-full" style={{ backgroundColor: palette.here }} />
+        </Key>
       )}
-      {here && <Key round label={t('map.here')} fill={palette.here} />}
     </View>
   );
 }

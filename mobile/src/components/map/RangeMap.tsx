@@ -1,14 +1,5 @@
-import {
-  boundsOf,
-  boxContains,
-  shapeContains,
-  type Box,
-  type DensityGrid,
-  type GuideSpecies,
-  type Point,
-  type Polygonal,
-} from '@field-guide/core';
-import { useState } from 'react';
+import type { DensityGrid, GuideSpecies } from '@field-guide/core';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,105 +7,132 @@ import { Segments } from '~/components/ui/Segments';
 import { Text } from '~/components/ui/Text';
 import { useGuide, useGuideJson } from '~/hooks/device';
 import { useLocation } from '~/hooks/location/useLocation';
-import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { cellNear } from '~/lib/map/density';
+import { homeBox } from '~/lib/map/range/outlines';
+import { layersOf, paintsIn, pictureOfFuture, pictureOfToday } from '~/lib/map/range/picture';
 
 import { FieldMap } from './FieldMap';
+import { ALL_SHOWN, LayersButton } from './range/LayersButton';
+import { spellFuture, spellSources, spellWhen } from './range/spellRange';
+import { useRangeParts } from './range/useRangeParts';
 import { RangeLegend } from './RangeLegend';
+import { SeasonChart } from './records/SeasonChart';
+import { useSpeciesRecords } from './records/useSpeciesRecords';
 
 const VIEWS = ['reservation', 'whole'] as const;
 
-const middleOf = ([west, south, east, north]: Box): Point => ({
-  lng: (west + east) / 2,
-  lat: (south + north) / 2,
-});
-
-function countRecords(grid: DensityGrid | null, serviceBox: Box) {
-  const counts = { total: 0, near: 0 };
-  for (const [west, south, side, count] of grid?.cells ?? []) {
-    counts.total += count;
-    if (boxContains(serviceBox, { lng: west + side / 2, lat: south + side / 2 }))
-      counts.near += count;
-  }
-  return counts;
-}
+const inSentences = (...texts: (string | false | null)[]) => texts.filter(Boolean).join(' ');
 
 export function RangeMap({ species }: { species: GuideSpecies }) {
   const { t } = useTranslation();
   const serviceBox = useGuide((guide) => guide.settings.serviceBox);
-  const range = useGuideJson<Polygonal>(species.rangeFile);
+  const { parts, exists, isMissing } = useRangeParts(species);
   const density = useGuideJson<DensityGrid>(species.densityFile);
+  const records = useSpeciesRecords(species, density.data);
   const { fix } = useLocation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('whole');
-  const [chosen, setChosen] = useState(0);
-  const [cellCount, setCellCount] = useState<number | null>(null);
+  const [chosen, setChosen] = useState<{ view?: (typeof VIEWS)[number]; times: number }>({
+    times: 0,
+  });
+  const [chosenFuture, setFuture] = useState<string | null>(null);
+  const [shown, setShown] = useState(ALL_SHOWN);
 
-  const isMissing =
-    (species.rangeFile && range.state === 'missing') ||
-    (species.densityFile && density.state === 'missing');
-  const coverage =
-    range.data && shapeContains(range.data, middleOf(serviceBox)) ? 'covers' : 'misses';
-  const records = species.densityFile
-    ? t('map.recordCount', countRecords(density.data, serviceBox))
-    : t('map.noRecords');
-  const about = isMissing
+  const futures = parts.filter(({ kind }) => kind === 'future');
+  const labels = [...new Set(futures.map(({ label }) => label))].sort();
+  const future = labels.find((label) => label === chosenFuture) ?? null;
+  const isFish = species.group === 'fish';
+  const today = useMemo(() => pictureOfToday(parts, isFish), [parts, isFish]);
+  const paintsHere = useMemo(() => paintsIn(today, serviceBox), [today, serviceBox]);
+  const picture = useMemo(
+    () => (future === null ? today : pictureOfFuture(parts, future, serviceBox)),
+    [today, parts, future, serviceBox],
+  );
+
+  const wholeBox = homeBox(layersOf(picture).flatMap(({ outlines }) => outlines));
+  const isOfHere = future !== null && picture.ground.length > 0 ? false : paintsHere.length > 0;
+  const opensHere = isOfHere || (future === null && records.hasLocal) || !wholeBox;
+  const view = chosen.view ?? (opensHere ? 'reservation' : 'whole');
+
+  const title = t('map.rangeOf', { name: species.commonName });
+  const headline =
+    future === null
+      ? spellWhen(species.months, paintsHere, layersOf(today).length > 0)
+      : spellFuture(future, picture);
+  const isLacking = isMissing || (species.densityFile && density.state === 'missing');
+  const about = isLacking
     ? t('map.notDownloaded')
-    : [!species.rangeFile && t('map.noRange'), density.state !== 'loading' && records]
-        .filter(Boolean)
-        .join(' ');
+    : inSentences(
+        !exists && t('map.noRange'),
+        picture.closeUp === 'water' && paintsHere.length > 0 && t('ranges.streamsUnmapped'),
+        future === null && density.state !== 'loading' && records.summary,
+        future !== null &&
+          (spellSources(futures.filter(({ label }) => label === future)) || t('ranges.noSource')),
+      );
+  const sources = inSentences(
+    species.rangeNote,
+    spellSources(parts.filter(({ kind }) => kind !== 'future')),
+  );
 
-  const cellText = cellCount === null ? null : t('map.cell', { count: cellCount });
-  useAnnouncement(cellText);
-
+  // Records are of today, so they stay off a future.
+  const showsRecords = shown.records && future === null;
+  const range = shown.range ? picture : null;
+  const keys = (
+    <RangeLegend range={range} records={showsRecords ? records : null} here={Boolean(fix)} />
+  );
   const legend = (
     <>
-      <RangeLegend
-        range={Boolean(range.data)}
-        density={Boolean(density.data)}
-        here={Boolean(fix)}
-      />
-      <Text aria-live="polite" size="sm" color="body">
-        {cellText ?? about}
+      {labels.length > 0 && (
+        <Segments
+          label={t('ranges.time')}
+          options={[
+            { value: null, label: t('ranges.today') },
+            ...labels.map((value) => ({ value, label: value || t('ranges.unlabelled') })),
+          ]}
+          value={future}
+          onChange={setFuture}
+        />
+      )}
+      {keys}
+      <Text size="sm" color="body">
+        {about}
       </Text>
     </>
   );
+
   return (
     <View className="gap-2">
-      {species.rangeFile && (
-        <Segments
-          label={t('map.view')}
-          options={VIEWS.map((value) => ({ value, label: t(`map.views.${value}`) }))}
-          value={view}
-          onChange={(value) => {
-            setView(value);
-            setChosen(chosen + 1);
-          }}
-        />
+      {headline !== '' && (
+        <Text aria-live="polite" className="font-semibold">
+          {headline}
+        </Text>
       )}
+      <View className="flex-row items-start justify-end">
+        {exists && (
+          <Segments
+            className="flex-1"
+            label={t('map.view')}
+            options={VIEWS.map((value) => ({ value, label: t(`map.views.${value}`) }))}
+            value={view}
+            onChange={(value) => setChosen({ view: value, times: chosen.times + 1 })}
+          />
+        )}
+        <LayersButton shown={shown} onShown={setShown} keys={keys} />
+      </View>
       <FieldMap
-        title={t('map.rangeOf', { name: species.commonName })}
-        summary={[
-          t('map.rangeOf', { name: species.commonName }),
-          range.data && t(`map.${coverage}`),
-          about,
-        ]
-          .filter(Boolean)
-          .join('. ')}
-        fit={view === 'whole' && range.data ? boundsOf(range.data) : serviceBox}
-        viewKey={chosen}
-        shape={range.data}
-        density={density.data}
+        title={title}
+        summary={inSentences(`${title}.`, headline, about)}
+        fit={view === 'whole' && wholeBox ? wholeBox : serviceBox}
+        viewKey={`${view} ${chosen.times}`}
+        range={range}
+        density={showsRecords ? records.density : null}
+        own={showsRecords ? records.own : undefined}
         here={fix}
         legend={legend}
-        onTap={(point, reach) =>
-          setCellCount((density.data && cellNear(density.data, point, reach)?.[3]) ?? null)
-        }
       />
-      {species.rangeNote ? (
+      {showsRecords && <SeasonChart records={records} />}
+      {sources !== '' && (
         <Text size="xs" color="muted">
-          {species.rangeNote}
+          {sources}
         </Text>
-      ) : null}
+      )}
     </View>
   );
 }

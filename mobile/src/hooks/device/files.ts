@@ -57,6 +57,16 @@ export function useGuideJson<Data>(ref: FileRef | null | undefined) {
   return { data: value, state };
 }
 
+/** Several files, in their order. They are missing if any one is. */
+export function useGuideJsons<Data>(refs: FileRef[] = []) {
+  const { guide } = useDevice();
+  const { value, state } = useLoaded(refs.map(({ sha256 }) => sha256).join(), async () => {
+    const read = await Promise.all(refs.map((ref) => guide.readJson<Data>(ref)));
+    return read.includes(null) ? null : (read as Data[]);
+  });
+  return { data: value, state };
+}
+
 /** Takes a photo's URL on the server, or the name that `device.photos.add` gave. */
 export function usePhotoSource(name: string | null | undefined) {
   const { photos } = useDevice();

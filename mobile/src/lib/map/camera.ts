@@ -38,7 +38,8 @@ export const clamp = (value: number, least: number, most: number) =>
 export const yOfLat = (lat: number) =>
   -Math.log(Math.tan(Math.PI / 4 + (clamp(lat, -POLE, POLE) * RADIANS) / 2)) / RADIANS;
 
-const latOfY = (y: number) => (2 * Math.atan(Math.exp(-y * RADIANS)) - Math.PI / 2) / RADIANS;
+export const latOfY = (y: number) =>
+  (2 * Math.atan(Math.exp(-y * RADIANS)) - Math.PI / 2) / RADIANS;
 
 export function toScreen(point: Point, camera: Camera, { width, height }: Size): Spot {
   return {

@@ -1,0 +1,38 @@
+import { MONTHS, staysOf } from '@field-guide/core/rules/months';
+import { t } from 'i18next';
+
+import { spellMonth } from '~/components/species/spellFacts';
+import type { Paint, RangePart, RangePicture } from '~/lib/map/range/picture';
+
+function spellStays(months: number[]): string {
+  if (months.length === MONTHS.length) return t('ranges.when.allYear');
+  const stays = staysOf(months).map(({ first, last }) =>
+    t(first === last ? 'ranges.when.month' : 'ranges.when.stay', {
+      first: spellMonth(first, 'MMMM'),
+      last: spellMonth(last, 'MMMM'),
+    }),
+  );
+  return t('ranges.when.months', { stays: stays.join(t('ranges.when.and')) });
+}
+
+/** The species' own months know best. Without them, the seasons that reach here tell. */
+export function spellWhen(months: number[], paintsHere: Paint[], isMapped: boolean): string {
+  if (months.length > 0) return spellStays(months);
+  if (!isMapped) return '';
+  if (paintsHere.length === 0) return t('ranges.when.elsewhere');
+  const has = (paint: Paint) => paintsHere.includes(paint);
+  if (has('yearRound') || (has('summer') && has('winter'))) return t('ranges.when.allYear');
+  const season = (['summer', 'winter', 'migration'] as const).find(has);
+  return t(`ranges.when.${season ?? 'lives'}`);
+}
+
+export function spellFuture(label: string, { ground, lines }: RangePicture): string {
+  const isAlone = [...ground, ...lines].some(({ paint }) => paint === 'future');
+  const title = t('ranges.projection', { label: label || t('ranges.unlabelled') });
+  return isAlone ? `${title} ${t('ranges.notCompared')}` : title;
+}
+
+export function spellSources(parts: RangePart[]): string {
+  const credits = new Set(parts.map(({ credit }) => credit).filter(Boolean));
+  return credits.size > 0 ? t('ranges.source', { credit: [...credits].join('; ') }) : '';
+}
