@@ -64,7 +64,13 @@ function uploadRoutes(serve: Serve, context: Context, incoming: Incoming): void 
     layers: await runTask('listLayers', filesOf(user, params.id)[0]!, query.purpose),
   }));
   serve(importsApi.chooseShape, ({ user, params, query, body }) =>
-    runTask('previewShape', filesOf(user, params.id)[0]!, body, query.purpose),
+    runTask(
+      'previewShape',
+      filesOf(user, params.id)[0]!,
+      body,
+      query.purpose,
+      context.settings.serviceBox,
+    ),
   );
   serve(importsApi.previewOccurrences, ({ user, params, body }) =>
     runTask('previewOccurrences', filesOf(user, params.id)[0]!, readingOf(context, body)),

@@ -153,14 +153,17 @@ export const activityFields = z.object({
 });
 export const activitySchema = activityFields.extend(stored);
 
+/** A line takes at least two of a layer's points. */
+const MOST_LABELS = LIMITS.layerVertices / 2;
+
 export const mapLayerFields = z.object({
   name: requiredText('Name', nameLength),
   kind: choice('Kind', LAYER_KINDS),
   geometry: geometrySchema("The layer's shape", LIMITS.layerVertices),
-  /** For a layer of places: the name of each point, in the points' order. */
+  /** The name of each point, line or polygon, in their order. An empty one has no name. */
   labels: z
     .array(text('Each label', nameLength), 'Labels must be a list.')
-    .max(5000, 'A layer can have at most 5000 labels.')
+    .max(MOST_LABELS, `A layer can have at most ${MOST_LABELS} labels.`)
     .default([]),
   credit: optionalText('Credit', shortTextLength),
 });

@@ -74,7 +74,8 @@ export async function readRow(
   if (purpose && shapeColumn in cells) {
     steps[shapeColumn] = async () => {
       const cell = cells[shapeColumn];
-      const shape = cell ? await readShapeCell(cell, purpose, folder) : undefined;
+      const { serviceBox } = context.settings;
+      const shape = cell ? await readShapeCell(cell, purpose, folder, serviceBox) : undefined;
       return { [shapeColumn]: shape?.geometry, labels: shape?.labels };
     };
   }

@@ -5,6 +5,7 @@ import {
   mapLayerFields,
   rangeFields,
   speciesFields,
+  type Box,
   type Geometry,
 } from '@field-guide/core';
 import { IMPORT_LIMITS, type ShapeChoice, type ShapePurpose } from '@field-guide/core/imports';
@@ -73,6 +74,7 @@ export async function readShapeCell(
   cell: string,
   purpose: ShapePurpose,
   folder: GuideFolder,
+  serviceBox: Box,
 ): Promise<LabelledShape> {
   const isInline = cell.startsWith('{');
   const [reference = '', ...wanted] = isInline ? [] : cell.split('#');
@@ -82,5 +84,5 @@ export async function readShapeCell(
   const exported = await readExported(file, purpose);
   if (exported) return exported;
   const layers = await readLayers(file, purpose);
-  return chooseShape(layers, choiceNamed(layers, wanted, file.name), purpose);
+  return chooseShape(layers, choiceNamed(layers, wanted, file.name), purpose, serviceBox);
 }

@@ -1,7 +1,8 @@
-import { LIMITS, type Geometry } from '@field-guide/core';
+import { LIMITS, type Box, type Geometry } from '@field-guide/core';
 import type { ImportedShape, ShapeChoice, ShapePurpose } from '@field-guide/core/imports';
 
 import { unreadable } from '../files/refusals';
+import { clipFeatures } from './clip';
 import type { Form, Layer, Part } from './layers';
 import { countPoints, simplifyParts } from './simplify';
 
@@ -10,7 +11,7 @@ const POINTS: Record<ShapePurpose, { aim: number; limit: number }> = {
   range: { aim: 10_000, limit: LIMITS.rangeVertices },
   rangePart: { aim: 10_000, limit: LIMITS.rangeVertices },
   area: { aim: LIMITS.areaVertices, limit: LIMITS.areaVertices },
-  layer: { aim: 20_000, limit: LIMITS.layerVertices },
+  layer: { aim: LIMITS.layerVertices, limit: LIMITS.layerVertices },
 };
 
 const MOST_PLACES = 5000;
@@ -37,6 +38,7 @@ export function chooseShape(
   layers: Layer[],
   choice: ShapeChoice,
   purpose: ShapePurpose,
+  serviceBox: Box,
 ): ImportedShape {
   const layer = layers[choice.layer ?? 0];
   if (!layer) throw unreadable('The file has no such layer.');
@@ -45,17 +47,23 @@ export function chooseShape(
   if (chosen && features.length < chosen.size) throw unreadable('The layer has no such feature.');
 
   const { form } = layer;
-  const parts = features.flatMap((feature) => feature.parts);
+  const isLayer = purpose === 'layer';
+  const kept = isLayer ? clipFeatures(features, form, serviceBox) : features;
+  const parts = kept.flatMap((feature) => feature.parts);
+  if (parts.length === 0) {
+    throw unreadable(`Nothing in ${layer.name} lies in or near the area that this guide covers.`);
+  }
+  const names = kept.flatMap((feature) => feature.parts.map(() => feature.name));
   const sourceVertices = countPoints(parts);
   const { aim, limit } = POINTS[purpose];
   if (form === 'points') {
     if (parts.length > MOST_PLACES) {
       throw unreadable(`A layer can have at most ${MOST_PLACES} places. Choose fewer.`);
     }
-    const labels = features.flatMap((feature) => feature.parts.map(() => feature.name));
-    return { geometry: geometryOf(form, parts), labels, sourceVertices };
+    return { geometry: geometryOf(form, parts), labels: names, sourceVertices };
   }
   const fewest = form === 'polygons' ? 4 : 2;
   const fitted = sourceVertices > aim ? simplifyParts(parts, { aim, limit, fewest }) : parts;
-  return { geometry: geometryOf(form, fitted), labels: [], sourceVertices };
+  const labels = isLayer && names.some(Boolean) ? names : [];
+  return { geometry: geometryOf(form, fitted), labels, sourceVertices };
 }

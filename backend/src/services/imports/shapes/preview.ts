@@ -1,3 +1,4 @@
+import type { Box } from '@field-guide/core';
 import type { ShapeChoice, ShapePurpose } from '@field-guide/core/imports';
 
 import { reportProgress } from '../../../workers/job';
@@ -19,6 +20,7 @@ export async function previewShape(
   upload: FileAddress,
   choice: ShapeChoice,
   purpose: ShapePurpose,
+  serviceBox: Box,
 ) {
-  return chooseShape(await layersOf(upload, purpose), choice, purpose);
+  return chooseShape(await layersOf(upload, purpose), choice, purpose, serviceBox);
 }
