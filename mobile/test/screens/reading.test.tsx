@@ -86,8 +86,10 @@ test('the overviews set tracks by size and species by climate level', async () =
   ]);
   await press('Back');
   await press('Climate');
-  await press('Mammals · Low sensitivity: 2', 'radio');
-  await see('Moose');
+  await press('Mammals · Low sensitivity: 2');
+  await waitFor(() =>
+    expect(screen.getAllByText('Moose', { includeHiddenElements: true })).toHaveLength(2),
+  );
 });
 
 describe('an area', () => {

@@ -2,6 +2,7 @@ import type { GuideMedia, GuideNote, GuideSpecies } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClimateSection } from '~/components/climate/ClimateSection';
 import { RangeMap } from '~/components/map/RangeMap';
 import { Columns } from '~/components/ui/Columns';
 import { JumpScroll, JumpTarget } from '~/components/ui/JumpScroll';
@@ -12,15 +13,7 @@ import { Facts } from './Facts';
 import { LookAlikes } from './LookAlikes';
 import { MonthStrip } from './MonthStrip';
 import { PhotoCarousel } from './PhotoCarousel';
-import {
-  Climate,
-  CulturalNotes,
-  Description,
-  Names,
-  Sounds,
-  Sources,
-  Status,
-} from './SpeciesSections';
+import { CulturalNotes, Description, Names, Sounds, Sources, Status } from './SpeciesSections';
 import { Tracks } from './Tracks';
 
 interface Props {
@@ -71,7 +64,7 @@ export function SpeciesPage({ species, media = [], notes = [], pictureId, stacke
               <Status species={species} />
             </JumpTarget>
             <JumpTarget name="climate">
-              <Climate species={species} />
+              <ClimateSection species={species} />
             </JumpTarget>
             <Section title={t('map.range')}>
               <RangeMap species={species} />

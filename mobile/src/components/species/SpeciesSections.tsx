@@ -15,7 +15,6 @@ import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 import { useTheme } from '~/theme/theme';
 
-import { ClimateMeter } from './ClimateMeter';
 import { SourceLine } from './SourceLine';
 import { NameRecordings } from './NameRecordings';
 import { NativeName } from './NativeName';
@@ -84,21 +83,6 @@ export function Status({
           {t('species.status.global', { status: t(`common.status.${conservationStatus}`) })}
         </Text>
       </View>
-    </Section>
-  );
-}
-
-export function Climate({ species: { climateSensitivity, climateNote } }: About) {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('species.climate.title')}>
-      <View className="flex-row items-end gap-3">
-        <ClimateMeter large level={climateSensitivity} />
-        <Text size="lg" className="font-semibold">
-          {t(`common.climate.${climateSensitivity}`)}
-        </Text>
-      </View>
-      {climateNote ? <Text color="body">{climateNote}</Text> : null}
     </Section>
   );
 }
