@@ -164,6 +164,17 @@ describe('the export', () => {
     ).toMatch(/first date is after/);
   });
 
+  test('says how sure a pin is, and widens the square of one that is vaguer than it', async () => {
+    await publish({ accuracyM: null, pinUncertaintyM: 4100 });
+    expect(await exported('precision=exact')).toMatchObject([
+      {
+        coordinateUncertaintyInMeters: '4100',
+        georeferenceRemarks: expect.stringMatching(/pin placed by hand.*zoom and base/),
+      },
+    ]);
+    expect(await exported('')).toMatchObject([{ coordinateUncertaintyInMeters: '6461' }]);
+  });
+
   test("for sharing gives away no sensitive species' day or area, not even through a filter", async () => {
     await school.reviewer.save('species', { ...beaver, sensitiveLocation: true });
     await publish({ note: 'By the den' });

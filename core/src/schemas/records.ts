@@ -65,6 +65,8 @@ export const sightingFields = z.object({
   lng: decimal('Longitude', -180, 180).nullable().default(null),
   /** Null for a pin placed by hand. */
   accuracyM: decimal('Accuracy', 0, 40_000_000).nullable().default(null),
+  /** For a pin, how far out it may be, given the map's zoom and base. Null for a GPS fix. */
+  pinUncertaintyM: decimal("The pin's uncertainty", 0, 40_000_000).nullable().default(null),
   note: text('The habitat note', LIMITS.noteLength).default(''),
   photoUrls: z
     .array(mediaUrl('Each photo'), 'photoUrls must be a list.')

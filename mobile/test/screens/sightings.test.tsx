@@ -131,7 +131,11 @@ test('the best fix is kept, and a pin is never moved', async () => {
   await layOutMap();
   await press('Put the pin in the middle of the map');
   await act(async () => sensors.fix(ELSEWHERE, 2));
-  expect(await submitted()).toMatchObject({ lat: expect.closeTo(RIVER.lat), accuracyM: null });
+  expect(await submitted()).toMatchObject({
+    lat: expect.closeTo(RIVER.lat),
+    accuracyM: null,
+    pinUncertaintyM: expect.any(Number),
+  });
 });
 
 test('a new report takes neither the last fix nor 0, 0', async () => {

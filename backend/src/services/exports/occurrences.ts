@@ -27,6 +27,7 @@ export const TERMS = [
   'dataGeneralizations',
   'recordNumber',
   'occurrenceRemarks',
+  'georeferenceRemarks',
 ] as const;
 
 export type Occurrence = Partial<Record<(typeof TERMS)[number], string | number | null>>;
@@ -41,8 +42,23 @@ const TAKEN_DOWN = 'Taken down by a reviewer. Do not publish.';
 export const occurrenceIdOf = (sightingId: string) =>
   `field-guide:${sha256(sightingId).slice(0, 32)}`;
 
+const HOW_PLACED = {
+  gps: "The device's GPS, with the uncertainty that it reported",
+  pin: "A pin placed by hand, with an uncertainty estimated from the map's zoom and base",
+  unmeasuredPin: 'A pin placed by hand, with an unknown uncertainty',
+};
+
+function howPlaced({ accuracyM, pinUncertaintyM }: Sighting): string {
+  if (accuracyM !== null) return HOW_PLACED.gps;
+  return pinUncertaintyM ? HOW_PLACED.pin : HOW_PLACED.unmeasuredPin;
+}
+
+/** Darwin Core has no uncertainty of zero: an unknown one is left empty. */
+const uncertaintyOf = ({ accuracyM, pinUncertaintyM }: Sighting) =>
+  Math.ceil(accuracyM ?? pinUncertaintyM ?? 0) || null;
+
 function exact({ db, settings }: Context, row: SightingRow): Particulars {
-  const { accuracyM, note } = findRecordRow(db, row.id)!.body as Sighting;
+  const sighting = findRecordRow(db, row.id)!.body as Sighting;
   return {
     recordNumber: row.id,
     occurrenceRemarks: row.withdrawnAt && TAKEN_DOWN,
@@ -50,8 +66,9 @@ function exact({ db, settings }: Context, row: SightingRow): Particulars {
     eventTime: localTime(row.observedAt, settings.timeZone),
     decimalLatitude: row.lat,
     decimalLongitude: row.lng,
-    coordinateUncertaintyInMeters: accuracyM && Math.ceil(accuracyM),
-    habitat: note,
+    coordinateUncertaintyInMeters: uncertaintyOf(sighting),
+    georeferenceRemarks: howPlaced(sighting),
+    habitat: sighting.note,
     areaId: row.areaId,
   };
 }
@@ -61,13 +78,16 @@ function generalised(context: Context, row: SightingRow): Particulars | null {
   const shown = publicFormOf(context, row);
   if (!shown) return null;
   const { west, south, size } = shown.cell;
+  // The square is that of the rounded point, so the true one may lie just outside it.
+  const squareM = Math.round((size + ROUNDING_DEGREES) * HALF_DIAGONAL_M);
+  const ownM = uncertaintyOf(findRecordRow(context.db, row.id)!.body as Sighting) ?? 0;
   const centre = (edge: number) => Number((edge + size / 2).toFixed(2));
   return {
     eventDate: shown.date,
     decimalLatitude: centre(south),
     decimalLongitude: centre(west),
-    // The square is that of the rounded point, so the true one may lie just outside it.
-    coordinateUncertaintyInMeters: Math.round((size + ROUNDING_DEGREES) * HALF_DIAGONAL_M),
+    // Only a doubt wider than the square is told, as a finer one could hint at the place.
+    coordinateUncertaintyInMeters: ownM > squareM ? squareM + ownM : squareM,
     dataGeneralizations: `Centre of a ${size} degree square`,
     areaId: shown.areaId,
   };

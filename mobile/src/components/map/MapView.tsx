@@ -17,6 +17,7 @@ import {
   type Size,
   type Spot,
 } from '~/lib/map/camera';
+import { pinUncertaintyM } from '~/lib/map/pinUncertainty';
 import { markPatch, patchAround, spotOf, type Mark } from '~/lib/map/recordMarks';
 
 import { Drawing, type MapContents } from './Drawing';
@@ -40,7 +41,7 @@ export interface MapProps extends MapContents {
   own?: Point[];
   pin?: Point | null;
   /** Lets the pin be placed by a tap, a drag or a button. */
-  onPin?: (point: Point) => void;
+  onPin?: (point: Point, uncertaintyM: number) => void;
   /** `reach` is a fingertip's width, in degrees. */
   onTap?: (point: Point, reach: number) => void;
 }
@@ -90,7 +91,8 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
     // The view stays put, though the box to fit may follow the pin.
     onCamera(camera);
     setFocus({ at: spot, camera });
-    onPin?.(toPoint(spot, camera, size));
+    const point = toPoint(spot, camera, size);
+    onPin?.(point, pinUncertaintyM(point, camera, contents.layers, contents.areas));
   }
 
   function tap(spot: Spot) {

@@ -34,7 +34,7 @@ function useLikelyPlace(ownId: string): { last: Place | null; box: Box } {
     ({ record }) => record.id !== ownId && !placeProblem(record, settings.serviceBox),
   );
   const point = earlier && pointOf(earlier.record);
-  const last = point ? { ...point, accuracyM: earlier.record.accuracyM } : null;
+  const last = point ? { ...earlier.record, ...point } : null;
   if (last) return { last, box: boxAround([last], NEARBY_DEGREES) };
   return { last, box: area ? boundsOf(area.polygon) : settings.serviceBox };
 }

@@ -15,6 +15,9 @@ export function BaseLayers() {
         <>
           <Section>
             <Text color="body">{t('staff.layers.hint')}</Text>
+            <Text size="sm" color="muted">
+              {t('staff.layers.sources')}
+            </Text>
           </Section>
           <ContentRows
             kind="map-layers"

@@ -1,7 +1,9 @@
+import type { LayerKind } from '@field-guide/core';
 import { importsApi } from '@field-guide/core/api/imports';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useStaffLayers } from '~/components/map/useStaffLayers';
 import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Icon } from '~/components/ui/Icon';
 import { Row } from '~/components/ui/Row';
@@ -10,6 +12,7 @@ import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 import { useDevice, type Guide } from '~/hooks/device';
 import { useRefresh } from '~/hooks/useServerData';
+import { hasStreams } from '~/lib/map/base';
 
 /** What a new server needs before a class can use it. It goes once that is done. */
 export function FirstDay({ guide }: { guide: Guide }) {
@@ -18,10 +21,16 @@ export function FirstDay({ guide }: { guide: Guide }) {
   const refresh = useRefresh();
   const loadStarter = () => api.call(importsApi.loadStarter).then(refresh);
   const published = (item: { published: boolean }) => item.published;
+  const layers = useStaffLayers();
+  const hasLayer = (wanted: LayerKind) => guide.layers.some(({ kind }) => kind === wanted);
+  // Until the shapes are read, water is taken for streams, so that a finished list does not flash.
+  const areStreamsIn = layers.length === 0 ? hasLayer('water') : hasStreams(layers);
   const steps = [
     { name: 'species', done: guide.species.length > 0, to: '/staff/species/new' },
     { name: 'publish', done: guide.species.some(published), to: '/staff/species' },
     { name: 'areas', done: guide.areas.some(published), to: '/staff/areas' },
+    { name: 'boundary', done: hasLayer('boundary'), to: '/staff/layers' },
+    { name: 'streams', done: areStreamsIn, to: '/staff/layers' },
   ] as const satisfies { name: string; done: boolean; to: Href }[];
   if (steps.every(({ done }) => done)) return null;
 

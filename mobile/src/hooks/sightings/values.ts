@@ -17,6 +17,7 @@ type Written =
   | 'lat'
   | 'lng'
   | 'accuracyM'
+  | 'pinUncertaintyM'
   | 'note'
   | 'photoUrls'
   | 'publicConsent';
@@ -47,6 +48,7 @@ export function blankValues(id: string, start: Finding): SightingValues {
     lat: null,
     lng: null,
     accuracyM: null,
+    pinUncertaintyM: null,
     note: '',
     photoUrls: [],
     publicConsent: false,

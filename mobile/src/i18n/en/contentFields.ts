@@ -54,7 +54,7 @@ export default {
     name: 'Name',
     kind: 'Draw it as',
     geometry: 'Shape',
-    labels: 'Names of the places',
+    labels: 'Names on the map',
     credit: 'Credit',
   },
   ranges: {

@@ -54,6 +54,7 @@ export default {
     staysRough: 'GPS was only sure to within {{metres}} m. Use your location, or move the pin.',
     gps: 'GPS within {{metres}}\u00A0m',
     pinned: 'Pin placed by hand',
+    pinnedWithin: 'Pin placed by hand, within about {{metres, number}} m',
     noArea: 'Outside every area',
     none: 'No place yet',
     useGps: 'Use my location',

@@ -26,6 +26,8 @@ export default {
     species: 'Add species',
     publish: 'Check and publish them',
     areas: 'Add and publish the mitigation areas',
+    boundary: "Add the reservation's boundary to the map",
+    streams: 'Add the streams to the map',
   },
   editor,
   identifying,
@@ -146,6 +148,8 @@ export default {
   layers: {
     title: 'Map layers',
     hint: 'Your own streams, boundary, roads and places, drawn on every map',
+    sources:
+      "Streams are in the USGS National Hydrography Dataset, and the boundary is in the Census Bureau's TIGER/Line files. A statewide file is cut down to this guide's area.",
     add: 'Add a layer',
     kind: 'Draw it as',
     kinds: { boundary: 'Boundary', water: 'Water', road: 'Road', place: 'Places' },
