@@ -14,8 +14,6 @@ import {
 
 const PHONE = { viewport: { width: 390, height: 844 } };
 const question = (page: Page) => page.getByRole('dialog').last();
-const picture = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
 test('a reviewer gets past a stranger, and is told whom each change touches', async ({
   newDevice,
@@ -44,13 +42,11 @@ test('a reviewer gets past a stranger, and is told whom each change touches', as
   await field(desk, 'E-mail address').fill(email);
   await button(desk, 'Send me a code').click();
   await expect(field(desk, 'Long code')).toBeVisible();
-  await picture(desk, 'long-code');
   await desk.reload();
   await button(desk, 'Use the long code').click();
   await field(desk, 'Long code').fill(await server.longCodeFor(email));
   await button(desk, 'Sign in').click();
   await expect(question(desk)).toContainText('You are signed in as a reviewer');
-  await picture(desk, 'other-role');
   await answer(desk, 'Continue');
 
   await desk.goto('/app/staff/people');
@@ -58,7 +54,6 @@ test('a reviewer gets past a stranger, and is told whom each change touches', as
   await field(desk, 'E-mail address').fill(student.user.email);
   await desk.keyboard.press('Enter');
   await expect(question(desk)).toContainText('Student is a student.');
-  await picture(desk, 'appoint');
   await answer(desk, 'Cancel');
   await expect(desk.getByRole('dialog')).toHaveCount(0);
   expect((await student.get('/me')).role).toBe('student');
@@ -78,11 +73,9 @@ test('a reviewer gets past a stranger, and is told whom each change touches', as
   await answer(desk, 'Cancel');
   await button(desk, 'Delete user').click();
   await expect(question(desk)).toContainText(named);
-  await picture(desk, 'delete');
   await answer(desk, 'Cancel');
   await button(desk, /^Grade 7 Science/).click();
   await field(desk, "New teacher's e-mail address").fill(next.user.email);
-  await picture(desk, 'hand-over');
   await button(desk, 'Hand over').click();
   await expect(shown(desk, /next@example.org now teaches/)).toBeVisible();
   expect((await next.get('/trips')).items).toHaveLength(1);
@@ -112,5 +105,4 @@ test('a child who chose Teacher becomes a student, and can be signed out while w
   await tablet.reload();
   await expect(field(tablet, 'E-mail address')).toBeVisible();
   await expect(button(tablet, 'Child').or(syncBadge(tablet))).toHaveCount(0);
-  await picture(tablet, 'signed-out');
 });

@@ -23,7 +23,7 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
   reviewer,
   schoolClass,
   expectedConsole,
-}, testInfo) => {
+}) => {
   expectedConsole.push(/ERR_INTERNET_DISCONNECTED/, /500.*\/sheets/);
   await addSpecies(reviewer);
   const mallard = await addSpecies(reviewer, {
@@ -48,7 +48,6 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
     await page.keyboard.type('12345', { delay: 30 });
     await expect(shown(page, /Not saved, so it stays at 0/)).toBeVisible();
     await expect(shown(page, / 2 counted/)).toBeVisible();
-    await page.screenshot({ path: testInfo.outputPath('tally.png') });
     await button(page, 'Back').click();
     await button(page, /scavenger/).click();
     await page.getByRole('checkbox').nth(index).click();
@@ -75,7 +74,6 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
 
   await desk.getByRole('radio', { name: 'Counts' }).click();
   await expect(button(desk, /1 tally sheet/)).toBeVisible();
-  await desk.screenshot({ path: testInfo.outputPath('days.png') });
   await button(desk, /1 tally sheet/).click();
   await expect(shown(desk, 'Total 2 · highest single count 2')).toBeVisible();
   await late.put('counts', { tripDate, tallies: { [mallard.id]: 99 } });
@@ -87,7 +85,6 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
   await desk.context().route('**/sheets?*', (route) => route.fulfill({ status: 500 }));
   await desk.clock.fastForward(REFRESH_MS);
   await expect(shown(desk, /^This list is from .* may be out of date/)).toBeVisible();
-  await desk.screenshot({ path: testInfo.outputPath('totals.png') });
   await button(desk, 'Close').click();
 
   const endedAt = new Date().toISOString();
@@ -101,7 +98,6 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
   await desk.getByRole('radio', { name: 'None' }).click();
   await button(desk, 'Start the trip now').click();
   await expect(shown(desk, /already has a trip to Example Bend/)).toBeVisible();
-  await desk.screenshot({ path: testInfo.outputPath('trip.png') });
   await answer(desk, 'Change the area');
   await expect(button(desk, /Under way$/)).toBeVisible();
 });
@@ -111,7 +107,7 @@ test('the review queue refreshes, keeps the sighting being read, and closes a de
   student,
   reviewer,
   expectedConsole,
-}, testInfo) => {
+}) => {
   expectedConsole.push(/404.*\/sightings\//);
   const first = await addSighting(student, { note: 'As first written' });
   const desk = await deviceOf(reviewer, { viewport: { width: 1280, height: 800 } });
@@ -124,7 +120,6 @@ test('the review queue refreshes, keeps the sighting being read, and closes a de
   await desk.clock.fastForward(REFRESH_MS);
   await expect(button(desk, /^Unknown × 7/)).toBeVisible();
   await expect(shown(desk, 'As first written')).toBeVisible();
-  await desk.screenshot({ path: testInfo.outputPath('changed.png') });
   await button(desk, 'Show the latest').click();
   await expect(shown(desk, 'As written again')).toBeVisible();
 
@@ -133,5 +128,4 @@ test('the review queue refreshes, keeps the sighting being read, and closes a de
   await desk.clock.fastForward(REFRESH_MS);
   await expect(shown(desk, 'That sighting has been deleted.')).toBeVisible();
   await expect(button(desk, 'Approve')).toHaveCount(0);
-  await desk.screenshot({ path: testInfo.outputPath('deleted.png') });
 });

@@ -27,9 +27,6 @@ async function hold(page: Page, url: string, method: string) {
   return release;
 }
 
-const shot = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-
 test('an editor loses nothing to a slow save, a slow upload or another reviewer', async ({
   deviceOf,
   reviewer,
@@ -52,7 +49,6 @@ test('an editor loses nothing to a slow save, a slow upload or another reviewer'
   await expect(shown(page, /while it was saving is not saved yet/)).toBeVisible();
   await expect(field(page, 'Description')).toHaveValue('First. Second.');
   await expect(shown(page, /^Saved$/)).toHaveCount(0);
-  await shot(page, 'typed-since');
 
   const theirs = `${'Their long paragraph. '.repeat(20)}Their last words.`;
   await reviewer.put('species', { ...(await stored()), description: theirs, nameKootenai: 'A' });
@@ -65,7 +61,6 @@ test('an editor loses nothing to a slow save, a slow upload or another reviewer'
   await button(page, 'Keep theirs: Kootenai name').click();
   await expect(shown(page, theirs)).toBeVisible();
   await checkAccess(page);
-  await shot(page, 'compare');
   await button(page, 'Keep both: Description').press('Enter');
   await expect(shown(page, /Check the form and save/)).toBeVisible();
   await button(page, 'Save').press('Space');
@@ -80,7 +75,6 @@ test('an editor loses nothing to a slow save, a slow upload or another reviewer'
   await chooseFile(page, 'Replace the file', 'new.jpg', await picture('#aa5533'));
   const save = page.getByRole('dialog').getByRole('button', { name: 'Save' });
   await expect(save).toBeDisabled();
-  await shot(page, 'uploading');
   finishUpload();
   await save.click();
   const storedPhoto = () => reviewer.get(`/media-assets/${photo.id}`);
@@ -92,7 +86,6 @@ test('an editor loses nothing to a slow save, a slow upload or another reviewer'
   await answer(page, 'Delete');
   await expect(shown(page, /Not deleted: another reviewer/)).toBeVisible();
   await expect(field(page, 'Climate reason')).toHaveValue('Changed meanwhile.');
-  await shot(page, 'not-deleted');
   await button(page, 'Delete Beaver').click();
   await answer(page, 'Delete');
   await expect.poll(async () => (await reviewer.get('/species')).items).toEqual([]);
@@ -126,10 +119,8 @@ test('a form and a sheet outlast browser Back, a reload and being signed out', a
   await signIn(page, server, reviewer.user);
   await page.goto('/app/staff');
   await expect(button(page, /^Test text/)).toBeVisible();
-  await shot(page, 'unfinished');
   await button(page, /^Beaver/).click();
   await expect(field(page, 'Description')).toHaveValue('Typed before the sign-out.');
-  await shot(page, 'restored');
   await button(page, 'Start over').click();
   await answer(page, 'Discard');
   await expect(field(page, 'Description')).toHaveValue('A large rodent with a flat tail.');
@@ -138,7 +129,6 @@ test('a form and a sheet outlast browser Back, a reload and being signed out', a
   await expect(field(page, 'Note')).toHaveValue('Test text.');
   await field(page, 'Approved by').fill('Tester');
   await page.getByRole('radio', { name: 'Salish' }).click();
-  await shot(page, 'note');
   await answer(page, 'Save');
   await expect(button(page, /^Salish.*Test text/)).toBeVisible();
   await expect(shown(page, 'Unfinished')).toHaveCount(0);
@@ -150,5 +140,4 @@ test('a form and a sheet outlast browser Back, a reload and being signed out', a
   const sheet = 'scientificName,nameKootenai,climateNote\nCastor canadensis,A,Changed\n';
   await chooseFile(page, 'Choose guide files', 'species.csv', sheet);
   await expect(shown(page, 'Climate reason')).toBeVisible();
-  await shot(page, 'plan');
 });

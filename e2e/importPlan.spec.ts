@@ -17,10 +17,8 @@ test('dropped photos and a changed sheet are shown in the plan, and a lost reply
   expectedConsole.push(/ERR_FAILED/);
   await addSpecies(reviewer);
   const page = await deviceOf(reviewer);
-  const shot = (name: string) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   await page.goto('/app/staff/import');
   await expect(shown(page, 'Or drag the files onto this page.')).toBeVisible();
-  await shot('screen');
 
   const dataTransfer = await page.evaluateHandle(
     (bytes) => {
@@ -35,7 +33,6 @@ test('dropped photos and a changed sheet are shown in the plan, and a lost reply
   await expect(shown(page, 'Beaver: track')).toBeVisible();
   await expect(shown(page, 'Put either Salish or Kootenai in its name.')).toBeVisible();
   await checkAccess(page);
-  await shot('dropped');
 
   await page.route('**/apply*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const lost = page.waitForEvent('requestfailed');
@@ -53,5 +50,4 @@ test('dropped photos and a changed sheet are shown in the plan, and a lost reply
   await expect(shown(page, 'Now: A large rodent with a flat tail.')).toBeVisible();
   await expect(shown(page, 'New: Needs deep ponds')).toBeVisible();
   await checkAccess(page);
-  await shot('changed');
 });

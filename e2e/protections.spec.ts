@@ -19,7 +19,10 @@ test('a new threat protects a species, and a sheet undoes that only where it is 
   const stored = () => reviewer.get(`/species/${id}`);
   const page = await deviceOf(reviewer);
   await page.goto(`/app/staff/species/${id}`);
-  await page.getByRole('radio', { name: 'Endangered', exact: true }).click();
+  await page
+    .getByRole('radiogroup', { name: /^Conservation status/ })
+    .getByRole('radio', { name: 'Endangered', exact: true })
+    .click();
   await expect(page.getByRole('switch', { name: 'Sensitive location' })).toBeChecked();
   await button(page, 'Save').click();
   await expect.poll(stored).toMatchObject({ sensitiveLocation: true });

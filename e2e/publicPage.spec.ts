@@ -22,8 +22,7 @@ test('the page and the exports show what a child agreed to, under a single first
   schoolClass: { joinCode },
   reviewer,
   expectedConsole,
-}, testInfo) => {
-  const picture = (page, name) => page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+}) => {
   const fish = (commonName, scientificName, fields = {}) =>
     addSpecies(reviewer, { group: 'fish', commonName, scientificName, ...fields });
   await fish('Bull Trout', 'Salvelinus confluentus', { sensitiveLocation: true });
@@ -43,7 +42,6 @@ test('the page and the exports show what a child agreed to, under a single first
     await field(page, 'Your first name').fill(wrong);
     await page.keyboard.press('Enter');
     await expect(shown(page, /Type only your first name/)).toBeVisible();
-    await picture(page, right);
     await field(page, 'Your first name').fill(right);
     await page.keyboard.press('Enter');
     await expect(field(page, 'Your first name')).toBeHidden();
@@ -62,7 +60,6 @@ test('the page and the exports show what a child agreed to, under a single first
     await button(page, 'Report sighting').click();
     await page.getByRole('switch').click();
     await shown(page, preview).scrollIntoViewIfNeeded();
-    await picture(page, name);
     await button(page, 'Submit').click();
     await expect(button(page, new RegExp(`^${name} ×.*Submitted`))).toBeVisible();
   }
@@ -74,13 +71,11 @@ test('the page and the exports show what a child agreed to, under a single first
 
   expectedConsole.push(/400.*group=birds/);
   await page.goto('/students?group=birds');
-  await picture(page, 'wrong address');
   await page.getByRole('link', { name: 'Fish' }).click();
   await expect(page.getByRole('listitem')).toHaveText([
     /Brook Trout.*° W\s+Mary-Jane, Grade 7 Science/s,
     /Brook Trout × 1\s+\w+ \d{4}\s+Place withheld\s*$/,
   ]);
-  await picture(page, 'page');
 
   const desk = await deviceOf(reviewer);
   await desk.goto('/app/staff/export');
@@ -93,7 +88,6 @@ test('the page and the exports show what a child agreed to, under a single first
   }
   const sharedIds = await exportedIds();
   expect(sharedIds).toHaveLength(2);
-  await picture(desk, 'generalized');
   await desk.getByRole('radio', { name: /^Exact/ }).click();
   expect(await exportedIds()).toEqual(sharedIds);
 
@@ -101,5 +95,4 @@ test('the page and the exports show what a child agreed to, under a single first
   await button(desk, /^Lake Trout/).click();
   await button(desk, 'Export').click();
   await expect(shown(desk, /nothing to export/)).toBeVisible();
-  await picture(desk, 'empty');
 });

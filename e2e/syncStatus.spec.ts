@@ -21,9 +21,6 @@ const BUSY = { status: 500, json: { code: 'internal', message: 'The server is bu
 const WITH_NEXT_TRY = /The server is busy\. Next try at \d/;
 const PIN = '2468';
 
-const snap = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-
 async function handOver(page: Page, isFirstTime = false) {
   await button(page, 'Settings').click();
   await button(page, /^Switch student/).click();
@@ -79,7 +76,6 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await enter(student.user.email);
     await expect(shown(page, WITH_NEXT_TRY)).toBeVisible();
     await expect(badge).toHaveText(/Offline/);
-    await snap(page, 'new-device');
     await page.unrouteAll();
     await button(page, 'Try again').click();
     await expect(badge).toHaveText(/Synced/);
@@ -90,7 +86,6 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await report(page, await picture());
     await badge.click();
     await expect(button(page, WITH_NEXT_TRY)).toBeVisible();
-    await snap(page, 'sync-fails');
     await page.route(/\/media$/, (route) => route.abort('connectionreset'));
     await page.unroute(/\d\/sync(\?|$)/);
     await button(page, 'Back').click();
@@ -107,7 +102,6 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await expect(badge).toHaveText(/Pending 1/);
     await badge.click();
     await expect(shown(page, /Student has 1 record waiting on this device/)).toBeVisible();
-    await snap(page, 'classmate');
     await checkAccess(page);
   });
 
@@ -130,7 +124,6 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await openTab(page, 'Areas');
     await button(page, /^Example Bend/).click();
     await expect(shown(page, /Adopted by/)).toBeVisible();
-    await snap(page, 'offline-trip');
     await button(page, 'Back').click();
   });
 
@@ -144,6 +137,5 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
     await expect(badge).toHaveText(/Pending 1/);
     await badge.click();
     await expect(shown(page, /Student must sign in here again\./)).toBeVisible();
-    await snap(page, 'sign-in-again');
   });
 });

@@ -15,8 +15,6 @@ import {
 const tick = (page: Page, name: string) =>
   page.getByRole('checkbox', { name, exact: true }).click();
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-const shot = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
 test('a reviewer taps in traits, months, look-alikes and marks, and a reload loses none', async ({
   deviceOf,
@@ -44,7 +42,6 @@ test('a reviewer taps in traits, months, look-alikes and marks, and a reload los
   await tick(page, 'Brown');
   await button(page, 'Tail: Not set').click();
   await tick(page, 'Flat tail');
-  await shot(page, 'traits');
   await expect(button(page, /^Bill/)).toHaveCount(0);
   await choose(page, 'Bird');
   await expect(shown(page, /no longer suit it.*Tail: Flat tail/)).toBeVisible();
@@ -52,13 +49,11 @@ test('a reviewer taps in traits, months, look-alikes and marks, and a reload los
   await tick(page, 'Jun');
   await tick(page, 'Apr');
   await choose(page, 'Native');
-  await shot(page, 'months');
   await button(page, 'Add a look-alike').click();
   await expect(page.getByRole('dialog')).not.toContainText('Beaver');
   await button(page, /^Muskrat/).click();
   await field(page, 'How to tell it from Muskrat').fill('Its tail is thin.');
   await checkAccess(page);
-  await shot(page, 'look-alikes');
   await page.reload();
   await expect(button(page, 'Colour: Rusty, Brown')).toBeVisible();
   await button(page, 'Save').click();
@@ -75,7 +70,6 @@ test('a reviewer taps in traits, months, look-alikes and marks, and a reload los
 
   await button(page, 'Preview').click();
   await expect(page.getByRole('dialog')).toContainText('Native');
-  await shot(page, 'preview');
   await button(page, 'Close').press('Enter');
 
   await button(page, /^Photo/).click();
@@ -94,14 +88,12 @@ test('a reviewer taps in traits, months, look-alikes and marks, and a reload los
   await expect(shown(page, /A mark's label/)).toBeVisible();
   await field(page, 'Label of mark 1').fill('Flat tail');
   await button(page, /^Move mark 1/).click();
-  await shot(page, 'moving');
   await tapAt(0.8, 0.7);
   await button(page, 'Add a mark').press('Enter');
   await button(page, /^Move mark 2/).press('Shift+ArrowLeft');
   await button(page, 'Move it up').press('Enter');
   await field(page, 'Label of mark 2').fill('Small ears');
   await checkAccess(page);
-  await shot(page, 'marks');
   await save.click();
   await expect
     .poll(() => reviewer.get(`/media-assets/${photo.id}`))

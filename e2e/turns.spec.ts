@@ -17,8 +17,6 @@ import {
 } from './support/fixtures';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
-const picture = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
 async function handOver(page: Page, pin: string) {
   await button(page, 'Settings').click();
@@ -44,20 +42,17 @@ test('two students of one name are told apart, and only their PIN signs them out
   await signIn(tablet, server, sams[0].user);
   await button(tablet, 'Settings').click();
   await expect(shown(tablet, `Your number is ${personalNumber(sams[0].user.id)}`)).toBeVisible();
-  await picture(tablet, 'settings');
   await button(tablet, 'Back').click();
   await handOver(tablet, '2222');
   await signIn(tablet, server, sams[1].user);
   await handOver(tablet, '3333');
   await expect(button(tablet, new RegExp(`^${second}`))).toBeVisible();
-  await picture(tablet, 'turns');
 
   await button(tablet, new RegExp(`^${first}`)).click();
   await field(tablet, 'Four-digit PIN').fill('1111');
   await button(tablet, 'Sign out of this device').click();
   await answer(tablet, 'Sign out');
   await expect(shown(tablet, /That PIN is not right/)).toBeVisible();
-  await picture(tablet, 'wrong-pin');
   await field(tablet, 'Four-digit PIN').fill('2222');
   await button(tablet, 'Sign out of this device').click();
   await answer(tablet, 'Sign out');
@@ -68,7 +63,6 @@ test('two students of one name are told apart, and only their PIN signs them out
   await openTab(desk, 'Class');
   await desk.getByRole('radio', { name: 'Students' }).click();
   for (const name of [first, second]) await expect(shown(desk, new RegExp(name))).toBeVisible();
-  await picture(desk, 'roster');
 });
 
 test('a map keeps its squares while the new ones hang, and Resume fetches them', async ({
@@ -91,11 +85,9 @@ test('a map keeps its squares while the new ones hang, and Resume fetches them',
   await page.goto(`/app/species/${speciesId}`);
   await asked;
   await shown(page, /^Records: 1,/).scrollIntoViewIfNeeded();
-  await picture(page, 'old-squares');
 
   await page.goto('/app/settings');
   await button(page, 'Pause').click();
-  await picture(page, 'paused');
   hangs = false;
   await button(page, 'Resume').click();
   await expect(shown(page, /The whole guide is on this device/)).toBeVisible();
