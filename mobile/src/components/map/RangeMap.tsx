@@ -47,14 +47,15 @@ export function RangeMap({ species }: { species: GuideSpecies }) {
   );
 
   const wholeBox = homeBox(layersOf(picture).flatMap(({ outlines }) => outlines));
-  const isOfHere = future !== null && picture.ground.length > 0 ? false : paintsHere.length > 0;
-  const opensHere = isOfHere || (future === null && records.hasLocal) || !wholeBox;
+  const hasToday = paintsHere.length > 0 || records.hasLocal;
+  // An area's change shows at its edges, which are seldom near.
+  const opensHere = !wholeBox || (future === null ? hasToday : picture.ground.length === 0);
   const view = chosen.view ?? (opensHere ? 'reservation' : 'whole');
 
   const title = t('map.rangeOf', { name: species.commonName });
   const headline =
     future === null
-      ? spellWhen(species.months, paintsHere, layersOf(today).length > 0)
+      ? spellWhen(species, paintsHere, layersOf(today).length > 0)
       : spellFuture(future, picture);
   const isLacking = isMissing || (species.densityFile && density.state === 'missing');
   const about = isLacking
@@ -79,6 +80,7 @@ export function RangeMap({ species }: { species: GuideSpecies }) {
   );
   const legend = (
     <>
+      {keys}
       {labels.length > 0 && (
         <Segments
           label={t('ranges.time')}
@@ -90,7 +92,6 @@ export function RangeMap({ species }: { species: GuideSpecies }) {
           onChange={setFuture}
         />
       )}
-      {keys}
       <Text size="sm" color="body">
         {about}
       </Text>

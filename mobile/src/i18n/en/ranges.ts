@@ -2,6 +2,7 @@ export default {
   when: {
     allYear: 'Here all year.',
     months: 'Here {{stays}}.',
+    active: 'It lives here. Look for it {{stays}}.',
     stay: 'from {{first}} to {{last}}',
     month: 'in {{first}}',
     and: ' and ',
@@ -29,9 +30,9 @@ export default {
   maybeWater: 'Water in its range',
   filling: {
     overall: 'All of this map is in its range',
-    yearRound: 'In its range all year, across this map',
-    summer: 'In its summer range, across this map',
-    winter: 'In its winter range, across this map',
+    yearRound: 'All of this map is all-year range',
+    summer: 'All of this map is summer range',
+    winter: 'All of this map is winter range',
     migration: 'It passes over all of this map',
     basin: 'It may live in the shaded water',
     edge: 'All of this map is in its range',

@@ -1,10 +1,11 @@
+import type { GuideSpecies } from '@field-guide/core';
 import { MONTHS, staysOf } from '@field-guide/core/rules/months';
 import { t } from 'i18next';
 
 import { spellMonth } from '~/components/species/spellFacts';
 import type { Paint, RangePart, RangePicture } from '~/lib/map/range/picture';
 
-function spellStays(months: number[]): string {
+function spellStays(months: number[], travels: boolean): string {
   if (months.length === MONTHS.length) return t('ranges.when.allYear');
   const stays = staysOf(months).map(({ first, last }) =>
     t(first === last ? 'ranges.when.month' : 'ranges.when.stay', {
@@ -12,17 +13,18 @@ function spellStays(months: number[]): string {
       last: spellMonth(last, 'MMMM'),
     }),
   );
-  return t('ranges.when.months', { stays: stays.join(t('ranges.when.and')) });
+  return t(travels ? 'ranges.when.months' : 'ranges.when.active', { stays: stays.join(t('ranges.when.and')) });
 }
 
 /** The species' own months know best. Without them, the seasons that reach here tell. */
-export function spellWhen(months: number[], paintsHere: Paint[], isMapped: boolean): string {
-  if (months.length > 0) return spellStays(months);
+export function spellWhen({ group, months }: Pick<GuideSpecies, 'group' | 'months'>, paintsHere: Paint[], isMapped: boolean): string {
+  const has = (paint: Paint) => paintsHere.includes(paint);
+  const season = (['summer', 'winter', 'migration'] as const).find(has);
+  // A turtle out of sight in winter has not left.
+  if (months.length > 0) return spellStays(months, group === 'bird' || season !== undefined);
   if (!isMapped) return '';
   if (paintsHere.length === 0) return t('ranges.when.elsewhere');
-  const has = (paint: Paint) => paintsHere.includes(paint);
   if (has('yearRound') || (has('summer') && has('winter'))) return t('ranges.when.allYear');
-  const season = (['summer', 'winter', 'migration'] as const).find(has);
   return t(`ranges.when.${season ?? 'lives'}`);
 }
 
