@@ -115,6 +115,7 @@ test('one species of each group reads offline after a reload, with its map and s
     await expect(button(page, /^Salish/)).toContainText('Recording unavailable');
     await button(page, 'Sound').click();
     await expect.poll(audio).toContain(`playing ${20 + index}`);
+    await page.getByRole('radio', { name: 'Whole range' }).click();
     for (const part of ['map-shape', 'map-density'])
       await expect(page.getByTestId(part)).toBeVisible();
     await button(page, 'Back').click();
@@ -133,7 +134,7 @@ test("the map pans, zooms and counts a cell, and leaves the page's scrolling alo
   const page = await deviceOf(student);
   await button(page, /^Beaver/).click();
   const map = page
-    .getByRole('application', { name: /Range map: Beaver. The range covers.*Records: 2/ })
+    .getByRole('application', { name: /Range map: Beaver. It lives here.*Records: 2/ })
     .last();
   const cell = page.getByTestId('map-density').last();
   const middleOf = async (part) => {
@@ -142,6 +143,8 @@ test("the map pans, zooms and counts a cell, and leaves the page's scrolling alo
   };
   const outline = () => page.getByTestId('map-shape').last().getAttribute('d');
 
+  await expect(page.getByRole('radio', { name: 'Reservation' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Whole range' }).click();
   await map.hover();
   await page.mouse.click(...(await middleOf(cell)));
   await expect(shown(page, /^2 records somewhere in this square/)).toBeVisible();
@@ -161,7 +164,7 @@ test("the map pans, zooms and counts a cell, and leaves the page's scrolling alo
     .poll(() => middleOf(cell))
     .toEqual([expect.closeTo(x - 80, -1), expect.closeTo(y + 50, -1)]);
   const panned = await outline();
-  await page.mouse.wheel(0, -1000);
+  await page.mouse.wheel(0, -100);
   await expect.poll(outline).not.toBe(panned);
   expect((await cell.boundingBox())!.width).toBeCloseTo(23, -1);
 });

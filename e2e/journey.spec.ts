@@ -73,6 +73,7 @@ test('a species is published, read offline, reported, approved and shown on the 
       .locator('img')
       .last(),
   ).toHaveJSProperty('naturalWidth', 800);
+  await tablet.getByRole('radio', { name: 'Whole range' }).click();
   await expect(tablet.getByTestId('map-shape')).toBeVisible();
 
   await button(tablet, 'Report sighting').click();

@@ -60,6 +60,7 @@ test("a browser's store from the first release opens whole offline, and both stu
   await button(page, /^Beaver/).click();
   await expect(shown(page, 'Made-up name one').first()).toBeVisible();
   await expectPicture(page, /Open full screen/, 48);
+  await page.getByRole('radio', { name: 'Whole range' }).click();
   await expect(page.getByTestId('map-shape').first()).toBeVisible();
 
   await button(page, 'Report sighting').click();
