@@ -109,7 +109,9 @@ test('one sentence says when it is here, from its months or else its seasons', (
     spellWhen(bird(), paintsIn(pictureOfToday([only], false), HERE), true);
   expect(spellWhen(bird(4, 5, 6, 7, 8, 9), [], true)).toBe('Here from April to September.');
   expect(spellWhen(bird(3, 10, 11), [], true)).toBe('Here in March and from October to November.');
-  expect(spellWhen({ group: 'reptile', months: [5, 6] }, ['overall'], true)).toBe('It lives here. Look for it from May to June.');
+  expect(spellWhen({ group: 'reptile', months: [5, 6] }, ['overall'], true)).toBe(
+    'It lives here. Look for it from May to June.',
+  );
   expect(from(part('winter', area([-130, 42, -100, 60])))).toBe('Here in winter.');
   expect(from(part('summer', area([-90, 42, -80, 60])))).toMatch(/does not reach/);
 });

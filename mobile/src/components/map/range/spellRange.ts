@@ -13,11 +13,17 @@ function spellStays(months: number[], travels: boolean): string {
       last: spellMonth(last, 'MMMM'),
     }),
   );
-  return t(travels ? 'ranges.when.months' : 'ranges.when.active', { stays: stays.join(t('ranges.when.and')) });
+  return t(travels ? 'ranges.when.months' : 'ranges.when.active', {
+    stays: stays.join(t('ranges.when.and')),
+  });
 }
 
 /** The species' own months know best. Without them, the seasons that reach here tell. */
-export function spellWhen({ group, months }: Pick<GuideSpecies, 'group' | 'months'>, paintsHere: Paint[], isMapped: boolean): string {
+export function spellWhen(
+  { group, months }: Pick<GuideSpecies, 'group' | 'months'>,
+  paintsHere: Paint[],
+  isMapped: boolean,
+): string {
   const has = (paint: Paint) => paintsHere.includes(paint);
   const season = (['summer', 'winter', 'migration'] as const).find(has);
   // A turtle out of sight in winter has not left.
