@@ -1,6 +1,6 @@
 import type { GuideSpecies } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ClimateMeter } from '~/components/species/ClimateMeter';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
@@ -30,13 +30,15 @@ export function AnimalsSheet({ title, animals, onClose }: AnimalSet & { onClose:
             leading={<SpeciesThumbnail speciesId={item.id} />}
             title={item.commonName}
             detail={item.climateNote}
-            trailing={<ClimateMeter level={item.climateSensitivity} />}
             onPress={() => {
               onClose();
               openSpecies(item.id);
             }}
           >
-            <OutlookTag outlook={item.climateOutlook} />
+            <View className="mt-1 flex-row flex-wrap items-center gap-x-3">
+              <ClimateMeter level={item.climateSensitivity} />
+              <OutlookTag outlook={item.climateOutlook} />
+            </View>
           </Row>
         )}
       />

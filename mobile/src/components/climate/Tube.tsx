@@ -11,7 +11,7 @@ import { useSlider } from './useSlider';
 
 function Ticks({ scale, ticks }: { scale: Scale; ticks: Tick[] }) {
   return (
-    <View className="h-5 justify-center">
+    <View aria-hidden className="h-5 justify-center">
       {ticks.map(({ degrees, fahrenheit }) => (
         <Text
           key={degrees}
@@ -51,15 +51,14 @@ export function Tube({ scale, fahrenheit, onChange }: Props) {
           </Text>
         ))}
       </View>
-      <View
-        {...slider}
-        aria-label={t('climate.water.slider')}
-        aria-valuetext={spellTemperature(toCelsius(fahrenheit))}
-        className="flex-1"
-      >
-        <View aria-hidden className="pointer-events-none">
-          <Ticks scale={scale} ticks={fahrenheitTicks(scale)} />
-          <View className="h-10 justify-center">
+      <View className="flex-1">
+        <Ticks scale={scale} ticks={fahrenheitTicks(scale)} />
+        <View
+          {...slider}
+          aria-label={t('climate.water.slider')}
+          aria-valuetext={spellTemperature(toCelsius(fahrenheit))}
+        >
+          <View aria-hidden className="pointer-events-none h-11 justify-center">
             <View className="-mr-2 h-4 rounded-r-full border border-l-0 border-edge bg-sunken" />
             <View className="absolute h-4 bg-accent" style={{ width: place }} />
             <View
@@ -69,8 +68,8 @@ export function Tube({ scale, fahrenheit, onChange }: Props) {
               <Icon name="code" size={18} color="accent-ink" />
             </View>
           </View>
-          <Ticks scale={scale} ticks={celsiusTicks(scale)} />
         </View>
+        <Ticks scale={scale} ticks={celsiusTicks(scale)} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ export default {
     diseaseInvaders: 'Disease and invaders',
   },
   causeMeanings: {
-    warmWater: 'Streams and lakes heat up, and hold less oxygen.',
+    warmWater: 'Warm water holds less oxygen.',
     lowFlow: 'Streams run shallow in late summer.',
     lessSnow: 'Less snow falls, and it melts sooner.',
     floods: 'High water comes when eggs and young are in its way.',
@@ -24,7 +24,7 @@ export default {
   level: '{{level}} sensitivity',
   levelMeanings: {
     high: 'Warming could harm these the most.',
-    moderate: 'Warming could make life harder for these.',
+    moderate: 'Life may get harder for these.',
     low: 'These can cope with more change.',
   },
   seeAll: 'All {{n}}',
