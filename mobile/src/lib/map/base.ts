@@ -1,6 +1,6 @@
 import type { Geometry, LayerKind } from '@field-guide/core';
 
-import { basemap } from './basemap';
+import { basemap, once } from './basemap';
 import { clamp, metresAPoint, type Camera } from './camera';
 import { outlinesOf, type Outline } from './paths';
 import { isRiverBank, isSameLake, withoutReplaced } from './replacing';
@@ -57,14 +57,23 @@ export const baseOf = oncePerLayers((layers): Base => {
   const streams = outlines('water', isLines);
   const lakes = outlines('water', isPolygons);
   const roads = outlines('road');
+  // Only a close view needs these, and they are slow to cut.
+  const roughRivers = once(() =>
+    withoutReplaced(basemap.rivers(), [...streams, ...lakes.filter(isRiverBank)]),
+  );
+  const roughRoads = once(() => withoutReplaced(basemap.roads(), roads));
   return {
     streams,
     lakes,
     roads,
     boundaries: outlines('boundary'),
     places: outlines('place'),
-    roughRivers: withoutReplaced(basemap.rivers(), [...streams, ...lakes.filter(isRiverBank)]),
+    get roughRivers() {
+      return roughRivers();
+    },
     roughLakes: basemap.lakes().filter((rough) => !lakes.some((lake) => isSameLake(rough, lake))),
-    roughRoads: withoutReplaced(basemap.roads(), roads),
+    get roughRoads() {
+      return roughRoads();
+    },
   };
 });

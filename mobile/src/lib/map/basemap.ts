@@ -14,7 +14,7 @@ export interface Place extends Point {
 /** Cities first, then towns, then smaller places. */
 export const TOWN_SCALES = [70, 130, 260];
 
-function once<Value>(make: () => Value): () => Value {
+export function once<Value>(make: () => Value): () => Value {
   let made: Value | undefined;
   return () => (made ??= make());
 }

@@ -15,7 +15,7 @@ export interface Outline {
 export const UNITS_A_POINT = 10;
 
 /** A vertex closer than this to the last one drawn cannot be seen. */
-const LEAST_STEP = 1.8 * UNITS_A_POINT;
+const LEAST_STEP_SQUARED = (1.8 * UNITS_A_POINT) ** 2;
 
 /** Projects longitudes and latitudes, given by turns, in place. */
 export function projected(xy: Float64Array): Outline {
@@ -93,7 +93,9 @@ export function pathData(outlines: Outline[], camera: Camera, size: Size, closed
       const x = xy[at]! * scale + shiftX;
       const y = xy[at + 1]! * scale + shiftY;
       const isLast = at === xy.length - 2;
-      if (!isLast && (x - lastX) ** 2 + (y - lastY) ** 2 < LEAST_STEP ** 2) continue;
+      // In Hermes `**` is a function call, too slow for every vertex.
+      const stepSquared = (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY);
+      if (!isLast && stepSquared < LEAST_STEP_SQUARED) continue;
       const sides = sidesBeyond(x, y);
       if (!isLast) {
         // A run of vertices beyond one edge of the view is as good as a straight line there.

@@ -27,6 +27,21 @@ export interface Viewport {
 const fullestFirst = (a: Square, b: Square) =>
   b[3] - a[3] || a[2] - b[2] || a[1] - b[1] || a[0] - b[0];
 
+const placedBySquares = new WeakMap<Square[], (Spot & { square: Square })[]>();
+
+/** Sorted and projected once, and not again at each zoom. */
+function placed(squares: Square[]) {
+  if (!placedBySquares.has(squares)) {
+    const all = [...squares].sort(fullestFirst).map((square) => ({
+      square,
+      x: square[0] + square[2] / 2,
+      y: yOfLat(square[1] + square[2] / 2),
+    }));
+    placedBySquares.set(squares, all);
+  }
+  return placedBySquares.get(squares)!;
+}
+
 /** More than the rows of a world at the closest zoom, so that a column and a row make one key. */
 const ROWS = 2 ** 23;
 
@@ -51,9 +66,7 @@ export function marksOf(squares: Square[], scale: number): Mark[] {
     return nearest;
   }
 
-  for (const square of [...squares].sort(fullestFirst)) {
-    const x = square[0] + square[2] / 2;
-    const y = yOfLat(square[1] + square[2] / 2);
+  for (const { square, x, y } of placed(squares)) {
     const slot = Math.floor(x / spacing) * ROWS + Math.floor(y / spacing);
     const near = nearestMark(x, y, slot);
     if (near) {

@@ -1,5 +1,5 @@
 import type { Spot } from './camera';
-import { extentOf, lengthOf, outlineAround, type Extent } from './extent';
+import { extentOf, lengthOf, outlineAround, touch, type Extent } from './extent';
 import type { Outline } from './paths';
 
 // Where the staff's layers take the place of the bundled lines. Lengths are in map degrees, of
@@ -10,7 +10,10 @@ const CELL = 0.055;
 const STEP = 0.01;
 const RIVER_BANK = { widest: 0.006, shortest: 0.05 };
 
-const cellAt = (x: number, y: number) => Math.floor(x / CELL) * 100_000 + Math.floor(y / CELL);
+const ROWS = 100_000;
+const NEIGHBOURS = [-1, 0, 1].flatMap((column) => [-1, 0, 1].map((row) => column * ROWS + row));
+
+const cellAt = (x: number, y: number) => Math.floor(x / CELL) * ROWS + Math.floor(y / CELL);
 
 /** Visits every vertex, and spots between those that are more than a step apart. */
 function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => void) {
@@ -30,15 +33,15 @@ export function withoutReplaced(rough: Outline[], surveyed: Outline[]): Outline[
   if (surveyed.length === 0) return rough;
   const cells = new Set<number>();
   for (const line of surveyed) walk(line, CELL / 2, (x, y) => cells.add(cellAt(x, y)));
-  const around = [-CELL, 0, CELL];
-  const isReplaced = (x: number, y: number) =>
-    around.some((dx) => around.some((dy) => cells.has(cellAt(x + dx, y + dy))));
+  const near = new Set([...cells].flatMap((cell) => NEIGHBOURS.map((offset) => cell + offset)));
+  const reach = extentOf(surveyed);
 
   return rough.flatMap((line) => {
+    if (!touch(line, reach, 2 * CELL)) return [line];
     const runs: Spot[][] = [[]];
     walk(line, STEP, (x, y) => {
       const run = runs[runs.length - 1]!;
-      if (!isReplaced(x, y)) run.push({ x, y });
+      if (!near.has(cellAt(x, y))) run.push({ x, y });
       else if (run.length > 0) runs.push([]);
     });
     return runs.filter((run) => run.length > 1).map(outlineAround);
