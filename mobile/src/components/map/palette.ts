@@ -13,7 +13,6 @@ const LIGHT = {
   area: '#2F8F4E',
   marker: '#C81E1E',
   here: '#2563EB',
-  density: ['#F6CB6E', '#EE9A3A', '#D65A1F', '#92280C'],
 };
 
 const DARK: typeof LIGHT = {
@@ -29,7 +28,6 @@ const DARK: typeof LIGHT = {
   area: '#5FCB86',
   marker: '#F05252',
   here: '#60A5FA',
-  density: ['#8A5A1E', '#C2762A', '#F09A3E', '#FFD98A'],
 };
 
 export type MapPalette = typeof LIGHT;
