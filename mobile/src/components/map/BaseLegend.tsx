@@ -14,7 +14,7 @@ function Swatch({ dashes, ...style }: LineStyle) {
     <Svg width={20} height={12} aria-hidden>
       <Path d="M0 0H20V12H0Z" fill={land} />
       <Path
-        d={style.fill ? 'M2 2H18V10H2Z' : 'M0 6H20'}
+        d={style.fill ? 'M2 2H18V10H2Z' : 'M0 6.5H20'}
         fill="none"
         strokeDasharray={dashes}
         {...style}

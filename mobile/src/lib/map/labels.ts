@@ -54,9 +54,8 @@ function choicesFor({ name, kind }: Place, at: Spot): Label[] {
   const reach = widthOf(name) / 2;
   const level = LABEL_SIZE / 2 - 1;
   if (kind === 'area') return AREA_SHIFTS.map((shift) => shifted(shift * reach, -LABEL_RISE));
-  if (kind === 'state' || kind === 'water') {
-    return [level, level - 2 * LABEL_SIZE, level + 2 * LABEL_SIZE].map((dy) => shifted(0, dy));
-  }
+  // Moved aside, a name with no dot would lie on a neighbour, or a lake's on dry land.
+  if (kind === 'state' || kind === 'water') return [shifted(0, level)];
   const around = [
     shifted(0, -LABEL_RISE),
     shifted(0, LABEL_SIZE + 3),
