@@ -77,7 +77,8 @@ test('the overviews set tracks by size and species by climate level', async () =
     ['Moose', 130],
     ['Mink', 35],
   ] as const) {
-    world.addMedia({ speciesId: world.addSpecies({ commonName }).id, kind: 'track', trackSizeMm });
+    const { id } = world.addSpecies({ commonName, climateNote: `Why for ${commonName}` });
+    world.addMedia({ speciesId: id, kind: 'track', trackSizeMm });
   }
   await openAsStudent('/');
   await press('All tracks');
@@ -88,9 +89,7 @@ test('the overviews set tracks by size and species by climate level', async () =
   await press('Back');
   await press('Climate');
   await press('Mammals · Low sensitivity: 2');
-  await waitFor(() =>
-    expect(screen.getAllByText('Moose', { includeHiddenElements: true })).toHaveLength(2),
-  );
+  await see('Why for Moose');
 });
 
 describe('an area', () => {
