@@ -52,6 +52,8 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   const addClip = async () => expectOk(await reviewer.upload(makeRecording(), 'tone.wav')).url;
   const sound = { speciesId: kept.id, kind: 'sound', url: await addClip() };
   const clip = await reviewer.save('media-assets', sound);
+  const waters = { speciesId: kept.id, kind: 'local', geometry: square(-114.3, 47.3, 0.2) };
+  const range = await reviewer.save('ranges', waters);
   const takenDown = await reviewer.approve(await student.addSighting({ speciesId: kept.id }));
   await reviewer.approve(await student.addSighting({ speciesId: guarded.id }));
   const photoUrl = await student.addPhoto();
@@ -65,6 +67,8 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   await reviewer.save('media-assets', { ...clip, url: await addClip() });
   await reviewer.save('species', { ...hidden, published: false });
   await reviewer.save('species', { ...guarded, sensitiveLocation: true });
+  const narrower = square(-114.3, 47.3, 0.1);
+  await reviewer.save('ranges', { ...range, geometry: narrower });
   await reviewer.save('areas', { ...area, published: false });
   expectOk(await reviewer.review(takenDown, 'withdraw'));
   expectOk(await student.remove('journal-entries', entry));
@@ -81,6 +85,7 @@ test('what was withdrawn since the backup stays withdrawn when its data is repla
   });
   expect(changed['media-assets']).toEqual([]);
   expect(changed['cultural-notes']).toMatchObject([{ id: keptNote.id, body: 'Less of it' }]);
+  expect(await back.listAll('/ranges')).toMatchObject([{ geometry: narrower }]);
   expect(changed.areas).toEqual([]);
   expect((await server.nobody.get('/students.json')).body).toMatchObject({
     paused: false,
@@ -182,13 +187,17 @@ test('when the replaced data cannot be read, notes, recordings and maps wait for
   const { url } = expectOk(await reviewer.upload(makeRecording(), 'tone.wav'));
   await reviewer.save('media-assets', { speciesId, kind: 'sound', url });
   await reviewer.save('media-assets', { speciesId, kind: 'photo', url: await reviewer.addPhoto() });
+  await reviewer.save('ranges', { speciesId, kind: 'local', geometry: rangePolygon });
   await reviewer.save('map-layers', { name: 'Edge', kind: 'boundary', geometry: rangePolygon });
   await reviewer.approve(await student.addSighting({ speciesId }));
   const whole = expectOk(await student.get('/guide')).changed;
   const [{ rangeFile, densityFile }] = whole.species;
-  const shapeUrls = [rangeFile, densityFile, whole['map-layers'][0].shapeFile].map(
-    ({ url }) => url,
-  );
+  const shapeUrls = [
+    rangeFile,
+    densityFile,
+    whole['map-layers'][0].shapeFile,
+    whole.ranges[0].shapeFile,
+  ].map(({ url }) => url);
   const waiting = [url, `/cultural-notes/${note.id}`, ...shapeUrls];
 
   await restoreInPlace(await backUp(), () =>
@@ -202,6 +211,7 @@ test('when the replaced data cannot be read, notes, recordings and maps wait for
     'media-assets': [{ kind: 'photo' }],
     'cultural-notes': [],
     'map-layers': [],
+    ranges: [],
   });
   for (const path of waiting) {
     expect([path, (await child.get(path)).status]).toEqual([path, 404]);

@@ -5,6 +5,7 @@ import { WITHDRAWABLE_FIELDS } from './rules/content';
 import { CONTENT_KINDS } from './schemas/content';
 import { id } from './schemas/fields';
 import { geometrySchema } from './schemas/geometry';
+import { SEASON_KINDS } from './schemas/ranges';
 import { MEDIA_KINDS } from './vocabulary';
 
 const MEGABYTE = 1_000_000;
@@ -30,6 +31,13 @@ export type ShapePurpose = (typeof SHAPE_PURPOSES)[number];
 /** `POST /imports/uploads/{id}` adds a file to an upload, whose id the sender makes. */
 export const importUploadSchema = z.object({ files: z.number(), bytes: z.number() });
 
+export const LEFT_OUT_REASONS = ['extinct', 'vagrant', 'uncertain'] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+
+/** How many features of a range file are not read, because of what its codes say of them. */
+const leftOutSchema = z.array(z.object({ reason: z.enum(LEFT_OUT_REASONS), count: z.number() }));
+export type LeftOut = z.infer<typeof leftOutSchema>;
+
 /** `GET /imports/uploads/{id}/layers?purpose=`: what a shape file holds that suits the purpose. */
 export const shapeFileSchema = z.object({
   layers: z.array(
@@ -38,6 +46,9 @@ export const shapeFileSchema = z.object({
       form: z.enum(['polygons', 'lines', 'points']),
       /** Each feature's name, or '' where it has none. */
       features: z.array(z.string()),
+      /** For a `rangePart`, each season that a file has codes for is a layer. */
+      season: z.enum(SEASON_KINDS).optional(),
+      leftOut: leftOutSchema.optional(),
     }),
   ),
 });

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { Refusal, WITHDRAWABLE_FIELDS, type ContentKind, type ContentOf } from '@field-guide/core';
 
 import type { Context } from '../../context';
@@ -18,6 +20,11 @@ function withdrawnIn(kind: ContentKind, backedUp: Fields, later: Fields): Fields
   if (!backedUp.sensitiveLocation && later.sensitiveLocation) changes.sensitiveLocation = true;
   if (kind === 'cultural-notes' && backedUp.body !== later.body) {
     Object.assign(changes, { body: later.body, approvedBy: later.approvedBy });
+  }
+  // A narrower shape may have taken back where a species can be found.
+  if (kind === 'ranges' && !isDeepStrictEqual(backedUp.geometry, later.geometry)) {
+    const { kind: rangeKind, label, geometry, credit } = later;
+    Object.assign(changes, { kind: rangeKind, label, geometry, credit });
   }
   return changes;
 }

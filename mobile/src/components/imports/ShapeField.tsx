@@ -1,4 +1,4 @@
-import type { Geometry } from '@field-guide/core';
+import type { Geometry, RangeKind, SeasonKind } from '@field-guide/core';
 import { importsApi } from '@field-guide/core/api/imports';
 import { IMPORT_LIMITS, type ShapePurpose } from '@field-guide/core/imports';
 import { useState } from 'react';
@@ -18,12 +18,14 @@ import { WorkProgress } from './WorkProgress';
 interface Props {
   label: string;
   purpose: ShapePurpose;
+  /** Of a file with seasons, this one is offered first. */
+  rangeKind?: RangeKind;
   value: Geometry | null;
   error?: string;
-  onChange: (geometry: Geometry | null, labels: string[]) => void;
+  onChange: (geometry: Geometry | null, labels: string[], season?: SeasonKind) => void;
 }
 
-export function ShapeField({ label, purpose, value, error, onChange }: Props) {
+export function ShapeField({ label, purpose, rangeKind, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const device = useDevice();
   const work = useLongWork();
@@ -72,9 +74,10 @@ export function ShapeField({ label, purpose, value, error, onChange }: Props) {
         <ShapeSheet
           file={file}
           purpose={purpose}
+          rangeKind={rangeKind}
           onClose={() => setFile(null)}
-          onUse={({ geometry, labels }) => {
-            onChange(geometry, labels);
+          onUse={({ geometry, labels }, season) => {
+            onChange(geometry, labels, season);
             setFile(null);
           }}
         />

@@ -1,4 +1,10 @@
-import { boundsOf, countVertices, type Geometry } from '@field-guide/core';
+import {
+  boundsOf,
+  countVertices,
+  type Geometry,
+  type RangeKind,
+  type SeasonKind,
+} from '@field-guide/core';
 import { importsApi } from '@field-guide/core/api/imports';
 import type { ImportedShape, ShapeFile, ShapePurpose } from '@field-guide/core/imports';
 import { useQuery } from '@tanstack/react-query';
@@ -54,11 +60,15 @@ export function ShapePreview({
   );
 }
 
-function FeatureTicks({
+export function FeatureTicks({
+  title,
+  searchLabel,
   names,
   chosen,
   onChange,
 }: {
+  title: string;
+  searchLabel: string;
   names: string[];
   chosen: number[];
   onChange: (chosen: number[]) => void;
@@ -75,7 +85,7 @@ function FeatureTicks({
     <View>
       <View className="flex-row items-center">
         <Text size="sm" className="flex-1 font-medium">
-          {t('imports.shape.features', { chosen: chosen.length, total: names.length })}
+          {title}
         </Text>
         <Button
           pill
@@ -86,7 +96,7 @@ function FeatureTicks({
         <Button pill variant="plain" label={t('imports.shape.none')} onPress={() => onChange([])} />
       </View>
       {names.length > FEATURES_LISTED && (
-        <SearchField label={t('imports.shape.search')} value={query} onChange={setQuery} />
+        <SearchField label={searchLabel} value={query} onChange={setQuery} />
       )}
       {listed.slice(0, FEATURES_LISTED).map(({ index, label }) => (
         <ToggleField
@@ -106,20 +116,25 @@ function FeatureTicks({
 interface Props {
   file: SentShapeFile;
   purpose: ShapePurpose;
-  onUse: (shape: ImportedShape) => void;
+  rangeKind?: RangeKind;
+  onUse: (shape: ImportedShape, season?: SeasonKind) => void;
   onClose: () => void;
 }
 
 /** The choice of a file's layer and features, with a preview of the shape that they make. */
-export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
+export function ShapeSheet({ file, purpose, rangeKind, onUse, onClose }: Props) {
   const { t } = useTranslation();
   const work = useLongWork();
   const allOf = (layer: number) => ({
     layer,
     features: file.layers[layer]!.features.map((_, index) => index),
   });
-  const [choice, setChoice] = useState(() => allOf(0));
-  const names = file.layers[choice.layer]!.features;
+  const layerOfKind = file.layers.findIndex((layer) => rangeKind && layer.season === rangeKind);
+  const [choice, setChoice] = useState(() => allOf(Math.max(0, layerOfKind)));
+  const { features: names, season, leftOut = [] } = file.layers[choice.layer]!;
+  const leftOutParts = leftOut.map(({ reason, count }) =>
+    t(`staff.ranges.reasons.${reason}`, { count }),
+  );
   const isChosen = choice.features.length > 0;
   const shape = useQuery({
     queryKey: [file.uploadId, choice],
@@ -137,9 +152,11 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
     enabled: isChosen,
     staleTime: 'static',
   });
-  const layers = file.layers.map(({ name, form }, value) => ({
+  const layers = file.layers.map(({ name, form, season }, value) => ({
     value,
-    label: t('imports.shape.layerName', { name, form: t(`imports.shape.form.${form}`) }),
+    label: season
+      ? t(`staff.ranges.kinds.${season}`)
+      : t('imports.shape.layerName', { name, form: t(`imports.shape.form.${form}`) }),
   }));
   return (
     <Sheet
@@ -150,17 +167,23 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
           variant="primary"
           label={t('imports.shape.use')}
           disabled={!shape.data}
-          onPress={() => shape.data && onUse(shape.data)}
+          onPress={() => shape.data && onUse(shape.data, season)}
         />
       }
     >
       <View className="gap-3 p-4">
-        {layers.length > 1 && (
+        {(layers.length > 1 || season) && (
           <ChoiceField
-            label={t('imports.shape.layer')}
+            label={t(season ? 'staff.ranges.season' : 'imports.shape.layer')}
             options={layers}
             value={choice.layer}
             onChange={(layer) => setChoice(allOf(layer))}
+          />
+        )}
+        {leftOut.length > 0 && (
+          <Notice
+            tone="warn"
+            message={t('staff.ranges.leftOut', { parts: leftOutParts.join(', ') })}
           />
         )}
         <WorkProgress work={work} />
@@ -173,6 +196,11 @@ export function ShapeSheet({ file, purpose, onUse, onClose }: Props) {
         </View>
         {names.length > 1 && (
           <FeatureTicks
+            title={t('imports.shape.features', {
+              chosen: choice.features.length,
+              total: names.length,
+            })}
+            searchLabel={t('imports.shape.search')}
             names={names}
             chosen={choice.features}
             onChange={(features) => setChoice({ ...choice, features })}

@@ -10,7 +10,7 @@ export default {
     choose: 'Choose a file',
     replace: 'Replace from a file',
     remove: 'Remove',
-    hint: 'GeoJSON, KML, KMZ or a zipped shapefile, up to {{megabytes}} MB.',
+    hint: 'GeoJSON, KML, KMZ, GeoPackage or a zipped shapefile, up to {{megabytes}} MB.',
     layer: 'Layer',
     layerName: '{{name}} ({{form}})',
     form: { polygons: 'polygons', lines: 'lines', points: 'points' },

@@ -1,5 +1,6 @@
 import editor from './editor';
 import identifying from './identifying';
+import ranges from './rangeEditor';
 import speciesFields, { OPEN_TO_ALL } from './speciesFields';
 
 export default {
@@ -11,6 +12,7 @@ export default {
   published: 'Published',
   unpublished: 'Unpublished',
   openToAll: OPEN_TO_ALL,
+  ranges,
   hub: {
     guide: 'The guide',
     species: 'Species, media and cultural notes',

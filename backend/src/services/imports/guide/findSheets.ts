@@ -15,14 +15,21 @@ const LAYER_WORDS: [LayerKind, RegExp][] = [
   ['boundary', /reservation|boundar/i],
 ];
 
-/** A shape file on its own is the range of the species that it is named for, or a base layer. */
-async function sheetOfShape(file: SourceFile, species: SpeciesIndex<NamedSpecies>): Promise<Sheet> {
+/** A shape file on its own is the range and seasons of the species it is named for, or a layer. */
+async function sheetsOfShape(
+  file: SourceFile,
+  species: SpeciesIndex<NamedSpecies>,
+): Promise<Sheet[]> {
   const name = stemOf(file.name);
   const source = { file: file.name, ignoredColumns: [], delimiter: ',', isUnicode: true };
   const [named] = species.byAnyName(name);
   if (named) {
     const cells = { id: named.id, rangePolygon: file.name };
-    return { ...source, kind: 'species', rows: [{ number: null, cells }] };
+    const seasons = { speciesId: named.id, geometry: file.name };
+    return [
+      { ...source, kind: 'species', rows: [{ number: null, cells }] },
+      { ...source, kind: 'ranges', rows: [{ number: null, cells: seasons }] },
+    ];
   }
   const isPlaces = (await readLayers(file, 'layer')).every(({ form }) => form === 'points');
   const kind = isPlaces ? 'place' : LAYER_WORDS.find(([, words]) => words.test(name))?.[0];
@@ -33,7 +40,7 @@ async function sheetOfShape(file: SourceFile, species: SpeciesIndex<NamedSpecies
     );
   }
   const cells = { name, kind, geometry: file.name };
-  return { ...source, kind: 'map-layers', rows: [{ number: null, cells }] };
+  return [{ ...source, kind: 'map-layers', rows: [{ number: null, cells }] }];
 }
 
 /** The guide's sheets among the files. One with a name of its own is known by its columns. */
@@ -59,7 +66,7 @@ export async function findSheets(
 
   for (const file of files.filter(({ name }) => isShapeFile(name) || extensionOf(name) === 'zip')) {
     await report.catching({ file: file.name }, async () => {
-      sheets.push(await sheetOfShape(file, species));
+      sheets.push(...(await sheetsOfShape(file, species)));
     });
   }
   return sheets;

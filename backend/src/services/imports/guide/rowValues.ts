@@ -75,7 +75,10 @@ export async function readRow(
     steps[shapeColumn] = async () => {
       const cell = cells[shapeColumn];
       const { serviceBox } = context.settings;
-      const shape = cell ? await readShapeCell(cell, purpose, folder, serviceBox) : undefined;
+      const kind = result.values.kind ?? catalogue.withId(sheet.kind, cells.id)?.kind;
+      const shape = cell ? await readShapeCell(cell, purpose, folder, serviceBox, kind) : undefined;
+      if (shape?.unread && !report.ignored.includes(shape.unread))
+        report.ignored.push(shape.unread);
       return { [shapeColumn]: shape?.geometry, labels: shape?.labels };
     };
   }

@@ -4,6 +4,7 @@ import {
   areaFields,
   mapLayerFields,
   rangeFields,
+  SEASON_KINDS,
   speciesFields,
   type Box,
   type Geometry,
@@ -17,6 +18,7 @@ import { extensionOf, readWhole, type SourceFile } from '../files/sourceFile';
 import { decodeText } from '../files/text';
 import { chooseShape } from '../shapes/choose';
 import { readLayers, type Layer } from '../shapes/layers';
+import { spellLeftOut } from '../shapes/rangeLayers';
 import type { GuideFolder } from './folder';
 
 interface LabelledShape {
@@ -51,7 +53,8 @@ async function readExported(file: SourceFile, purpose: ShapePurpose) {
 /** `wanted` is what follows each # in the cell: a layer's name, a feature's, or both. */
 function choiceNamed(layers: Layer[], wanted: string[], fileName: string): ShapeChoice {
   const matches = layers.flatMap((layer, index) => {
-    const rest = wanted.map(keyOf).filter((key) => key !== keyOf(layer.name) && key !== layer.form);
+    const ownKeys = [layer.name, layer.form, layer.season ?? layer.form].map(keyOf);
+    const rest = wanted.map(keyOf).filter((key) => !ownKeys.includes(key));
     if (rest.length === 0) return [{ layer: index }];
     const features = layer.features.flatMap(({ name }, at) =>
       rest.every((key) => key === keyOf(name)) ? [at] : [],
@@ -62,11 +65,37 @@ function choiceNamed(layers: Layer[], wanted: string[], fileName: string): Shape
   if (matches.length === 0) {
     throw unreadable(`${fileName} has no layer or feature named ${wanted.join(', ')}.`);
   }
-  const names = matches.map(({ layer }) => `${layers[layer]!.name} (${layers[layer]!.form})`);
+  const nameOf = (index: number) => layers[index]!.season ?? layers[index]!.name;
+  const names = matches.map(({ layer }) => `${nameOf(layer)} (${layers[layer]!.form})`);
   throw unreadable(
     `${fileName} has several layers: ${names.join(', ')}. ` +
-      `Name one in the sheet, as in ${fileName}#${layers[matches[0]!.layer]!.name}.`,
+      `Name one in the sheet, as in ${fileName}#${nameOf(matches[0]!.layer)}.`,
   );
+}
+
+/** Of a file with codes for seasons, the layers of the range's kind. */
+function layersOfKind(layers: Layer[], kind: unknown, fileName: string): Layer[] {
+  const seasons = seasonsOf(layers);
+  if (seasons.length === 0 || !SEASON_KINDS.some((season) => season === kind)) return layers;
+  const matching = layers.filter(({ season }) => season === kind);
+  if (matching.length > 0) return matching;
+  throw unreadable(`${fileName} has no ${String(kind)} part. It has: ${seasons.join(', ')}.`);
+}
+
+const seasonsOf = (layers: Layer[]) => [...new Set(layers.flatMap(({ season }) => season ?? []))];
+
+async function openCell(cell: string, folder: GuideFolder) {
+  const isInline = cell.startsWith('{');
+  const [reference = '', ...wanted] = isInline ? [] : cell.split('#');
+  const file: SourceFile = isInline
+    ? { name: 'The cell', bytes: cell.length, open: async () => Readable.from([Buffer.from(cell)]) }
+    : await folder.find(reference.trim());
+  return { file, wanted };
+}
+
+export async function seasonsInCell(cell: string, folder: GuideFolder) {
+  const { file } = await openCell(cell, folder);
+  return seasonsOf(await readLayers(file, 'rangePart'));
 }
 
 /** A cell that names a shape file, such as `ranges/elk.zip#Summer`, or holds GeoJSON itself. */
@@ -75,14 +104,14 @@ export async function readShapeCell(
   purpose: ShapePurpose,
   folder: GuideFolder,
   serviceBox: Box,
-): Promise<LabelledShape> {
-  const isInline = cell.startsWith('{');
-  const [reference = '', ...wanted] = isInline ? [] : cell.split('#');
-  const file = isInline
-    ? { name: 'The cell', bytes: cell.length, open: async () => Readable.from([Buffer.from(cell)]) }
-    : await folder.find(reference.trim());
+  rangeKind?: unknown,
+): Promise<LabelledShape & { unread?: string }> {
+  const { file, wanted } = await openCell(cell, folder);
   const exported = await readExported(file, purpose);
   if (exported) return exported;
-  const layers = await readLayers(file, purpose);
-  return chooseShape(layers, choiceNamed(layers, wanted, file.name), purpose, serviceBox);
+  const layers = layersOfKind(await readLayers(file, purpose), rangeKind, file.name);
+  const choice = choiceNamed(layers, wanted, file.name);
+  const { leftOut } = layers[choice.layer ?? 0]!;
+  const unread = leftOut && `${file.name}: parts of the range (${spellLeftOut(leftOut)})`;
+  return { unread, ...chooseShape(layers, choice, purpose, serviceBox) };
 }

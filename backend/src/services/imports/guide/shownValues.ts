@@ -1,3 +1,4 @@
+import type { SpeciesRange } from '@field-guide/core';
 import type { ChangedValue } from '@field-guide/core/imports';
 
 import type { Catalogue, Values } from './catalogue';
@@ -18,6 +19,9 @@ function formOf(field: string, values: unknown[]): ChangedValue['form'] {
   if (values.some(isShape)) return 'shape';
   return values.some((value) => typeof value === 'boolean') ? 'flag' : 'text';
 }
+
+export const spellRange = ({ kind, label }: SpeciesRange) =>
+  [kind === 'yearRound' ? 'all year' : kind, label].filter(Boolean).join(': ');
 
 /** The name of the species or area with this id. */
 export function ownerName(catalogue: Catalogue, id: unknown): string {

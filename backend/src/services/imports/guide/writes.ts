@@ -9,6 +9,7 @@ import {
   type ContentKind,
   type MediaAsset,
   type Species,
+  type SpeciesRange,
 } from '@field-guide/core';
 import type { GuidePlan, Undoable } from '@field-guide/core/imports';
 
@@ -21,8 +22,9 @@ import type { Entry, Values } from './catalogue';
 import { losesLetters, LOST_LETTERS } from './damage';
 import type { Place } from './report';
 import { readRow, type Reading, type RowValues } from './rowValues';
+import { withSeasonRows } from './seasonRows';
 import type { Sheet, SheetRow } from './sheets';
-import { changedValue, ownerName } from './shownValues';
+import { changedValue, ownerName, spellRange } from './shownValues';
 import { undoneBy } from './undoings';
 
 export interface ImportOptions {
@@ -103,6 +105,9 @@ export class WriteList {
 
   private nameOf(fields: Values, { cells }: SheetRow): string {
     const species = this.reading.catalogue.withId('species', String(fields.speciesId));
+    if (species && 'geometry' in fields) {
+      return `${String(species.commonName)} (${spellRange(fields as SpeciesRange)})`;
+    }
     return String(
       fields.commonName ?? fields.name ?? fields.title ?? cells.file ?? species?.commonName,
     );
@@ -248,7 +253,9 @@ export class WriteList {
 
   async addSheets(sheets: Sheet[]): Promise<void> {
     for (const kind of CONTENT_KINDS) {
-      for (const sheet of sheets.filter((each) => each.kind === kind)) await this.addSheet(sheet);
+      for (const sheet of sheets.filter((each) => each.kind === kind)) {
+        await this.addSheet(await withSeasonRows(sheet, this.reading));
+      }
       if (kind === 'species') this.reading.catalogue.indexSpecies();
     }
   }

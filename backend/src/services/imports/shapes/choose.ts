@@ -48,14 +48,17 @@ export function chooseShape(
 
   const { form } = layer;
   const isLayer = purpose === 'layer';
-  const kept = isLayer ? clipFeatures(features, form, serviceBox) : features;
+  // Streams are drawn up close, so only those nearby are kept, in all the detail that fits.
+  const isClipped = isLayer || form === 'lines';
+  const kept = isClipped ? clipFeatures(features, form, serviceBox) : features;
   const parts = kept.flatMap((feature) => feature.parts);
   if (parts.length === 0) {
     throw unreadable(`Nothing in ${layer.name} lies in or near the area that this guide covers.`);
   }
   const names = kept.flatMap((feature) => feature.parts.map(() => feature.name));
   const sourceVertices = countPoints(parts);
-  const { aim, limit } = POINTS[purpose];
+  const { limit } = POINTS[purpose];
+  const aim = isClipped ? limit : POINTS[purpose].aim;
   if (form === 'points') {
     if (parts.length > MOST_PLACES) {
       throw unreadable(`A layer can have at most ${MOST_PLACES} places. Choose fewer.`);

@@ -11,6 +11,7 @@ import { decodeText } from '../files/text';
 import { parseXml } from '../files/xml';
 import { isZip, withZip } from '../files/zip';
 import { definitionOfCode, withDatumShift } from '../projections';
+import { readGeoPackage } from './geoPackage';
 
 export interface RawLayer {
   name: string;
@@ -20,13 +21,13 @@ export interface RawLayer {
 }
 
 const { shapeBytes } = IMPORT_LIMITS;
-const FORMATS = 'GeoJSON, KML, KMZ or a zipped shapefile';
+const FORMATS = 'GeoJSON, KML, KMZ, a GeoPackage or a zipped shapefile';
 const HEADER_LENGTH_AT = 8;
 const LANGUAGE_DRIVER_AT = 29;
 const WINDOWS_LANGUAGE_DRIVERS = [0x03, 0x57];
 
 export function isShapeFile(name: string): boolean {
-  return ['geojson', 'json', 'kml', 'kmz', 'shp'].includes(extensionOf(name));
+  return ['geojson', 'json', 'kml', 'kmz', 'shp', 'gpkg'].includes(extensionOf(name));
 }
 
 /** GIS programs still write GeoJSON's former `crs` member for data that is not in degrees. */
@@ -84,14 +85,21 @@ async function readShapefileParts(shp: SourceFile, siblings: SourceFile[]): Prom
   return [{ name: stemOf(shp.name), features: (collection as FeatureCollection).features }];
 }
 
+async function readPackage(file: SourceFile): Promise<RawLayer[]> {
+  const bytes = await readWhole(file, shapeBytes);
+  return parseAs(file.name, 'a GeoPackage', () => readGeoPackage(bytes));
+}
+
 async function readZipped(zip: SourceFile, files: SourceFile[]): Promise<RawLayer[]> {
   const layers: RawLayer[] = [];
   for (const file of files) {
     const extension = extensionOf(file.name);
     if (extension === 'shp') layers.push(...(await readShapefileParts(file, files)));
+    if (extension === 'gpkg') layers.push(...(await readPackage(file)));
     if (['kml', 'geojson'].includes(extension)) layers.push(...(await readText(file)));
   }
-  if (layers.length === 0) throw unreadable(`${zip.name} holds no .shp, .kml or .geojson file.`);
+  if (layers.length === 0)
+    throw unreadable(`${zip.name} holds no .shp, .gpkg, .kml or .geojson file.`);
   return layers;
 }
 
@@ -107,6 +115,7 @@ export async function readRawLayers(file: SourceFile): Promise<RawLayer[]> {
   if (extensionOf(file.name) === 'shp') {
     throw unreadable(`Zip ${file.name} together with its .dbf and .prj files, and use the zip.`);
   }
+  if (extensionOf(file.name) === 'gpkg') return readPackage(file);
   if (await isZip(file)) return withZip(file, shapeBytes, (files) => readZipped(file, files));
   return readText(file);
 }

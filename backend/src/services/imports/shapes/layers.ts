@@ -5,7 +5,9 @@ import type { GeoJsonProperties, Geometry } from 'geojson';
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
 import { refuseUnclearText } from '../files/text';
+import { cutAtDateLine } from './dateLine';
 import { readRawLayers, type RawLayer } from './formats';
+import { asRanges, isRangePurpose, type RangeFacts } from './rangeLayers';
 
 export type Form = 'polygons' | 'lines' | 'points';
 
@@ -13,7 +15,7 @@ export type Form = 'polygons' | 'lines' | 'points';
 export type Part = Position[][];
 
 /** Features of one form. A file's layer that mixes forms becomes several. */
-export interface Layer {
+export interface Layer extends RangeFacts {
   name: string;
   form: Form;
   features: { name: string; parts: Part[] }[];
@@ -52,7 +54,7 @@ function nameOf(properties: GeoJsonProperties): string {
   return name.replace(/\s+/g, ' ').trim().slice(0, LIMITS.nameLength);
 }
 
-function checkedPosition([lng, lat]: Position, fileName: string): Position {
+function checkedPosition([lng, lat]: Position, fileName: string, mayWrap: boolean): Position {
   if (typeof lng !== 'number' || typeof lat !== 'number') {
     throw unreadable(`${fileName} has a position that is not a pair of numbers.`);
   }
@@ -60,6 +62,7 @@ function checkedPosition([lng, lat]: Position, fileName: string): Position {
   if (Math.abs(lng) <= 180.001 && Math.abs(lat) <= 90) {
     return [Math.max(-180, Math.min(180, lng)), lat];
   }
+  if (mayWrap && Math.abs(lng) <= 360 && Math.abs(lat) <= 90) return [lng, lat];
   const advice =
     Math.abs(lng) <= 90 && Math.abs(lat) <= 180
       ? 'Longitude must come before latitude.'
@@ -76,38 +79,52 @@ function closed(ring: Position[]): Position[] {
 
 const FEWEST_POINTS: Record<Form, number> = { points: 1, lines: 2, polygons: 4 };
 
-function splitByForm(raw: RawLayer, fileName: string): Layer[] {
-  const inDegrees = (position: Position) =>
-    checkedPosition(raw.toDegrees?.(position.slice(0, 2)) ?? position, fileName);
+function splitByForm(raw: RawLayer & RangeFacts, fileName: string, isRange: boolean): Layer[] {
+  const { name, season, leftOut } = raw;
   const layers = new Map<Form, Layer>();
   for (const feature of raw.features) {
     const byForm = new Map<Form, Part[]>();
     for (const [form, part] of partsOf(feature.geometry)) {
+      const mayWrap = isRange && form === 'polygons';
+      const inDegrees = (position: Position) =>
+        checkedPosition(raw.toDegrees?.(position.slice(0, 2)) ?? position, fileName, mayWrap);
       const paths = part
         .filter((path) => path.every((position) => position.length > 0))
         .map((path) => (form === 'polygons' ? closed(path.map(inDegrees)) : path.map(inDegrees)));
       const isDrawable = (path: Position[] = []) => path.length >= FEWEST_POINTS[form];
       if (!isDrawable(paths[0])) continue;
       if (!byForm.has(form)) byForm.set(form, []);
-      byForm.get(form)!.push(paths.filter((path) => isDrawable(path)));
+      const drawable = paths.filter((path) => isDrawable(path));
+      byForm.get(form)!.push(...(mayWrap ? cutAtDateLine(drawable) : [drawable]));
     }
     for (const [form, parts] of byForm) {
-      if (!layers.has(form)) layers.set(form, { name: raw.name, form, features: [] });
+      if (!layers.has(form)) layers.set(form, { name, form, season, leftOut, features: [] });
       layers.get(form)!.features.push({ name: nameOf(feature.properties), parts });
     }
   }
   return [...layers.values()];
 }
 
+const SUITED_FORMS: Record<ShapePurpose, Form[]> = {
+  range: ['polygons'],
+  rangePart: ['polygons', 'lines'],
+  area: ['polygons'],
+  layer: ['polygons', 'lines', 'points'],
+};
+
 /** The layers of a shape file that suit the purpose, in degrees. */
 export async function readLayers(file: SourceFile, purpose: ShapePurpose): Promise<Layer[]> {
-  const layers = await parseAs(file.name, 'a shape file', async () =>
-    (await readRawLayers(file)).flatMap((raw) => splitByForm(raw, file.name)),
-  );
+  const layers = await parseAs(file.name, 'a shape file', async () => {
+    const raws = await readRawLayers(file);
+    const isRange = isRangePurpose(purpose);
+    const read = isRange ? asRanges(raws, purpose, file.name) : raws;
+    return read.flatMap((raw) => splitByForm(raw, file.name, isRange));
+  });
   if (layers.length === 0) throw unreadable(`${file.name} holds no shapes.`);
-  const suitable = layers.filter(({ form }) => purpose === 'layer' || form === 'polygons');
+  const suitable = layers.filter(({ form }) => SUITED_FORMS[purpose].includes(form));
   if (suitable.length === 0) {
-    throw unreadable(`${file.name} holds only ${layers[0]!.form}. This needs polygons.`);
+    const needed = SUITED_FORMS[purpose].join(' or ');
+    throw unreadable(`${file.name} holds only ${layers[0]!.form}. This needs ${needed}.`);
   }
   return suitable;
 }

@@ -34,6 +34,7 @@ const CHOICE_WORDS: Record<string, string> = {
   'cultural-notes.nation': 'common.nation',
   'media-assets.kind': 'staff.media.kinds',
   'media-assets.language': 'recordings.languages',
+  'ranges.kind': 'staff.ranges.kinds',
   'map-layers.kind': 'staff.layers.kinds',
 };
 

@@ -17,6 +17,7 @@ import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 import { StoredInRoute } from '../editing/Stored';
 import { NoteRows } from './NoteRows';
+import { RangeRows } from './RangeRows';
 import { SpeciesFields } from './SpeciesFields';
 
 function partsOf({ speciesById, mediaBySpecies, notesBySpecies }: Guide, id: string) {
@@ -45,6 +46,8 @@ function Attachments({ id }: { id: string }) {
             />
             <ListHeading title={t('staff.notes.title')} />
             <NoteRows speciesId={id} notes={notes} />
+            <ListHeading title={t('staff.ranges.title')} />
+            <RangeRows species={species} ranges={guide.rangesBySpecies.get(id) ?? []} />
           </>
         );
       }}
