@@ -9,16 +9,19 @@ import type { RawLayer } from './formats';
 interface FeatureTable {
   name: string;
   shapeColumn: string;
+  projectionId: number;
   /** As WKT. */
   projection: string;
 }
 
 /** A view could run any query, so only plain tables are read. */
 const FEATURE_TABLES = `
-  SELECT table_name AS name, column_name AS shapeColumn, definition AS projection
+  SELECT table_name AS name, column_name AS shapeColumn,
+    srs_id AS projectionId, definition AS projection
   FROM gpkg_geometry_columns JOIN gpkg_spatial_ref_sys USING (srs_id)
   WHERE table_name IN (SELECT name FROM sqlite_master WHERE type = 'table')`;
 
+const WGS_84 = 4326;
 const JOURNAL_VERSIONS = [18, 20] as const;
 const FLAGS_AT = 3;
 const IS_EMPTY = 0b1_0000;
@@ -33,7 +36,7 @@ function shapeOf(blob: Buffer | null): Geometry | null {
 }
 
 function readTable(db: Database.Database, table: FeatureTable): RawLayer {
-  const { name, shapeColumn, projection } = table;
+  const { name, shapeColumn, projectionId, projection } = table;
   const rows = db
     .prepare<[], Record<string, unknown>>(`SELECT * FROM "${name.replaceAll('"', '""')}"`)
     .all();
@@ -42,7 +45,7 @@ function readTable(db: Database.Database, table: FeatureTable): RawLayer {
     properties,
     geometry: shapeOf(blob as Buffer | null),
   }));
-  if (projection === 'undefined') return { name, features };
+  if (projectionId === WGS_84 || projection === 'undefined') return { name, features };
   return { name, features, toDegrees: proj4(withDatumShift(projection), 'WGS84').forward };
 }
 
