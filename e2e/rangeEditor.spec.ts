@@ -46,6 +46,7 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
   await shot('seasons');
   await button(page, 'Use this shape').click();
   await expect(shown(page, /a range is drawn exactly/)).toBeVisible();
+  await checkAccess(page);
   await shot('range');
   await save();
   await expect.poll(stored).toMatchObject([{ kind: 'winter', geometry: box(30) }]);
@@ -55,7 +56,6 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
   await page.getByText('Local waters or places').click();
   await button(page, 'Pick streams by name').click();
   await page.getByRole('checkbox', { name: 'Example Creek' }).click();
-  await checkAccess(page);
   await shot('streams');
   await button(page, 'Use these streams').click();
   await field(page, 'Label').fill('Creeks');
