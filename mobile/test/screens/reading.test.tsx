@@ -54,7 +54,7 @@ test('the list searches, filters and leads to a species with its map, tracks and
     await see(text);
 
   await layOutMap();
-  await press('Whole range');
+  await press('Whole range', 'radio');
   const outline = () => screen.getByTestId('map-shape', { includeHiddenElements: true }).props.d;
   const before = await waitFor(outline);
   await press('Zoom out');
