@@ -164,9 +164,10 @@ test("the map pans, zooms and counts a cell, and leaves the page's scrolling alo
     .poll(() => middleOf(cell))
     .toEqual([expect.closeTo(x - 80, -1), expect.closeTo(y + 50, -1)]);
   const panned = await outline();
+  const { width } = (await cell.boundingBox())!;
   await page.mouse.wheel(0, -100);
   await expect.poll(outline).not.toBe(panned);
-  await expect.poll(async () => (await cell.boundingBox())!.width).toBeCloseTo(23, -1);
+  await expect.poll(async () => (await cell.boundingBox())!.width).toBeCloseTo(width, 0);
 });
 
 test('a reviewer imports a sheet after seeing its plan, then occurrences, and undoes them', async ({
