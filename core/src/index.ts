@@ -11,6 +11,7 @@ export * from './rules/contentAfterSave';
 export * from './rules/edits';
 export * from './rules/photos';
 export * from './rules/placeNames';
+export * from './rules/evidence';
 export * from './rules/publicSighting';
 export * from './rules/firstName';
 export * from './rules/ranges';

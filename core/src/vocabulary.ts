@@ -10,6 +10,17 @@ export const NATIONS = ['salish', 'kootenai'] as const;
 /** In the order that they are played. */
 export const PLACE_NAME_LANGUAGES = ['salish', 'english'] as const;
 export const SIGHTING_STATES = ['draft', 'submitted', 'approved', 'rejected'] as const;
+/** What a report found. `nest` is also a den, and `sign` is any other than a track. */
+export const EVIDENCE = [
+  'seen',
+  'heard',
+  'track',
+  'sign',
+  'nest',
+  'eggs',
+  'young',
+  'dead',
+] as const;
 export const ACTIVITY_KINDS = ['count', 'tracks', 'adopt', 'names', 'journal', 'fun'] as const;
 export const QUIZ_KINDS = ['tracks', 'names'] as const;
 export const LAYER_KINDS = ['boundary', 'water', 'road', 'place'] as const;
@@ -35,6 +46,7 @@ export type TrackPart = (typeof TRACK_PARTS)[number];
 export type Nation = (typeof NATIONS)[number];
 export type PlaceNameLanguage = (typeof PLACE_NAME_LANGUAGES)[number];
 export type SightingState = (typeof SIGHTING_STATES)[number];
+export type Evidence = (typeof EVIDENCE)[number];
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export type QuizKind = (typeof QUIZ_KINDS)[number];
 export type LayerKind = (typeof LAYER_KINDS)[number];

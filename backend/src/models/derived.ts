@@ -3,6 +3,7 @@ import type {
   Byline,
   ContentKind,
   DensityGrid,
+  Found,
   Group,
   SightingState,
 } from '@field-guide/core';
@@ -30,6 +31,8 @@ export const sightings = sqliteTable(
     count: integer().notNull(),
     lat: real(),
     lng: real(),
+    evidence: text({ mode: 'json' }).$type<Found['evidence']>().notNull().default([]),
+    keyAnswers: text({ mode: 'json' }).$type<Found['keyAnswers']>().notNull().default([]),
     publicConsent: integer({ mode: 'boolean' }).notNull(),
     agreedLine: text({ mode: 'json' }).$type<AgreedLine | null>(),
     withdrawnAt: text(),

@@ -6,10 +6,11 @@ import type { AgreedLine, Sighting } from '../schemas/records';
 import type { Byline } from '../schemas/review';
 import { localDate } from '../time';
 import type { Group } from '../vocabulary';
+import { isBreedingSite, type Found } from './evidence';
 import { firstNameOf } from './firstName';
 import { pointOf } from './sightings';
 
-/** One line of the student page. A sensitive species has a month, and no place or observer. */
+/** One line of the student page. A sensitive report has a month, and no place or observer. */
 export interface PublicLine {
   species: string;
   group: Group | null;
@@ -41,6 +42,7 @@ export interface PublicSightingSources {
     | 'observedAt'
     | 'lat'
     | 'lng'
+    | keyof Found
   > & { offPage?: boolean };
   species: Pick<Species, 'commonName' | 'group' | 'published' | 'sensitiveLocation'> | null;
   area: Pick<Area, 'id' | 'name' | 'published'> | null;
@@ -61,7 +63,8 @@ export function isSensitiveReport({
   sighting,
   species,
 }: Pick<PublicSightingSources, 'sighting' | 'species'>) {
-  return hidesPlace(species) || (sighting.publicConsent && !sighting.agreedLine?.day);
+  const agreedToMonthOnly = sighting.publicConsent && !sighting.agreedLine?.day;
+  return hidesPlace(species) || isBreedingSite(sighting) || agreedToMonthOnly;
 }
 
 export const isPublic = ({ state, withdrawnAt }: Pick<Sighting, 'state' | 'withdrawnAt'>) =>
@@ -104,11 +107,11 @@ const MONTH_ONLY: AgreedLine = {
   className: null,
 };
 
-type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'>;
+type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'> & { sighting: Found };
 
 /** All that a line may show as things stand, which is what a student is asked to agree to. */
-export function lineToAgree({ species, area, byline }: LineSources): AgreedLine {
-  if (hidesPlace(species)) return MONTH_ONLY;
+export function lineToAgree({ sighting, species, area, byline }: LineSources): AgreedLine {
+  if (hidesPlace(species) || isBreedingSite(sighting)) return MONTH_ONLY;
   const areaId = publicAreaOf(area, species)?.id ?? null;
   const firstName = firstNameOf(byline.firstName) || null;
   return { day: true, point: !areaId, areaId, firstName, className: byline.className };

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { cluesOfQuestion } from '../key/questions';
 import { TRAITS } from '../key/traits';
 import { LIMITS } from '../limits';
-import { GROUPS, QUIZ_KINDS, SIGHTING_STATES } from '../vocabulary';
+import { EVIDENCE, GROUPS, QUIZ_KINDS, SIGHTING_STATES } from '../vocabulary';
 import {
   calendarDate,
   choice,
@@ -59,6 +59,16 @@ export const sightingFields = z.object({
     )
     .max(KEY_ANSWERS.length, 'That is more answers than the key has.')
     .default([]),
+  /** Its author's own idea of what an Unknown was. */
+  guess: text('The guess', LIMITS.guessLength).default(''),
+  evidence: z
+    .array(choice('Each of evidence', EVIDENCE), 'evidence must be a list.')
+    .refine((kinds) => new Set(kinds).size === kinds.length, 'evidence must not repeat a value.')
+    .default([]),
+  waterTempC: decimal('The water temperature in °C', LIMITS.waterMinC, LIMITS.waterMaxC)
+    .nullable()
+    .default(null),
+  soundUrl: mediaUrl('The sound').nullable().default(null),
   count: wholeNumber('Count', LIMITS.countMin, LIMITS.countMax),
   observedAt: instant('The time'),
   lat: decimal('Latitude', -90, 90).nullable().default(null),

@@ -104,6 +104,7 @@ export class Store {
       teaches: this.teaches(user),
       lineToAgree: (sighting) =>
         lineToAgree({
+          sighting,
           species: this.find('species', sighting.speciesId) ?? null,
           area: this.find('areas', sighting.areaId) ?? null,
           byline: this.withByline(sighting).byline,

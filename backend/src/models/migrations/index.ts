@@ -9,6 +9,7 @@ import { placeNameLanguages } from './08-placeNameLanguages';
 import { oneSheetADay } from './09-oneSheetADay';
 import { playableCopies } from './10-playableCopies';
 import { recordMonths } from './11-recordMonths';
+import { evidence } from './12-evidence';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -24,4 +25,5 @@ export const STEPS: Step[] = [
   oneSheetADay,
   playableCopies,
   recordMonths,
+  evidence,
 ];

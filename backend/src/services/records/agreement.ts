@@ -8,6 +8,7 @@ import { findArea, findSpeciesFacts } from '../sources/content';
 export function presentLineToAgree(db: Db, author: User, sighting: Sighting): AgreedLine {
   const schoolClass = sighting.classId ? findClass(db, sighting.classId) : undefined;
   return lineToAgree({
+    sighting,
     species: findSpeciesFacts(db, sighting.speciesId),
     area: findArea(db, sighting.areaId),
     byline: { firstName: author.displayName, className: schoolClass?.name ?? null },

@@ -21,7 +21,7 @@ export function usePublicSources(values: SightingValues): PublicSightingSources 
     ...fieldsOf(values, settings.timeZone),
     state: 'submitted',
     withdrawnAt: null,
-    agreedLine: lineToAgree(known),
+    agreedLine: lineToAgree({ ...known, sighting: values }),
   } as const;
   return { ...known, sighting, settings };
 }

@@ -19,6 +19,10 @@ type Written =
   | 'accuracyM'
   | 'pinUncertaintyM'
   | 'note'
+  | 'evidence'
+  | 'guess'
+  | 'soundUrl'
+  | 'waterTempC'
   | 'photoUrls'
   | 'publicConsent';
 
@@ -41,6 +45,10 @@ export function blankValues(id: string, start: Finding): SightingValues {
   return {
     id,
     edits: [],
+    evidence: [],
+    guess: '',
+    soundUrl: null,
+    waterTempC: null,
     ...start,
     count: '1',
     observedAt: new Date().toISOString(),
