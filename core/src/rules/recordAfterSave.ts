@@ -85,6 +85,10 @@ const sightingRule: Rule<'sightings'> = (fields, stored, context, madeAt = field
     reviewedBy: null,
     withdrawnAt: null,
     offPage: stored?.offPage ?? false,
+    taxonName: null,
+    reviewNote: null,
+    reviewedAt: null,
+    reportedSpeciesId: null,
   };
   if (!sent.publicConsent || staysDraft) return { ...sighting, agreedLine: null };
   return { ...sighting, agreedLine: sent.agreedLine ?? context.lineToAgree(sighting) };

@@ -75,30 +75,74 @@ function requireSeen(sighting: Sighting, { lastEdit, updatedAt }: ReviewRequest)
   }
 }
 
+type Naming = Pick<Sighting, 'speciesId' | 'taxonName'>;
+
+/** An animal is a species of the guide, an unlisted name, or neither. */
+function namingAfter(sighting: Naming, { decision, speciesId, taxonName }: ReviewRequest): Naming {
+  if (speciesId && taxonName) {
+    const message = 'Choose a species or name an animal that is not in the guide, not both.';
+    throw new Refusal(400, 'invalid', message);
+  }
+  if (taxonName) return { speciesId: null, taxonName };
+  if (speciesId || (speciesId === null && decision === 'correct')) {
+    return { speciesId, taxonName: null };
+  }
+  return {
+    speciesId: sighting.speciesId,
+    taxonName: taxonName === undefined ? sighting.taxonName : null,
+  };
+}
+
+/** Whether a reviewer named the animal otherwise than its author did. */
+export const wasCorrected = (
+  sighting: Naming & Pick<Sighting, 'reviewedAt' | 'reportedSpeciesId'>,
+) =>
+  sighting.reviewedAt !== null &&
+  (sighting.taxonName !== null || sighting.speciesId !== sighting.reportedSpeciesId);
+
+const CORRECTABLE = ['speciesId', 'taxonName', 'note', 'offPage'] as const;
+
 function changesOf(
   sighting: Sighting,
   review: ReviewRequest,
   reviewedBy: string,
   at: string,
 ): Partial<Sighting> {
-  const { speciesId = sighting.speciesId, offPage = sighting.offPage } = review;
+  const { offPage = sighting.offPage, note = sighting.reviewNote } = review;
+  const findings = () => ({ ...namingAfter(sighting, review), reviewNote: note || null, offPage });
+  const stamp = {
+    reviewedAt: at,
+    reportedSpeciesId: sighting.reviewedAt ? sighting.reportedSpeciesId : sighting.speciesId,
+  };
   switch (review.decision) {
     case 'approve':
-      return { state: 'approved', reviewedBy, speciesId: speciesId ?? sighting.speciesId, offPage };
+      return { state: 'approved', reviewedBy, ...findings(), ...stamp };
     case 'reject': {
       const reason = rejectReasonSchema.safeParse(review.reason ?? '');
       if (!reason.success) throw new Refusal(400, 'invalid', reason.error.issues[0]!.message);
-      return { state: 'rejected', reviewedBy, rejectReason: reason.data };
+      return { state: 'rejected', reviewedBy, rejectReason: reason.data, ...stamp };
     }
     case 'withdraw':
       return { withdrawnAt: sighting.withdrawnAt ?? at };
-    case 'correct':
-      if (review.speciesId === undefined && review.offPage === undefined) {
-        throw new Refusal(400, 'invalid', 'A correction needs speciesId or offPage.');
+    case 'correct': {
+      if (CORRECTABLE.every((field) => review[field] === undefined)) {
+        const message = 'A correction needs speciesId, taxonName, note or offPage.';
+        throw new Refusal(400, 'invalid', message);
       }
-      return { speciesId, offPage };
+      const found = findings();
+      const isNews = (['speciesId', 'taxonName', 'reviewNote'] as const).some(
+        (field) => found[field] !== sighting[field],
+      );
+      return isNews ? { ...found, ...stamp } : found;
+    }
     case 'reopen':
-      return { state: 'submitted', reviewedBy: null, rejectReason: null, withdrawnAt: null };
+      return {
+        state: 'submitted',
+        reviewedBy: null,
+        rejectReason: null,
+        withdrawnAt: null,
+        reviewNote: null,
+      };
   }
 }
 

@@ -102,6 +102,14 @@ export const sightingSchema = sightingFields.omit({ seenRejection: true }).exten
   withdrawnAt: z.string().nullable(),
   /** Set by a reviewer: it counts for the department and the maps, but has no public line. */
   offPage: z.boolean().default(false),
+  /** A reviewer's name for an animal that is not in the guide. `speciesId` is then null. */
+  taxonName: z.string().nullable().default(null),
+  /** From the reviewer to the author. */
+  reviewNote: z.string().nullable().default(null),
+  /** When a reviewer last decided it, renamed it or changed the note. */
+  reviewedAt: z.string().nullable().default(null),
+  /** Once `reviewedAt` is set, the species that its author gave, or null for Unknown. */
+  reportedSpeciesId: id().nullable().default(null),
 });
 
 export const speciesCountFields = z.object({

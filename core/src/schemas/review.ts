@@ -20,6 +20,10 @@ export const reviewRequestSchema = z.object({
   lastEdit: id('lastEdit').optional(),
   reason: text('The reason', LIMITS.reasonLength).optional(),
   speciesId: id('The species').nullable().optional(),
+  /** In place of `speciesId`, for an animal that is not in the guide. Empty or null clears it. */
+  taxonName: text("The animal's name", LIMITS.nameLength).trim().nullable().optional(),
+  /** With `approve` or `correct`: a note to the author. */
+  note: text('The note', LIMITS.reasonLength).trim().optional(),
   /** With `approve` or `correct`: keeps its line off the student page. */
   offPage: flag('offPage').optional(),
   /** The `updatedAt` that the reviewer saw, so that another reviewer's change is not missed. */
