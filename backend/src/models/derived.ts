@@ -23,6 +23,7 @@ export const sightings = sqliteTable(
     userId: text().notNull(),
     classId: text(),
     speciesId: text(),
+    taxonName: text(),
     speciesGroup: text().$type<Group>(),
     areaId: text(),
     state: text().$type<SightingState>().notNull(),
@@ -57,6 +58,9 @@ export const sightings = sqliteTable(
       index('sightings_by_user').on(table.userId, ...inOrder),
       index('sightings_by_class').on(table.classId, ...inOrder),
       index('sightings_by_species').on(table.speciesId, ...inOrder),
+      index('sightings_unlisted')
+        .on(table.taxonName)
+        .where(sql`taxon_name is not null`),
       index('sightings_by_group').on(table.speciesGroup, ...inOrder),
       index('sightings_by_area').on(table.areaId, ...inOrder),
       index('sightings_by_sensitivity').on(table.sensitive, ...inOrder),

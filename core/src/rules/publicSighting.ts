@@ -43,7 +43,8 @@ export interface PublicSightingSources {
     | 'lat'
     | 'lng'
     | keyof Found
-  > & { offPage?: boolean };
+  > &
+    Partial<Pick<Sighting, 'offPage' | 'taxonName'>>;
   species: Pick<Species, 'commonName' | 'group' | 'published' | 'sensitiveLocation'> | null;
   area: Pick<Area, 'id' | 'name' | 'published'> | null;
   byline: Byline;
@@ -58,13 +59,19 @@ type Protection = Pick<Species, 'published' | 'sensitiveLocation'> | null;
 
 const hidesPlace = (species: Protection) => species !== null && isSensitive(species);
 
+type Finding = Found & Partial<Pick<Sighting, 'taxonName'>>;
+
+/** Nobody has yet said whether an unlisted animal's place is safe to show. */
+const findingHidesPlace = (sighting: Finding) =>
+  isBreedingSite(sighting) || Boolean(sighting.taxonName);
+
 /** Whether its line withholds the place. Such reports are reviewed apart from their trips. */
 export function isSensitiveReport({
   sighting,
   species,
 }: Pick<PublicSightingSources, 'sighting' | 'species'>) {
   const agreedToMonthOnly = sighting.publicConsent && !sighting.agreedLine?.day;
-  return hidesPlace(species) || isBreedingSite(sighting) || agreedToMonthOnly;
+  return hidesPlace(species) || findingHidesPlace(sighting) || agreedToMonthOnly;
 }
 
 export const isPublic = ({ state, withdrawnAt }: Pick<Sighting, 'state' | 'withdrawnAt'>) =>
@@ -107,11 +114,13 @@ const MONTH_ONLY: AgreedLine = {
   className: null,
 };
 
-type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'> & { sighting: Found };
+type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'> & {
+  sighting: Finding;
+};
 
 /** All that a line may show as things stand, which is what a student is asked to agree to. */
 export function lineToAgree({ sighting, species, area, byline }: LineSources): AgreedLine {
-  if (hidesPlace(species) || isBreedingSite(sighting)) return MONTH_ONLY;
+  if (hidesPlace(species) || findingHidesPlace(sighting)) return MONTH_ONLY;
   const areaId = publicAreaOf(area, species)?.id ?? null;
   const firstName = firstNameOf(byline.firstName) || null;
   return { day: true, point: !areaId, areaId, firstName, className: byline.className };
@@ -144,7 +153,7 @@ export function toPublicSighting(sources: PublicSightingSources): PublicSighting
   const area = shown.areaId ? sources.area : null;
   const place = area?.name ?? (shown.point ? roundedPlace(point) : null);
   const line = {
-    species: species?.commonName ?? 'Unknown',
+    species: species?.commonName ?? sighting.taxonName ?? 'Unknown',
     group: species?.group ?? null,
     count: sighting.count,
     date,

@@ -10,6 +10,7 @@ import { oneSheetADay } from './09-oneSheetADay';
 import { playableCopies } from './10-playableCopies';
 import { recordMonths } from './11-recordMonths';
 import { evidence } from './12-evidence';
+import { unlistedAnimals } from './13-unlistedAnimals';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -26,4 +27,5 @@ export const STEPS: Step[] = [
   playableCopies,
   recordMonths,
   evidence,
+  unlistedAnimals,
 ];
