@@ -94,6 +94,8 @@ export const speciesFields = z.object({
     .default(null),
   /** When left out, it stays on if it was on, and otherwise follows the conservation status. */
   sensitiveLocation: flag('Sensitive location').optional(),
+  /** Staff want to hear at once when it is reported. */
+  alert: flag('Alert').default(false),
   unchecked: flag('Unchecked').default(false),
   published: flag('Published').default(false),
 });

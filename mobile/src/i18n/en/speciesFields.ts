@@ -52,6 +52,10 @@ export default {
   waterLimitSource: { label: 'Source of the water limit', hint: 'The study: authors and year.' },
   rangePolygon: { label: 'Range shape' },
   rangeNote: { label: 'Source of the range' },
+  alert: {
+    label: 'Alert reviewers',
+    hint: 'For a dangerous, invasive or rare animal. Its reports head the queue, and reviewers get an e-mail.',
+  },
   sensitiveLocation: {
     label: 'Sensitive location',
     hint: 'The public sees only the species, count and month, and maps use coarse squares.',

@@ -61,6 +61,7 @@ const ROWS: Rows = {
   origin: { section: 'here', Input: OptionalChoice },
   localStatus: { section: 'here', Input: OptionalChoice },
   localStatusNote: { section: 'here', Input: LongText },
+  alert: { section: 'here', Input: FormToggle },
   rangePolygon: { section: 'range', Input: RangeShape },
   rangeNote: { section: 'range', Input: FormText },
   sensitiveLocation: { section: 'publishing', Input: SensitiveToggle },
