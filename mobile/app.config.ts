@@ -8,6 +8,8 @@ const TEAL = '#008284';
 const PAPER = '#F5EBD9';
 const DARK_PAPER = '#1F1814';
 
+const MICROPHONE_REASON = 'The guide uses the microphone so you can record a sound that you hear.';
+
 const config: ExpoConfig = {
   name: NAME,
   slug: 'wildlife-field-guide',
@@ -27,7 +29,6 @@ const config: ExpoConfig = {
     allowBackup: false,
     // WRITE_EXTERNAL_STORAGE stays: the image picker opens no camera without it on Android 7 to 9.
     blockedPermissions: [
-      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
     ],
@@ -59,13 +60,11 @@ const config: ExpoConfig = {
       {
         cameraPermission: 'The guide uses the camera so you can take a photo of what you saw.',
         photosPermission: 'The guide opens your photos so you can pick one of what you saw.',
-        microphonePermission: false,
+        // False here would block the microphone for the whole app.
+        microphonePermission: MICROPHONE_REASON,
       },
     ],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-font',

@@ -19,6 +19,7 @@ assert.deepEqual(permissions.sort(), [
   'ACCESS_FINE_LOCATION',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ]);
@@ -28,6 +29,7 @@ const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDe
 assert.deepEqual(reasons.sort(), [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ]);
 for (const key of reasons) assert.match(ios.infoPlist[key], /^The guide /);

@@ -108,7 +108,7 @@ describe('photos', () => {
       415,
       /not a photo/,
     ],
-    ['a recording', async () => makeRecording(), 415, /not a photo/],
+    ['a long sound', async () => makeRecording(31), 413, /most 30 seconds/],
     [
       'too many pixels',
       () => plain(8200, 8200).png({ compressionLevel: 1 }).toBuffer(),

@@ -9,7 +9,7 @@ export * from './rules/climate';
 export * from './rules/content';
 export * from './rules/contentAfterSave';
 export * from './rules/edits';
-export * from './rules/photos';
+export * from './rules/attachments';
 export * from './rules/placeNames';
 export * from './rules/evidence';
 export * from './rules/publicSighting';

@@ -12,6 +12,9 @@ export const LIMITS = {
   photosPerSighting: 3,
   photoPixels: 1600,
   photoBytes: MEGABYTE,
+  /** A report's sound. The bytes allow for a WAV in stereo. */
+  soundSeconds: 30,
+  soundBytes: 6 * MEGABYTE,
   recordingSeconds: 20 * 60,
   uploadBytes: 25 * MEGABYTE,
   reasonMin: 5,

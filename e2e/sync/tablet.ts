@@ -13,7 +13,7 @@ import { makePhoto, sightingFields, type TestServer } from '../../backend/test/h
 export type Link = (request: ApiRequest, send: () => Promise<unknown>) => Promise<unknown>;
 
 const NEVER = new Promise<never>(() => {});
-/** A photo is kept ready to send, as a browser keeps it. */
+/** A photo or a sound is kept ready to send, as a browser keeps it. */
 const blobs = new WeakMap<Uint8Array, Blob>();
 export const PIN = '1234';
 
@@ -47,7 +47,7 @@ export class Tablet {
       room();
       const bytes = Buffer.from(content);
       files.set(name, bytes);
-      if (name.endsWith('.jpg')) blobs.set(bytes, new Blob([bytes]));
+      if (name.includes('/photos/')) blobs.set(bytes, new Blob([bytes]));
     };
     return {
       values: {

@@ -38,8 +38,9 @@ export const mediaRoutes: Routes = async ({ serve, app }, context) => {
 
   serve(
     mediaApi.upload,
-    async ({ user, request }) => {
-      const uploader = { ownerId: user.id, forGuide: user.role === 'reviewer' };
+    async ({ user, query, request }) => {
+      const forGuide = user.role === 'reviewer' && query.for !== 'record';
+      const uploader = { ownerId: user.id, forGuide };
       const prepared = await prepareMedia(context, await uploadedBytes(request), uploader);
       const url = await transactWithOthers(context, () => {
         // The account may have been deleted while the file was on its way.

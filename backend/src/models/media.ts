@@ -14,7 +14,10 @@ export const media = sqliteTable(
     /** Null for an image. */
     durationSec: real(),
     thumbnail: text({ mode: 'json' }).$type<FileRef | null>(),
-    /** What devices get of a recording. Null for an earlier release's, until it is converted. */
+    /**
+     * What devices get of a recording. Null for an earlier release's, until it is converted. A
+     * report's sound has no original, and is its own playable copy.
+     */
     playable: text({ mode: 'json' }).$type<FileRef | null>(),
     uploadedAt: integer().notNull(),
     /** Something stopped naming it, so it goes unless something else does. */

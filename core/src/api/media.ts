@@ -7,8 +7,11 @@ export const mediaApi = declareRoutes('media', {
   upload: {
     method: 'POST',
     path: '/media',
-    summary: 'Upload a photo, or as a reviewer a drawing or recording, in the field "file"',
+    summary:
+      'Upload a photo or a sound, or as a reviewer a drawing or recording, in the field "file"',
     access: 'signedIn',
+    /** A reviewer's file is prepared for the guide, unless it is for a record of their own. */
+    query: z.object({ for: z.literal('record', 'for can only be "record".').optional() }),
     answer: uploadSchema,
     upload: true,
     slow: true,

@@ -14,7 +14,7 @@ import {
   isSensitiveReport,
   mediaMissing,
   ownerOf,
-  photosOf,
+  attachmentsOf,
   RECORDS,
   Refusal,
   requireDeletable,
@@ -111,7 +111,7 @@ export class Store {
         }),
       newJoinCode: () => randomUUID().slice(0, 6).toUpperCase(),
     });
-    if (photosOf(record).some((url) => this.files.get(url)?.ownerId !== user.id)) {
+    if (attachmentsOf(record).some((url) => this.files.get(url)?.ownerId !== user.id)) {
       throw mediaMissing();
     }
     return this.put(kind, user.id, record);
@@ -124,7 +124,7 @@ export class Store {
       requireDeletable(kind, id, contentContextOf(this));
       this.removeAttachments(id, user);
     }
-    for (const url of stored ? photosOf(stored) : []) this.files.delete(url);
+    for (const url of stored ? attachmentsOf(stored) : []) this.files.delete(url);
     return this.put(kind, kind in CONTENT ? null : user.id, { id, edits, deleted: true });
   }
 

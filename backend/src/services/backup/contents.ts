@@ -28,7 +28,11 @@ export function filesNamedBy(client: Database.Database): { name: string; sha256:
     )
     .all();
   return rows
-    .flatMap((row) => [row, copyIn(row.thumbnail), copyIn(row.playable)])
+    .flatMap((row) => {
+      const playable = copyIn(row.playable);
+      // A report's sound is its own playable copy.
+      return [row, copyIn(row.thumbnail), playable?.url === row.url ? null : playable];
+    })
     .flatMap((file) => (file ? { name: basename(file.url), sha256: file.sha256 } : []));
 }
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sightings } from '../../models/derived';
+import { isReportSound } from '../media/reportSounds';
 import { findMedia, usersOf } from '../media/uses';
 import { childrenOf, findArea, findContentRow, findSpeciesFacts } from '../sources/content';
 
@@ -22,7 +23,7 @@ export function contentContextOf(context: Context): ContentContext {
     hasArea: (areaId) => findArea(db, areaId) !== null,
     findFile(url) {
       const file = findMedia(db, url);
-      if (!file) return undefined;
+      if (!file || isReportSound(file)) return undefined;
       return {
         ownerId: file.ownerId,
         durationSec: file.durationSec,

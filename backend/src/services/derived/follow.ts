@@ -1,4 +1,4 @@
-import { photosOf, type MediaAsset } from '@field-guide/core';
+import { attachmentsOf, type MediaAsset } from '@field-guide/core';
 
 import type { Context } from '../../context';
 import { setMediaUses } from '../media/uses';
@@ -11,7 +11,7 @@ import { markStale } from './stale';
 // Whoever writes a source calls one of these in the same transaction.
 
 export function indexRecord(context: Context, row: RecordRow): void {
-  setMediaUses(context.db, row.id, photosOf(row.body));
+  setMediaUses(context.db, row.id, attachmentsOf(row.body));
   if (row.kind === 'sightings') indexSighting(context, row);
   if (row.kind === 'classes') indexClass(context.db, row);
 }

@@ -8,6 +8,7 @@ import { rowWriter } from '../../models/statements';
 import { sha256, sha256InBackground } from '../hash';
 import { MEDIA_PREFIX, mediaPath, thumbnailUrlOf, writeDurably } from './files';
 import { writePlayable } from './recordings';
+import { writeReportSound } from './reportSounds';
 import { recordingExtensionOf } from './sound/formats';
 import { findMedia } from './uses';
 
@@ -16,7 +17,7 @@ const IMAGE_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif', 'heic']
 export interface Uploader {
   /** Null for an import. */
   ownerId: string | null;
-  /** The guide takes recordings and drawings too, and its images get thumbnails. */
+  /** The guide takes long recordings and drawings too, and its images get thumbnails. */
   forGuide: boolean;
 }
 
@@ -51,8 +52,10 @@ async function convert(bytes: Buffer, forGuide: boolean) {
     const thumbnail = forGuide ? await makeThumbnail(image) : null;
     return { isRecording: false as const, ...image, thumbnail };
   }
-  if (!forGuide) throw unsupported('This file is not a photo. Choose a JPEG, HEIC or PNG image.');
   const extension = recordingExtensionOf(type);
+  if (!extension && !forGuide) {
+    throw unsupported('This file is not a photo or a sound. Choose a JPEG, HEIC or PNG image.');
+  }
   if (!extension) {
     throw unsupported(
       'Choose a JPEG, HEIC, PNG, WebP or SVG image, or an MP3, M4A, WAV, FLAC, Ogg or WebM recording.',
@@ -68,6 +71,10 @@ export async function prepareMedia(
   { ownerId, forGuide }: Uploader,
 ): Promise<PreparedMedia> {
   const converted = await convert(bytes, forGuide);
+  if (converted.isRecording && !forGuide) {
+    const sound = await writeReportSound(context, ownerId, bytes, converted.extension);
+    return { ...sound, ownerId, thumbnail: null };
+  }
   const hash = await sha256InBackground(converted.bytes);
   // With the owner in the name, nobody can learn that someone else has the same picture.
   const name = sha256(`${ownerId}:${hash}`).slice(0, 32);

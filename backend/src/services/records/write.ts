@@ -1,7 +1,5 @@
 import {
   isDeletion,
-  mediaMissing,
-  photosOf,
   recordAfterSave,
   shouldApply,
   type Deletion,
@@ -15,14 +13,14 @@ import {
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { indexRecord } from '../derived/follow';
-import { findMedia } from '../media/uses';
-import { forbidden, idTaken, invalid } from '../refusals';
+import { forbidden, idTaken } from '../refusals';
 import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
 import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
 import { leftClassAfter } from '../sources/people';
 import { findRecordRow, storeDeletion, storeRecord, type RecordRow } from '../sources/records';
 import { transact } from '../sources/transaction';
 import { presentLineToAgree } from './agreement';
+import { checkAttachments } from './attachments';
 import { lackOfRoom, withinQuota } from './quotas';
 import { absorbTwins } from './twins';
 
@@ -55,14 +53,6 @@ function findOwnRow(db: Db, kind: RecordKind, id: string, author: User) {
   return row;
 }
 
-function checkPhotos(db: Db, urls: string[], author: User): void {
-  for (const url of urls) {
-    const file = findMedia(db, url);
-    if (file?.ownerId !== author.id) throw mediaMissing();
-    if (file.durationSec !== null) throw invalid('A recording cannot be used as a photo.');
-  }
-}
-
 /** Creates or replaces one of the author's records. `fields` has been through its kind's schema. */
 export function saveRecord<Kind extends RecordKind>(
   context: Context,
@@ -77,7 +67,7 @@ export function saveRecord<Kind extends RecordKind>(
     if (!applies) return stored!;
 
     const sent = recordAfterSave(kind, write, stored, writeContextOf(context, author));
-    checkPhotos(context.db, photosOf(sent), author);
+    checkAttachments(context.db, sent, author);
     const row = withinQuota(context.db, author.id, () =>
       storeRecord(context.db, kind, absorbTwins(context, kind, sent)),
     );

@@ -1,3 +1,4 @@
+import { soundOf } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,7 +26,8 @@ export function SyncProblem({ view, onDone }: Props) {
 
   const mend = problem.code in MENDS ? MENDS[problem.code as keyof typeof MENDS] : 'retry';
   const isDraftBeside = mend === 'keepMine' && wouldSubmitDraft(view.unsentVersion, record);
-  const lostPhotos = mend === 'saveAsNew' ? photos.notHeld(record).length : 0;
+  const lost = mend === 'saveAsNew' ? photos.notHeld(record) : [];
+  const lostPhotos = lost.filter((url) => url !== soundOf(record)).length;
   const discard = () =>
     askThen(
       {
@@ -42,6 +44,7 @@ export function SyncProblem({ view, onDone }: Props) {
       {lostPhotos > 0 && (
         <Notice tone="warn" message={t('sightings.photos.lost', { count: lostPhotos })} />
       )}
+      {lost.length > lostPhotos && <Notice tone="warn" message={t('recordings.sound.lost')} />}
       <View className="flex-row flex-wrap gap-2">
         {mend && (
           <Button

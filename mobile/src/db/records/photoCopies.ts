@@ -1,4 +1,4 @@
-import { photosOf } from '@field-guide/core';
+import { attachmentsOf } from '@field-guide/core';
 
 import { isRefused } from '~/lib/api/ApiError';
 import { fetchFile } from '~/lib/api/calls';
@@ -10,7 +10,7 @@ import { isLocalPhoto, localNameOf, newLocalPhoto, photoFile } from './photoFile
 
 /** The record's photos of which this device has no copy. */
 export const photosNotHeld = (confirmed: Confirmed, record: object) =>
-  photosOf(record).filter((name) => !isLocalPhoto(localNameOf(confirmed, name)));
+  attachmentsOf(record).filter((name) => !isLocalPhoto(localNameOf(confirmed, name)));
 
 /** Keeps a photo that the user took on another device. */
 export function adoptPhoto(
@@ -21,7 +21,9 @@ export function adoptPhoto(
 ) {
   return accountData.write(async (writer, { confirmed }) => {
     const nameHere = localNameOf(confirmed, url);
-    const local = isLocalPhoto(nameHere) ? nameHere : newLocalPhoto(context);
+    // The server keeps every sound as an MP3.
+    const soundExtension = url.endsWith('.mp3') ? 'mp3' : undefined;
+    const local = isLocalPhoto(nameHere) ? nameHere : newLocalPhoto(context, soundExtension);
     await context.files.write(photoFile(accountData, local), bytes);
     await writer.confirm({ photoUrls: { ...confirmed.photoUrls, [local]: url } });
   });

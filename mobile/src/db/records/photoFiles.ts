@@ -1,22 +1,28 @@
-import { photosOf, renamePhotos } from '@field-guide/core';
+import { attachmentsOf, renameAttachments } from '@field-guide/core';
 
 import type { Context } from '../context';
 import type { Confirmed, AccountData } from './accountData';
 
-// A photo on this device is named `local:TIME-UUID`. Its file outlives the upload, so that it shows
-// offline and can be sent again to a server that has lost it.
+// A photo on this device is named `local:TIME-UUID`, and a sound the same with its extension. The file
+// outlives the upload, so that it opens offline and can be sent again to a server that has lost it.
 
 const LOCAL = 'local:';
+const PHOTO_ENDING = '.jpg';
 
 /** How long a photo may wait for its form to be kept or saved. */
 const UNCLAIMED_MS = 24 * 60 * 60_000;
 
 export const isLocalPhoto = (name: string) => name.startsWith(LOCAL);
 
-export const newLocalPhoto = ({ clock, newId }: Context) => `${LOCAL}${clock.now()}-${newId()}`;
+export const isLocalSound = (local: string) => local.includes('.');
+
+export function newLocalPhoto({ clock, newId }: Context, soundExtension?: string): string {
+  const name = `${LOCAL}${clock.now()}-${newId()}`;
+  return soundExtension ? `${name}.${soundExtension}` : name;
+}
 
 export const photoFile = (accountData: AccountData, local: string) =>
-  `${accountData.photoFolder}/${local.slice(LOCAL.length)}.jpg`;
+  `${accountData.photoFolder}/${local.slice(LOCAL.length)}${isLocalSound(local) ? '' : PHOTO_ENDING}`;
 
 /** The name under which this device holds a photo, or the given one if it holds no copy. */
 export function localNameOf({ photoUrls }: Confirmed, name: string): string {
@@ -25,7 +31,7 @@ export function localNameOf({ photoUrls }: Confirmed, name: string): string {
 }
 
 export function withLocalPhotos<Fields extends object>(confirmed: Confirmed, record: Fields) {
-  return renamePhotos(record, (name) => localNameOf(confirmed, name));
+  return renameAttachments(record, (name) => localNameOf(confirmed, name));
 }
 
 /** Removes the photos that nothing names. `released` ones need not wait to be claimed. */
@@ -33,10 +39,10 @@ export function sweepPhotos(context: Context, accountData: AccountData, released
   return accountData.write(async (writer, { confirmed, changes }) => {
     const stored = await context.files.list(accountData.photoFolder);
     const records = [...Object.values(confirmed.items), ...changes.values()];
-    const named = new Set(records.flatMap(({ record }) => (record ? photosOf(record) : [])));
+    const named = new Set(records.flatMap(({ record }) => (record ? attachmentsOf(record) : [])));
 
     const here = stored.map(
-      (file) => LOCAL + file.slice(accountData.photoFolder.length + 1, -'.jpg'.length),
+      (file) => LOCAL + file.slice(accountData.photoFolder.length + 1).replace(PHOTO_ENDING, ''),
     );
     // A photo that was deleted during its upload has a URL and no file.
     const unnamed = [...new Set([...here, ...Object.keys(confirmed.photoUrls)])].filter((local) => {

@@ -1,4 +1,4 @@
-import { photosOf } from '@field-guide/core';
+import { attachmentsOf } from '@field-guide/core';
 import { ignore } from '@field-guide/core/tasks';
 
 import { fetchFile } from '~/lib/api/calls';
@@ -32,17 +32,17 @@ export function createPhotos(
     const send = accountList.senderFor(account);
     const bytes = await fetchFile(send, url);
     const isOwn = Object.values(confirmed.items).some(({ record }) =>
-      photosOf(record).includes(url),
+      attachmentsOf(record).includes(url),
     );
     if (isOwn) await adoptPhoto(context, accountData, url, bytes).catch(logAs('photo.store'));
     return files.openBytes(baseNameOf(url), bytes);
   }
 
   return {
-    /** Copies a compressed JPEG into the account's storage, and gives the name for a record. */
-    async add(uri: string): Promise<string> {
+    /** Copies a compressed JPEG or a sound into the account's storage, and gives the name for a record. */
+    async add(uri: string, soundExtension?: string): Promise<string> {
       const accountData = dataByAccount.of(accountList.requireActive().key);
-      const local = newLocalPhoto(context);
+      const local = newLocalPhoto(context, soundExtension);
       await storing(files.copyIn(uri, photoFile(accountData, local)));
       return local;
     },

@@ -3,7 +3,7 @@ import {
   compareEdits,
   isDeletion,
   LIMITS,
-  photosOf,
+  attachmentsOf,
   RECORDS,
   Refusal,
   recordAfterSave,
@@ -70,7 +70,8 @@ export function createRecords(
       const change = state.changes.get(key);
       const shown = viewOf(state, key)?.record;
       const outcome = await task({ writer, state, author: account.user, key, change, shown });
-      if (!accountData.store.getState().changes.has(key)) released = photosOf(change?.record ?? {});
+      if (!accountData.store.getState().changes.has(key))
+        released = attachmentsOf(change?.record ?? {});
       return outcome;
     });
     if (released.length > 0)

@@ -1,4 +1,4 @@
-import { photosOf, Refusal, renamePhotos } from '@field-guide/core';
+import { attachmentsOf, Refusal, renameAttachments } from '@field-guide/core';
 import { recordApi } from '@field-guide/core/api/resources';
 import { forEachInParallel } from '@field-guide/core/tasks';
 
@@ -51,10 +51,11 @@ async function pushChange(pushing: Pushing, change: Change) {
     });
 
   async function deliver(distrustPhotos: boolean) {
-    const photos = change.deleting ? [] : photosOf(record!);
+    const photos = change.deleting ? [] : attachmentsOf(record!);
     const urls = await uploadPhotos(pushing, photos, distrustPhotos);
     if (!(await markSent())) return;
-    const fields = record && renamePhotos(fieldsOf(kind, record), (name) => urls.get(name) ?? null);
+    const fields =
+      record && renameAttachments(fieldsOf(kind, record), (name) => urls.get(name) ?? null);
     const answer = await send(
       change.deleting
         ? requestOf(remove, { params, query: { edits: edits.join(',') } })

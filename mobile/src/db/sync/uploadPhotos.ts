@@ -6,7 +6,7 @@ import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
 import type { AccountData } from '../records/accountData';
-import { localNameOf, isLocalPhoto, photoFile } from '../records/photoFiles';
+import { localNameOf, isLocalPhoto, isLocalSound, photoFile } from '../records/photoFiles';
 import type { Receipts } from './receipts';
 
 const PHOTO_TIMEOUT_MS = 120_000;
@@ -49,6 +49,7 @@ export async function uploadPhotos(
     if (!upload) return known && (await serverHas(known)) ? known : undefined;
 
     const { url } = await call(send, mediaApi.upload, {
+      query: isLocalSound(nameHere) ? { for: 'record' } : undefined,
       file: upload,
       timeoutMs: PHOTO_TIMEOUT_MS,
     });

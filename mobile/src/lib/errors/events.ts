@@ -8,6 +8,7 @@ export type ErrorEvent =
   | 'app.loadScreens'
   | 'action'
   | 'audio.play'
+  | 'audio.record'
   | 'guide.download'
   | 'guide.openFile'
   | 'guide.update'

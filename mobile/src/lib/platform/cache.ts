@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { logError } from '~/lib/errors/errorLog';
 
 /** Exports are in the cache itself, and on iOS picked photos may be too. */
-const WORK_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'downloads'];
+const WORK_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'downloads', 'Audio', 'ExpoAudio'];
 const CAMERA_FOLDER = 'ImagePicker';
 const BUNDLED_ASSET = 'ExponentAsset-';
 

@@ -5,6 +5,7 @@ const TYPES: Record<string, string> = {
   webp: 'image/webp',
   mp3: 'audio/mpeg',
   m4a: 'audio/mp4',
+  webm: 'audio/webm',
   wav: 'audio/wav',
   json: 'application/json',
 };

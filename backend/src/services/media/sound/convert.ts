@@ -25,6 +25,8 @@ const DECODERS: Record<RecordingExtension | 'alac', () => Promise<Decoder>> = {
 /** At a constant bit rate every player knows the length, and 64 kbit/s keeps a bird's top notes. */
 const MP3 = { channels: 1, bitrate: 64, outputSampleRate: 44_100 } as const;
 const SAMPLES_AT_ONCE = 65_536;
+/** Encoders pad a sound, so one that was just short enough must still be when it is sent again. */
+const PADDING_SECONDS = 0.1;
 
 export interface ConvertedRecording {
   mp3: Buffer;
@@ -37,7 +39,7 @@ function undecodable(): Refusal {
 }
 
 function refuseIfLonger(seconds: number, mostSeconds: number): void {
-  if (seconds <= mostSeconds) return;
+  if (seconds <= mostSeconds + PADDING_SECONDS) return;
   const most = mostSeconds < 120 ? `${mostSeconds} seconds` : `${mostSeconds / 60} minutes`;
   throw new Refusal(413, 'too_large', `A recording can last at most ${most}. Cut it shorter.`);
 }
