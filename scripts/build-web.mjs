@@ -27,8 +27,11 @@ execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-d
 });
 
 await build({
-  entryPoints: [path.join(root, 'mobile/src/lib/photos/heicWorker.ts')],
-  outfile: path.join(outDir, 'heic-worker.js'),
+  entryPoints: {
+    'heic-worker': path.join(root, 'mobile/src/lib/photos/heicWorker.ts'),
+    'exif-worker': path.join(root, 'mobile/src/lib/photos/exifWorker.ts'),
+  },
+  outdir: outDir,
   bundle: true,
   minify: true,
   // The decoder asks for these only under Node.

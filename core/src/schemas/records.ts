@@ -77,6 +77,8 @@ export const sightingFields = z.object({
   accuracyM: decimal('Accuracy', 0, 40_000_000).nullable().default(null),
   /** For a pin, how far out it may be, given the map's zoom and base. Null for a GPS fix. */
   pinUncertaintyM: decimal("The pin's uncertainty", 0, 40_000_000).nullable().default(null),
+  /** The place is a library photo's own, and `accuracyM` is null unless the photo gave one. */
+  placeFromPhoto: flag('placeFromPhoto').default(false),
   note: text('The habitat note', LIMITS.noteLength).default(''),
   photoUrls: z
     .array(mediaUrl('Each photo'), 'photoUrls must be a list.')

@@ -18,6 +18,7 @@ import recordings from './en/recordings';
 import records from './en/records';
 import review from './en/review';
 import settings from './en/settings';
+import report from './en/report';
 import sightings from './en/sightings';
 import species from './en/species';
 import speciesPage from './en/speciesPage';
@@ -44,6 +45,7 @@ const english = {
   records,
   review,
   settings,
+  report,
   sightings,
   species,
   speciesPage,

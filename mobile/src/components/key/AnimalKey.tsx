@@ -15,7 +15,7 @@ import { MatchList } from './MatchList';
 import type { Match } from './MatchPicture';
 import { MatchSheet } from './MatchSheet';
 import { MatchStrip } from './MatchStrip';
-import { chosenIn, descriptionOf, NO_DESCRIPTION, type Finding } from './progress';
+import { chosenIn, descriptionOf, namedFinding, NOTHING_FOUND, type Finding } from './progress';
 import { QuestionStep } from './QuestionStep';
 import { StepHeading } from './StepHeading';
 import { useKey } from './useKey';
@@ -96,7 +96,7 @@ export function AnimalKey({ month, onFind, onRead }: Props) {
           className="grow"
           variant={nothingFits ? 'primary' : 'secondary'}
           label={t('key.none')}
-          onPress={() => onFind({ speciesId: null, ...descriptionOf(progress) })}
+          onPress={() => onFind({ ...NOTHING_FOUND, ...descriptionOf(progress) })}
         />
       </View>
     </View>
@@ -106,7 +106,7 @@ export function AnimalKey({ month, onFind, onRead }: Props) {
     setExamined(null);
     go(match);
   }
-  const report = ({ species }: Match) => onFind({ speciesId: species.id, ...NO_DESCRIPTION });
+  const report = ({ species }: Match) => onFind(namedFinding(species.id, descriptionOf(progress)));
 
   return (
     <View

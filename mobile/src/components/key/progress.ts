@@ -1,4 +1,4 @@
-import { GROUPS, questionsFor, type Sighting } from '@field-guide/core';
+import { describesEggs, GROUPS, questionsFor, type Sighting } from '@field-guide/core';
 import {
   cluesIn,
   questionOfClue,
@@ -18,11 +18,18 @@ export interface Progress {
 export type Description = Pick<Sighting, 'group' | 'keyAnswers'>;
 
 /** What the key hands to a report: a species, or what was seen of an Unknown. */
-export type Finding = Description & Pick<Sighting, 'speciesId'>;
+export type Finding = Description & Pick<Sighting, 'speciesId' | 'evidence'>;
 
 export const START: Progress = { isTrack: false, answers: {} };
-export const NO_DESCRIPTION: Description = { group: null, keyAnswers: [] };
-export const NOTHING_FOUND: Finding = { speciesId: null, ...NO_DESCRIPTION };
+const NO_DESCRIPTION: Description = { group: null, keyAnswers: [] };
+export const NOTHING_FOUND: Finding = { speciesId: null, evidence: [], ...NO_DESCRIPTION };
+
+/** Naming an animal drops its description, but eggs stay eggs, so that their place stays withheld. */
+export const namedFinding = (speciesId: string, { keyAnswers }: Description): Finding => ({
+  ...NOTHING_FOUND,
+  speciesId,
+  evidence: describesEggs(keyAnswers) ? ['eggs'] : [],
+});
 
 /** In the order that they were first answered. */
 export function askedIn({ isTrack, answers }: Progress): KeyQuestion[] {

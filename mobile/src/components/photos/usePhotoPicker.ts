@@ -1,4 +1,5 @@
 import { Refusal } from '@field-guide/core';
+import type { ExifTags } from '@field-guide/core/rules/photoOrigin';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +8,28 @@ import { PICKING_FOR } from '~/hooks/useInterruptedForm';
 import type { FormAutosave } from '~/hooks/useAutosavedForm';
 import { logAs, logError } from '~/lib/errors/errorLog';
 import { pickPhotos, recoverPhotos, type PhotoSource, type Picked } from '~/lib/photos/picker';
+import { readExif } from '~/lib/photos/readExif';
 import { shrinkPhoto } from '~/lib/photos/shrink';
 import { discardCopy } from '~/lib/platform/cache';
+
+/** For a form that wants to know when and where a library photo was taken. */
+interface OriginListener {
+  onLibraryPhoto: (url: string, tags: ExifTags) => void;
+  onRemoved: () => void;
+}
+
+/** A photo whose tags cannot be read is still a photo. */
+const tagsOf = (photo: Picked[number]) =>
+  readExif(photo).catch((error: unknown) => {
+    logError('photo.add', error);
+    return {};
+  });
 
 /** Takes and chooses a form's photos, and stores each one shrunk. */
 export function usePhotoPicker<Values extends { photoUrls: string[] }>(
   autosave: FormAutosave<Values>,
   most: number,
+  listener?: OriginListener,
 ) {
   const { t } = useTranslation();
   const { photos, screenState } = useDevice();
@@ -25,7 +41,8 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
   const urls = () => autosave.latest().photoUrls;
   const setUrls = (photoUrls: string[]) => autosave.change({ photoUrls } as Partial<Values>);
 
-  async function store({ uri, fileName }: Picked[number]): Promise<boolean> {
+  async function store(photo: Picked[number], source: PhotoSource): Promise<boolean> {
+    const { uri, fileName } = photo;
     if (urls().length >= most) {
       setProblem(t('sightings.photos.tooMany', { count: most }));
       return false;
@@ -37,15 +54,17 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
         error instanceof Refusal ? error.message : t('sightings.photos.unreadable', { name }),
       );
     });
-    if (url) await setUrls([...urls(), url]);
-    return Boolean(url);
+    if (!url) return false;
+    if (listener && source === 'library') listener.onLibraryPhoto(url, await tagsOf(photo));
+    await setUrls([...urls(), url]);
+    return true;
   }
 
-  function add(picked: Picked) {
+  function add(picked: Picked, source: PhotoSource) {
     setWorking((count) => count + picked.length);
     for (const photo of picked) {
       queue.current = queue.current.then(async () => {
-        const wentWell = await store(photo).finally(() => discardCopy(photo.uri));
+        const wentWell = await store(photo, source).finally(() => discardCopy(photo.uri));
         setWorking((count) => count - 1);
         return wentWell;
       });
@@ -57,26 +76,27 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     // Not awaited: a browser opens its picker only straight after a tap.
     void setUrls(urls());
     screenState.set(PICKING_FOR, autosave.href).catch(logAs('storage.write'));
-    const picked = await pickPhotos(source, most - urls().length - working).catch(
-      (error: unknown) => {
-        logError('photo.pick', error);
-        setProblem(
-          source === 'camera'
-            ? t('sightings.photos.noCamera')
-            : t('sightings.photos.unreadable', { name: t('sightings.photos.thatOne') }),
-        );
-        return [];
-      },
-    );
+    const room = most - urls().length - working;
+    const picked = await pickPhotos(source, room, Boolean(listener)).catch((error: unknown) => {
+      logError('photo.pick', error);
+      setProblem(
+        source === 'camera'
+          ? t('sightings.photos.noCamera')
+          : t('sightings.photos.unreadable', { name: t('sightings.photos.thatOne') }),
+      );
+      return [];
+    });
     setDenied(picked === 'denied');
-    if (picked !== 'denied') add(picked);
+    if (picked !== 'denied') add(picked, source);
     await screenState.remove(PICKING_FOR);
   }
 
   const recover = useEffectEvent(async () => {
     if (screenState.get(PICKING_FOR) !== autosave.href) return;
     await screenState.remove(PICKING_FOR);
-    add(await recoverPhotos());
+    const recovered = await recoverPhotos();
+    // Only the library is asked for tags.
+    add(recovered, recovered[0]?.exif ? 'library' : 'camera');
   });
   useEffect(() => void recover(), []);
 
@@ -87,7 +107,10 @@ export function usePhotoPicker<Values extends { photoUrls: string[] }>(
     problem,
     pick,
     /** By position, as the same picture added twice has one name. */
-    remove: (index: number) => setUrls(urls().filter((_, at) => at !== index)),
+    remove(index: number) {
+      void setUrls(urls().filter((_, at) => at !== index));
+      listener?.onRemoved();
+    },
     /** Waits for photos that are being shrunk. False if the last could not be added. */
     whenAdded: () => (working > 0 ? queue.current : Promise.resolve(true)),
   };

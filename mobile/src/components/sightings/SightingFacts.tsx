@@ -18,6 +18,7 @@ import { Text } from '~/components/ui/Text';
 import { useGuide, useGuideJson } from '~/hooks/device';
 import { boxAround } from '~/lib/map/camera';
 
+import { FoundFacts } from './FoundFacts';
 import { spellPlace } from './spellPlace';
 
 const SURROUNDINGS_DEGREES = 0.08;
@@ -61,6 +62,7 @@ export function SightingFacts({ sighting, species, sideBySide }: Props) {
               {place}
             </Text>
           </View>
+          <FoundFacts sighting={sighting} />
           {sighting.note ? <Text color="body">{sighting.note}</Text> : null}
           <Described description={sighting} />
           {range && point && !shapeContains(range, point) && (

@@ -1,4 +1,4 @@
-import { LIMITS, spellDateTime, type Sighting } from '@field-guide/core';
+import { EVIDENCE, LIMITS, spellDateTime, type Sighting } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Stepper } from '~/components/forms/Stepper';
 import { TextField } from '~/components/forms/TextField';
 import { AnimalKey } from '~/components/key/AnimalKey';
 import { Described } from '~/components/key/Described';
-import { NO_DESCRIPTION, NOTHING_FOUND, type Finding } from '~/components/key/progress';
+import { namedFinding, NOTHING_FOUND, type Finding } from '~/components/key/progress';
 import { PhotoField } from '~/components/photos/PhotoField';
 import { usePhotoPicker } from '~/components/photos/usePhotoPicker';
 import { DangerNotice } from '~/components/species/Danger';
@@ -26,6 +26,7 @@ import { Section } from '~/components/ui/Section';
 import { useDevice, useGuide, useRecord } from '~/hooks/device';
 import { newReportHref } from '~/hooks/sightings/newReport';
 import { useGpsPlace } from '~/hooks/sightings/useGpsPlace';
+import { usePhotoOrigin } from '~/hooks/sightings/usePhotoOrigin';
 import { usePublicSources } from '~/hooks/sightings/usePublicSources';
 import {
   blankValues,
@@ -46,6 +47,8 @@ import { goBack, goToTab } from '~/lib/navigation';
 import { toast } from '~/stores/toasts';
 
 import { Consent } from './Consent';
+import { MoreDetails } from './MoreDetails';
+import { PhotoOriginNotice } from './PhotoOriginNotice';
 import { PlaceField } from './PlaceField';
 
 type Goal = 'draft' | 'submitted';
@@ -69,7 +72,8 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
     () => (stored ? valuesOf(stored) : blankValues(newId(), start)),
   );
   const gps = useGpsPlace(autosave, !stored && !isRestored);
-  const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting);
+  const photoOrigin = usePhotoOrigin(autosave, gps, Boolean(stored));
+  const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting, photoOrigin);
   const preview = usePublicSources(values);
   const { attempt, busy, problem } = useAttempt();
   const [naming, setNaming] = useState<'picker' | 'key' | null>(null);
@@ -105,7 +109,9 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
   }
 
   function takeFinding(finding: Finding) {
-    void autosave.change(finding);
+    const found = [...values.evidence, ...finding.evidence];
+    const evidence = EVIDENCE.filter((kind) => found.includes(kind));
+    void autosave.change({ ...finding, evidence, ...(finding.speciesId && { guess: '' }) });
     setNaming(null);
   }
 
@@ -170,7 +176,7 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
         onPress={() => setNaming('picker')}
       />
       <Section>
-        <Described description={values} />
+        {values.keyAnswers.length > 0 && <Described description={values} />}
         <Field label={t('sightings.count')} error={problems.count}>
           <Stepper
             label={t('sightings.count')}
@@ -193,7 +199,11 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
           urls={values.photoUrls}
           picker={photos}
         />
+        {values.photoNews && (
+          <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
+        )}
       </Section>
+      <MoreDetails autosave={autosave} values={values} />
     </>
   );
   const where = (
@@ -230,7 +240,11 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
       {naming === 'picker' && (
         <SpeciesPicker
           noneLabel={t('common.unknownSpecies')}
-          onPick={(speciesId) => autosave.change({ speciesId, ...(speciesId && NO_DESCRIPTION) })}
+          onPick={(speciesId) =>
+            speciesId
+              ? takeFinding(namedFinding(speciesId, values))
+              : autosave.change({ speciesId })
+          }
           onOpenKey={() => setNaming('key')}
           onClose={() => setNaming(null)}
         />

@@ -9,12 +9,14 @@ interface Props {
   title?: string;
   /** Starts folded away, for a long part that few readers need. */
   folded?: boolean;
+  /** It can be folded, but already holds something to see. */
+  startsOpen?: boolean;
   children: ReactNode;
 }
 
 /** A short titled part of a page, closed by a hairline. */
-export function Section({ title, folded, children }: Props) {
-  const [open, setOpen] = useState(!folded);
+export function Section({ title, folded, startsOpen = false, children }: Props) {
+  const [open, setOpen] = useState(!folded || startsOpen);
   return (
     <View className="gap-3 border-b border-line bg-surface p-4">
       {folded ? (

@@ -9,7 +9,7 @@ import { withLocalPhotos } from './photoFiles';
 type Fields = Record<string, unknown>;
 
 /** These mean something only together. */
-const PLACE_FIELDS = ['lat', 'lng', 'accuracyM', 'pinUncertaintyM'];
+const PLACE_FIELDS = ['lat', 'lng', 'accuracyM', 'pinUncertaintyM', 'placeFromPhoto'];
 
 function differingFields(before: Fields, after: Fields): string[] {
   const names = Object.keys(after).filter(

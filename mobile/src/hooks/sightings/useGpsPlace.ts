@@ -12,7 +12,8 @@ const REFINING_MS = 90_000;
 /** With no good fix it goes on for longer, but not all the way home. */
 const SEARCHING_MS = 15 * 60_000;
 
-export type Place = Point & Pick<SightingValues, 'accuracyM' | 'pinUncertaintyM'>;
+export type Place = Point &
+  Pick<SightingValues, 'accuracyM' | 'pinUncertaintyM' | 'placeFromPhoto'>;
 
 /**
  * Keeps the best fix as the form's place. It starts by itself only in a new report: a pin is never
@@ -40,15 +41,15 @@ export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boo
     const isFirstGood = isRoughFix(bestAccuracyM.current) && !isRoughFix(fix.accuracyM);
     if (isFirstGood) setFollowsUntil(Date.now() + REFINING_MS);
     bestAccuracyM.current = fix.accuracyM;
-    void autosave.fill({ ...fix, pinUncertaintyM: null });
+    void autosave.fill({ ...fix, pinUncertaintyM: null, placeFromPhoto: false });
   });
   useEffect(() => {
     if (isFollowing && location.fix) consider(location.fix);
   }, [isFollowing, location.fix, recenterCount]);
 
-  function settleOn({ lat, lng, accuracyM, pinUncertaintyM }: Place) {
+  function settleOn({ lat, lng, accuracyM, pinUncertaintyM, placeFromPhoto }: Place) {
     setFollowsUntil(null);
-    void autosave.change({ lat, lng, accuracyM, pinUncertaintyM });
+    void autosave.change({ lat, lng, accuracyM, pinUncertaintyM, placeFromPhoto });
   }
 
   return {
@@ -59,14 +60,14 @@ export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boo
     follow() {
       bestAccuracyM.current = Infinity;
       setFollowsUntil(Date.now() + SEARCHING_MS);
-      setRecenterCount(recenterCount + 1);
+      setRecenterCount((count) => count + 1);
     },
     pin: (point: Point, pinUncertaintyM: number) =>
-      settleOn({ ...point, accuracyM: null, pinUncertaintyM }),
-    /** Takes another report's place, which is no surer for being used again. */
+      settleOn({ ...point, accuracyM: null, pinUncertaintyM, placeFromPhoto: false }),
+    /** Takes a photo's or another report's place, which is no surer for being used again. */
     reuse(place: Place) {
       settleOn(place);
-      setRecenterCount(recenterCount + 1);
+      setRecenterCount((count) => count + 1);
     },
   };
 }

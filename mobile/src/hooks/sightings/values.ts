@@ -11,6 +11,9 @@ import { t } from 'i18next';
 
 import type { Finding } from '~/components/key/progress';
 
+import type { PhotoNews } from './usePhotoOrigin';
+import { celsiusOf, waterProblem, type WaterReading } from './water';
+
 type Written =
   | keyof Finding
   | 'observedAt'
@@ -19,7 +22,7 @@ type Written =
   | 'accuracyM'
   | 'pinUncertaintyM'
   | 'note'
-  | 'evidence'
+  | 'placeFromPhoto'
   | 'guess'
   | 'soundUrl'
   | 'waterTempC'
@@ -31,21 +34,27 @@ export interface SightingValues extends Pick<Sighting, 'id' | 'edits' | Written>
   count: string;
   /** The clock reading that the student chose. Until then, `observedAt` stands. */
   reading: string | null;
+  /** Likewise, until it is typed `waterTempC` stands. */
+  waterReading: WaterReading | null;
+  photoNews: PhotoNews | null;
 }
 
-export type SightingProblems = Partial<Record<'count' | 'observedAt' | 'place' | 'note', string>>;
+export type SightingProblems = Partial<
+  Record<'count' | 'observedAt' | 'place' | 'note' | 'water', string>
+>;
 
 export const valuesOf = (sighting: Sighting): SightingValues => ({
   ...sighting,
   count: String(sighting.count),
   reading: null,
+  waterReading: null,
+  photoNews: null,
 });
 
 export function blankValues(id: string, start: Finding): SightingValues {
   return {
     id,
     edits: [],
-    evidence: [],
     guess: '',
     soundUrl: null,
     waterTempC: null,
@@ -53,6 +62,9 @@ export function blankValues(id: string, start: Finding): SightingValues {
     count: '1',
     observedAt: new Date().toISOString(),
     reading: null,
+    waterReading: null,
+    photoNews: null,
+    placeFromPhoto: false,
     lat: null,
     lng: null,
     accuracyM: null,
@@ -70,9 +82,10 @@ export const readingOf = ({ reading, observedAt }: SightingValues, timeZone: str
 const isUsable = (reading: string) => /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d/.test(reading);
 
 export function fieldsOf(values: SightingValues, timeZone: string) {
-  const { count, reading, observedAt } = values;
+  const { count, reading, observedAt, waterReading } = values;
+  const waterTempC = waterReading ? celsiusOf(waterReading) : values.waterTempC;
   const chosen = reading && (isUsable(reading) ? instantOfWallClock(reading, timeZone) : '');
-  return { ...values, count: Number(count), observedAt: chosen ?? observedAt };
+  return { ...values, count: Number(count), observedAt: chosen ?? observedAt, waterTempC };
 }
 
 /** From 1 to 12. While the date is half typed, the one that it had stands. */
@@ -86,6 +99,7 @@ export function problemsOf(values: SightingValues, settings: ServiceSettings, is
   for (const name of ['count', 'note'] as const) {
     problems[name] = sightingFields.shape[name].safeParse(fields[name]).error?.issues[0]?.message;
   }
+  problems.water = waterProblem(values.waterReading);
   if (!fields.observedAt) {
     const year = new Date().getFullYear();
     problems.observedAt = values.reading ? t('sightings.badYear', { year }) : t('sightings.noTime');

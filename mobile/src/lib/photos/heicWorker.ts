@@ -1,8 +1,6 @@
 // A script of its own, which scripts/build-web.mjs bundles. It runs only when a photo needs it.
 import decode from 'heic-decode';
 
-export type HeicAnswer = { bitmap: ImageBitmap } | { problem: string };
-
 async function bitmapOf(photo: Blob): Promise<ImageBitmap> {
   const { data, width, height } = await decode({
     buffer: new Uint8Array(await photo.arrayBuffer()),
