@@ -194,6 +194,14 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   'GET /app/*': { may: ACTORS, call: at('/app/species/any') },
   'GET /students': { may: ACTORS, call: at('/students') },
   'GET /students.json': { may: ACTORS, call: at('/students.json') },
+  'GET /students/pictures/:name': {
+    may: ACTORS,
+    call: async ({ reviewer }) => {
+      const [{ id }, url] = [await reviewer.addSpecies(), await reviewer.addPhoto()];
+      await reviewer.save('media-assets', { speciesId: id, kind: 'photo', url });
+      return { url: url.replace('/media/', '/students/pictures/thumb-') };
+    },
+  },
   'GET /student-page': { may: REVIEWER, call: at('/student-page') },
   'PUT /student-page': { may: REVIEWER, call: at('/student-page', { paused: false }) },
   'GET /exports/sightings': { may: REVIEWER, call: at('/exports/sightings') },

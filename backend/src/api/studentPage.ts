@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 
+import fastifyStatic from '@fastify/static';
 import { studentPageApi } from '@field-guide/core/api/studentPage';
 import type { FastifyError } from 'fastify';
 
 import { readFeed } from '../services/public/feed';
 import { renderStudentPage, renderWrongAddress } from '../services/public/page';
+import { isPublicPicture } from '../services/public/pictures';
 import { STYLE } from '../services/public/style';
+import { notFound } from '../services/refusals';
 import {
   isGuideHeld,
   isStudentPagePaused,
@@ -23,13 +26,14 @@ const helmet = {
     useDefaults: false,
     directives: {
       defaultSrc: ["'none'"],
-      imgSrc: ['data:'],
+      imgSrc: ["'self'", 'data:'],
       styleSrc: [`'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`],
     },
   },
 };
 
-export const studentPageRoutes: Routes = ({ serve, app }, context) => {
+export const studentPageRoutes: Routes = async ({ serve, app }, context) => {
+  await app.register(fastifyStatic, { root: context.mediaDir, serve: false, cacheControl: false });
   app.addHook('onSend', async (_request, reply) => {
     // A take-down must show within a minute, even through a proxy's cache and then a browser's.
     reply.headers({ 'cache-control': 'public, max-age=20', 'x-robots-tag': 'noindex, nofollow' });
@@ -57,6 +61,14 @@ export const studentPageRoutes: Routes = ({ serve, app }, context) => {
       return readFeed(context, query);
     },
     { helmet },
+  );
+  serve(
+    studentPageApi.picture,
+    ({ params, reply }) => {
+      if (!isPublicPicture(context.db, params.name)) throw notFound('That picture');
+      return reply.sendFile(params.name);
+    },
+    { helmet, compress: false },
   );
 };
 

@@ -110,6 +110,17 @@ export const pageTotals = sqliteTable('page_totals', {
   animals: integer().notNull(),
 });
 
+/** The student page's lines, by month (`YYYY-MM`) and species ('' for none). */
+export const pageMonths = sqliteTable(
+  'page_months',
+  {
+    month: text().notNull(),
+    speciesId: text().notNull(),
+    lines: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.month, table.speciesId] })],
+);
+
 /** The live classes in `records`, by what they are looked up by. */
 export const classes = sqliteTable(
   'classes',
@@ -195,6 +206,7 @@ export const DERIVED_TABLES = [
   sightings,
   sightingCells,
   pageTotals,
+  pageMonths,
   classes,
   mediaUses,
   occurrenceGrids,

@@ -31,6 +31,8 @@ const publicLineSchema = z.object({
 const feedSchema = pageOf(publicLineSchema).extend({
   totals: z.object({ sightings: z.number(), animals: z.number(), species: z.number() }),
   sightingsByGroup: z.record(z.enum(GROUPS), z.number()),
+  /** Up to twelve, oldest first, ending with the newest line's. */
+  months: z.array(z.object({ month: z.string(), sightings: z.number(), species: z.number() })),
   paused: z.boolean(),
 });
 export type Feed = z.infer<typeof feedSchema>;
@@ -53,6 +55,14 @@ export const studentPageApi = declareRoutes('student page', {
     access: 'anyone',
     query: feedQuery,
     answer: feedSchema,
+  },
+  picture: {
+    method: 'GET',
+    path: '/students/pictures/:name',
+    summary: "The thumbnail of a published species' first picture",
+    access: 'anyone',
+    params: z.object({ name: z.string() }),
+    answer: 'bytes',
   },
   readPause: {
     method: 'GET',

@@ -11,6 +11,7 @@ import { playableCopies } from './10-playableCopies';
 import { recordMonths } from './11-recordMonths';
 import { evidence } from './12-evidence';
 import { unlistedAnimals } from './13-unlistedAnimals';
+import { pageMonths } from './14-pageMonths';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -28,4 +29,5 @@ export const STEPS: Step[] = [
   recordMonths,
   evidence,
   unlistedAnimals,
+  pageMonths,
 ];

@@ -2,7 +2,7 @@ import { finestCellOf, isPublic, pointOf } from '@field-guide/core';
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
-import { pageTotals, sightingCells, type SightingRow } from '../../models/derived';
+import { pageMonths, pageTotals, sightingCells, type SightingRow } from '../../models/derived';
 import { perDatabase } from '../../models/statements';
 import { markStale } from './stale';
 
@@ -35,6 +35,14 @@ const statements = perDatabase((db) => {
         set: { sightings: sql`sightings + excluded.sightings` },
       })
       .prepare(),
+    pageMonth: db
+      .insert(pageMonths)
+      .values({ month: placeholder('month'), speciesId, lines: placeholder('sign') })
+      .onConflictDoUpdate({
+        target: [pageMonths.month, pageMonths.speciesId],
+        set: { lines: sql`lines + excluded.lines` },
+      })
+      .prepare(),
     page: db
       .insert(pageTotals)
       .values({ speciesId, lines: placeholder('sign'), animals: placeholder('animals') })
@@ -58,8 +66,11 @@ export function addToCell(db: Db, row: SightingRow, sign: 1 | -1): void {
 export function addToTotals(db: Db, row: SightingRow | undefined, sign: 1 | -1): void {
   if (!row || !isPublic(row)) return;
   const { speciesId, pageDate, count } = row;
-  if (pageDate)
-    statements(db).page.run({ speciesId: speciesId ?? '', sign, animals: sign * count });
+  if (pageDate) {
+    const line = { speciesId: speciesId ?? '', sign };
+    statements(db).page.run({ ...line, animals: sign * count });
+    statements(db).pageMonth.run({ ...line, month: pageDate.slice(0, 'YYYY-MM'.length) });
+  }
   addToCell(db, row, sign);
   markStale(db, [speciesId]);
 }

@@ -1,17 +1,31 @@
-import { GROUPS, type Group } from '@field-guide/core';
+import { GROUPS, type Group, type PublicLine } from '@field-guide/core';
 import { FEED_CURSOR, type Feed } from '@field-guide/core/api/studentPage';
 import { and, desc, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { content } from '../../models/content';
 import type { Db } from '../../models/database';
-import { pageTotals, sightings } from '../../models/derived';
+import { pageTotals, sightings, type SightingRow } from '../../models/derived';
 import { publicFormOf } from '../derived/sightings';
 import { isLiveContent } from '../sources/content';
 import { isStaying } from '../sources/departing';
 import { isStudentPagePaused } from '../sources/serverState';
+import { summaryByMonth } from './months';
+import { publicPictureOf, type Picture } from './pictures';
 
 const LINES_A_PAGE = 50;
+
+export type PicturedLine = PublicLine & { picture: Picture | null };
+export type PicturedFeed = Omit<Feed, 'items'> & { items: PicturedLine[] };
+
+function picturedLines(context: Context, rows: SightingRow[]): PicturedLine[] {
+  const speciesIds = [...new Set(rows.map(({ speciesId }) => speciesId))];
+  const pictures = new Map(speciesIds.map((id) => [id, publicPictureOf(context.db, id)]));
+  return rows.flatMap((row) => {
+    const line = publicFormOf(context, row)?.line;
+    return line ? { ...line, picture: pictures.get(row.speciesId) ?? null } : [];
+  });
+}
 
 /** Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. */
 function readLines(context: Context, group: Group | undefined, after: string) {
@@ -37,7 +51,7 @@ function readLines(context: Context, group: Group | undefined, after: string) {
   const earlier = nextDate === date ? Number(passed) : 0;
   const ofNextDate = shown.filter(({ pageDate }) => pageDate === nextDate).length;
   return {
-    items: shown.flatMap((row) => publicFormOf(context, row)?.line ?? []),
+    items: picturedLines(context, shown),
     next: nextDate ? `${nextDate}.${earlier + ofNextDate}` : null,
   };
 }
@@ -46,6 +60,7 @@ function readLines(context: Context, group: Group | undefined, after: string) {
 function totalsBySpecies(db: Db) {
   return db
     .select({
+      speciesId: pageTotals.speciesId,
       lines: pageTotals.lines,
       animals: pageTotals.animals,
       speciesGroup: sql<Group | null>`${content.body} ->> 'group'`,
@@ -59,21 +74,24 @@ function totalsBySpecies(db: Db) {
 export function readFeed(
   context: Context,
   { group, after = '' }: { group?: Group; after?: string },
-): Feed {
+): PicturedFeed {
   const { db } = context;
   const totals = { sightings: 0, animals: 0, species: 0 };
   const sightingsByGroup = Object.fromEntries(
     GROUPS.map((each) => [each, 0]),
   ) as Feed['sightingsByGroup'];
   if (isStudentPagePaused(db))
-    return { items: [], next: null, totals, sightingsByGroup, paused: true };
+    return { items: [], next: null, totals, sightingsByGroup, months: [], paused: true };
 
-  for (const { speciesGroup, lines, animals } of totalsBySpecies(db)) {
+  const isSpecies = new Map<string, boolean>();
+  for (const { speciesId, speciesGroup, lines, animals } of totalsBySpecies(db)) {
     if (speciesGroup) sightingsByGroup[speciesGroup] += lines;
     if (group && speciesGroup !== group) continue;
     totals.sightings += lines;
     totals.animals += animals;
     if (speciesGroup) totals.species++;
+    isSpecies.set(speciesId, speciesGroup !== null);
   }
-  return { ...readLines(context, group, after), totals, sightingsByGroup, paused: false };
+  const months = summaryByMonth(db, isSpecies);
+  return { ...readLines(context, group, after), totals, sightingsByGroup, months, paused: false };
 }

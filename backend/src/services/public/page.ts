@@ -1,24 +1,9 @@
-import { GROUPS, spellDate, spellObserver, type Group, type PublicLine } from '@field-guide/core';
-import type { Feed } from '@field-guide/core/api/studentPage';
+import { GROUPS, spellDate, spellObserver, type Group } from '@field-guide/core';
+import { studentPageApi, type Feed } from '@field-guide/core/api/studentPage';
 
+import { Markup, markup, type Piece } from '../markup';
+import type { PicturedFeed, PicturedLine } from './feed';
 import { STYLE } from './style';
-
-class Markup {
-  constructor(readonly source: string) {}
-}
-
-type Piece = Markup | string | number | false | null | undefined | Piece[];
-
-function sourceOf(piece: Piece): string {
-  if (piece instanceof Markup) return piece.source;
-  if (Array.isArray(piece)) return piece.map(sourceOf).join('');
-  if (!piece && piece !== 0) return '';
-  return String(piece).replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-}
-
-/** Everything put into this template is escaped, unless it came from the template itself. */
-const markup = (strings: TemplateStringsArray, ...pieces: Piece[]) =>
-  new Markup(String.raw({ raw: strings }, ...pieces.map(sourceOf)));
 
 const GROUP_NAMES: Record<Group, string> = {
   fish: 'Fish',
@@ -36,10 +21,56 @@ function link(label: string, query: Record<string, string | undefined>, isCurren
   return markup`<a href="${href}"${isCurrent && markup` aria-current="page"`}>${label}</a>`;
 }
 
-function listItem(line: PublicLine) {
+/** Its species is named beside it, so it needs no other text. */
+function thumbnail({ picture }: PicturedLine) {
+  if (!picture) return markup`<span class="picture"></span>`;
+  const url = studentPageApi.picture.path.replace(':name', picture.name);
+  return markup`<img class="picture" src="${url}" alt="" width="72" height="54" loading="lazy">`;
+}
+
+function pictureCredits(lines: PicturedLine[]) {
+  const speciesByCredit = new Map<string, Set<string>>();
+  for (const { species, picture } of lines) {
+    if (!picture?.credit) continue;
+    const named = speciesByCredit.get(picture.credit) ?? new Set();
+    speciesByCredit.set(picture.credit, named.add(species));
+  }
+  const credits = [...speciesByCredit].map(
+    ([credit, species]) => markup`<br>${[...species].join(', ')}: <bdi>${credit}</bdi>`,
+  );
+  return (
+    lines.some(({ picture }) => picture) &&
+    markup`<p class="note">The pictures are from the field guide, not from these sightings.${credits}</p>`
+  );
+}
+
+function monthTable(months: Feed['months']) {
+  const most = Math.max(...months.map(({ sightings }) => sightings));
+  const rows = months.toReversed().map(({ month, sightings, species }) => {
+    const percent = Math.ceil((100 * sightings) / most);
+    return markup`
+        <tr>
+          <th scope="row">${spellDate(month)}</th>
+          <td><div><svg aria-hidden="true"><rect width="${percent}%" height="100%" rx="3"/></svg><span>${figure(sightings)}</span></div></td>
+          <td>${figure(species)}</td>
+        </tr>`;
+  });
+  return markup`
+    <section class="months" aria-labelledby="months">
+      <h2 id="months">By month</h2>
+      <table>
+        <thead><tr><th scope="col">Month</th><th scope="col">Sightings</th><th scope="col">Species</th></tr></thead>
+        <tbody>${rows}</tbody>
+      </table>
+      <p class="note">These are reports, not a census. More trips bring more sightings.</p>
+    </section>`;
+}
+
+function listItem(line: PicturedLine) {
   const observer = spellObserver(line);
   return markup`
     <li>
+      ${thumbnail(line)}
       <span class="species">${line.species} <span>× ${line.count}</span></span>
       <time datetime="${line.date}">${spellDate(line.date)}</time>
       <span class="place">${line.place ?? 'Place withheld'}</span>
@@ -47,7 +78,8 @@ function listItem(line: PublicLine) {
     </li>`;
 }
 
-function listing({ items, next, totals, sightingsByGroup }: Feed, group?: Group, after?: string) {
+function listing(feed: PicturedFeed, group?: Group, after?: string) {
+  const { items, next, totals, sightingsByGroup, months } = feed;
   const groupLink = (each: Group) =>
     link(`${GROUP_NAMES[each]} ${figure(sightingsByGroup[each])}`, { group: each }, each === group);
   const list =
@@ -65,9 +97,13 @@ function listing({ items, next, totals, sightingsByGroup }: Feed, group?: Group,
       <div><dt>${totals.animals === 1 ? 'Animal' : 'Animals'}</dt><dd>${figure(totals.animals)}</dd></div>
     </dl>
     <nav aria-label="Animal groups">${link('All', {}, !group)}${GROUPS.map(groupLink)}</nav>
-    ${list}
+    <div class="columns">
+      ${!after && months.length > 0 && monthTable(months)}
+      ${list}
+    </div>
     ${pages.some(Boolean) && markup`<nav aria-label="Pages">${pages}</nav>`}
-    <p class="note">To protect sensitive animals, their sightings show the month and no place. No sighting shows more than its student agreed to.</p>`;
+    <p class="note">To protect sensitive animals, their sightings show the month and no place. No sighting shows more than its student agreed to.</p>
+    ${pictureCredits(items)}`;
 }
 
 const PAUSED = markup`<p class="empty">This page is being checked and will be back soon.</p>`;
@@ -95,7 +131,7 @@ function wholePage(content: Piece): string {
 }
 
 export function renderStudentPage(
-  feed: Feed,
+  feed: PicturedFeed,
   view: { group?: Group; after?: string; demo: boolean },
 ) {
   const content = feed.paused ? PAUSED : listing(feed, view.group, view.after);

@@ -8,7 +8,7 @@ export const STYLE = `
 }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--ink); font: 1rem/1.5 system-ui, sans-serif; }
-main { max-width: 56rem; margin: 0 auto; padding: 1.5rem 1rem 2rem; }
+main { max-width: 64rem; margin: 0 auto; padding: 1.5rem 1rem 2rem; }
 h1 { margin: 0; font-size: 1.75rem; line-height: 1.2; }
 p { margin: .5rem 0 0; color: var(--muted); }
 :focus-visible { outline: 2px solid var(--ink); outline-offset: 2px; }
@@ -25,17 +25,35 @@ nav a { display: inline-flex; align-items: center; min-height: 44px; padding: 0 
 nav a:hover { background: var(--sunken); }
 nav a[aria-current] { border-color: var(--accent); background: var(--accent); color: #fff; }
 
-ul { margin: 0; padding: 0; border: 1px solid var(--line); border-radius: .75rem; background: var(--surface); }
-li { display: grid; grid-template-columns: 1fr auto; gap: 0 1rem; padding: .75rem 1rem;
-  color: var(--muted); font-size: .875rem; overflow-wrap: anywhere; }
+.columns { display: flex; flex-direction: column; gap: 1rem; }
+ul, .months { border: 1px solid var(--line); border-radius: .75rem; background: var(--surface); }
+
+.months { padding: .75rem 1rem; font-size: .875rem; }
+h2 { margin: 0; font-size: 1rem; }
+table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+th, td { padding: .125rem 0; font-weight: 400; text-align: right; }
+th:first-child { padding-right: .75rem; text-align: left; white-space: nowrap; }
+thead th { color: var(--muted); }
+tr > :nth-child(2) { width: 100%; padding-right: .75rem; }
+td div { display: grid; grid-template-columns: 1fr 3.25rem; align-items: center; }
+td svg { width: 100%; height: .75rem; fill: var(--accent); }
+
+ul { flex: 1; min-width: 0; margin: 0; padding: 0; }
+li { position: relative; display: flex; flex-wrap: wrap; align-content: center; gap: 0 .75rem;
+  min-height: 78px; padding: .75rem 1rem .75rem calc(72px + 1.5rem); color: var(--muted);
+  font-size: .875rem; overflow-wrap: anywhere; }
 li + li { border-top: 1px solid var(--line); }
-.species { color: var(--ink); font-size: 1rem; font-weight: 600; }
+.picture { position: absolute; top: .75rem; left: .75rem; width: 72px; height: 54px; border-radius: .5rem;
+  background: var(--sunken); object-fit: cover; }
+img.picture { background: #fff; }
+.species { width: 100%; color: var(--ink); font-size: 1rem; font-weight: 600; }
 .species span { color: var(--accent-ink); white-space: nowrap; }
-.place, .by { grid-column: 1 / -1; }
-.empty { padding: 3rem 1rem; text-align: center; }
-.note { font-size: .875rem; }
-@media (min-width: 44rem) {
-  li { grid-template-columns: 6fr 3fr 4fr 5fr; align-items: baseline; }
-  .place, .by { grid-column: auto; }
+.by { width: 100%; }
+.empty { flex: 1; padding: 3rem 1rem; text-align: center; }
+.note { font-size: .875rem; overflow-wrap: anywhere; }
+@media (min-width: 52rem) {
+  .columns { flex-direction: row-reverse; align-items: flex-start; }
+  .months { width: 23rem; }
+  .by { width: auto; margin-left: auto; }
 }
 `;
