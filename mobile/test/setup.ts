@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { storedValues } from './doubles/asyncStorage';
-import { players } from './doubles/audio';
+import { microphone, players } from './doubles/audio';
 import { camera } from './doubles/camera';
 import { disk } from './doubles/fileSystem';
 import { keychain } from './doubles/secureStore';
@@ -46,5 +46,5 @@ jest.mock('~/lib/platform/device', () => ({ getDevice: jest.fn() }));
 beforeEach(() => {
   storedValues.clear();
   players.length = 0;
-  [disk, camera, keychain, sensors].forEach((double) => double.reset());
+  [disk, camera, keychain, microphone, sensors].forEach((double) => double.reset());
 });
