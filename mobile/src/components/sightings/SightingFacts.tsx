@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReportSound } from '~/components/audio/ReportSound';
 import { Described } from '~/components/key/Described';
 import { FieldMap } from '~/components/map/FieldMap';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
@@ -56,6 +57,7 @@ export function SightingFacts({ sighting, species, sideBySide }: Props) {
               ))}
             </View>
           )}
+          {sighting.soundUrl && <ReportSound key={sighting.soundUrl} url={sighting.soundUrl} />}
           <View>
             <Text>{spellDateTime(sighting.observedAt, settings.timeZone)}</Text>
             <Text size="sm" color="muted">

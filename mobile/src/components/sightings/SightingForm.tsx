@@ -50,6 +50,7 @@ import { Consent } from './Consent';
 import { MoreDetails } from './MoreDetails';
 import { PhotoOriginNotice } from './PhotoOriginNotice';
 import { PlaceField } from './PlaceField';
+import { SoundField, useSoundRecorder } from './SoundField';
 
 type Goal = 'draft' | 'submitted';
 
@@ -74,6 +75,7 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
   const gps = useGpsPlace(autosave, !stored && !isRestored);
   const photoOrigin = usePhotoOrigin(autosave, gps, Boolean(stored));
   const photos = usePhotoPicker(autosave, LIMITS.photosPerSighting, photoOrigin);
+  const recorder = useSoundRecorder(autosave);
   const preview = usePublicSources(values);
   const { attempt, busy, problem } = useAttempt();
   const [naming, setNaming] = useState<'picker' | 'key' | null>(null);
@@ -90,6 +92,7 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
     attempt(async () => {
       setGoal(state);
       if (!(await photos.whenAdded())) throw new Error(t('sightings.photos.notAdded'));
+      if (!(await recorder.finish())) throw new Error(t('recordings.sound.notAdded'));
       await renewIfDeleted();
       const latest = autosave.latest();
       if (Object.values(problemsOf(latest, settings, state === 'draft')).some(Boolean)) return;
@@ -103,6 +106,7 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
     });
 
   async function startOver() {
+    await recorder.finish();
     await autosave.startOver();
     setGoal(null);
     if (!stored) gps.follow();
@@ -198,6 +202,11 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
           label={t('sightings.photos.label', { most: photos.most })}
           urls={values.photoUrls}
           picker={photos}
+        />
+        <SoundField
+          url={values.soundUrl}
+          recorder={recorder}
+          onRemove={() => autosave.change({ soundUrl: null })}
         />
         {values.photoNews && (
           <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
