@@ -322,6 +322,17 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   },
   'POST /classes/:id/join-code': { may: ['teacher'], call: aboutClass('join-code') },
 
+  'GET /sightings/:id/follow-up': {
+    may: REVIEWER,
+    call: async ({ owner }) => ({ url: `/sightings/${(await owner.addSighting()).id}/follow-up` }),
+  },
+  'PUT /sightings/:id/follow-up': {
+    may: REVIEWER,
+    call: async ({ owner }) => ({
+      url: `/sightings/${(await owner.addSighting()).id}/follow-up`,
+      body: { note: 'Called the warden', followedUp: true, revision: 0 },
+    }),
+  },
   'POST /sightings/:id/review': {
     may: REVIEWER,
     call: async ({ owner }) => {

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { emptyWriteAheadLog } from '../models/writeAheadLog';
+import { mailAlerts } from '../services/accounts/alertMail';
 import { forgetOldAttempts } from '../services/accounts/attempts';
 import { finishErasing } from '../services/accounts/erase';
 import { expireAutomaticBackups } from '../services/backup/automatic';
@@ -8,6 +9,7 @@ import { finishPublishing } from '../services/content/publish';
 import { refreshPostponed } from '../services/derived/slices';
 import { sweepMedia } from '../services/media/cleanup';
 
+const ALERT_CHECK_MS = 10_000;
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
@@ -55,6 +57,7 @@ export function startHousekeeping(context: Context): () => Promise<void> {
       await refreshPostponed(context);
     }),
     repeatChore(context, MINUTE_MS, () => emptyWriteAheadLog(context.db)),
+    repeatChore(context, ALERT_CHECK_MS, () => mailAlerts(context)),
   ];
   return async () => void (await Promise.all(stops.map((stop) => stop())));
 }

@@ -51,6 +51,8 @@ export const sightingWithBylineSchema = sightingSchema.extend({
   byline: bylineSchema,
   /** For reviewers: its author is an unconfirmed teacher, or a student of one. */
   unconfirmed: z.boolean().optional(),
+  /** For reviewers, once it has a follow-up. */
+  followedUp: z.boolean().optional(),
   /** Whether it is reviewed among the sensitive reports. */
   sensitive: z.boolean().default(false),
 });

@@ -12,6 +12,7 @@ import { recordMonths } from './11-recordMonths';
 import { evidence } from './12-evidence';
 import { unlistedAnimals } from './13-unlistedAnimals';
 import { pageMonths } from './14-pageMonths';
+import { alerts } from './15-alerts';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -30,4 +31,5 @@ export const STEPS: Step[] = [
   evidence,
   unlistedAnimals,
   pageMonths,
+  alerts,
 ];

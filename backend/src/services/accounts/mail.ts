@@ -26,6 +26,16 @@ function withTlsRequired(smtpUrl: string): string {
   return url.href;
 }
 
+export async function openTransport(mail: NonNullable<Settings['mail']>) {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url: withTlsRequired(mail.smtpUrl),
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+}
+
 /** Sends codes by mail or, on a server with no mail set up, prints them for the operator. */
 export async function createCodeSender(
   mail: Settings['mail'],
@@ -38,13 +48,7 @@ export async function createCodeSender(
     };
   }
 
-  const { createTransport } = await import('nodemailer');
-  const transport = createTransport({
-    url: withTlsRequired(mail.smtpUrl),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const transport = await openTransport(mail);
   return async (email, code, longCode) => {
     try {
       await transport.sendMail({

@@ -9,7 +9,7 @@ import {
   type SightingState,
   type User,
 } from '@field-guide/core';
-import { and, asc, desc, eq, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
 import { sightings } from '../../models/derived';
@@ -17,6 +17,7 @@ import { toPage } from '../paging';
 import { viewerOf } from '../school/classes';
 import { isStaying } from '../sources/departing';
 import { findRecordRow } from '../sources/records';
+import { queueTiers } from './alerts';
 import { withByline } from './decide';
 import { isFromConfirmedClass } from './standing';
 
@@ -32,7 +33,7 @@ const COLUMNS = {
 };
 
 /** A run of sightings that one index holds in order, so a page of it costs the same at any size. */
-type Run = SightingFilters & { state: SightingState; userId?: string };
+type Run = SightingFilters & { state: SightingState; userId?: string; tier?: SQL };
 
 function runsOf(scope: Scope, wanted: Run): Run[] {
   const run = { ...wanted, userId: scope.ownerId };
@@ -57,6 +58,7 @@ function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefi
     matches.push(eq(column, Number(run.sensitive === 'true')));
   }
   if (run.classes === 'confirmed') matches.push(isFromConfirmedClass);
+  if (run.tier) matches.push(run.tier);
   // An author chooses the time of a sighting, so it gives no place in the queue.
   const rank = oldestFirst ? sightings.arrival : sightings.observedAt;
   if (after) {
@@ -75,17 +77,35 @@ function nextKeys(db: Db, run: Run, oldestFirst: boolean, after: string | undefi
     .map((row) => `${String(row.rank).padStart(ARRIVAL_DIGITS, '0')}_${row.id}`);
 }
 
+/** The same for a reviewer's queue, where each key begins with the digit of its tier. */
+function nextQueueKeys(db: Db, run: Run, after: string | undefined): string[] {
+  const reached = after ? Number(after[0]) : 0;
+  return queueTiers(db).flatMap((tier, digit) => {
+    if (digit < reached) return [];
+    const keys = nextKeys(
+      db,
+      { ...run, tier },
+      true,
+      digit === reached ? after?.slice(1) : undefined,
+    );
+    return keys.map((key) => `${digit}${key}`);
+  });
+}
+
 export function listSightings(
   db: Db,
   user: User,
   { after, ...filters }: SightingFilters & { after?: string },
 ): Page<SightingWithByline> {
   const oldestFirst = filters.state === 'submitted';
+  const isQueue = oldestFirst && user.role === 'reviewer';
   const viewer = viewerOf(db, user);
   const found = (filters.state ? [filters.state] : SIGHTING_STATES).flatMap((state) =>
     readableScopes('sightings', viewer, state)
       .flatMap((scope) => runsOf(scope, { ...filters, state }))
-      .flatMap((run) => nextKeys(db, run, oldestFirst, after)),
+      .flatMap((run) =>
+        isQueue ? nextQueueKeys(db, run, after) : nextKeys(db, run, oldestFirst, after),
+      ),
   );
   const keys = [...new Set(found)].sort();
   const page = toPage(oldestFirst ? keys : keys.reverse(), (key) => key, SIGHTINGS_PER_PAGE);

@@ -13,6 +13,7 @@ import { memberships } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { records, type Approval } from '../../models/records';
 import { perDatabase, rowFinder, rowWriter } from '../../models/statements';
+import { forgetFollowUp } from './followUps';
 import { nextSeq } from './serverState';
 
 // The only code that writes `records`. It checks nothing, and runs inside a transaction. Each write
@@ -54,6 +55,7 @@ export function storeDeletion(
   { kind, ownerId, classId }: Pick<RecordRow, 'kind' | 'ownerId' | 'classId'>,
   body: Deletion,
 ): RecordRow {
+  forgetFollowUp(db, body.id);
   return write(db, { id: body.id, kind, ownerId, classId, deleted: true, body, approval: null });
 }
 

@@ -14,6 +14,8 @@ type Key =
   | 'studentPagePaused'
   | 'guideHeld'
   | 'forks'
+  | 'confirmedAlertMailDue'
+  | 'unconfirmedAlertMailDue'
   | ListKey
   | 'speciesStamp'
   | 'areasStamp'
