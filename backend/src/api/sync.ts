@@ -4,5 +4,5 @@ import { readSyncPage } from '../services/records/sync';
 import type { Routes } from './serve';
 
 export const syncRoutes: Routes = ({ serve }, context) => {
-  serve(devicesApi.sync, ({ user, query }) => readSyncPage(context.db, user, query.after));
+  serve(devicesApi.sync, ({ user, query }) => readSyncPage(context, user, query.after));
 };

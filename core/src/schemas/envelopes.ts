@@ -34,6 +34,8 @@ export type Deletion = z.infer<typeof deletionSchema>;
 export const syncPageSchema = z.object({
   /** Not sent to students. A class that is missing here has gone to another teacher. */
   taughtClassIds: z.array(z.string()).optional(),
+  /** All of the user's sightings that are their species' first at their area this year. */
+  firstIds: z.array(z.string()).optional(),
   epoch: z.string(),
   user: userSchema,
   items: z.array(z.object({ kind: z.enum(RECORD_KINDS), record: z.looseObject({ id: id() }) })),

@@ -11,7 +11,9 @@ import { useGuide, useUser } from '~/hooks/device';
 export default function SpeciesScreen() {
   const { t } = useTranslation();
   const { id, picture } = useLocalSearchParams<{ id: string; picture?: string }>();
-  const { speciesById, mediaBySpecies, notesBySpecies } = useGuide((guide) => guide);
+  const { speciesById, mediaBySpecies, notesBySpecies, rangesBySpecies } = useGuide(
+    (guide) => guide,
+  );
   const isReviewer = useUser()?.role === 'reviewer';
   const species = speciesById.get(id);
   if (!species) return <NotFound />;
@@ -35,6 +37,7 @@ export default function SpeciesScreen() {
         pictureId={picture}
         media={mediaBySpecies.get(id)}
         notes={notesBySpecies.get(id)}
+        ranges={rangesBySpecies.get(id)}
       />
     </Screen>
   );

@@ -28,6 +28,8 @@ export interface Session {
   /** Whether something of theirs is left out until the app is updated. */
   needsNewerApp: boolean;
   screenState: ReadonlyMap<string, unknown>;
+  firstIds: string[];
+  newsSince: number | null;
 }
 
 const NO_SCREEN_STATE = new Map<string, unknown>();
@@ -45,6 +47,8 @@ export function createSessionStore() {
     failed: 0,
     needsNewerApp: false,
     screenState: NO_SCREEN_STATE,
+    firstIds: [],
+    newsSince: null,
   }));
 }
 
@@ -92,5 +96,7 @@ export function deriveSession(
     failed,
     needsNewerApp: state !== null && holdsUnreadable(state.confirmed),
     screenState: state?.screenState ?? NO_SCREEN_STATE,
+    firstIds: reuse(old.firstIds, state?.confirmed.firstIds ?? []),
+    newsSince: state?.confirmed.newsSince ?? null,
   };
 }

@@ -13,6 +13,7 @@ import imports from './en/imports';
 import journal from './en/journal';
 import key from './en/key';
 import map from './en/map';
+import mine from './en/mine';
 import ranges from './en/ranges';
 import recordings from './en/recordings';
 import records from './en/records';
@@ -40,6 +41,7 @@ const english = {
   journal,
   key,
   map,
+  mine,
   ranges,
   recordings,
   records,

@@ -1,8 +1,10 @@
 import type { SyncPage, User } from '@field-guide/core';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
+import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { records } from '../../models/records';
+import { firstsOf } from '../derived/firsts';
 import { viewerOf } from '../school/classes';
 import { currentEpoch } from '../sources/serverState';
 import { bodyAsSeenBy, CLASS_KINDS } from './read';
@@ -27,7 +29,8 @@ function changesAfter(db: Db, scope: SQL | undefined, seq: number) {
   return { rows, seq: rows.at(-1)?.seq ?? seq, more: rows.length === SYNC_PAGE_SIZE };
 }
 
-export function readSyncPage(db: Db, user: User, after = ''): SyncPage {
+export function readSyncPage(context: Context, user: User, after = ''): SyncPage {
+  const { db } = context;
   const epoch = currentEpoch(db);
   const classId = user.classId ?? '';
   const from = readCursor(after, epoch, classId);
@@ -46,6 +49,7 @@ export function readSyncPage(db: Db, user: User, after = ''): SyncPage {
     epoch,
     user,
     taughtClassIds,
+    firstIds: firstsOf(context, user.id),
     items,
     cursor,
     next: own.more || shared.more ? cursor : null,

@@ -1,4 +1,4 @@
-import type { DensityGrid, GuideSpecies } from '@field-guide/core';
+import type { DensityGrid, GuideRange, GuideSpecies } from '@field-guide/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,10 +22,10 @@ const VIEWS = ['reservation', 'whole'] as const;
 
 const inSentences = (...texts: (string | false | null)[]) => texts.filter(Boolean).join(' ');
 
-export function RangeMap({ species }: { species: GuideSpecies }) {
+export function RangeMap({ species, ranges }: { species: GuideSpecies; ranges?: GuideRange[] }) {
   const { t } = useTranslation();
   const serviceBox = useGuide((guide) => guide.settings.serviceBox);
-  const { parts, exists, isMissing } = useRangeParts(species);
+  const { parts, exists, isMissing } = useRangeParts(species, ranges);
   const density = useGuideJson<DensityGrid>(species.densityFile);
   const records = useSpeciesRecords(species, density.data);
   const { fix } = useLocation();

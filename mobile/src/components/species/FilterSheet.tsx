@@ -23,14 +23,20 @@ const CONCERNS = {
 };
 
 export interface Filters {
+  mine: 'seen' | 'unseen' | null;
   month: number | null;
   climate: ClimateLevel | null;
   concern: keyof typeof CONCERNS | null;
 }
 
-export const NO_FILTERS: Filters = { month: null, climate: null, concern: null };
+export const NO_FILTERS: Filters = { mine: null, month: null, climate: null, concern: null };
 
-export const passesFilters = (species: GuideSpecies, { month, climate, concern }: Filters) =>
+export const passesFilters = (
+  species: GuideSpecies,
+  { mine, month, climate, concern }: Filters,
+  isSeen: boolean,
+) =>
+  (!mine || isSeen === (mine === 'seen')) &&
   (!month || mayBeHereIn(species.months, month)) &&
   (!climate || species.climateSensitivity === climate) &&
   (!concern || CONCERNS[concern](species));
@@ -59,6 +65,16 @@ export function FilterSheet({ filters, count, onChange, onClose }: Props) {
       }
     >
       <View className="gap-4 p-4">
+        <ChoiceField<Filters['mine']>
+          label={t('mine.animals.title')}
+          options={[
+            any,
+            { value: 'unseen', label: t('mine.animals.unseen') },
+            { value: 'seen', label: t('mine.animals.seen') },
+          ]}
+          value={filters.mine}
+          onChange={(mine) => onChange({ ...filters, mine })}
+        />
         <ChoiceField<Filters['month']>
           label={t('speciesPage.months.title')}
           options={[any, { value: thisMonth, label: t('speciesPage.list.hereNow') }]}

@@ -1,4 +1,3 @@
-import type { GuideMedia, GuideSpecies } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,48 +5,15 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { Section } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
-import { Heading, Text } from '~/components/ui/Text';
+import { Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
 import { openSpecies } from '~/lib/navigation';
 
 import { DangerNotice, DangerTag } from './Danger';
-import { LocalTags } from './LocalTags';
-import { SpeciesThumbnail } from './SpeciesThumbnail';
+import { Side, SideBySide, type Pictured } from './SideBySide';
 import { SpeciesTile } from './SpeciesTile';
-import { spellLength, spellMonths } from './spellFacts';
 
-interface Pictured {
-  species: GuideSpecies;
-  picture: GuideMedia | undefined;
-}
 type Other = Pictured & { difference: string };
-
-function Side({ species, picture }: Pictured) {
-  return (
-    <View className="flex-1 gap-1">
-      <SpeciesThumbnail wide speciesId={species.id} picture={picture} />
-      <Heading level={3} size="sm">
-        {[species.commonName, picture?.form].filter(Boolean).join(' · ')}
-      </Heading>
-      {picture?.marks.map(({ label }, index) => (
-        <Text key={index} size="sm" color="body">
-          {`• ${label}`}
-        </Text>
-      ))}
-      {species.lengthCm !== null && (
-        <Text size="xs" color="muted">
-          {spellLength(species)}
-        </Text>
-      )}
-      {species.months.length > 0 && (
-        <Text size="xs" color="muted">
-          {spellMonths(species.months, 'MMM')}
-        </Text>
-      )}
-      <LocalTags species={species} />
-    </View>
-  );
-}
 
 function Comparison({ own, other, onClose }: { own: Pictured; other: Other; onClose: () => void }) {
   const { t } = useTranslation();
@@ -67,15 +33,11 @@ function Comparison({ own, other, onClose }: { own: Pictured; other: Other; onCl
       }
     >
       <View tabIndex={0} className="gap-3 p-4">
-        <View className="flex-row gap-3">
-          <Side {...own} />
-          <Side {...other} />
-        </View>
-        {other.difference ? (
-          <View className="rounded-xl bg-accent-soft px-3 py-2.5">
-            <Text>{other.difference}</Text>
-          </View>
-        ) : null}
+        <SideBySide
+          left={<Side {...own} />}
+          right={<Side {...other} />}
+          difference={other.difference}
+        />
         <DangerNotice species={other.species} className="rounded-xl" />
       </View>
     </Sheet>

@@ -1,4 +1,4 @@
-import type { GuideMedia, GuideNote, GuideSpecies } from '@field-guide/core';
+import type { GuideMedia, GuideNote, GuideRange, GuideSpecies } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,12 +20,20 @@ interface Props {
   species: GuideSpecies;
   media?: GuideMedia[];
   notes?: GuideNote[];
+  ranges?: GuideRange[];
   /** The picture to open at, such as the hen's. */
   pictureId?: string;
   stacked?: boolean;
 }
 
-export function SpeciesPage({ species, media = [], notes = [], pictureId, stacked }: Props) {
+export function SpeciesPage({
+  species,
+  media = [],
+  notes = [],
+  ranges,
+  pictureId,
+  stacked,
+}: Props) {
   const { t } = useTranslation();
   const photos = media.filter(({ kind }) => kind === 'photo');
   const [shownId, setShownId] = useState(pictureId);
@@ -67,7 +75,7 @@ export function SpeciesPage({ species, media = [], notes = [], pictureId, stacke
               <ClimateSection species={species} />
             </JumpTarget>
             <Section title={t('map.range')}>
-              <RangeMap species={species} />
+              <RangeMap species={species} ranges={ranges} />
             </Section>
             <Tracks media={media} />
             <CulturalNotes notes={notes} />

@@ -2,6 +2,7 @@ import type { GuideSpecies } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SeenTick } from '~/components/mine/SeenTick';
 import { Row } from '~/components/ui/Row';
 import { Text } from '~/components/ui/Text';
 import type { SpeciesMatch } from '~/hooks/useSpeciesSearch';
@@ -41,7 +42,10 @@ export function SpeciesRow({ onPress, className, ...match }: Props) {
       title={species.commonName}
       trailing={
         <View className="items-end gap-1.5">
-          <StatusBadge status={species.conservationStatus} />
+          <View className="flex-row items-center gap-1.5">
+            <SeenTick speciesId={species.id} />
+            <StatusBadge status={species.conservationStatus} />
+          </View>
           <ClimateMeter level={species.climateSensitivity} />
         </View>
       }
@@ -71,6 +75,9 @@ export function SpeciesCell({ onPress, ...match }: Props) {
       picture={picture}
       onPress={() => onPress(species.id, picture?.id)}
     >
+      <View className="absolute -top-6 left-1">
+        <SeenTick speciesId={species.id} />
+      </View>
       <View className="absolute -top-6 right-1">
         <StatusBadge status={species.conservationStatus} />
       </View>

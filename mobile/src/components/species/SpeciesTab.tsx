@@ -13,6 +13,7 @@ import { EmptyState, Loading } from '~/components/ui/EmptyState';
 import { IconButton } from '~/components/ui/IconButton';
 import { SearchField } from '~/components/ui/SearchField';
 import { useDevice, useGuide, usePreferences, useSyncStatus, useUser } from '~/hooks/device';
+import { useMyAnimals } from '~/hooks/sightings/useMyAnimals';
 import { useNextTry } from '~/hooks/useNextTry';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { openSpecies } from '~/lib/navigation';
@@ -88,8 +89,11 @@ export function SpeciesTab() {
   const [filtering, setFiltering] = useState(false);
   const { preferences } = useDevice();
   const { speciesGrid: grid } = usePreferences();
+  const mine = useMyAnimals();
   const found = useSpeciesSearch(all, query);
-  const matches = found.filter(({ species }) => passesFilters(species, filters));
+  const matches = found.filter(({ species }) =>
+    passesFilters(species, filters, mine.has(species.id)),
+  );
   const listed = matches.filter(({ species }) => !group || species.group === group);
   const isFiltered = Object.values(filters).some(Boolean);
   const hiddenCount = query.trim() ? found.length - listed.length : 0;

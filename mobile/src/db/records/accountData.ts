@@ -20,6 +20,10 @@ export interface Confirmed {
   photoUrls: Record<string, string>;
   /** Uploads that nothing here names any more, until the server has been told. */
   droppedUrls?: string[];
+  /** The sightings that were firsts at their areas at the last sync. */
+  firstIds?: string[];
+  /** Reviews from before this time are not announced here. It is set at the first sync. */
+  newsSince?: number;
 }
 
 export interface AccountDataState {

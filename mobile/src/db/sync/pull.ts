@@ -11,6 +11,7 @@ import {
 } from '@field-guide/core';
 import { devicesApi } from '@field-guide/core/api/devices';
 import * as z from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { expectShape } from '~/lib/api/answers';
 import { requestOf } from '~/lib/api/calls';
@@ -27,6 +28,9 @@ import type {
 import { isRecordKind, readItem, sentRecordSchema, type StoredItem } from '../records/items';
 import { withLocalPhotos } from '../records/photoFiles';
 import { schemaStamp } from '../storage/schemaStamp';
+
+/** On a device that is new to someone, older reviews were read elsewhere or are stale. */
+const STILL_NEWS_MS = 14 * 86_400_000;
 
 /** The part of `GET /sync` that every release sends alike. */
 const envelopeSchema = syncPageSchema.extend({
@@ -120,21 +124,33 @@ export async function pull(
   const schemas = await schemaStamp(context);
   const goesOn = isSameUser && before.schemas === schemas;
   const news = await fetchNews(send, goesOn ? before.cursor : null);
-  const { epoch, cursor } = news;
+  const { epoch, cursor, firstIds = [] } = news;
   const sentUser = readKnown(userSchema, news.user);
   const user = sentUser ?? { ...knownUser, id: news.user.id };
   const isUserUnreadable = sentUser === null;
   const isSameEpoch = epoch === before.epoch;
   const isQuiet = news.items.length === 0 && isUserUnreadable === before.isUserUnreadable;
   const keepsClasses = handedOver(before.items, news.taughtClassIds).length === 0;
-  if (goesOn && isSameEpoch && isQuiet && keepsClasses) return { user, changed: false };
+  const keepsFirsts = shallow(firstIds, before.firstIds);
+  if (goesOn && isSameEpoch && isQuiet && keepsClasses && keepsFirsts)
+    return { user, changed: false };
 
   await accountData.write(async (writer, state) => {
     // A new id in the same epoch means that the old account was deleted, records and all.
     const items = merge(isSameUser && isSameEpoch ? state.confirmed.items : {}, news.items, user);
     if (!isSameEpoch) await requeueLost(context, writer, state, items, user);
     for (const key of handedOver(items, news.taughtClassIds)) delete items[key];
-    await writer.confirm({ epoch, cursor, schemas, userId: user.id, isUserUnreadable, items });
+    const newsSince = state.confirmed.newsSince ?? context.clock.now() - STILL_NEWS_MS;
+    await writer.confirm({
+      epoch,
+      cursor,
+      schemas,
+      userId: user.id,
+      isUserUnreadable,
+      items,
+      firstIds,
+      newsSince,
+    });
     const arrived = [...state.changes].filter(([key, change]) => covers(items[key], change));
     await writer.dequeue(...arrived.map(([key]) => key));
   });

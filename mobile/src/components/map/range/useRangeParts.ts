@@ -1,12 +1,11 @@
-import type { Geometry, GuideSpecies, Polygonal } from '@field-guide/core';
+import type { Geometry, GuideRange, GuideSpecies, Polygonal } from '@field-guide/core';
 import { useMemo } from 'react';
 
-import { useGuide, useGuideJson, useGuideJsons } from '~/hooks/device';
+import { useGuideJson, useGuideJsons } from '~/hooks/device';
 import type { RangePart } from '~/lib/map/range/picture';
 
 /** A species' overall range and its seasons, local waters and futures, once all are read. */
-export function useRangeParts({ id, rangeFile }: GuideSpecies) {
-  const ranges = useGuide((guide) => guide.rangesBySpecies.get(id));
+export function useRangeParts({ rangeFile }: GuideSpecies, ranges: GuideRange[] | undefined) {
   const overall = useGuideJson<Polygonal>(rangeFile);
   const shapes = useGuideJsons<{ geometry: Geometry }>(ranges?.map((range) => range.shapeFile));
   const states = [rangeFile && overall.state, ranges?.length && shapes.state];

@@ -20,11 +20,15 @@ import { NoteRows } from './NoteRows';
 import { RangeRows } from './RangeRows';
 import { SpeciesFields } from './SpeciesFields';
 
-function partsOf({ speciesById, mediaBySpecies, notesBySpecies }: Guide, id: string) {
+function partsOf(
+  { speciesById, mediaBySpecies, notesBySpecies, rangesBySpecies }: Guide,
+  id: string,
+) {
   return {
     species: speciesById.get(id),
     media: mediaBySpecies.get(id) ?? [],
     notes: notesBySpecies.get(id) ?? [],
+    ranges: rangesBySpecies.get(id),
   };
 }
 
