@@ -59,11 +59,12 @@ function inRecordOrder(sync) {
 
 const ORDERS = { '/guide': inIdOrder, '/sync': inRecordOrder };
 
-/** The two changes to exports that the changelog announces. */
+/** The changes to exports that the changelog announces. */
 function asExportedToday(path: string, then) {
   if (path === '/exports/sightings?precision=exact') {
-    return then.map(({ occurrenceID, ...row }) => ({
+    return then.map(({ occurrenceID, habitat, ...row }) => ({
       ...row,
+      occurrenceRemarks: expect.stringContaining(habitat.replace(/^'/, '')),
       recordNumber: occurrenceID.replace('urn:uuid:', ''),
     }));
   }

@@ -7,7 +7,7 @@ export const exportsApi = declareRoutes('exports', {
   sightings: {
     method: 'GET',
     path: '/exports/sightings',
-    summary: 'Approved sightings, as Darwin Core CSV or GeoJSON',
+    summary: 'Approved sightings, as Darwin Core CSV, GeoJSON or a Darwin Core Archive',
     access: 'reviewer',
     query: exportRequestSchema,
     answer: 'bytes',

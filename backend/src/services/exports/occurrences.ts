@@ -7,8 +7,9 @@ import { publicFormOf } from '../derived/sightings';
 import { sha256 } from '../hash';
 import { findArea, findSpeciesFacts } from '../sources/content';
 import { findRecordRow } from '../sources/records';
+import { findingTerms, listOf, taxonTerms } from './facts';
 
-/** Darwin Core terms, in the order of the columns. */
+/** Darwin Core terms, in the order of the columns. `habitat` is empty, and keeps its place. */
 export const TERMS = [
   'occurrenceID',
   'basisOfRecord',
@@ -28,6 +29,15 @@ export const TERMS = [
   'recordNumber',
   'occurrenceRemarks',
   'georeferenceRemarks',
+  'kingdom',
+  'class',
+  'taxonRank',
+  'verbatimIdentification',
+  'identificationRemarks',
+  'lifeStage',
+  'vitality',
+  'dynamicProperties',
+  'informationWithheld',
 ] as const;
 
 export type Occurrence = Partial<Record<(typeof TERMS)[number], string | number | null>>;
@@ -37,6 +47,9 @@ type Particulars = Occurrence & { eventDate: string; areaId: string | null };
 const HALF_DIAGONAL_M = 78_700;
 
 const TAKEN_DOWN = 'Taken down by a reviewer. Do not publish.';
+
+/** The same on every row, as a reason would point to the nests. */
+const WITHHELD = 'The observer, exact place, time of day, notes and kind of evidence';
 
 /** The same in both kinds of file, so that publishing both cannot double a record. */
 export const occurrenceIdOf = (sightingId: string) =>
@@ -57,30 +70,32 @@ function howPlaced({ accuracyM, pinUncertaintyM }: Sighting): string {
 const uncertaintyOf = ({ accuracyM, pinUncertaintyM }: Sighting) =>
   Math.ceil(accuracyM ?? pinUncertaintyM ?? 0) || null;
 
-function exact({ db, settings }: Context, row: SightingRow): Particulars {
-  const sighting = findRecordRow(db, row.id)!.body as Sighting;
+function exact({ settings }: Context, row: SightingRow, sighting: Sighting): Particulars {
   return {
     recordNumber: row.id,
-    occurrenceRemarks: row.withdrawnAt && TAKEN_DOWN,
+    occurrenceRemarks: listOf([
+      row.withdrawnAt && TAKEN_DOWN,
+      sighting.note && `Note: ${sighting.note}`,
+    ]),
     eventDate: localDate(row.observedAt, settings.timeZone),
     eventTime: localTime(row.observedAt, settings.timeZone),
     decimalLatitude: row.lat,
     decimalLongitude: row.lng,
     coordinateUncertaintyInMeters: uncertaintyOf(sighting),
     georeferenceRemarks: howPlaced(sighting),
-    habitat: sighting.note,
+    ...findingTerms(sighting),
     areaId: row.areaId,
   };
 }
 
 /** No finer than the range maps show it, and it withholds what its line does. Null for a sighting that was taken down. */
-function generalised(context: Context, row: SightingRow): Particulars | null {
+function generalised(context: Context, row: SightingRow, sighting: Sighting): Particulars | null {
   const shown = publicFormOf(context, row);
   if (!shown) return null;
   const { west, south, size } = shown.cell;
   // The square is that of the rounded point, so the true one may lie just outside it.
   const squareM = Math.round((size + ROUNDING_DEGREES) * HALF_DIAGONAL_M);
-  const ownM = uncertaintyOf(findRecordRow(context.db, row.id)!.body as Sighting) ?? 0;
+  const ownM = uncertaintyOf(sighting) ?? 0;
   const centre = (edge: number) => Number((edge + size / 2).toFixed(2));
   return {
     eventDate: shown.date,
@@ -89,6 +104,7 @@ function generalised(context: Context, row: SightingRow): Particulars | null {
     // Only a doubt wider than the square is told, as a finer one could hint at the place.
     coordinateUncertaintyInMeters: ownM > squareM ? squareM + ownM : squareM,
     dataGeneralizations: `Centre of a ${size} degree square`,
+    informationWithheld: WITHHELD,
     areaId: shown.areaId,
   };
 }
@@ -99,7 +115,8 @@ export function toOccurrence(
   row: SightingRow,
   request: ExportRequest,
 ): Occurrence | null {
-  const found = (request.precision === 'exact' ? exact : generalised)(context, row);
+  const sighting = findRecordRow(context.db, row.id)!.body as Sighting;
+  const found = (request.precision === 'exact' ? exact : generalised)(context, row, sighting);
   if (!found) return null;
   const { areaId, ...particulars } = found;
   const { eventDate } = particulars;
@@ -112,8 +129,7 @@ export function toOccurrence(
     occurrenceID: occurrenceIdOf(row.id),
     basisOfRecord: 'HumanObservation',
     occurrenceStatus: 'present',
-    scientificName: species?.scientificName ?? 'Animalia',
-    vernacularName: species?.commonName ?? 'Unknown',
+    ...taxonTerms(species, sighting),
     individualCount: row.count,
     geodeticDatum: 'WGS84',
     locality: findArea(context.db, areaId)?.name,

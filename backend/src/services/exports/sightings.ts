@@ -34,7 +34,10 @@ function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, las
     .all();
 }
 
-async function* batches(context: Context, request: ExportRequest): AsyncGenerator<Occurrence[]> {
+export async function* batches(
+  context: Context,
+  request: ExportRequest,
+): AsyncGenerator<Occurrence[]> {
   let rows = readBatch(context, request);
   while (rows.length > 0) {
     const found = rows.flatMap((row) => toOccurrence(context, row, request) ?? []);

@@ -4,6 +4,7 @@ import {
   EXPORT_PRECISIONS,
   EXPORT_TYPES,
   exportFileName,
+  exportRequestSchema,
   type ExportRequest,
 } from '@field-guide/core/schemas/exports';
 import { useState } from 'react';
@@ -20,6 +21,8 @@ import { useDevice } from '~/hooks/device';
 import { useToday } from '~/hooks/school/trips';
 import { saveFile } from '~/lib/saveFile';
 
+import { DatasetFields, type Dataset } from './DatasetFields';
+
 export function ExportForm() {
   const { t } = useTranslation();
   const { api } = useDevice();
@@ -30,11 +33,19 @@ export function ExportForm() {
   });
   const change = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
   const { format, precision, from, to } = request;
+  const [dataset, setDataset] = useState<Dataset>({});
+  const [wasTried, setWasTried] = useState(false);
+  const query = format === 'dwca' ? { ...request, ...dataset } : request;
+  const faults = exportRequestSchema.safeParse(query).error?.issues ?? [];
+  const errorOf = (field: string) =>
+    wasTried ? faults.find(({ path }) => path[0] === field)?.message : undefined;
 
   async function save() {
-    const { empty } = await api.call(exportsApi.check, { query: request });
+    setWasTried(faults.length > 0);
+    if (faults[0]) throw new Error(faults[0].message);
+    const { empty } = await api.call(exportsApi.check, { query });
     if (empty) throw new Error(t('staff.export.empty'));
-    const file = await api.download(exportsApi.sightings, { query: request });
+    const file = await api.download(exportsApi.sightings, { query });
     await saveFile(exportFileName(request), EXPORT_TYPES[format], file);
   }
 
@@ -63,6 +74,13 @@ export function ExportForm() {
           onChange={(value) => change({ format: value })}
         />
       </Section>
+      {format === 'dwca' && (
+        <DatasetFields
+          request={query}
+          errorOf={errorOf}
+          onChange={(changes) => setDataset({ ...dataset, ...changes })}
+        />
+      )}
       <Section>
         <SightingFilterFields filters={request} onChange={change} />
         <ToggleField
