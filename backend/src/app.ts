@@ -20,6 +20,7 @@ import { healthRoutes } from './api/health';
 import { importRoutes } from './api/imports';
 import { accountRoutes } from './api/me';
 import { mediaRoutes } from './api/media';
+import { namingRoutes } from './api/naming';
 import { publishingRoutes } from './api/publishing';
 import { contentRoutes, recordRoutes } from './api/resources';
 import type { App } from './api/routing';
@@ -49,6 +50,7 @@ const ROUTES: Routes[] = [
   classRoutes,
   userRoutes,
   publishingRoutes,
+  namingRoutes,
   importRoutes,
   exportRoutes,
   pausingRoutes,

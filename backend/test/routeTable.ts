@@ -214,6 +214,25 @@ export const ROUTE_TABLE: Record<string, Rule> = {
       body: { ids: [await draftSpeciesId(cast)], published: false },
     }),
   },
+  'GET /unlisted-animals': { may: REVIEWER, call: at('/unlisted-animals') },
+  'POST /species/:id/adopt': {
+    may: REVIEWER,
+    call: async (cast) => {
+      const sighting = await cast.owner.addSighting();
+      await cast.reviewer.approve(sighting, { taxonName: 'Bullfrog', note: 'A big one!' });
+      return {
+        url: `/species/${await draftSpeciesId(cast)}/adopt`,
+        body: { taxonName: 'Bullfrog' },
+      };
+    },
+  },
+  'POST /species/:id/merge': {
+    may: REVIEWER,
+    call: async (cast) => ({
+      url: `/species/${await draftSpeciesId(cast)}/merge`,
+      body: { intoId: await draftSpeciesId(cast) },
+    }),
+  },
   'GET /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
   'DELETE /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
   'POST /imports/starter': { may: REVIEWER, call: at('/imports/starter') },

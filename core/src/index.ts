@@ -33,3 +33,6 @@ export * from './vocabulary';
 export * from './key/traits';
 export * from './schemas/identification';
 export * from './rules/suitedTraits';
+export * from './rules/speciesLinks';
+export * from './rules/speciesMerge';
+export * from './rules/speciesNames';

@@ -25,6 +25,7 @@ export const LIMITS = {
   journalTitleLength: 80,
   journalBodyLength: 5000,
   nameLength: 120,
+  aliases: 30,
   shortTextLength: 1000,
   longTextLength: 10_000,
   editsPerRecord: 2000,

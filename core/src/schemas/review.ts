@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../limits';
 import { GROUPS, SIGHTING_STATES } from '../vocabulary';
-import { choice, flag, id, text } from './fields';
+import { choice, flag, id, requiredText, text } from './fields';
 import { sightingSchema } from './records';
 
 /** Who a public line names. It is stored at approval, so a later rename does not change it. */
@@ -13,6 +13,9 @@ export const rejectReasonSchema = text('The reason', LIMITS.reasonLength)
   .trim()
   .min(LIMITS.reasonMin, `Give a reason of at least ${LIMITS.reasonMin} characters.`);
 
+export const taxonNameSchema = requiredText("The animal's name", LIMITS.nameLength);
+export const reviewNoteSchema = text('The note', LIMITS.reasonLength).trim();
+
 /** `POST /sightings/{id}/review` */
 export const reviewRequestSchema = z.object({
   decision: choice('Decision', ['approve', 'reject', 'withdraw', 'correct', 'reopen']),
@@ -20,10 +23,10 @@ export const reviewRequestSchema = z.object({
   lastEdit: id('lastEdit').optional(),
   reason: text('The reason', LIMITS.reasonLength).optional(),
   speciesId: id('The species').nullable().optional(),
-  /** In place of `speciesId`, for an animal that is not in the guide. Empty or null clears it. */
-  taxonName: text("The animal's name", LIMITS.nameLength).trim().nullable().optional(),
+  /** In place of `speciesId`, for an animal that is not in the guide. Null clears it. */
+  taxonName: taxonNameSchema.nullable().optional(),
   /** With `approve` or `correct`: a note to the author. */
-  note: text('The note', LIMITS.reasonLength).trim().optional(),
+  note: reviewNoteSchema.optional(),
   /** With `approve` or `correct`: keeps its line off the student page. */
   offPage: flag('offPage').optional(),
   /** The `updatedAt` that the reviewer saw, so that another reviewer's change is not missed. */

@@ -14,6 +14,7 @@ import journal from './en/journal';
 import key from './en/key';
 import map from './en/map';
 import mine from './en/mine';
+import naming from './en/naming';
 import ranges from './en/ranges';
 import recordings from './en/recordings';
 import records from './en/records';
@@ -42,6 +43,7 @@ const english = {
   key,
   map,
   mine,
+  naming,
   ranges,
   recordings,
   records,

@@ -45,7 +45,7 @@ export function allSpeciesFacts(db: Db): SpeciesFacts[] {
 }
 
 /** Keeps something in memory until any process changes the stamp. */
-function cachedUntil<Value>(key: 'speciesStamp' | 'areasStamp', read: (db: Db) => Value) {
+export function cachedUntil<Value>(key: 'speciesStamp' | 'areasStamp', read: (db: Db) => Value) {
   const cacheOf = perDatabase((): { stamp?: string; value?: Value } => ({}));
   return (db: Db): Value => {
     const cache = cacheOf(db);

@@ -5,7 +5,7 @@ import { meta } from '../../models/meta';
 import { rowFinder, rowWriter } from '../../models/statements';
 
 /** Work that has been promised and is not yet done. */
-type ListKey = 'departing' | 'publishing' | 'postponedEntries';
+type ListKey = 'departing' | 'publishing' | 'merging' | 'adopting' | 'postponedEntries';
 
 type Key =
   | 'epoch'
