@@ -5,9 +5,11 @@ import { forgetOldAttempts } from '../services/accounts/attempts';
 import { finishErasing } from '../services/accounts/erase';
 import { expireAutomaticBackups } from '../services/backup/automatic';
 import { sweepWorkFolders } from '../services/backup/workFolders';
+import { finishMerging } from '../services/content/mergeSpecies';
 import { finishPublishing } from '../services/content/publish';
 import { refreshPostponed } from '../services/derived/slices';
 import { sweepMedia } from '../services/media/cleanup';
+import { finishAdopting } from '../services/review/unlisted';
 
 const ALERT_CHECK_MS = 10_000;
 const MINUTE_MS = 60_000;
@@ -32,7 +34,13 @@ export function repeatChore(context: Context, everyMs: number, chore: () => unkn
 
 /** Finishes the long writes that a stop or a kill cut short. A full disk must not stop the start. */
 export async function finishLongWrites(context: Context): Promise<void> {
-  for (const finish of [finishPublishing, finishErasing, refreshPostponed]) {
+  for (const finish of [
+    finishPublishing,
+    finishMerging,
+    finishAdopting,
+    finishErasing,
+    refreshPostponed,
+  ]) {
     await finish(context).catch((error: Error) =>
       context.print(`Finishing interrupted work failed: ${error.message}`),
     );

@@ -7,6 +7,7 @@ import type { Group, MediaKind } from '../vocabulary';
 import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
 import { languageAfterSave } from './placeNames';
 import { faultOfRange } from './ranges';
+import { aliasesAfterSave } from './speciesNames';
 import { questionsForMedia, unsuitedTraits } from './suitedTraits';
 
 export interface UploadedFile {
@@ -106,7 +107,11 @@ const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
     const holder = form ? ` of its photo "${form}"` : ' of its photo';
     requireSuited(traits, questionsForMedia(kind, fields.group), animal, holder);
   }
-  return { ...fields, sensitiveLocation: isSensitiveAfterSave(fields, stored) };
+  return {
+    ...fields,
+    aliases: aliasesAfterSave(fields, stored),
+    sensitiveLocation: isSensitiveAfterSave(fields, stored),
+  };
 };
 
 const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, stored, context) => {

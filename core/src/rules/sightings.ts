@@ -93,6 +93,14 @@ function namingAfter(sighting: Naming, { decision, speciesId, taxonName }: Revie
   };
 }
 
+/** A note that was written about another animal does not outlive the name. */
+function findingsOf(sighting: Sighting, review: ReviewRequest) {
+  const naming = namingAfter(sighting, review);
+  const isSame = naming.speciesId === sighting.speciesId && naming.taxonName === sighting.taxonName;
+  const { note = isSame ? sighting.reviewNote : null } = review;
+  return { ...naming, reviewNote: note || null };
+}
+
 /** Whether a reviewer named the animal otherwise than its author did. */
 export const wasCorrected = (
   sighting: Naming & Pick<Sighting, 'reviewedAt' | 'reportedSpeciesId'>,
@@ -108,8 +116,8 @@ function changesOf(
   reviewedBy: string,
   at: string,
 ): Partial<Sighting> {
-  const { offPage = sighting.offPage, note = sighting.reviewNote } = review;
-  const findings = () => ({ ...namingAfter(sighting, review), reviewNote: note || null, offPage });
+  const { offPage = sighting.offPage } = review;
+  const findings = () => ({ ...findingsOf(sighting, review), offPage });
   const stamp = {
     reviewedAt: at,
     reportedSpeciesId: sighting.reviewedAt ? sighting.reportedSpeciesId : sighting.speciesId,

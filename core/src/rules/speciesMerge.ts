@@ -91,6 +91,7 @@ export function mergedSpecies(
     ...stricterProtection(kept, gone),
     aliases: aliasesWith(kept, allNamesOf(gone)),
     lookAlikes: distinctLookAlikes([...kept.lookAlikes, ...gone.lookAlikes], names),
+    alert: kept.alert || gone.alert,
     unchecked: kept.unchecked || (gone.unchecked && taken.length > 0),
   });
   if (!merged.success) throw cannotMerge(merged.error.issues[0]!.message);

@@ -49,7 +49,7 @@ export const speciesFields = z.object({
   nameKootenai: optionalText('Kootenai name', nameLength),
   aliases: z
     .array(requiredText('Each other name', nameLength), 'Other names must be a list.')
-    .max(30, 'A species can have at most 30 other names.')
+    .max(LIMITS.aliases, `A species can have at most ${LIMITS.aliases} other names.`)
     .default([]),
   description: optionalText('Description', longTextLength),
   /** What to do on meeting it. Empty for an animal that is no danger. */

@@ -2,6 +2,7 @@ import {
   isDeletion,
   recordAfterSave,
   shouldApply,
+  withPresentSpecies,
   type Deletion,
   type RecordFields,
   type RecordKind,
@@ -16,6 +17,7 @@ import { indexRecord } from '../derived/follow';
 import { forbidden, idTaken } from '../refusals';
 import { dissolveClass, newJoinCode, viewerOf } from '../school/classes';
 import { allAreas, findContentRow, findSpeciesFacts } from '../sources/content';
+import { presentSpeciesId } from '../sources/merges';
 import { leftClassAfter } from '../sources/people';
 import { findRecordRow, storeDeletion, storeRecord, type RecordRow } from '../sources/records';
 import { transact } from '../sources/transaction';
@@ -66,7 +68,13 @@ export function saveRecord<Kind extends RecordKind>(
     const stored = found as RecordOf<Kind> | undefined;
     if (!applies) return stored!;
 
-    const sent = recordAfterSave(kind, write, stored, writeContextOf(context, author));
+    const fields = withPresentSpecies(write.fields, (id) => presentSpeciesId(context.db, id));
+    const sent = recordAfterSave(
+      kind,
+      { ...write, fields },
+      stored,
+      writeContextOf(context, author),
+    );
     checkAttachments(context.db, sent, author);
     const row = withinQuota(context.db, author.id, () =>
       storeRecord(context.db, kind, absorbTwins(context, kind, sent)),

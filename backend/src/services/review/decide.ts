@@ -17,9 +17,11 @@ import { indexRecord } from '../derived/follow';
 import { findSightingRow } from '../derived/sightings';
 import { readRecord } from '../records/read';
 import { findSpeciesFacts } from '../sources/content';
+import { presentSpeciesId } from '../sources/merges';
 import { findUser } from '../sources/people';
 import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
+import { unlistedNameOf } from './unlisted';
 
 /** An approved sighting keeps the byline that its reviewer saw; others follow the present names. */
 export function withByline(db: Db, sighting: Sighting): SightingWithByline {
@@ -31,6 +33,15 @@ export function withByline(db: Db, sighting: Sighting): SightingWithByline {
   return { ...sighting, byline, sensitive: findSightingRow(db, sighting.id)?.sensitive ?? false };
 }
 
+function withPresentNames(db: Db, review: ReviewRequest): ReviewRequest {
+  const { speciesId, taxonName } = review;
+  return {
+    ...review,
+    speciesId: speciesId && presentSpeciesId(db, speciesId),
+    taxonName: taxonName && unlistedNameOf(db, taxonName),
+  };
+}
+
 export function reviewSighting(
   context: Context,
   id: string,
@@ -40,7 +51,7 @@ export function reviewSighting(
   const { db } = context;
   return transact(context, () => {
     const current = withByline(db, readRecord(db, 'sightings', id, reviewer));
-    const reviewed = applyReview(current, review, reviewer.id, context.now());
+    const reviewed = applyReview(current, withPresentNames(db, review), reviewer.id, context.now());
     const { byline, sensitive: _, ...sighting } = reviewed as SightingWithByline;
     if (review.decision === 'approve') {
       if (review.byline && !isDeepStrictEqual({ ...review.byline }, byline)) {

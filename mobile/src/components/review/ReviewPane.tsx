@@ -23,6 +23,7 @@ import { useAttempt } from '~/hooks/useAttempt';
 import { askThen } from '~/stores/questions';
 import { useIsWide } from '~/theme/theme';
 
+import { hasShownPlace, NameAndNote } from './NameAndNote';
 import { useDecision, type DecisionListeners } from './useDecision';
 import { useShortcuts } from './useShortcuts';
 
@@ -47,7 +48,7 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
   const isWaiting = state === 'submitted';
   const canDecide = isWaiting && !hasMoved;
   const species = guide.speciesById.get(speciesId ?? '');
-  const name = species?.commonName ?? t('common.unknownSpecies');
+  const name = species?.commonName ?? sighting.taxonName ?? t('common.unknownSpecies');
 
   const act = (...decision: Parameters<typeof decide>) =>
     busy || attempt(() => decide(...decision));
@@ -57,9 +58,7 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
   function correct(chosenId: string | null) {
     const chosen = guide.speciesById.get(chosenId ?? '');
     if (!chosen) return;
-    // A line that has shown its place would give that place away by turning into this species.
-    const leavesPage =
-      state === 'approved' && sighting.publicConsent && !sighting.sensitive && isSensitive(chosen);
+    const leavesPage = hasShownPlace(sighting) && isSensitive(chosen);
     void act(
       { decision: 'correct', speciesId: chosen.id, offPage: offPage || leavesPage },
       t('review.done.correct', { from: name, name: chosen.commonName }),
@@ -98,13 +97,21 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
           detail={spellObserver(byline)}
         />
         <Section>
-          <Button
-            pill
-            className="self-start"
-            label={t(speciesId ? 'review.correct' : 'review.nameIt')}
-            disabled={busy}
-            onPress={() => setOpen('species')}
-          />
+          <NameAndNote
+            sighting={sighting}
+            name={name}
+            canDecide={canDecide}
+            busy={busy}
+            decide={decide}
+          >
+            <Button
+              pill
+
+              label={t(speciesId ? 'review.correct' : 'review.nameIt')}
+              disabled={busy}
+              onPress={() => setOpen('species')}
+            />
+          </NameAndNote>
           {sighting.rejectReason && (
             <Notice message={t('review.rejectedBecause', { reason: sighting.rejectReason })} />
           )}

@@ -35,7 +35,7 @@ export function SightingWithBylineRow({
   const { t } = useTranslation();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
-  const name = species?.commonName ?? nameOf(sighting.speciesId);
+  const name = species?.commonName ?? sighting.taxonName ?? nameOf(sighting.speciesId);
   return (
     <Row
       leading={<SpeciesThumbnail speciesId={sighting.speciesId} />}

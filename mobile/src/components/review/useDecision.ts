@@ -17,7 +17,8 @@ export interface DecisionListeners {
 function undoOf(review: ReviewRequest, before: SightingWithByline): ReviewRequest | null {
   if (review.decision === 'approve' || review.decision === 'reject') return { decision: 'reopen' };
   if (review.decision !== 'correct') return null;
-  return { decision: 'correct', speciesId: before.speciesId, offPage: before.offPage };
+  const { speciesId, taxonName, reviewNote, offPage } = before;
+  return { decision: 'correct', speciesId, taxonName, note: reviewNote ?? '', offPage };
 }
 
 /** Sends a decision on exactly the version that is shown, says `done`, and offers to undo it. */

@@ -3,7 +3,8 @@ export default {
   rename: 'Change the name',
   title: 'Name an animal that is not in the guide',
   name: 'Its name',
-  nameHint: 'Its place is withheld until you make it a species.',
+  nameHint:
+    'Such as: American bullfrog (Lithobates catesbeianus). Its place is withheld until you make it a species.',
   save: 'Name it',
   earlier: 'Named before',
   sightings_one: '{{count}} sighting',
