@@ -27,6 +27,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: TEAL },
     // A backup would copy children's sign-ins and journals to whoever owns the tablet's account.
     allowBackup: false,
+    // Without it, Android blanks the position in a photo from the library.
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
     // WRITE_EXTERNAL_STORAGE stays: the image picker opens no camera without it on Android 7 to 9.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -17,6 +17,7 @@ const permissions = manifest['uses-permission']
 assert.deepEqual(permissions.sort(), [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'ACCESS_MEDIA_LOCATION',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'RECORD_AUDIO',

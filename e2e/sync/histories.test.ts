@@ -58,11 +58,19 @@ afterAll(() => server.close());
 
 const classSightings = () => school.reviewer.listAll(`/sightings?classId=${school.schoolClass.id}`);
 
+/** Each save's own details, which must reach the server together with its note. */
+const detailsOf = (note: string) => ({
+  note,
+  guess: note,
+  waterTempC: parseInt(note.slice(0, 8), 16) / 2 ** 27,
+});
+const EVIDENCE_LISTS = [[], ['seen', 'young'], ['nest'], ['heard', 'eggs'], ['dead']];
+
 /** Student A has two tablets, and shares the first with student B. Every save has a note of its own. */
 class History {
   tablets = [new Tablet(server), new Tablet(server)];
   names = ['a', 'b'].map((letter) => `${letter}${randomUUID().slice(0, 8)}`);
-  saves = new Map<string, { id: string; photos: number; userId: string }>();
+  saves = new Map<string, { id: string; photos: number; userId: string; evidence: string[] }>();
   /** Notes that their author saw and then chose to replace, delete or discard. */
   givenUp = new Set<string>();
   deleted = new Set<string>();
@@ -110,9 +118,9 @@ class History {
     }
   }
 
-  note(tablet: Tablet, id: string, photos: number) {
+  note(tablet: Tablet, id: string, photos: number, evidence: string[]) {
     const note = randomUUID();
-    this.saves.set(note, { id, photos, userId: tablet.session.user!.id });
+    this.saves.set(note, { id, photos, evidence, userId: tablet.session.user!.id });
     return note;
   }
 
@@ -171,11 +179,13 @@ class History {
 
     if (act === 'report') {
       const id = randomUUID();
-      await tablet.report({ note: this.note(tablet, id, pick % 3) }, pick % 3, id);
+      const evidence = EVIDENCE_LISTS[pick % EVIDENCE_LISTS.length];
+      const note = this.note(tablet, id, pick % 3, evidence);
+      await tablet.report({ ...detailsOf(note), evidence, group: 'bird' }, pick % 3, id);
     } else if (act === 'edit' && record) {
-      const note = this.note(tablet, record.id, record.photoUrls.length);
+      const note = this.note(tablet, record.id, record.photoUrls.length, record.evidence);
       this.givenUp.add(
-        (await unlessRefused(tablet.edit(record.id, { note }))) ? record.note : note,
+        (await unlessRefused(tablet.edit(record.id, detailsOf(note)))) ? record.note : note,
       );
     } else if (act === 'remove' && record) {
       await tablet.syncIfDue();
@@ -263,8 +273,10 @@ async function check(history: History) {
   expect(new Set(onServer.map(({ note }) => note)).size, 'a record was doubled').toBe(
     onServer.length,
   );
-  for (const { id, note, userId, photoUrls } of onServer) {
+  for (const { id, note, userId, photoUrls, evidence, ...rest } of onServer) {
+    expect({ note, ...rest }).toMatchObject({ ...detailsOf(note), group: 'bird' });
     expect(history.saves.get(note)).toMatchObject({
+      evidence,
       userId,
       ...(!history.rescued.has(id) && { photos: photoUrls.length }),
     });

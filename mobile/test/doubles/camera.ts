@@ -18,6 +18,8 @@ export const camera = {
   isAllowed: true,
   /** What the picker hands over: on iOS perhaps HEIC, and on Android with its EXIF. */
   next: {} as object,
+  /** The next library photo's EXIF, as the picker names it. */
+  tags: {} as object,
   pending: null as object | null,
   /** Resolves when the user is done with the camera, and when the manipulator is with a photo. */
   picked: Promise.resolve(),
@@ -26,6 +28,7 @@ export const camera = {
   reset() {
     const done = Promise.resolve();
     Object.assign(this, { isAllowed: true, next: {}, pending: null, picked: done, decoded: done });
+    this.tags = {};
   },
 
   shoot(converted = {}) {
@@ -58,10 +61,12 @@ async function launchCamera() {
 }
 
 /** Unless it is asked for the compatible form, the library hands over the file as it is stored. */
-async function launchLibrary({ preferredAssetRepresentationMode }) {
+async function launchLibrary({ preferredAssetRepresentationMode, exif }) {
   await camera.picked;
   const isConverted = preferredAssetRepresentationMode === 'compatible';
-  return camera.shoot(isConverted ? { bitDepth: 8 } : {});
+  const result = camera.shoot(isConverted ? { bitDepth: 8 } : {});
+  const assets = result.assets.map((asset) => ({ ...asset, exif: exif ? camera.tags : null }));
+  return { ...result, assets };
 }
 
 export const picker = {
