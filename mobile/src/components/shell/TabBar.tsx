@@ -9,6 +9,7 @@ import { Text as NativeText, View } from 'react-native';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
+import { useNews } from '~/hooks/sightings/useNews';
 import { tapFeedback } from '~/lib/haptics';
 import { pressOnSpace } from '~/lib/spaceKey';
 import { useIsWide } from '~/theme/theme';
@@ -23,8 +24,15 @@ const TABS = {
   review: { label: 'review', icon: 'checkmark-done-circle' },
 } as const;
 
-function Tab(props: { name: keyof typeof TABS; selected: boolean; onPress: () => void }) {
-  const { name, selected, onPress } = props;
+interface TabProps {
+  name: keyof typeof TABS;
+  selected: boolean;
+  /** How many things in it are unread. */
+  news: number;
+  onPress: () => void;
+}
+
+function Tab({ name, selected, news, onPress }: TabProps) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const label = t(`common.tabs.${TABS[name].label}`);
@@ -36,13 +44,18 @@ function Tab(props: { name: keyof typeof TABS; selected: boolean; onPress: () =>
   return (
     <Pressable
       role="tab"
-      aria-label={label}
+      aria-label={news > 0 ? t('mine.news.tab', { label, count: news }) : label}
       aria-selected={selected}
       onPress={onPress}
       {...pressOnSpace(onPress)}
       className={`items-center active:bg-pressed ${layout}`}
     >
-      <Icon name={icon} size={24} color={color} />
+      <View>
+        <Icon name={icon} size={24} color={color} />
+        {news > 0 && (
+          <View className="absolute -right-2 -top-1 h-3.5 w-3.5 rounded-full border-2 border-surface bg-accent-ink" />
+        )}
+      </View>
       {wide ? (
         <Text color={color} className="shrink font-medium">
           {label}
@@ -63,6 +76,7 @@ function Tab(props: { name: keyof typeof TABS; selected: boolean; onPress: () =>
 /** Along the bottom of a phone, and down the side of a wide screen. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const wide = useIsWide();
+  const { unread } = useNews();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -77,6 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={route.key}
             name={route.name as keyof typeof TABS}
             selected={index === state.index}
+            news={route.name === 'sightings' ? unread.length : 0}
             onPress={() => {
               tapFeedback();
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -5,10 +5,13 @@ import { FlatList } from 'react-native';
 
 import { UnfinishedRows } from '~/components/forms/UnfinishedRows';
 import { FieldMap } from '~/components/map/FieldMap';
+import { MyAnimals } from '~/components/mine/MyAnimals';
+import { NewsBar } from '~/components/mine/NewsBar';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Section } from '~/components/ui/Section';
 import { useGuide, useRecords } from '~/hooks/device';
+import { useNews } from '~/hooks/sightings/useNews';
 import type { SightingValues } from '~/hooks/sightings/values';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { boxAround } from '~/lib/map/camera';
@@ -42,9 +45,14 @@ function OwnPoints({ points }: { points: (Point & { id: string })[] }) {
 
 export function MySightings() {
   const { t } = useTranslation();
-  const views = [...useRecords('sightings')].sort((a, b) =>
+  const { unread, isUnread, markRead } = useNews();
+  const byTime = [...useRecords('sightings')].sort((a, b) =>
     a.record.observedAt < b.record.observedAt ? 1 : -1,
   );
+  const views = [
+    ...byTime.filter(({ record }) => isUnread(record)),
+    ...byTime.filter(({ record }) => !isUnread(record)),
+  ];
   const nameOf = useSpeciesName();
   const points = views.flatMap(({ record }) => {
     const point = pointOf(record);
@@ -52,6 +60,7 @@ export function MySightings() {
   });
   const header = (
     <>
+      <MyAnimals />
       <UnfinishedRows<SightingValues>
         path="/sighting/"
         nameOf={({ speciesId }) => nameOf(speciesId)}
@@ -61,6 +70,10 @@ export function MySightings() {
           <OwnPoints points={points} />
         </Section>
       )}
+      <NewsBar
+        count={unread.length}
+        action={{ label: t('mine.news.readAll'), onPress: () => markRead(unread) }}
+      />
     </>
   );
   return (
@@ -68,7 +81,7 @@ export function MySightings() {
       <FlatList
         data={views}
         keyExtractor={({ record }) => record.id}
-        renderItem={({ item }) => <SightingRow view={item} />}
+        renderItem={({ item }) => <SightingRow view={item} isNew={isUnread(item.record)} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState

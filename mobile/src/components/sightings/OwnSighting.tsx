@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StaffAnswer, StaffQuestion } from '~/components/mine/StaffAnswer';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { SyncProblem } from '~/components/sync/SyncProblem';
 import { Button } from '~/components/ui/Button';
-import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { ListHeading, Section } from '~/components/ui/Section';
 import { useDevice, type RecordView } from '~/hooks/device';
+import { useReadingAnswer } from '~/hooks/sightings/useNews';
 import { useSightingActions } from '~/hooks/sightings/useSightingActions';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
 import { goBack } from '~/lib/navigation';
@@ -23,8 +24,10 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
   const { records } = useDevice();
   const nameOf = useSpeciesName();
   const actions = useSightingActions(record, goBack);
-  const headingOf = ({ speciesId, count }: typeof record) =>
-    t('sightings.heading', { name: nameOf(speciesId), n: count });
+  useReadingAnswer(record);
+  const animalOf = ({ speciesId, taxonName }: typeof record) => taxonName ?? nameOf(speciesId);
+  const headingOf = (sighting: typeof record) =>
+    t('sightings.heading', { name: animalOf(sighting), n: sighting.count });
 
   let standing: 'private' | 'shown' | 'takenDown' | 'waiting' =
     record.state === 'approved' ? 'shown' : 'waiting';
@@ -51,23 +54,19 @@ export function OwnSighting({ view }: { view: RecordView<'sightings'> }) {
   );
   return (
     <Screen title={t('sightings.one')} footer={footer}>
+      <StaffQuestion sighting={record} />
       <Row
         leading={<SpeciesThumbnail speciesId={record.speciesId} />}
         title={headingOf(record)}
         detail={t(`sightings.public.${standing}`)}
         tags={<StateTags view={view} />}
       />
-      {(view.sync === 'failed' || record.rejectReason) && (
+      {view.sync === 'failed' && (
         <Section>
-          {record.rejectReason && (
-            <Notice
-              tone="warn"
-              message={t('sightings.rejected', { reason: record.rejectReason })}
-            />
-          )}
           <SyncProblem view={view} onDone={followRecord} />
         </Section>
       )}
+      <StaffAnswer sighting={record} name={animalOf(record)} />
       <SightingFacts sighting={record} />
       {unsentVersion && (
         <>

@@ -2,10 +2,12 @@ import { spellDateTime } from '@field-guide/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AnswerLines } from '~/components/mine/StaffAnswer';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { SyncTag } from '~/components/sync/SyncTag';
 import { Row } from '~/components/ui/Row';
 import { SwipeRow } from '~/components/ui/SwipeRow';
+import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 import { useGuide, type RecordView } from '~/hooks/device';
 import { useSightingActions } from '~/hooks/sightings/useSightingActions';
@@ -22,26 +24,34 @@ export function StateTags({ view }: { view: RecordView<'sightings'> }) {
   );
 }
 
-export function SightingRow({ view }: { view: RecordView<'sightings'> }) {
+export function SightingRow({ view, isNew }: { view: RecordView<'sightings'>; isNew: boolean }) {
   const { t } = useTranslation();
   const { record } = view;
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
-  const reason = view.sync === 'failed' ? view.problem?.message : record.rejectReason;
+  const name = record.taxonName ?? nameOf(record.speciesId);
+  const tags = (
+    <>
+      {isNew && <Tag tone="accent" icon="mail-unread-outline" label={t('mine.news.tag')} />}
+      <StateTags view={view} />
+    </>
+  );
   return (
     <SwipeRow actions={useSightingActions(record)}>
       <Row
         leading={<SpeciesThumbnail speciesId={record.speciesId} />}
-        title={t('sightings.heading', { name: nameOf(record.speciesId), n: record.count })}
+        title={t('sightings.heading', { name, n: record.count })}
         detail={spellDateTime(record.observedAt, timeZone)}
-        tags={<StateTags view={view} />}
+        tags={tags}
         onPress={() => router.push(`/sighting/${record.id}`)}
       >
-        {reason ? (
+        {view.sync === 'failed' ? (
           <Text size="sm" color="bad-ink">
-            {reason}
+            {view.problem?.message}
           </Text>
-        ) : null}
+        ) : (
+          <AnswerLines sighting={record} />
+        )}
       </Row>
     </SwipeRow>
   );

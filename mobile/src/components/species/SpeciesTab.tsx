@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { DownloadBanner } from '~/components/guide/DownloadStatus';
 import { KeyEntry } from '~/components/key/KeyEntry';
+import { NewsBar } from '~/components/mine/NewsBar';
 import { TabScreen } from '~/components/shell/TabScreen';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/components/ui/AddButton';
 import { Button } from '~/components/ui/Button';
@@ -14,6 +15,7 @@ import { IconButton } from '~/components/ui/IconButton';
 import { SearchField } from '~/components/ui/SearchField';
 import { useDevice, useGuide, usePreferences, useSyncStatus, useUser } from '~/hooks/device';
 import { useMyAnimals } from '~/hooks/sightings/useMyAnimals';
+import { useNews } from '~/hooks/sightings/useNews';
 import { useNextTry } from '~/hooks/useNextTry';
 import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { openSpecies } from '~/lib/navigation';
@@ -77,6 +79,16 @@ function Overviews() {
       />
     </View>
   );
+}
+
+function News() {
+  const { t } = useTranslation();
+  const { unread } = useNews();
+  function open() {
+    if (unread.length === 1) router.push(`/sighting/${unread[0]!.id}`);
+    else router.navigate('/sightings');
+  }
+  return <NewsBar count={unread.length} action={{ label: t('mine.news.open'), onPress: open }} />;
 }
 
 export function SpeciesTab() {
@@ -162,6 +174,7 @@ export function SpeciesTab() {
               <HiddenMatches count={hiddenCount} onShow={clearFilters} />
             ) : (
               <>
+                <News />
                 <KeyEntry onPress={() => router.push('/identify')} />
                 <Overviews />
               </>

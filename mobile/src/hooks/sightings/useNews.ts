@@ -1,4 +1,6 @@
 import type { Sighting } from '@field-guide/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { useDevice, useRecords, useScreenState } from '~/hooks/device';
@@ -41,4 +43,14 @@ export function useNews() {
   }
 
   return { unread: views.map(({ record }) => record).filter(isUnread), isUnread, markRead };
+}
+
+/** For the screen that shows a sighting's answer whole. */
+export function useReadingAnswer(sighting: Sighting): void {
+  const { isUnread, markRead } = useNews();
+  const isBeingRead = useIsFocused() && isUnread(sighting);
+  const finish = useEffectEvent(() => markRead([sighting]));
+  useEffect(() => {
+    if (isBeingRead) finish();
+  }, [isBeingRead]);
 }

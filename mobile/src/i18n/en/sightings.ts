@@ -25,7 +25,7 @@ export default {
   partlyRestored: 'Part of this form could not be read. Check it before you save.',
   deletedMeanwhile: 'This was deleted on another device. Saving keeps your version as a new one.',
   keepAsDraft: 'Keep mine as a new draft',
-  rejected: 'Rejected: {{reason}}\nEdit it and submit it again.',
+  rejected: 'Staff ask: {{reason}}\nIt is rejected for now. Edit it and submit it again.',
   approvedMeanwhile: 'This sighting has been approved since, so your change cannot be sent.',
   unsent: 'Your change, not sent: {{heading}}',
   outsideRange: "This point is outside the species' range.",
