@@ -57,11 +57,13 @@ export const occurrenceIdOf = (sightingId: string) =>
 
 const HOW_PLACED = {
   gps: "The device's GPS, with the uncertainty that it reported",
+  photo: "A photo's own GPS position, with the uncertainty that it recorded, if any",
   pin: "A pin placed by hand, with an uncertainty estimated from the map's zoom and base",
   unmeasuredPin: 'A pin placed by hand, with an unknown uncertainty',
 };
 
-function howPlaced({ accuracyM, pinUncertaintyM }: Sighting): string {
+function howPlaced({ accuracyM, pinUncertaintyM, placeFromPhoto }: Sighting): string {
+  if (placeFromPhoto) return HOW_PLACED.photo;
   if (accuracyM !== null) return HOW_PLACED.gps;
   return pinUncertaintyM ? HOW_PLACED.pin : HOW_PLACED.unmeasuredPin;
 }
