@@ -17,7 +17,10 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH || candidates.find((file) => existsSync(file));
 }
 
-export const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+};
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -19,7 +19,7 @@ export function ReportSound({ url, onRemove }: { url: string; onRemove?: () => v
   const { isPlaying, hasFailed, toggle } = useClips([url], photos.open, useIsFocused());
   return (
     <>
-      <View className="self-start">
+      <View className="flex-row items-center gap-2">
         <Pressable
           role="button"
           onPress={toggle}
@@ -32,9 +32,8 @@ export function ReportSound({ url, onRemove }: { url: string; onRemove?: () => v
         </Pressable>
         {onRemove && (
           <IconButton
-            icon="close"
+            icon="trash-outline"
             label={t('recordings.sound.remove')}
-            className="absolute -right-9 -top-1.5 bg-surface shadow"
             onPress={onRemove}
           />
         )}

@@ -35,8 +35,7 @@ export function MoreDetails({ autosave, values }: Props) {
   const { evidence, guess } = values;
   const group = species?.group ?? values.group;
   const water = values.waterReading ?? waterReadingOf(values.waterTempC);
-  const holdsSomething =
-    evidence.length > 0 || Boolean(values.group || guess || water.degrees || values.soundUrl);
+  const holdsSomething = evidence.length > 0 || Boolean(values.group || guess || water.degrees);
 
   const toggle = (tapped: Evidence) =>
     autosave.change({

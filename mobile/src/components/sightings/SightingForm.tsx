@@ -203,14 +203,14 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
           urls={values.photoUrls}
           picker={photos}
         />
+        {values.photoNews && (
+          <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
+        )}
         <SoundField
           url={values.soundUrl}
           recorder={recorder}
           onRemove={() => autosave.change({ soundUrl: null })}
         />
-        {values.photoNews && (
-          <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
-        )}
       </Section>
       <MoreDetails autosave={autosave} values={values} />
     </>
