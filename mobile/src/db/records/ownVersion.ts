@@ -2,7 +2,7 @@ import type { AnyRecord, RecordKind } from '@field-guide/core';
 
 import type { Confirmed } from './accountData';
 import { fieldsOf, isOverruled, type Change } from './change';
-import { withLocalPhotos } from './photoFiles';
+import { withLocalAttachments } from './attachmentFiles';
 
 // What a change remembers of the version that it was made on, and how that settles a conflict.
 
@@ -28,7 +28,7 @@ export function originOf(
   const fresh = { changedFields: [], seenRejection: kind === 'sightings' ? rejection : undefined };
   const { changedFields, seenRejection } = earlier && !isOverruled(earlier) ? earlier : fresh;
   if (!shown || !changedFields) return { seenRejection };
-  const before = fieldsOf(kind, withLocalPhotos(confirmed, shown));
+  const before = fieldsOf(kind, withLocalAttachments(confirmed, shown));
   const changed = [...changedFields, ...differingFields(before, fieldsOf(kind, record))];
   return { seenRejection, changedFields: [...new Set(changed)] };
 }

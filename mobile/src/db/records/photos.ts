@@ -10,8 +10,13 @@ import type { Context } from '../context';
 import type { OpenFile } from '../ports';
 import { storing } from '../storage/writeFailures';
 import type { DataByAccount } from './dataByAccount';
-import { adoptPhoto, photosNotHeld } from './photoCopies';
-import { localNameOf, isLocalPhoto, newLocalPhoto, photoFile } from './photoFiles';
+import { adoptAttachment, attachmentsNotHeld } from './attachmentCopies';
+import {
+  localNameOf,
+  isLocalAttachment,
+  newLocalAttachment,
+  attachmentFile,
+} from './attachmentFiles';
 
 export function createPhotos(
   context: Context,
@@ -24,17 +29,18 @@ export function createPhotos(
     const accountData = dataByAccount.of(account.key);
     const { confirmed } = accountData.store.getState();
     const nameHere = localNameOf(confirmed, name);
-    const uri = isLocalPhoto(nameHere) && (await files.uriOf(photoFile(accountData, nameHere)));
+    const uri =
+      isLocalAttachment(nameHere) && (await files.uriOf(attachmentFile(accountData, nameHere)));
     if (uri) return { uri, release: ignore };
 
-    const url = isLocalPhoto(name) ? confirmed.photoUrls[name] : name;
+    const url = isLocalAttachment(name) ? confirmed.photoUrls[name] : name;
     if (!url) return null;
     const send = accountList.senderFor(account);
     const bytes = await fetchFile(send, url);
     const isOwn = Object.values(confirmed.items).some(({ record }) =>
       attachmentsOf(record).includes(url),
     );
-    if (isOwn) await adoptPhoto(context, accountData, url, bytes).catch(logAs('photo.store'));
+    if (isOwn) await adoptAttachment(context, accountData, url, bytes).catch(logAs('photo.store'));
     return files.openBytes(baseNameOf(url), bytes);
   }
 
@@ -42,15 +48,15 @@ export function createPhotos(
     /** Copies a compressed JPEG or a sound into the account's storage, and gives the name for a record. */
     async add(uri: string, soundExtension?: string): Promise<string> {
       const accountData = dataByAccount.of(accountList.requireActive().key);
-      const local = newLocalPhoto(context, soundExtension);
-      await storing(files.copyIn(uri, photoFile(accountData, local)));
+      const local = newLocalAttachment(context, soundExtension);
+      await storing(files.copyIn(uri, attachmentFile(accountData, local)));
       return local;
     },
 
     notHeld(record: object): string[] {
       const account = accountList.active();
       if (!account) return [];
-      return photosNotHeld(dataByAccount.of(account.key).store.getState().confirmed, record);
+      return attachmentsNotHeld(dataByAccount.of(account.key).store.getState().confirmed, record);
     },
 
     /** Null when it is neither here nor to be had from the server. */

@@ -30,7 +30,7 @@ import type { DataByAccount } from './dataByAccount';
 import { isUnreadable } from './items';
 import { versionBuiltOn } from './mergeTwins';
 import { mineOverTheirs, originOf, wouldSubmitDraft } from './ownVersion';
-import { sweepPhotos, withLocalPhotos } from './photoFiles';
+import { sweepAttachments, withLocalAttachments } from './attachmentFiles';
 import { viewOf } from './views';
 
 interface Parts {
@@ -75,7 +75,7 @@ export function createRecords(
       return outcome;
     });
     if (released.length > 0)
-      await sweepPhotos(context, accountData, released).catch(logAs('photo.sweep'));
+      await sweepAttachments(context, accountData, released).catch(logAs('photo.sweep'));
     onWrite(kind);
     return result;
   }
@@ -115,7 +115,7 @@ export function createRecords(
       lineToAgree: () => null,
     });
     const whole = withUnknownFields(RECORDS[kind].record, record, original);
-    return withLocalPhotos(state.confirmed, whole);
+    return withLocalAttachments(state.confirmed, whole);
   }
 
   /** A second tap on Submit, for one. */
@@ -126,7 +126,7 @@ export function createRecords(
   ) {
     if (!shown || change?.failed || change?.deleting) return false;
     if ('state' in shown && shown.state === 'rejected') return false;
-    const before = fieldsOf(kind, withLocalPhotos(state.confirmed, shown));
+    const before = fieldsOf(kind, withLocalAttachments(state.confirmed, shown));
     return JSON.stringify(before) === JSON.stringify(fieldsOf(kind, record));
   }
 

@@ -26,7 +26,7 @@ import type {
   AccountDataWriter,
 } from '../records/accountData';
 import { isRecordKind, readItem, sentRecordSchema, type StoredItem } from '../records/items';
-import { withLocalPhotos } from '../records/photoFiles';
+import { withLocalAttachments } from '../records/attachmentFiles';
 import { schemaStamp } from '../storage/schemaStamp';
 
 /** On a device that is new to someone, older reviews were read elsewhere or are stale. */
@@ -79,7 +79,7 @@ async function requeueLost(
     const change: Change = {
       kind,
       id,
-      record: record && withLocalPhotos(confirmed, record),
+      record: record && withLocalAttachments(confirmed, record),
       deleting: !record,
       edits,
       sentEdits: edits.length,

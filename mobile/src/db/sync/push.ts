@@ -15,7 +15,7 @@ import { readItem, sentRecordSchema } from '../records/items';
 import { mergeTwins } from '../records/mergeTwins';
 import { createReceipts } from './receipts';
 import { isDue, retryDelay } from './retries';
-import { uploadPhotos, type Pushing } from './uploadPhotos';
+import { uploadAttachments, type Pushing } from './uploadAttachments';
 
 const RECORDS_AT_ONCE = 4;
 
@@ -50,9 +50,9 @@ async function pushChange(pushing: Pushing, change: Change) {
       return queued !== undefined;
     });
 
-  async function deliver(distrustPhotos: boolean) {
-    const photos = change.deleting ? [] : attachmentsOf(record!);
-    const urls = await uploadPhotos(pushing, photos, distrustPhotos);
+  async function deliver(distrustUploads: boolean) {
+    const attached = change.deleting ? [] : attachmentsOf(record!);
+    const urls = await uploadAttachments(pushing, attached, distrustUploads);
     if (!(await markSent())) return;
     const fields =
       record && renameAttachments(fieldsOf(kind, record), (name) => urls.get(name) ?? null);

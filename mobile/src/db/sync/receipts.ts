@@ -40,7 +40,7 @@ export function createReceipts({ clock }: Context, accountData: AccountData) {
 
   return {
     save,
-    notePhoto(local: string, url: string) {
+    noteUpload(local: string, url: string) {
       uploads.push([local, url]);
       saveSoon();
     },

@@ -8,8 +8,8 @@ import type { AccountList, SignedInAccount } from '../accounts/accountList';
 import type { Connection } from '../connection';
 import type { Context } from '../context';
 import type { DataByAccount } from '../records/dataByAccount';
-import { copyEditablePhotos } from '../records/photoCopies';
-import { sweepPhotos } from '../records/photoFiles';
+import { copyEditableAttachments } from '../records/attachmentCopies';
+import { sweepAttachments } from '../records/attachmentFiles';
 import { pull } from './pull';
 import { push } from './push';
 import { releaseUploads } from './releaseUploads';
@@ -57,9 +57,9 @@ async function exchange(
   );
   await accountList.noteUser(account, user);
   const pushed = await push(context, accountData, send, ignoreTimers);
-  if (changed || pushed) await sweepPhotos(context, accountData);
+  if (changed || pushed) await sweepAttachments(context, accountData);
   await releaseUploads(accountData, send);
-  await copyEditablePhotos(context, accountData, send).catch(logAs('photo.store'));
+  await copyEditableAttachments(context, accountData, send).catch(logAs('photo.store'));
   await accountList.finishLeaving(account);
 }
 

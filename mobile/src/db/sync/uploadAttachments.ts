@@ -6,10 +6,15 @@ import type { Send } from '~/lib/api/types';
 
 import type { Context } from '../context';
 import type { AccountData } from '../records/accountData';
-import { localNameOf, isLocalPhoto, isLocalSound, photoFile } from '../records/photoFiles';
+import {
+  localNameOf,
+  isLocalAttachment,
+  isLocalSound,
+  attachmentFile,
+} from '../records/attachmentFiles';
 import type { Receipts } from './receipts';
 
-const PHOTO_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** All that one push works with. */
 export interface Pushing {
@@ -20,17 +25,17 @@ export interface Pushing {
 }
 
 /**
- * Gives the server's URL for each photo, uploading those that it has not been sent. A photo that is
+ * Gives the server's URL for each file, uploading those that it has not been sent. A file that is
  * gone from both sides gets none. With `distrust`, earlier uploads are not counted on.
  */
-export async function uploadPhotos(
+export async function uploadAttachments(
   { context: { files }, accountData, send, receipts }: Pushing,
   names: string[],
   distrust: boolean,
 ): Promise<Map<string, string>> {
   async function serverHas(url: string): Promise<boolean> {
     try {
-      await fetchFile(send, url, PHOTO_TIMEOUT_MS);
+      await fetchFile(send, url, UPLOAD_TIMEOUT_MS);
       return true;
     } catch (error) {
       if (isRefused(error)) return false;
@@ -40,24 +45,24 @@ export async function uploadPhotos(
 
   async function urlOf(name: string): Promise<string | undefined> {
     const { confirmed } = accountData.store.getState();
-    const known = isLocalPhoto(name) ? confirmed.photoUrls[name] : name;
+    const known = isLocalAttachment(name) ? confirmed.photoUrls[name] : name;
     if (known && !distrust) return known;
 
     const nameHere = localNameOf(confirmed, name);
     const upload =
-      isLocalPhoto(nameHere) && (await files.asUpload(photoFile(accountData, nameHere)));
+      isLocalAttachment(nameHere) && (await files.asUpload(attachmentFile(accountData, nameHere)));
     if (!upload) return known && (await serverHas(known)) ? known : undefined;
 
     const { url } = await call(send, mediaApi.upload, {
       query: isLocalSound(nameHere) ? { for: 'record' } : undefined,
       file: upload,
-      timeoutMs: PHOTO_TIMEOUT_MS,
+      timeoutMs: UPLOAD_TIMEOUT_MS,
     });
-    receipts.notePhoto(nameHere, url);
+    receipts.noteUpload(nameHere, url);
     return url;
   }
 
-  // Each photo gets its try even when another fails, so that only the failed one is sent again.
+  // Each file gets its try even when another fails, so that only the failed one is sent again.
   const results = await Promise.allSettled(names.map(urlOf));
   const urls = new Map<string, string>();
   results.forEach((result, index) => {

@@ -9,33 +9,37 @@ import type { Confirmed, AccountData } from './accountData';
 const LOCAL = 'local:';
 const PHOTO_ENDING = '.jpg';
 
-/** How long a photo may wait for its form to be kept or saved. */
+/** How long a file may wait for its form to be kept or saved. */
 const UNCLAIMED_MS = 24 * 60 * 60_000;
 
-export const isLocalPhoto = (name: string) => name.startsWith(LOCAL);
+export const isLocalAttachment = (name: string) => name.startsWith(LOCAL);
 
 export const isLocalSound = (local: string) => local.includes('.');
 
-export function newLocalPhoto({ clock, newId }: Context, soundExtension?: string): string {
+export function newLocalAttachment({ clock, newId }: Context, soundExtension?: string): string {
   const name = `${LOCAL}${clock.now()}-${newId()}`;
   return soundExtension ? `${name}.${soundExtension}` : name;
 }
 
-export const photoFile = (accountData: AccountData, local: string) =>
+export const attachmentFile = (accountData: AccountData, local: string) =>
   `${accountData.photoFolder}/${local.slice(LOCAL.length)}${isLocalSound(local) ? '' : PHOTO_ENDING}`;
 
-/** The name under which this device holds a photo, or the given one if it holds no copy. */
+/** The name under which this device holds a file, or the given one if it holds no copy. */
 export function localNameOf({ photoUrls }: Confirmed, name: string): string {
-  if (isLocalPhoto(name)) return name;
+  if (isLocalAttachment(name)) return name;
   return Object.keys(photoUrls).find((local) => photoUrls[local] === name) ?? name;
 }
 
-export function withLocalPhotos<Fields extends object>(confirmed: Confirmed, record: Fields) {
+export function withLocalAttachments<Fields extends object>(confirmed: Confirmed, record: Fields) {
   return renameAttachments(record, (name) => localNameOf(confirmed, name));
 }
 
-/** Removes the photos that nothing names. `released` ones need not wait to be claimed. */
-export function sweepPhotos(context: Context, accountData: AccountData, released: string[] = []) {
+/** Removes the files that nothing names. `released` ones need not wait to be claimed. */
+export function sweepAttachments(
+  context: Context,
+  accountData: AccountData,
+  released: string[] = [],
+) {
   return accountData.write(async (writer, { confirmed, changes }) => {
     const stored = await context.files.list(accountData.photoFolder);
     const records = [...Object.values(confirmed.items), ...changes.values()];
@@ -44,7 +48,7 @@ export function sweepPhotos(context: Context, accountData: AccountData, released
     const here = stored.map(
       (file) => LOCAL + file.slice(accountData.photoFolder.length + 1).replace(PHOTO_ENDING, ''),
     );
-    // A photo that was deleted during its upload has a URL and no file.
+    // One that was deleted during its upload has a URL and no file.
     const unnamed = [...new Set([...here, ...Object.keys(confirmed.photoUrls)])].filter((local) => {
       const url = confirmed.photoUrls[local];
       if (named.has(local) || (url && named.has(url))) return false;
@@ -58,7 +62,7 @@ export function sweepPhotos(context: Context, accountData: AccountData, released
     const droppedUrls = [...(confirmed.droppedUrls ?? [])];
     for (const local of unnamed) {
       if (looseText.includes(local) || looseText.includes(photoUrls[local] ?? local)) continue;
-      if (here.includes(local)) await context.files.remove(photoFile(accountData, local));
+      if (here.includes(local)) await context.files.remove(attachmentFile(accountData, local));
       if (photoUrls[local]) droppedUrls.push(photoUrls[local]);
       delete photoUrls[local];
     }
