@@ -1,14 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import {
   addArea,
+  addMedia,
   addSpecies,
   AT_THE_RIVER,
   button,
   expect,
   field,
+  picture,
   review,
   shown,
   signInByApi,
@@ -69,6 +72,8 @@ test('the page and the exports show what a child agreed to, under a single first
     await review(reviewer, sighting, { decision: 'approve', speciesId: brook.id });
   }
 
+  await addMedia(reviewer, await picture(), { speciesId: brook.id, kind: 'photo' });
+
   expectedConsole.push(/400.*group=birds/);
   await page.goto('/students?group=birds');
   await page.getByRole('link', { name: 'Fish' }).click();
@@ -76,6 +81,9 @@ test('the page and the exports show what a child agreed to, under a single first
     /Brook Trout.*° W\s+Mary-Jane, Grade 7 Science/s,
     /Brook Trout × 1\s+\w+ \d{4}\s+Place withheld\s*$/,
   ]);
+
+  await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 320);
+  await expect(page.getByRole('row').last().getByRole('cell')).toHaveText(['2', '1']);
 
   const desk = await deviceOf(reviewer);
   await desk.goto('/app/staff/export');
@@ -88,6 +96,21 @@ test('the page and the exports show what a child agreed to, under a single first
   }
   const sharedIds = await exportedIds();
   expect(sharedIds).toHaveLength(2);
+
+  await desk.getByRole('radio', { name: 'Darwin Core Archive' }).click();
+  await field(desk, 'Title').fill('Stream sightings');
+  await field(desk, 'Organization').fill('Example department');
+  await field(desk, 'Contact e-mail address').fill('data@example.org');
+  await button(desk, 'Export').click();
+  await expect(shown(desk, /needs a license/).first()).toBeVisible();
+  await desk.getByRole('radio', { name: 'CC BY 4.0' }).click();
+  const archive = desk.waitForEvent('download');
+  await button(desk, 'Export').click();
+  const files = unzipSync(await readFile(await (await archive).path()));
+  expect(Buffer.from(files['eml.xml']).toString()).toMatch(/Example department.*licenses\/by\/4/s);
+  expect(Buffer.from(files['occurrence.csv']).toString()).toContain(sharedIds[0]);
+
+  await desk.getByRole('radio', { name: 'Darwin Core CSV' }).click();
   await desk.getByRole('radio', { name: /^Exact/ }).click();
   expect(await exportedIds()).toEqual(sharedIds);
 
