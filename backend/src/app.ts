@@ -23,6 +23,7 @@ import { mediaRoutes } from './api/media';
 import { namingRoutes } from './api/naming';
 import { publishingRoutes } from './api/publishing';
 import { contentRoutes, recordRoutes } from './api/resources';
+import { resultRoutes } from './api/results';
 import type { App } from './api/routing';
 import { createServe, type Routes } from './api/serve';
 import { sightingRoutes } from './api/sightings';
@@ -53,6 +54,7 @@ const ROUTES: Routes[] = [
   namingRoutes,
   importRoutes,
   exportRoutes,
+  resultRoutes,
   pausingRoutes,
 ];
 

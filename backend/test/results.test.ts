@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
+import { square } from '../../core/test/places';
 import { expectRebuildToChangeNothing } from './derived';
-import { expectOk, square, type Client } from './harness';
+import { expectOk, type Client } from './harness';
 import { useSchool } from './useSchool';
 
 const school = useSchool();
@@ -61,7 +62,10 @@ async function twoYears() {
   await otherTeacher.save('trips', { classId: otherClass.id, date: '2026-07-01' });
   const classmate = await server.signIn('student', { joinCode: schoolClass.joinCode });
   await student.save('counts', { tripDate: '2026-05-12', tallies: { [heron.id]: 3 } });
-  await classmate.save('counts', { tripDate: '2026-05-12', tallies: { [heron.id]: 2, [toad.id]: 1 } });
+  await classmate.save('counts', {
+    tripDate: '2026-05-12',
+    tallies: { [heron.id]: 2, [toad.id]: 1 },
+  });
   return { trout, heron, area, otherClass, classmate };
 }
 

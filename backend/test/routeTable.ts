@@ -54,6 +54,7 @@ export interface Rule {
 const SIGNED_IN = ACTORS.filter((actor) => actor !== 'nobody');
 const CLASS: Actor[] = ['owner', 'classmate', 'teacher'];
 const REVIEWER: Actor[] = ['reviewer'];
+const STAFF: Actor[] = ['teacher', 'otherTeacher', 'reviewer'];
 
 const at = (url: string, body?: any) => () => ({ url, body });
 const newEmail = () => `${randomUUID()}@example.org`;
@@ -206,6 +207,17 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   'PUT /student-page': { may: REVIEWER, call: at('/student-page', { paused: false }) },
   'GET /exports/sightings': { may: REVIEWER, call: at('/exports/sightings') },
   'GET /exports/sightings/check': { may: REVIEWER, call: at('/exports/sightings/check') },
+  'GET /results': {
+    may: ['teacher', 'reviewer'],
+    call: (cast) => ({ url: `/results?classId=${cast.schoolClass.id}` }),
+  },
+  'GET /results/csv': { may: STAFF, call: at('/results/csv') },
+  'GET /results/page': { may: STAFF, call: at('/results/page') },
+  'GET /results/classes': {
+    may: STAFF,
+    sees: ['teacher', 'reviewer'],
+    call: (cast) => ({ url: '/results/classes', id: cast.schoolClass.id }),
+  },
   'GET /exports/guide': { may: REVIEWER, call: at('/exports/guide') },
   'POST /species/publish': {
     may: REVIEWER,

@@ -12,6 +12,7 @@ import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm
 
 import { jsonFileTable } from './content';
 import { media } from './media';
+import { resultReports } from './results';
 
 // Only `services/derived` writes these, and it can rebuild them all from the other tables.
 
@@ -206,6 +207,7 @@ export const DERIVED_TABLES = [
   sightings,
   sightingCells,
   pageTotals,
+  resultReports,
   pageMonths,
   classes,
   mediaUses,

@@ -9,6 +9,7 @@ import { backUpAutomatically } from '../services/backup/automatic';
 import { sweepWorkFolders } from '../services/backup/workFolders';
 import { addDefaultActivities } from '../services/content/defaultActivities';
 import { rebuildDerived } from '../services/derived/rebuild';
+import { followIndexedSightings } from '../services/derived/results';
 import { followUsage } from '../services/derived/usage';
 import { freeSpareRoomIfFull } from '../services/diskSpace';
 import { sha256 } from '../services/hash';
@@ -58,6 +59,7 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
     backUpAutomatically(client, settings.dataDir, 'migration'),
   );
   followUsage(db);
+  followIndexedSightings(db);
   const sendCode = options.sendCode ?? (await createCodeSender(settings.mail, print));
   const close = () => void db.$client.close();
   const context = { settings, db, mediaDir, now, sendCode, print, demo, close };

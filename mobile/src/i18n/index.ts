@@ -18,6 +18,7 @@ import naming from './en/naming';
 import ranges from './en/ranges';
 import recordings from './en/recordings';
 import records from './en/records';
+import results from './en/results';
 import review from './en/review';
 import settings from './en/settings';
 import report from './en/report';
@@ -47,6 +48,7 @@ const english = {
   ranges,
   recordings,
   records,
+  results,
   review,
   settings,
   report,

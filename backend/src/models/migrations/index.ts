@@ -13,6 +13,7 @@ import { evidence } from './12-evidence';
 import { unlistedAnimals } from './13-unlistedAnimals';
 import { pageMonths } from './14-pageMonths';
 import { alerts } from './15-alerts';
+import { results } from './16-results';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -32,4 +33,5 @@ export const STEPS: Step[] = [
   unlistedAnimals,
   pageMonths,
   alerts,
+  results,
 ];

@@ -5,6 +5,7 @@ import { setMediaUses } from '../media/uses';
 import { childIdsOf, type ContentRow, type SpeciesFacts } from '../sources/content';
 import type { RecordRow } from '../sources/records';
 import { indexClass } from './classes';
+import { indexResult } from './results';
 import { followSpecies, indexSighting } from './sightings';
 import { markStale } from './stale';
 
@@ -12,7 +13,10 @@ import { markStale } from './stale';
 
 export function indexRecord(context: Context, row: RecordRow): void {
   setMediaUses(context.db, row.id, attachmentsOf(row.body));
-  if (row.kind === 'sightings') indexSighting(context, row);
+  if (row.kind === 'sightings') {
+    indexSighting(context, row);
+    indexResult(context, row);
+  }
   if (row.kind === 'classes') indexClass(context.db, row);
 }
 

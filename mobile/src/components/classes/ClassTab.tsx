@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldReadiness } from '~/components/guide/FieldReadiness';
 import { TabScreen } from '~/components/shell/TabScreen';
 import { ServerData } from '~/components/staff/ServerData';
+import { Row } from '~/components/ui/Row';
 import { Section } from '~/components/ui/Section';
 import { Segments } from '~/components/ui/Segments';
 import { Text } from '~/components/ui/Text';
@@ -36,6 +38,12 @@ function ClassPage() {
   return (
     <>
       <ClassHeader schoolClass={schoolClass} />
+      <Row
+        icon="stats-chart-outline"
+        title={t('results.title')}
+        detail={t('results.classHint')}
+        onPress={() => router.push({ pathname: '/results', params: { classId: schoolClass.id } })}
+      />
       <Segments
         label={t('classes.show')}
         options={VIEWS.map((value) => ({ value, label: t(`classes.views.${value}`) }))}

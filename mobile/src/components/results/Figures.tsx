@@ -73,7 +73,11 @@ export function Figures({ results }: { results: Results }) {
     return (
       <>
         <Totals results={results} />
-        <EmptyState icon="stats-chart-outline" title={t('results.none')} hint={t('results.noneHint')} />
+        <EmptyState
+          icon="stats-chart-outline"
+          title={t('results.none')}
+          hint={t('results.noneHint')}
+        />
         <LatestTrips latestTrips={results.latestTrips} />
       </>
     );

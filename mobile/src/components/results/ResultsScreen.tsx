@@ -52,7 +52,11 @@ function ResultsPage() {
   const [filters, setFilters] = useState<ResultFilters>({ classId });
   const query = useFetch(resultsApi.figures, { query: filters });
   return (
-    <Screen title={t('results.title')} width="twoColumns" footer={<SaveButtons filters={filters} />}>
+    <Screen
+      title={t('results.title')}
+      width="twoColumns"
+      footer={<SaveButtons filters={filters} />}
+    >
       <View className={wide ? 'mx-4 border-x border-line' : ''}>
         <ResultFilterBar
           filters={filters}

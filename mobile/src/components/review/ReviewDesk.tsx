@@ -65,6 +65,11 @@ function Desk() {
     <View className={wide ? 'w-[400px] border-r border-line' : 'flex-1'}>
       <ScrollView contentContainerClassName="grow">
         <Row icon="create-outline" title={t('staff.title')} onPress={() => router.push('/staff')} />
+        <Row
+          icon="stats-chart-outline"
+          title={t('results.title')}
+          onPress={() => router.push('/results')}
+        />
         <PausedPageNotice />
         <QueueFilters filters={filters} onChange={show} />
         {filters.sensitive && (

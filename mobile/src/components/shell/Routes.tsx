@@ -32,6 +32,9 @@ export function Routes() {
         {SIGNED_IN_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
+        <Stack.Protected guard={user?.role !== 'student'}>
+          <Stack.Screen name="results" />
+        </Stack.Protected>
         <Stack.Protected guard={user?.role === 'reviewer'}>
           <Stack.Screen name="staff" />
         </Stack.Protected>

@@ -11,14 +11,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '~/components/forms/ChoiceField';
-import { DateTimeField } from '~/components/forms/DateTimeField';
-import { ToggleField } from '~/components/forms/ToggleField';
+import { DateRangeFields } from '~/components/review/DateRangeFields';
 import { SightingFilterFields } from '~/components/review/SightingFilterFields';
 import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
-import { useToday } from '~/hooks/school/trips';
 import { saveFile } from '~/lib/saveFile';
 
 import { DatasetFields, type Dataset } from './DatasetFields';
@@ -26,13 +24,12 @@ import { DatasetFields, type Dataset } from './DatasetFields';
 export function ExportForm() {
   const { t } = useTranslation();
   const { api } = useDevice();
-  const today = useToday();
   const [request, setRequest] = useState<ExportRequest>({
     format: 'csv',
     precision: 'generalised',
   });
   const change = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
-  const { format, precision, from, to } = request;
+  const { format, precision } = request;
   const [dataset, setDataset] = useState<Dataset>({});
   const [wasTried, setWasTried] = useState(false);
   const query = format === 'dwca' ? { ...request, ...dataset } : request;
@@ -83,31 +80,7 @@ export function ExportForm() {
       )}
       <Section>
         <SightingFilterFields filters={request} onChange={change} />
-        <ToggleField
-          label={t('staff.export.someDates')}
-          value={from !== undefined}
-          onChange={(isOn) =>
-            change(
-              isOn
-                ? { from: `${today.slice(0, 4)}-01-01`, to: today }
-                : { from: undefined, to: undefined },
-            )
-          }
-        />
-        {from !== undefined && (
-          <DateTimeField
-            label={t('staff.export.from')}
-            value={from}
-            onChange={(date) => change({ from: date })}
-          />
-        )}
-        {to !== undefined && (
-          <DateTimeField
-            label={t('staff.export.to')}
-            value={to}
-            onChange={(date) => change({ to: date })}
-          />
-        )}
+        <DateRangeFields dates={request} onChange={change} />
       </Section>
     </Screen>
   );

@@ -1,6 +1,7 @@
 // The screens of teachers and reviewers. On the web they are one download, which students skip.
 export { ClassTab } from '../classes/ClassTab';
 export { ImportScreen } from '../imports/ImportScreen';
+export { ResultsScreen } from '../results/ResultsScreen';
 export { ReviewDesk } from '../review/ReviewDesk';
 export { Activities } from './Activities';
 export { AreaEditor } from './areas/AreaEditor';

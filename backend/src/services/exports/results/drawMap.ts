@@ -4,7 +4,7 @@ import { centreOf } from '@field-guide/core/results/map';
 import { shadeOf } from '@field-guide/core/results/model';
 import type { Results } from '@field-guide/core/schemas/results';
 
-import { markup } from '../../public/markup';
+import { markup } from '../../markup';
 
 const [WIDTH, HEIGHT] = [720, 360];
 const ROOM_FOR_A_NUMBER = 16;
@@ -30,7 +30,7 @@ type Frame = ReturnType<typeof frameOf>;
 
 function outline(geometry: Geometry, { x, y }: Frame): string {
   const paths = pathsOf(geometry).map((path) => {
-    const spots = path.map(([lng, lat]) => `${x(lng)},${y(lat)}`);
+    const spots = path.map(([lng, lat]) => `${x(lng!)},${y(lat!)}`);
     return `M${spots.filter((spot, index) => spot !== spots[index - 1]).join(' ')}`;
   });
   return paths.join('');
