@@ -83,15 +83,15 @@ export function readFeed(
   if (isStudentPagePaused(db))
     return { items: [], next: null, totals, sightingsByGroup, months: [], paused: true };
 
-  const isSpecies = new Map<string, boolean>();
+  const speciesIds: string[] = [];
   for (const { speciesId, speciesGroup, lines, animals } of totalsBySpecies(db)) {
     if (speciesGroup) sightingsByGroup[speciesGroup] += lines;
     if (group && speciesGroup !== group) continue;
     totals.sightings += lines;
     totals.animals += animals;
     if (speciesGroup) totals.species++;
-    isSpecies.set(speciesId, speciesGroup !== null);
+    speciesIds.push(speciesId);
   }
-  const months = summaryByMonth(db, isSpecies);
+  const months = summaryByMonth(db, speciesIds);
   return { ...readLines(context, group, after), totals, sightingsByGroup, months, paused: false };
 }

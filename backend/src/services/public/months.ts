@@ -1,5 +1,5 @@
 import type { Feed } from '@field-guide/core/api/studentPage';
-import { desc, gt, gte, and } from 'drizzle-orm';
+import { and, desc, gt, gte, sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
 import { pageMonths } from '../../models/derived';
@@ -14,11 +14,8 @@ function monthsEndingWith(newest: string): string[] {
   });
 }
 
-/**
- * Sums of the page's own lines, so they tell nothing that it does not. `isSpecies` has each id that
- * is counted, and says whether it names a species.
- */
-export function summaryByMonth(db: Db, isSpecies: Map<string, boolean>): Feed['months'] {
+/** Sums of the page's own lines of these species ('' for none), so they tell nothing more. */
+export function summaryByMonth(db: Db, speciesIds: string[]): Feed['months'] {
   const hasLines = gt(pageMonths.lines, 0);
   const newest = db
     .select({ month: pageMonths.month })
@@ -30,18 +27,21 @@ export function summaryByMonth(db: Db, isSpecies: Map<string, boolean>): Feed['m
   if (!newest) return [];
 
   const months = monthsEndingWith(newest.month);
-  const summary = months.map((month) => ({ month, sightings: 0, species: 0 }));
-  const rows = db
-    .select()
+  const isAmong = (ids: string[]) =>
+    sql`+${pageMonths.speciesId} in (select value from json_each(${JSON.stringify(ids)}))`;
+  const totals = db
+    .select({
+      month: pageMonths.month,
+      sightings: sql<number>`sum(${pageMonths.lines})`,
+      species: sql<number>`count(nullif(${pageMonths.speciesId}, ''))`,
+    })
     .from(pageMonths)
-    .where(and(hasLines, gte(pageMonths.month, months[0]!)))
+    .where(and(hasLines, gte(pageMonths.month, months[0]!), isAmong(speciesIds)))
+    .groupBy(pageMonths.month)
     .all();
-  for (const { month, speciesId, lines } of rows) {
-    const total = summary[months.indexOf(month)];
-    if (!total || !isSpecies.has(speciesId)) continue;
-    total.sightings += lines;
-    if (isSpecies.get(speciesId)) total.species++;
-  }
+  const summary = months.map(
+    (month) => totals.find((total) => total.month === month) ?? { month, sightings: 0, species: 0 },
+  );
   const first = summary.findIndex(({ sightings }) => sightings > 0);
   return first === -1 ? [] : summary.slice(first);
 }
