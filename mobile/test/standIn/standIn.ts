@@ -111,6 +111,12 @@ export function createStandIn(
       'POST users': () => asReviewer(user, () => appoint(validate(codeRequestSchema, body).email)),
       'GET student-page': () => asReviewer(user, () => ({ paused: false })),
       'GET imports occurrences': () => asReviewer(user, () => page([])),
+      'GET unlisted-animals': () =>
+        asReviewer(user, () => {
+          const names = store.readable('sightings', user).flatMap((each) => each.taxonName ?? []);
+          const counted = (name: string) => names.filter((each) => each === name).length;
+          return { items: [...new Set(names)].map((name) => ({ name, sightings: counted(name) })) };
+        }),
       'GET sync': () => store.sync(user, query.after as string),
       'GET guide': () =>
         query.drafts ? asReviewer(user, () => readGuide(store, query)) : readGuide(store, query),

@@ -6,8 +6,15 @@ import type { Context } from '../../context';
 import { content, withdrawals } from '../../models/content';
 import type { Db } from '../../models/database';
 import { rowsWhere } from '../../models/statements';
+import { beginMerge } from '../content/mergeSpecies';
 import { deleteContent, saveContent } from '../content/write';
-import { findContentRow, wholeContent, type ContentRow } from '../sources/content';
+import {
+  findContentRow,
+  findSpeciesFacts,
+  wholeContent,
+  type ContentRow,
+} from '../sources/content';
+import { finishedMerges, isMerged, presentSpeciesId } from '../sources/merges';
 
 type Fields = Record<string, unknown>;
 
@@ -59,17 +66,34 @@ function reapply(context: Context, replaced: Db, row: ContentRow, later: Content
   return protect(context, row, wholeContent(replaced, later));
 }
 
-/** Deletes, unpublishes and protects again. Gives how many parts of the guide that changed. */
+/** The next start does the moving. What cannot be merged as the backup has it is unpublished. */
+function mergeAgain(context: Context, replaced: Db): number {
+  const { db } = context;
+  const undone = finishedMerges(replaced).filter(
+    ({ id }) => findSpeciesFacts(db, id) && presentSpeciesId(db, id) === id,
+  );
+  for (const { id } of undone) {
+    try {
+      beginMerge(context, id, presentSpeciesId(db, presentSpeciesId(replaced, id)));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      protect(context, findContentRow(db, id)!, { published: false });
+    }
+  }
+  return undone.length;
+}
+
+/** Deletes, unpublishes, protects and merges again. Gives how many parts of the guide that changed. */
 export function reapplyToContent(context: Context, replaced: Db): number {
   let changed = 0;
   for (const later of rowsWhere(replaced, content)) {
     const row = findContentRow(context.db, later.id);
-    if (!row || row.deleted) continue;
+    if (!row || row.deleted || isMerged(later.body)) continue;
     if (reapply(context, replaced, row, later)) changed++;
   }
   // So that an old sheet cannot bring back what was both added and withdrawn since the backup.
   for (const withdrawal of rowsWhere(replaced, withdrawals)) {
     context.db.insert(withdrawals).values(withdrawal).onConflictDoNothing().run();
   }
-  return changed;
+  return changed + mergeAgain(context, replaced);
 }

@@ -6,6 +6,7 @@ import { withdrawals } from '../../models/content';
 import { rowFinder } from '../../models/statements';
 import { sha256 } from '../hash';
 import { findMedia } from '../media/uses';
+import { speciesMergedInto } from '../sources/merges';
 import { identityOf } from './identity';
 
 type Fields = Record<string, unknown>;
@@ -44,5 +45,8 @@ export function isFieldWithdrawn(db: Db, id: string, field: string): boolean {
 }
 
 export function isWithdrawn(db: Db, kind: ContentKind, fields: Fields, fileHash?: string): boolean {
-  return findWithdrawal(db, identityKey(kind, fields, fileHash)) !== undefined;
+  const formerIds = speciesMergedInto(db, fields.speciesId).map(({ id }) => id);
+  return [fields.speciesId, ...formerIds].some((speciesId) =>
+    findWithdrawal(db, identityKey(kind, { ...fields, speciesId }, fileHash)),
+  );
 }

@@ -40,7 +40,7 @@ export function ClassFeed({ classId }: { classId: string }) {
         )}
       </PagedRows>
       {open && (
-        <Sheet title={nameOf(open.speciesId)} onClose={() => setOpen(null)}>
+        <Sheet title={open.taxonName ?? nameOf(open.speciesId)} onClose={() => setOpen(null)}>
           <SightingFacts sighting={open} />
         </Sheet>
       )}

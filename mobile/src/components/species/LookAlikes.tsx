@@ -1,3 +1,4 @@
+import { findLookAlike } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -53,7 +54,7 @@ export function LookAlikes(own: Pictured) {
 
   const outside = own.species.lookAlikes.filter(({ notInGuide }) => notInGuide);
   const others = own.species.lookAlikes.flatMap(({ name, difference }): Other[] => {
-    const species = all.find((each) => each.scientificName.toLowerCase() === name.toLowerCase());
+    const species = findLookAlike(all, name);
     if (!species) return [];
     const photos = mediaBySpecies.get(species.id)?.filter(({ kind }) => kind === 'photo') ?? [];
     const picture = photos.find(({ form }) => form === own.picture?.form) ?? photos[0];

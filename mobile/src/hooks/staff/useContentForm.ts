@@ -56,6 +56,8 @@ export function useContentForm<Kind extends ContentKind>(
   kind: Kind,
   stored: ContentOf<Kind> | undefined,
   blank: Partial<ContentInput<Kind>>,
+  /** Where an unfinished form opens again, if the screen's path alone would lose `blank`. */
+  reopenAt?: string,
 ) {
   type Input = ContentInput<Kind>;
   const { t } = useTranslation();
@@ -74,7 +76,7 @@ export function useContentForm<Kind extends ContentKind>(
       kind,
       stored,
       blank,
-      path,
+      path: reopenAt ?? path,
     }),
   );
   const { saved, clashes, notice, filesUnderWay } = useStore(copy.store);

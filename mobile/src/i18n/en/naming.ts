@@ -23,6 +23,7 @@ export default {
   },
   unlisted: {
     title: 'Reported, but not in the guide',
+    listed: 'In the guide',
     explain: 'Its sightings go along. The student page shows no more than each student agreed to.',
     makeSpecies: 'Make it a species',
     chooseSpecies: 'It is already in the guide',

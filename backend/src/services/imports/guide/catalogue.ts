@@ -7,6 +7,7 @@ import type { Db } from '../../../models/database';
 import { identityOf } from '../../content/identity';
 import { findMedia } from '../../media/uses';
 import { allContent, findContentRow } from '../../sources/content';
+import { finishedMerges, presentSpeciesId } from '../../sources/merges';
 import { unreadable } from '../files/refusals';
 import { SpeciesIndex } from '../speciesIndex';
 
@@ -22,6 +23,8 @@ export class Catalogue {
   private readonly nextPositions = new Map<unknown, number>();
   /** What the import has renamed, by what it was. Its other sheets may still call it that. */
   private readonly renamed = new Map<string, Entry>();
+  /** Species that were merged into others, which an older sheet still lists. */
+  private readonly merged = new Set<string>();
   species!: SpeciesIndex<Species>;
 
   constructor(private readonly db: Db) {
@@ -30,7 +33,22 @@ export class Catalogue {
         this.remember(kind, entry, 'url' in entry ? findMedia(db, entry.url)?.sha256 : undefined);
       }
     }
+    for (const gone of finishedMerges(db)) {
+      const kept = this.withId('species', presentSpeciesId(db, gone.id));
+      if (!kept) continue;
+      const identity = identityOf('species', { ...gone });
+      this.localIds.set(gone.id, kept.id);
+      this.renamed.set(identity, kept);
+      this.merged.add(gone.id);
+      if (!this.byIdentity.has(identity)) this.merged.add(identity);
+    }
     this.indexSpecies();
+  }
+
+  /** Whether a species row is that of one which has since been merged into another. */
+  isMergedAway(id: string | undefined, values: Values): boolean {
+    if (id && this.merged.has(id)) return true;
+    return !this.withId('species', id) && this.merged.has(identityOf('species', values));
   }
 
   editCounts(): Map<string, number> {

@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  aliasesWith,
   CONTENT,
   CONTENT_KINDS,
   isSensitiveAfterSave,
   languageAfterSave,
+  ownNamesOf,
   type ContentFields,
   type ContentKind,
   type MediaAsset,
@@ -17,6 +19,7 @@ import { reportProgress } from '../../../workers/job';
 import { keyOf } from '../../keyOf';
 import type { PreparedMedia } from '../../media/uploads';
 import { findMedia } from '../../media/uses';
+import { speciesMergedInto } from '../../sources/merges';
 import { withoutAbsentFiles } from './absentFiles';
 import type { Entry, Values } from './catalogue';
 import { losesLetters, LOST_LETTERS } from './damage';
@@ -92,6 +95,7 @@ export class WriteList {
       if (isFoundByName && aliases.map(keyOf).includes(keyOf(String(merged.scientificName)))) {
         merged.scientificName = stored.scientificName;
       }
+      if (stored) merged.aliases = this.aliasesOf({ ...merged, aliases }, stored as Species);
     }
     if (kind === 'media-assets') {
       merged.position ??= catalogue.nextPosition(merged.speciesId ?? merged.areaId);
@@ -101,6 +105,18 @@ export class WriteList {
       if (storedFile && storedFile.sha256 === media?.sha256) merged.url = storedFile.url;
     }
     return merged;
+  }
+
+  /** The names that a rename or a merge left behind stay, even if the sheet is older. */
+  private aliasesOf(row: Values, stored: Species): string[] {
+    const formerNames = speciesMergedInto(this.reading.context.db, stored.id).flatMap(ownNamesOf);
+    const fromMerges = stored.aliases.filter((alias) => formerNames.includes(alias));
+    const named = {
+      commonName: String(row.commonName ?? ''),
+      scientificName: String(row.scientificName ?? ''),
+      aliases: row.aliases as string[],
+    };
+    return aliasesWith(named, [...fromMerges, ...ownNamesOf(stored)]);
   }
 
   private nameOf(fields: Values, { cells }: SheetRow): string {
@@ -177,6 +193,9 @@ export class WriteList {
     const { catalogue, context, report } = this.reading;
     const { values, media } = read;
     const place = { file, row: row.number };
+    if (kind === 'species' && catalogue.isMergedAway(row.cells.id, values)) {
+      return void this.unchanged++;
+    }
     const stored = this.findStored(kind, row, read);
 
     for (const [column, cell] of Object.entries(row.cells)) {

@@ -1,4 +1,6 @@
 import {
+  findLookAlike,
+  isSameName,
   MOST_LOOK_ALIKES,
   type ContentFields,
   type ContentInput,
@@ -21,8 +23,6 @@ import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 import { useListField } from './useListField';
 
-const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
-
 export function LookAlikesInput({ control, name, ...words }: InputProps<'lookAlikes'>) {
   const { t } = useTranslation();
   const list = useListField<LookAlike, ContentInput<'species'>, ContentFields<'species'>>(
@@ -35,7 +35,12 @@ export function LookAlikesInput({ control, name, ...words }: InputProps<'lookAli
   const guide = drafts ?? published;
   const [picking, setPicking] = useState(false);
 
-  const taken = [ownName, ...list.items.map((item) => item.name)];
+  const taken = [
+    ownName,
+    ...list.items.map(
+      (item) => findLookAlike(guide.species, item.name)?.scientificName ?? item.name,
+    ),
+  ];
   const offered = guide.species.filter(
     ({ scientificName }) => !taken.some((other) => isSameName(other, scientificName)),
   );
@@ -47,9 +52,7 @@ export function LookAlikesInput({ control, name, ...words }: InputProps<'lookAli
 
   function card(lookAlike: LookAlike, index: number) {
     const number = index + 1;
-    const species = guide.species.find(({ scientificName }) =>
-      isSameName(scientificName, lookAlike.name),
-    );
+    const species = findLookAlike(guide.species, lookAlike.name);
     const shownName =
       species?.commonName ??
       (lookAlike.name || t('staff.identifying.lookAlikes.unnamed', { number }));

@@ -20,6 +20,7 @@ import { useSpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { useIsWide } from '~/theme/theme';
 
 import { PublishBar } from './PublishBar';
+import { UnlistedRows } from './UnlistedRows';
 
 const FILTERS = ['all', 'unpublished', 'unchecked', ...SPECIES_GAPS] as const;
 type Filter = (typeof FILTERS)[number];
@@ -87,6 +88,7 @@ export function SpeciesDesk() {
   const found = new Set(useSpeciesSearch(query.data?.species, text).map(({ species }) => species));
   const listed = entries.filter((entry) => passes(entry, filter) && found.has(entry.species));
   const listedIds = listed.map(({ species }) => species.id);
+  const showsAll = filter === 'all' && text === '';
   const add = { label: t('staff.species.add'), onPress: () => router.push('/staff/species/new') };
 
   function tickRow(label: string, ids: string[], hint?: string) {
@@ -143,13 +145,19 @@ export function SpeciesDesk() {
       }
     >
       <FetchedList query={query}>
-        {() => (
+        {(guide) => (
           <>
             <FlatList
               data={listed}
               keyExtractor={({ species }) => species.id}
               renderItem={({ item }) => renderEntry(item)}
-              ListHeaderComponent={chosen && tickRow(t('staff.desk.selectAll'), listedIds)}
+              ListHeaderComponent={
+                chosen ? (
+                  tickRow(t('staff.desk.selectAll'), listedIds)
+                ) : showsAll ? (
+                  <UnlistedRows guide={guide} />
+                ) : null
+              }
               ListEmptyComponent={
                 <EmptyState
                   icon="paw-outline"

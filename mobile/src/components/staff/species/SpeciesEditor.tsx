@@ -1,5 +1,6 @@
 import { mediaKindsFor, type Species } from '@field-guide/core';
-import { router } from 'expo-router';
+import { splitTaxonName } from '@field-guide/core/rules/taxonomy';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +13,13 @@ import { Notice } from '~/components/ui/Notice';
 import { ListHeading } from '~/components/ui/Section';
 import { Sheet } from '~/components/ui/Sheet';
 import type { Guide } from '~/hooks/device';
+import { newSpeciesPathFor, useAdoption } from '~/hooks/staff/useAdoption';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
+import { toastError } from '~/stores/toasts';
 
 import { StoredInRoute } from '../editing/Stored';
+import { MergeSection } from './MergeSection';
 import { NoteRows } from './NoteRows';
 import { RangeRows } from './RangeRows';
 import { SpeciesFields } from './SpeciesFields';
@@ -74,15 +78,35 @@ function Preview({ id, unsaved, onClose }: { id: string; unsaved: boolean; onClo
   );
 }
 
+function namesOf(taxonName: string) {
+  const { commonName, scientificName } = splitTaxonName(taxonName);
+  return { commonName, scientificName: scientificName ?? '' };
+}
+
 function SpeciesForm({ stored }: { stored: Species | undefined }) {
   const { t } = useTranslation();
   const [previewing, setPreviewing] = useState(false);
-  const { control, state } = useContentForm('species', stored, { conservationStatus: 'NE' });
+  const adopt = useAdoption();
+  const params = useLocalSearchParams<{ unlisted?: string }>();
+  const unlisted = stored ? undefined : params.unlisted;
+  const { control, state } = useContentForm(
+    'species',
+    stored,
+    { conservationStatus: 'NE', ...(unlisted && namesOf(unlisted)) },
+    unlisted && newSpeciesPathFor(unlisted),
+  );
+
+  function onCreated(id: string) {
+    // If this fails, the name stays listed, and its sightings can be moved from there.
+    if (unlisted) void adopt(unlisted, id).catch(toastError);
+    router.replace(`/staff/species/${id}`);
+  }
+
   return (
     <EditorScreen
       title={stored?.commonName ?? t('staff.species.new')}
       state={state}
-      onCreated={(id) => router.replace(`/staff/species/${id}`)}
+      onCreated={onCreated}
       actions={
         stored && (
           <Button
@@ -96,6 +120,9 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
       }
       first={
         <>
+          {unlisted && (
+            <Notice className="m-4" message={t('naming.unlisted.willFollow', { name: unlisted })} />
+          )}
           {stored && <Attachments id={stored.id} />}
           <SpeciesFields section="names" control={control} />
           <SpeciesFields section="knowing" control={control} />
@@ -109,6 +136,7 @@ function SpeciesForm({ stored }: { stored: Species | undefined }) {
           <SpeciesFields section="range" control={control} />
           <SpeciesFields section="publishing" control={control} />
           {!stored && <Notice className="m-4" message={t('staff.species.saveFirst')} />}
+          {stored && <MergeSection id={stored.id} unsaved={state.isDirty} />}
           {stored && previewing && (
             <Preview id={stored.id} unsaved={state.isDirty} onClose={() => setPreviewing(false)} />
           )}
