@@ -1,4 +1,4 @@
-import type { GuideSpecies, Sighting } from '@field-guide/core';
+import { findLookAlike, type GuideSpecies, type Sighting } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +8,7 @@ import { Heading, Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
 
 function differenceFrom(species: GuideSpecies | undefined, other: GuideSpecies | undefined) {
-  const wanted = other?.scientificName.toLowerCase();
-  return species?.lookAlikes.find(({ name }) => name.toLowerCase() === wanted)?.difference;
+  return other && species?.lookAlikes.find(({ name }) => findLookAlike([other], name))?.difference;
 }
 
 function Animal(props: { caption: string; species: GuideSpecies | undefined; name: string }) {
