@@ -35,7 +35,10 @@ export function OneFieldForm({ schema, initial = '', submitLabel, onSubmit, ...f
         autoCorrect={false}
         {...field}
         value={text}
-        onChangeText={setText}
+        onChangeText={(typed) => {
+          setText(typed);
+          field.onChangeText?.(typed);
+        }}
         onSubmitEditing={submit}
         error={problem}
       />

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OneFieldSheet } from '~/components/forms/OneFieldForm';
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 
+import { KeptTextSheet } from './KeptTextSheet';
 import { UnlistedNameSheet } from './UnlistedNameSheet';
 import type { useDecision } from './useDecision';
 
@@ -69,7 +69,8 @@ export function NameAndNote({ sighting, name, canDecide, busy, decide, children 
         <UnlistedNameSheet initial={taxonName ?? ''} onName={giveName} onClose={close} />
       )}
       {open === 'note' && (
-        <OneFieldSheet
+        <KeptTextSheet
+          keptAs={`reviewNote/${sighting.id}`}
           title={t('naming.note.title')}
           label={t('naming.note.label')}
           hint={t('naming.note.hint')}

@@ -17,6 +17,7 @@ import { Row } from '~/components/ui/Row';
 import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 import { useIsWide } from '~/theme/theme';
 
+import { AlertNotice } from './AlertNotice';
 import { SightingWithBylineRow } from './SightingWithBylineRow';
 import { QueueFilters, type Filters } from './QueueFilters';
 import { QueueSections } from './QueueSections';
@@ -43,6 +44,9 @@ function Desk() {
     setOpen(null);
   }
 
+  // On a phone the pane covers the list, and whoever reads one alert will come to the next.
+  const coversAlerts = !wide && open && !speciesOf(open.speciesId)?.alert;
+  const inView = [...(coversAlerts ? [] : (query.data ?? [])), ...(open ? [open] : [])];
   const onlySensitiveWait = filters.sensitive === 'false' && sensitiveWaiting.count > 0;
   const emptySection = filters.sensitive === 'true' ? 'sensitive' : filters.state;
   const empty = onlySensitiveWait ? (
@@ -125,6 +129,15 @@ function Desk() {
 
   return (
     <TabScreen title={t('common.tabs.review')} scroll={false} width="whole">
+      <AlertNotice
+        waiting={queue.waiting}
+        inView={inView}
+        speciesOf={speciesOf}
+        onOpen={(alert) => {
+          setFilters({ state: 'submitted', sensitive: alert.sensitive ? 'true' : 'false' });
+          setOpen(alert);
+        }}
+      />
       <View className="flex-1 flex-row">
         {(wide || !open) && list}
         {open && drafts.data && (
@@ -144,6 +157,7 @@ function Desk() {
               sighting={open}
               guide={drafts.data}
               hasMoved={!isInSection(open, filters)}
+              newest={queue.newest}
               onMoveOn={queue.moveOn}
               keysOn={hasKeys && keysOn}
               onAnswer={queue.record}

@@ -1,43 +1,47 @@
-import {
-  isSensitive,
-  rejectReasonSchema,
-  spellObserver,
-  type SightingWithByline,
-} from '@field-guide/core';
+import { isSensitive, spellObserver, type SightingWithByline } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { OneFieldSheet } from '~/components/forms/OneFieldForm';
 import { ToggleField } from '~/components/forms/ToggleField';
 import { PublicLinePreview } from '~/components/sightings/PublicLinePreview';
 import { SightingFacts } from '~/components/sightings/SightingFacts';
-import { SpeciesPicker, type SpeciesChoices } from '~/components/species/SpeciesPicker';
+import { SpeciesPicker } from '~/components/species/SpeciesPicker';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
 import { Button } from '~/components/ui/Button';
+import { FormScroll } from '~/components/ui/keyboard';
 import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { Section } from '~/components/ui/Section';
+import { Tag } from '~/components/ui/Tag';
+import type { Guide } from '~/db/guide/contents';
 import { useGuide } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
 import { askThen } from '~/stores/questions';
 import { useIsWide } from '~/theme/theme';
 
 import { hasShownPlace, NameAndNote } from './NameAndNote';
+import { Doubts } from './Doubts';
+import { FollowUpSection } from './FollowUpSection';
+import { LookAlikeRows } from './LookAlikeRows';
+import { RejectSheet } from './RejectSheet';
+import { SameAnimal } from './SameAnimal';
 import { useDecision, type DecisionListeners } from './useDecision';
 import { useShortcuts } from './useShortcuts';
 
 interface Props extends DecisionListeners {
   sighting: SightingWithByline;
   /** With the unpublished species. */
-  guide: SpeciesChoices;
+  guide: Guide;
   keysOn: boolean;
   /** A correction has sent it to the queue's other section, where it is decided. */
   hasMoved: boolean;
   onMoveOn: () => void;
+  newest: (listed: SightingWithByline) => SightingWithByline;
 }
 
-export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...listeners }: Props) {
+export function ReviewPane(props: Props) {
+  const { sighting, guide, keysOn, hasMoved, onMoveOn, newest, ...listeners } = props;
   const { t } = useTranslation();
   const wide = useIsWide();
   const { settings, areaById } = useGuide((held) => held);
@@ -90,11 +94,14 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
   };
   return (
     <View className="flex-1">
-      <ScrollView tabIndex={0}>
+      <FormScroll>
         <Row
           leading={<SpeciesThumbnail speciesId={speciesId} />}
           title={t('sightings.heading', { name, n: sighting.count })}
           detail={spellObserver(byline)}
+          tags={
+            species?.alert && <Tag tone="bad" icon="alert-circle" label={t('review.aids.alert')} />
+          }
         />
         <Section>
           <NameAndNote
@@ -112,6 +119,22 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
               onPress={() => setOpen('species')}
             />
           </NameAndNote>
+          {species && (
+            <Doubts
+              sighting={sighting}
+              species={species}
+              ranges={guide.rangesBySpecies.get(species.id)}
+            />
+          )}
+          {canDecide && species && sighting.classId && (
+            <SameAnimal
+              sighting={sighting}
+              classId={sighting.classId}
+              species={species}
+              newest={newest}
+              {...listeners}
+            />
+          )}
           {sighting.rejectReason && (
             <Notice message={t('review.rejectedBecause', { reason: sighting.rejectReason })} />
           )}
@@ -135,7 +158,11 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
           )}
         </Section>
         <SightingFacts sighting={sighting} species={species} sideBySide={wide} />
-      </ScrollView>
+        {(species?.alert || sighting.followedUp !== undefined) && (
+          <FollowUpSection sightingId={sighting.id} />
+        )}
+        {species && <LookAlikeRows species={species} all={guide.species} onPick={correct} />}
+      </FormScroll>
       <View className="gap-2 border-t border-line bg-surface px-4 py-2">
         {problem && <Notice tone="bad" message={problem} />}
         {hasMoved && (
@@ -185,14 +212,10 @@ export function ReviewPane({ sighting, guide, keysOn, hasMoved, onMoveOn, ...lis
         <SpeciesPicker guide={guide} onPick={correct} onClose={() => setOpen(null)} />
       )}
       {open === 'reject' && (
-        <OneFieldSheet
+        <RejectSheet
+          sightingId={sighting.id}
           title={t('review.rejectTitle')}
-          label={t('review.reason')}
-          hint={t('review.reasonHint')}
-          autoCorrect
-          schema={rejectReasonSchema}
-          submitLabel={t('review.reject')}
-          onSubmit={(reason) =>
+          onReject={(reason) =>
             decide({ decision: 'reject', reason }, t('review.done.reject', { name }))
           }
           onClose={() => setOpen(null)}

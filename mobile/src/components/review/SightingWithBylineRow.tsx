@@ -49,6 +49,11 @@ export function SightingWithBylineRow({
             (showState && <StateTag state={sighting.state} />) ||
             (sighting.offPage && <Tag label={t('review.offPageTag')} />)
           )}
+          {sighting.followedUp ? (
+            <Tag tone="good" label={t('review.aids.followUp.done')} />
+          ) : (
+            species?.alert && <Tag tone="bad" icon="alert-circle" label={t('review.aids.alert')} />
+          )}
           {sighting.unconfirmed && <Tag tone="warn" label={t('confirming.mark')} />}
         </>
       }

@@ -9,7 +9,7 @@ import { isGone } from './useUnlistedSighting';
 
 /** A sighting is given as the server now has it. */
 export interface DecisionListeners {
-  onAnswer: (sighting: SightingWithByline) => void;
+  onAnswer: (...sightings: SightingWithByline[]) => void;
   onUndone: (sighting: SightingWithByline) => void;
   onDeleted: () => void;
 }
@@ -21,15 +21,19 @@ function undoOf(review: ReviewRequest, before: SightingWithByline): ReviewReques
   return { decision: 'correct', speciesId, taxonName, note: reviewNote ?? '', offPage };
 }
 
+export function useSendReview() {
+  const { api } = useDevice();
+
+  return function send({ id, edits, updatedAt }: SightingWithByline, review: ReviewRequest) {
+    const body = { ...review, lastEdit: edits[edits.length - 1], updatedAt };
+    return api.call(sightingsApi.review, { params: { id }, body });
+  };
+}
+
 /** Sends a decision on exactly the version that is shown, says `done`, and offers to undo it. */
 export function useDecision(sighting: SightingWithByline, listeners: DecisionListeners) {
   const { t } = useTranslation();
-  const { api } = useDevice();
-
-  function send({ id, edits, updatedAt }: SightingWithByline, review: ReviewRequest) {
-    const body = { ...review, lastEdit: edits[edits.length - 1], updatedAt };
-    return api.call(sightingsApi.review, { params: { id }, body });
-  }
+  const send = useSendReview();
 
   async function undo(decided: SightingWithByline, review: ReviewRequest) {
     try {
@@ -40,6 +44,7 @@ export function useDecision(sighting: SightingWithByline, listeners: DecisionLis
     }
   }
 
+  /** Tells whether the decision was made. */
   return async function decide(review: ReviewRequest, done?: string) {
     try {
       const answer = await send(sighting, review);
@@ -47,15 +52,18 @@ export function useDecision(sighting: SightingWithByline, listeners: DecisionLis
       const action = reverse && { label: t('review.undo'), onPress: () => undo(answer, reverse) };
       if (done) toast(done, action ?? undefined);
       listeners.onAnswer(answer);
+      return true;
     } catch (error) {
       if (isGone(error)) {
         toast(t('common.sightingDeleted'));
-        return listeners.onDeleted();
+        listeners.onDeleted();
+        return false;
       }
       if (!(error instanceof Refusal) || !error.current) throw error;
       // It changed under the reviewer, who is shown how it stands now.
       toastError(error);
       listeners.onAnswer(error.current as SightingWithByline);
+      return false;
     }
   };
 }

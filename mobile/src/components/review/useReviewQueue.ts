@@ -9,6 +9,7 @@ import { useUnlistedSighting } from './useUnlistedSighting';
 
 const FETCH_AHEAD = 10;
 
+const ORDINARY_QUEUE = { state: 'submitted', sensitive: 'false' } as const;
 const SENSITIVE_QUEUE = { state: 'submitted', sensitive: 'true' } as const;
 
 export function isInSection(sighting: SightingWithByline, { state, sensitive }: SightingFilters) {
@@ -19,6 +20,7 @@ export function isInSection(sighting: SightingWithByline, { state, sensitive }: 
 export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
   const client = useQueryClient();
   const query = usePages(sightingsApi.list, { query: filters });
+  const ordinaryQuery = usePages(sightingsApi.list, { query: ORDINARY_QUEUE });
   const sensitiveQuery = usePages(sightingsApi.list, { query: SENSITIVE_QUEUE });
   // The version being read, which no refresh replaces. After a deletion the reviewer picks the next.
   const [reading, setReading] = useState<SightingWithByline | 'deleted' | null>(null);
@@ -29,7 +31,9 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
 
   function newest(listed: SightingWithByline) {
     const answer = answers[listed.id];
-    return answer && answer.updatedAt >= listed.updatedAt ? answer : listed;
+    if (!answer || answer.updatedAt < listed.updatedAt) return listed;
+    // A follow-up does not move `updatedAt`.
+    return { ...answer, followedUp: listed.followedUp };
   }
 
   // One that a correction sent to the other section stays while it is open, so that an Approve
@@ -63,16 +67,28 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     if (neighbour) setReading(neighbour);
   }
 
-  const next = items?.[index + 1] ?? items?.[index - 1] ?? null;
+  function nearest(isWanted: (each: SightingWithByline) => boolean) {
+    const later = items?.slice(index + 1) ?? [];
+    const earlier = items?.slice(0, Math.max(index, 0)).reverse() ?? [];
+    return [...later, ...earlier].find(isWanted) ?? null;
+  }
+
+  const next = nearest(() => true);
   const remember = (answer: SightingWithByline) =>
     setAnswers((earlier) => ({ ...earlier, [answer.id]: answer }));
 
-  function record(answer: SightingWithByline) {
-    remember(answer);
-    const following = answer.state === filters.state ? answer : next;
+  function record(...answered: SightingWithByline[]) {
+    answered.forEach(remember);
+    const answerFor = (id: string) => answered.find((answer) => answer.id === id);
+    const following = nearest(({ id }) => !answerFor(id));
     // The reviewer may have moved on while the answer was on its way.
-    setReading((now) => (now !== 'deleted' && now?.id === answer.id ? following : now));
-    if (answer.sensitive && filters.sensitive !== 'true') void sensitiveQuery.refetch();
+    setReading((now) => {
+      const answer = now && now !== 'deleted' && answerFor(now.id);
+      if (!answer) return now;
+      return answer.state === filters.state ? answer : following;
+    });
+    const movedApart = answered.some(({ sensitive }) => sensitive) && filters.sensitive !== 'true';
+    if (movedApart) void sensitiveQuery.refetch();
   }
 
   /** Opens a sighting whose decision was undone, which the lists may have dropped since. */
@@ -86,6 +102,11 @@ export function useReviewQueue(filters: SightingFilters, alwaysOpen: boolean) {
     query: { ...query, data: items } as typeof query,
     open,
     sensitiveWaiting,
+    /** What has been fetched of both sections, whatever the filters. Alerts head each. */
+    waiting: [...(ordinaryQuery.data ?? []), ...(sensitiveQuery.data ?? [])]
+      .map(newest)
+      .filter(({ state }) => state === 'submitted'),
+    newest,
     isOutdated: Boolean(open && latest && latest.updatedAt > open.updatedAt),
     showLatest: () => setReading(listed ?? next),
     setOpen: (sighting: SightingWithByline | null) => setReading(sighting),

@@ -29,10 +29,11 @@ interface Props {
   /** Given, the point is shown over this species' range. */
   species?: GuideSpecies;
   sideBySide?: boolean;
+  withoutMap?: boolean;
 }
 
 /** What was reported: photos, time, note and place. */
-export function SightingFacts({ sighting, species, sideBySide }: Props) {
+export function SightingFacts({ sighting, species, sideBySide, withoutMap }: Props) {
   const { t } = useTranslation();
   const { areas, areaById, settings } = useGuide((guide) => guide);
   const range = useGuideJson<Polygonal>(species?.rangeFile).data;
@@ -71,7 +72,7 @@ export function SightingFacts({ sighting, species, sideBySide }: Props) {
             <Notice tone="warn" message={t('sightings.outsideRange')} />
           )}
         </View>
-        {point && (
+        {point && !withoutMap && (
           <View className={column}>
             <FieldMap
               title={t('sightings.place.label')}

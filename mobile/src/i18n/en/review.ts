@@ -1,4 +1,7 @@
+import aids from './reviewAids';
+
 export default {
+  aids,
   show: 'Show',
   group: 'Group',
   species: 'Species',

@@ -1,0 +1,36 @@
+export default {
+  alert: 'Alert',
+  waitingApart: 'Alert: a report of {{name}} is waiting under {{section}}.',
+  openAlert: 'Open it',
+  outOfSeason: 'Out of season. The guide expects it in {{months}}.',
+  outsideLocalRange: 'This point is outside its local range.',
+  lookAlikes: {
+    title: 'Or is it one of these?',
+    change: 'Change to {{name}}',
+  },
+  followUp: {
+    title: 'Follow-up',
+    done: 'Followed up',
+    note: 'Staff note',
+    hint: 'Only reviewers see this.',
+    save: 'Save the note',
+    saved: 'Note saved',
+    stored: 'Saved note: {{note}}',
+  },
+  together: {
+    found_one: 'A classmate reported this species near here, at about this time.',
+    found_other: '{{count}} reports by classmates name this species near here, at about this time.',
+    open: 'Decide together',
+    title: 'The same animal?',
+    hint: 'Untick any that you want to decide by itself.',
+    approve: 'Approve {{n}}',
+    reject: 'Reject {{n}}',
+    rejectTitle: 'Reject these sightings',
+    done: {
+      approve: 'Approved: {{n}} of {{total}}',
+      reject: 'Rejected: {{n}} of {{total}}',
+      reopen: 'Back in the queue: {{n}} of {{total}}',
+    },
+    partly: '{{done}}. {{problem}}',
+  },
+};
