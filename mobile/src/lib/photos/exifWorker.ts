@@ -3,7 +3,10 @@ import type { ExifTags } from '@field-guide/core/rules/photoOrigin';
 import { load } from 'exifreader';
 
 async function tagsOf(photo: Blob): Promise<ExifTags> {
-  const { exif, gps } = load(await photo.arrayBuffer(), { expanded: true });
+  const { exif, gps } = load(await photo.arrayBuffer(), {
+    expanded: true,
+    includeTags: { exif: true, gps: true },
+  });
   const error = exif?.GPSHPositioningError?.value as number[] | undefined;
   return {
     DateTimeOriginal: exif?.DateTimeOriginal?.description,
