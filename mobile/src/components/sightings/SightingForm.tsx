@@ -198,14 +198,14 @@ export function SightingForm({ id, stored, start = NOTHING_FOUND }: Props) {
           error={problems.observedAt}
           onChange={(reading) => autosave.change({ reading })}
         />
+        {values.photoNews && (
+          <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
+        )}
         <PhotoField
           label={t('sightings.photos.label', { most: photos.most })}
           urls={values.photoUrls}
           picker={photos}
         />
-        {values.photoNews && (
-          <PhotoOriginNotice news={values.photoNews} values={values} actions={photoOrigin} />
-        )}
         <SoundField
           url={values.soundUrl}
           recorder={recorder}
