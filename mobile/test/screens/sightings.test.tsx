@@ -233,7 +233,7 @@ test('an unfinished edit can still be read after its sighting is approved', asyn
   world.store.review(id, world.reviewer, { decision: 'approve', lastEdit: edits[0] });
   await act(device.sync.now);
 
-  await press('My Sightings', 'tab');
+  await press('My Sightings, 1 new', 'tab');
   await press(/Unfinished/);
   await see(/approved since/);
   expect(screen.getByDisplayValue('Half a thought')).toBeTruthy();
