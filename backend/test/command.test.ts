@@ -1,6 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { CONTENT_KINDS } from '@field-guide/core';
 import { expect, test } from 'vitest';
 
 import { startServer as runCommand } from '../../e2e/support/server';
@@ -66,7 +67,7 @@ test('add-reviewer, import and export-guide work beside a running server', async
 
   expect(await fieldGuide(['export-guide', folder], env)).toMatchObject(oneLine(/is not empty/));
   await fieldGuide(['export-guide', join(folder, 'out')], env);
-  expect(readdirSync(join(folder, 'out'))).toHaveLength(6);
+  expect(readdirSync(join(folder, 'out'))).toHaveLength(CONTENT_KINDS.length);
 });
 
 test('demo sign-in exists in the demo alone, which leaves DATA_DIR untouched and stops cleanly', async () => {

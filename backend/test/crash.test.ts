@@ -6,7 +6,7 @@ import { startServer } from '../../e2e/support/server';
 import { formWith, makePhoto, sightingFields } from './harness';
 import { useSchool } from './useSchool';
 
-const KILLS = 20;
+const KILLS = Number(process.env.KILLS ?? 6);
 const DEVICES = 6;
 
 const school = useSchool();

@@ -26,16 +26,16 @@ const paintsOf = (layers: Painted[]) => [...new Set(layers.map(({ paint }) => pa
 
 function RangeKeys({ range: { ground, patches, lines, closeUp } }: { range: RangePicture }) {
   const { t } = useTranslation();
-  const keyOf = (isLine: boolean) => (paint: Painted['paint']) => (
+  const keyOf = (paint: Painted['paint'], isLine: boolean) => (
     <Key key={paint} label={t(`ranges.paints.${paint}`)}>
       <RangeSwatch paint={paint} isLine={isLine} />
     </Key>
   );
   return (
     <>
-      {paintsOf(lines).map(keyOf(true))}
-      {paintsOf([...ground, ...patches]).map(keyOf(false))}
-      {closeUp !== 'ground' && ground.length > 0 && keyOf(true)('edge')}
+      {paintsOf(lines).map((paint) => keyOf(paint, true))}
+      {paintsOf([...ground, ...patches]).map((paint) => keyOf(paint, false))}
+      {closeUp !== 'ground' && ground.length > 0 && keyOf('edge', true)}
       {closeUp === 'water' && ground.length > 0 && (
         <Key label={t('ranges.maybeWater')}>
           <RangeSwatch paint="local" isLine />

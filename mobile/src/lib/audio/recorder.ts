@@ -86,6 +86,7 @@ export function createRecorder(mostSeconds: number) {
       follow(stop, keep);
       // Its screen may have gone while the system was asking.
       if (!isWanted) await finish();
+      // eslint-disable-next-line no-restricted-syntax -- `fail` logs it
     } catch (error) {
       fail(error);
     }

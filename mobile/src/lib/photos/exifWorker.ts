@@ -20,5 +20,6 @@ async function tagsOf(photo: Blob): Promise<ExifTags> {
 self.onmessage = ({ data }: MessageEvent<Blob>) =>
   tagsOf(data).then(
     (tags) => self.postMessage({ tags }),
+    // eslint-disable-next-line no-restricted-syntax -- the page gets it, and throws it
     (error: unknown) => self.postMessage({ problem: String(error) }),
   );

@@ -11,5 +11,6 @@ async function bitmapOf(photo: Blob): Promise<ImageBitmap> {
 self.onmessage = ({ data }: MessageEvent<Blob>) =>
   bitmapOf(data).then(
     (bitmap) => self.postMessage({ bitmap }, { transfer: [bitmap] }),
+    // eslint-disable-next-line no-restricted-syntax -- the page gets it, and throws it
     (error: unknown) => self.postMessage({ problem: String(error) }),
   );
