@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ApiError, timedOut } from '~/lib/api/ApiError';
 
 import { expectRebuildToChangeNothing } from '../../backend/test/derived';
-import { startServer, type TestServer } from '../../backend/test/harness';
+import { expectOk, startServer, type TestServer } from '../../backend/test/harness';
 import { confirm } from '../../backend/test/quotas';
 import { checkSyncedClaim, editionOf, type News } from './syncedClaim';
 import { Tablet, type Link } from './tablet';
@@ -30,6 +30,7 @@ const WEIGHTS = {
   planTrip: 2,
   editGuide: 2,
   toggleReading: 3,
+  regroup: 2,
 };
 const FAULTS = ['lostReply', 'late', 'serverError'] as const;
 const FAILING_READS = ['/guide', '/guide', '/sync', null, null];
@@ -45,6 +46,8 @@ const step = fc.record({
 let server: TestServer;
 let school: Awaited<ReturnType<TestServer['school']>>;
 let species: News['species'];
+/** Each frog but the newest has been merged into the next. */
+const frogIds: string[] = [];
 let claimsChecked = 0;
 beforeAll(async () => {
   server = await startServer();
@@ -57,6 +60,18 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const classSightings = () => school.reviewer.listAll(`/sightings?classId=${school.schoolClass.id}`);
+
+const UNLISTED = 'Bullfrog';
+
+/** Makes the unlisted animal a species, and merges the last such species into it. */
+async function regroup() {
+  const { reviewer } = school;
+  const { id } = await reviewer.addSpecies({ commonName: 'Frog', scientificName: 'Rana una' });
+  expectOk(await reviewer.post(`/species/${id}/adopt`, { taxonName: UNLISTED }));
+  const last = frogIds.at(-1);
+  if (last) expectOk(await reviewer.post(`/species/${last}/merge`, { intoId: id }));
+  frogIds.push(id);
+}
 
 /** Each save's own details, which must reach the server together with its note. */
 const detailsOf = (note: string) => ({
@@ -140,8 +155,11 @@ class History {
     const ids = [...[...this.saves.values()].map(({ id }) => id), ...this.rescued];
     const { body: seen } = await school.reviewer.get(`/sightings/${ids[pick % ids.length]}`);
     if (seen.state !== 'submitted') return;
+    if (pick % 5 === 0) await school.reviewer.review(seen, 'correct', { taxonName: UNLISTED });
     const { body } = await school.reviewer.review(seen, pick % 3 ? 'reject' : 'approve', {
       reason: 'Look again.',
+      note: `About ${seen.note}`,
+      ...(pick % 2 === 0 && { taxonName: UNLISTED }),
     });
     if (body.state === 'approved') this.approved.set(seen.id, seen.note);
   }
@@ -179,9 +197,10 @@ class History {
 
     if (act === 'report') {
       const id = randomUUID();
+      const speciesId = frogIds.at(-1 - (pick % 4)) ?? null;
       const evidence = EVIDENCE_LISTS[pick % EVIDENCE_LISTS.length];
       const note = this.note(tablet, id, pick % 3, evidence);
-      await tablet.report({ ...detailsOf(note), evidence, group: 'bird' }, pick % 3, id);
+      await tablet.report({ ...detailsOf(note), evidence, speciesId, group: 'bird' }, pick % 3, id);
     } else if (act === 'edit' && record) {
       const note = this.note(tablet, record.id, record.photoUrls.length, record.evidence);
       this.givenUp.add(
@@ -199,6 +218,7 @@ class History {
         this.deleted.add(record.id);
       }
     } else if (act === 'review') await this.review(pick);
+    else if (act === 'regroup') await regroup();
     else if (act === 'sync') await this.hearNews(tablet).then(() => tablet.wait(600_000));
     else if (act === 'mend') await tablet.syncIfDue().then(() => this.mend(tablet, pick));
     else if (act === 'switchUser') await this.tablets[0].switchTo(this.names[pick % 2]);
@@ -275,6 +295,8 @@ async function check(history: History) {
   );
   for (const { id, note, userId, photoUrls, evidence, ...rest } of onServer) {
     expect({ note, ...rest }).toMatchObject({ ...detailsOf(note), group: 'bird' });
+    expect([null, frogIds.at(-1)], 'a merged species is still named').toContain(rest.speciesId);
+    expect(rest.reviewNote).toBe(rest.state === 'approved' ? `About ${note}` : null);
     expect(history.saves.get(note)).toMatchObject({
       evidence,
       userId,
