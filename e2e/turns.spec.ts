@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { personalNumber } from '../core/src/namesakes';
 import {
   addSighting,
@@ -8,6 +6,7 @@ import {
   button,
   expect,
   field,
+  handOver,
   openTab,
   review,
   shown,
@@ -17,15 +16,6 @@ import {
 } from './support/fixtures';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
-
-async function handOver(page: Page, pin: string) {
-  await button(page, 'Settings').click();
-  await button(page, /^Switch student/).click();
-  await field(page, 'Four-digit PIN').fill(pin);
-  await field(page, 'The same PIN again').fill(pin);
-  await button(page, 'Save PIN').click();
-  await expect(shown(page, 'Whose turn is it?')).toBeVisible();
-}
 
 test('two students of one name are told apart, and only their PIN signs them out', async ({
   deviceOf,

@@ -40,6 +40,16 @@ export async function signIn(page: Page, server: Server, person) {
   await expect(syncBadge(page)).toHaveText(/Synced/);
 }
 
+/** Chooses a PIN, and leaves the device for the next student. */
+export async function handOver(page: Page, pin: string) {
+  await button(page, 'Settings').click();
+  await button(page, /^Switch student/).click();
+  await field(page, 'Four-digit PIN').fill(pin);
+  await field(page, 'The same PIN again').fill(pin);
+  await button(page, 'Save PIN').click();
+  await expect(shown(page, 'Whose turn is it?')).toBeVisible();
+}
+
 export const AT_THE_RIVER = {
   geolocation: { latitude: RIVER.lat, longitude: RIVER.lng, accuracy: 8 },
   permissions: ['geolocation'],
