@@ -1,4 +1,4 @@
-import type { GuideSpecies } from '@field-guide/core';
+import { findLookAlike, type GuideSpecies } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
@@ -20,7 +20,7 @@ export function LookAlikeRows({ species, all, onPick }: Props) {
     <>
       <ListHeading title={t('review.aids.lookAlikes.title')} />
       {species.lookAlikes.map(({ name, difference }) => {
-        const other = all.find((each) => each.scientificName.toLowerCase() === name.toLowerCase());
+        const other = findLookAlike(all, name);
         return other ? (
           <Row
             key={name}

@@ -1,7 +1,7 @@
 export default {
   notInGuide: 'Not in the guide',
-  rename: 'Change the name',
-  title: 'Name an animal that is not in the guide',
+  rename: 'Retype its name',
+  title: 'Name the animal',
   name: 'Its name',
   nameHint:
     'Such as: American bullfrog (Lithobates catesbeianus). Its place is withheld until you make it a species.',
