@@ -10,7 +10,8 @@ export const sightingsApi = declareRoutes('sightings', {
   list: {
     method: 'GET',
     path: '/sightings',
-    summary: 'List those that you may read: submitted ones as they arrived, others newest first',
+    summary:
+      "List those that you may read: submitted ones as they arrived (a reviewer's alerts first), others newest first",
     access: 'signedIn',
     query: sightingFiltersSchema.extend(pageQuery.shape),
     answer: pageOf(sightingWithBylineSchema),
