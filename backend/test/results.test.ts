@@ -54,7 +54,6 @@ async function twoYears() {
   const takenDown = await report(student, '2026-05-12', { speciesId: toad.id, waterTempC: 30 });
   expectOk(await reviewer.review(takenDown, 'withdraw'));
   await student.addSighting({ speciesId: toad.id });
-  await student.addSighting({ speciesId: toad.id, state: 'draft' });
 
   for (const date of ['2025-10-20', '2026-05-12', '2026-05-12', '2026-10-09']) {
     await teacher.save('trips', { classId: schoolClass.id, areaId: area.id, date });
@@ -72,6 +71,7 @@ async function twoYears() {
 test('a worked case gives the figures that were counted by hand, under each filter', async () => {
   const { reviewer, student, server } = school;
   const { heron, area, otherClass, classmate } = await twoYears();
+  await student.addSighting({ speciesId: heron.id, state: 'draft' });
   const all = await read(reviewer);
 
   expect(all).toMatchObject({ reports: 8, speciesFound: 4, trips: 3, waiting: 1 });

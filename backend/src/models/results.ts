@@ -1,11 +1,7 @@
 import type { Group } from '@field-guide/core';
-import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/**
- * The approved sightings, as Results counts them. Derived. Each of the first three indexes is in
- * the order of one total and holds every filter, so a total is one pass with no sort or look-up.
- */
+/** The approved sightings, as Results counts them. Derived. */
 export const resultReports = sqliteTable(
   'result_reports',
   {
@@ -23,23 +19,21 @@ export const resultReports = sqliteTable(
     sensitive: integer({ mode: 'boolean' }).notNull(),
     waterTempC: real(),
   },
-  (table) => {
-    const { speciesId, areaId } = table;
-    const filters = [table.day, table.speciesGroup, table.classId] as const;
-    return [
-      index('results_by_taxon').on(speciesId, table.taxonName, table.month, ...filters, areaId),
-      index('results_by_square').on(
-        table.west,
-        table.south,
-        table.sensitive,
-        ...filters,
-        areaId,
-        speciesId,
-      ),
-      index('results_by_water')
-        .on(areaId, table.waterTempC, ...filters, speciesId)
-        .where(sql`water_temp_c is not null`),
-      index('results_by_class').on(table.classId, table.day),
-    ];
-  },
+  (table) => [
+    index('results_by_month').on(table.month),
+    index('results_by_class').on(table.classId, table.day),
+  ],
 );
+
+export interface MonthLists {
+  taxa: { speciesId: string | null; taxonName: string | null; group: Group | null }[];
+  classIds: (string | null)[];
+  areaIds: (string | null)[];
+}
+
+/** Each month of `resultReports`, packed. A change empties its month until it is next read. */
+export const resultMonths = sqliteTable('result_months', {
+  month: text().primaryKey(),
+  lists: text({ mode: 'json' }).$type<MonthLists>(),
+  numbers: blob({ mode: 'buffer' }),
+});

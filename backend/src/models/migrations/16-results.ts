@@ -16,13 +16,8 @@ export const results: Step = (client) => {
       sensitive integer NOT NULL,
       water_temp_c real
     );
-    CREATE INDEX results_by_taxon ON result_reports
-      (species_id, taxon_name, month, day, species_group, class_id, area_id);
-    CREATE INDEX results_by_square ON result_reports
-      (west, south, sensitive, day, species_group, class_id, area_id, species_id);
-    CREATE INDEX results_by_water ON result_reports
-      (area_id, water_temp_c, day, species_group, class_id, species_id)
-      WHERE water_temp_c is not null;
+    CREATE TABLE result_months (month text PRIMARY KEY NOT NULL, lists text, numbers blob);
+    CREATE INDEX results_by_month ON result_reports (month);
     CREATE INDEX results_by_class ON result_reports (class_id, day);
   `);
 };

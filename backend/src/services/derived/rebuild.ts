@@ -11,6 +11,7 @@ import { transact } from '../sources/transaction';
 import { indexContent, indexRecord } from './follow';
 import { refreshGuide } from './guideEntries';
 import { rebuildOccurrenceGrids } from './occurrenceGrids';
+import { refreshResultMonths } from './resultMonths';
 import { rebuildUsage } from './usage';
 
 const settingsStamp = ({ settings }: Context) =>
@@ -36,6 +37,7 @@ export function rebuildDerived(context: Context): void {
     for (const row of rowsWhere(db, content)) indexContent(context, row);
     rebuildOccurrenceGrids(context);
     rebuildUsage(db);
+    refreshResultMonths(db);
     refreshGuide(context);
     writeState(db, 'publicSettings', settingsStamp(context));
   });

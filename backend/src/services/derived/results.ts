@@ -14,6 +14,7 @@ import { sightings } from '../../models/derived';
 import { resultReports } from '../../models/results';
 import { perDatabase, rowFinder, rowWriter } from '../../models/statements';
 import type { RecordRow } from '../sources/records';
+import { followResultReports } from './resultMonths';
 
 const findIndexed = rowFinder(sightings, sightings.id);
 const writeReport = rowWriter(resultReports, [resultReports.id]);
@@ -60,4 +61,5 @@ export function followIndexedSightings(db: Db): void {
         species_group = coalesce(new.species_group, species_group)
       where id = new.id;
     end`);
+  followResultReports(db);
 }

@@ -5,7 +5,7 @@ import { markup } from '../../markup';
 import { drawMap, SHADES, type Ground } from './drawMap';
 import { MONTHS, NOT_A_CENSUS, tablesOf, type Table } from './tables';
 
-export const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 const STYLE = markup`<style>
   @page { margin: 14mm }

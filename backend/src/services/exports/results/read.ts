@@ -5,7 +5,8 @@ import type { ResultFilters, Results } from '@field-guide/core/schemas/results';
 import type { Context } from '../../../context';
 import type { Db } from '../../../models/database';
 import { allAreas, allSpeciesFacts } from '../../sources/content';
-import { countReports, countWaiting } from './reports';
+import { countReports } from './months';
+import { countWaiting } from './reports';
 import { scopeOf } from './scope';
 import { countTrips } from './trips';
 
