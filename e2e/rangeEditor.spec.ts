@@ -28,7 +28,6 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
     labels: ['Example Creek', 'Sample Creek', 'Example Creek'],
   });
   const page = await deviceOf(reviewer);
-  const shot = (name: string) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   const stored = async () => (await reviewer.get('/ranges')).items;
   const save = () => page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await page.goto(`/app/staff/species/${id}`);
@@ -43,11 +42,9 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
   await expect(shown(page, /1 part where it has died out/)).toBeVisible();
   await page.getByLabel('Season in the file').getByText('Winter').click();
   await expect(button(page, 'Use this shape')).toBeEnabled();
-  await shot('seasons');
   await button(page, 'Use this shape').click();
   await expect(shown(page, /a range is drawn exactly/)).toBeVisible();
   await checkAccess(page);
-  await shot('range');
   await save();
   await expect.poll(stored).toMatchObject([{ kind: 'winter', geometry: box(30) }]);
 
@@ -56,12 +53,10 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
   await page.getByText('Local waters or places').click();
   await button(page, 'Pick streams by name').click();
   await page.getByRole('checkbox', { name: 'Example Creek' }).click();
-  await shot('streams');
   await button(page, 'Use these streams').click();
   await field(page, 'Label').fill('Creeks');
   await save();
   const geometry = { type: 'MultiLineString', coordinates: [47.3, 47.5].map(line) };
   await expect.poll(stored).toContainEqual(expect.objectContaining({ kind: 'local', geometry }));
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await shot('list');
 });
