@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { DERIVED_TABLES } from '../src/models/derived';
 import { rewriteBodies } from '../src/models/migrations/step';
 import { rebuildDerived } from '../src/services/derived/rebuild';
+import { expectRebuildToChangeNothing } from './derived';
 import { expectOk, IN_AREA } from './harness';
 import { useSchool } from './useSchool';
 
@@ -99,4 +100,16 @@ test('with every derived table emptied, a rebuild gives the same answers', async
 
   expect(await answers()).toEqual(before);
   expect(expectOk(await student.get(`/guide?after=${version}`)).removed).toEqual([withdrawn.id]);
+});
+
+test('an area drawn around sightings of every state leaves nothing for a rebuild to change', async () => {
+  const { server, reviewer, student } = school;
+  const fields = { ...IN_AREA, speciesId: (await reviewer.addSpecies()).id, publicConsent: true };
+  await student.addSighting({ ...fields, state: 'draft' });
+  await student.addSighting(fields);
+  await reviewer.approve(await student.addSighting(fields));
+  const area = await reviewer.addArea();
+  expectRebuildToChangeNothing(server.context);
+  await reviewer.remove('areas', area);
+  expectRebuildToChangeNothing(server.context);
 });

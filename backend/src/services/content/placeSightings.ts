@@ -6,6 +6,7 @@ import { and, between } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { sightings } from '../../models/derived';
 import { rowsWhere } from '../../models/statements';
+import { indexRecord } from '../derived/follow';
 import { indexNewArea } from '../derived/sightings';
 import { allAreas } from '../sources/content';
 import { findRecordRow, storeRecord } from '../sources/records';
@@ -33,8 +34,10 @@ export function placeSightings(
       const areaId = areaAt(areas, pointOf(row))?.id ?? null;
       if (areaId === row.areaId) continue;
       const { body, approval } = findRecordRow(db, row.id)!;
-      storeRecord(db, 'sightings', { ...(body as Sighting), areaId }, approval);
-      indexNewArea(context, row, areaId);
+      const moved = storeRecord(db, 'sightings', { ...(body as Sighting), areaId }, approval);
+      // Each write gives a draft a new arrival too.
+      if (row.state === 'draft') indexRecord(context, moved);
+      else indexNewArea(context, row, areaId);
     }
   }
 }
