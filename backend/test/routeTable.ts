@@ -247,6 +247,7 @@ export const ROUTE_TABLE: Record<string, Rule> = {
   },
   'GET /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
   'DELETE /jobs/:id': { may: REVIEWER, call: at(`/jobs/${randomUUID()}`) },
+  'POST /imports/starter/plan': { may: REVIEWER, call: at('/imports/starter/plan') },
   'POST /imports/starter': { may: REVIEWER, call: at('/imports/starter') },
   'POST /imports/uploads/:id': {
     may: REVIEWER,

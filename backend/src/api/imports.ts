@@ -11,7 +11,12 @@ import type { Context } from '../context';
 import { requireRoom } from '../services/diskSpace';
 import { tooLarge } from '../services/imports/files/refusals';
 import { addressOfFile } from '../services/imports/files/sourceFile';
-import { importGuide, loadStarter, planGuide } from '../services/imports/guide/importGuide';
+import {
+  importGuide,
+  loadStarter,
+  planGuide,
+  planStarter,
+} from '../services/imports/guide/importGuide';
 import { Incoming } from '../services/imports/incoming';
 import {
   importOccurrences,
@@ -109,5 +114,6 @@ export const importRoutes: Routes = async ({ serve, app }, context) => {
   jobRoutes(serve, context);
   uploadRoutes(serve, context, incoming);
   occurrenceRoutes(serve, context, incoming);
-  serve(importsApi.loadStarter, () => loadStarter(context, false));
+  serve(importsApi.planStarter, () => planStarter(context));
+  serve(importsApi.loadStarter, ({ query }) => loadStarter(context, false, query.fingerprint));
 };

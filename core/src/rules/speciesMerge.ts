@@ -34,7 +34,7 @@ const NATIVE_NAMES = { nameSalish: 'Salish', nameKootenai: 'Kootenai' } as const
 const cannotMerge = (why: string) =>
   new Refusal(400, 'invalid', `These cannot be merged yet. ${why}`);
 
-const isBlank = (value: unknown) =>
+export const isBlank = (value: unknown) =>
   value === null || value === '' || (Array.isArray(value) && value.length === 0);
 
 type Protection = Pick<Species, 'published' | 'sensitiveLocation'>;

@@ -1,4 +1,4 @@
-import { WITHDRAWABLE_FIELDS, type ContentKind } from '@field-guide/core';
+import { isBlank, WITHDRAWABLE_FIELDS, type ContentKind } from '@field-guide/core';
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
@@ -14,6 +14,8 @@ type Fields = Record<string, unknown>;
 const findWithdrawal = rowFinder(withdrawals, withdrawals.key);
 
 const fieldKey = (id: unknown, field: string) => `${id} ${field}`;
+
+const emptiedKey = (id: unknown, field: string) => `${id} emptied ${field}`;
 
 /** A hash, so that no withdrawn text stays. */
 const identityKey = (kind: ContentKind, fields: Fields, fileHash?: string) =>
@@ -32,7 +34,15 @@ export function noteWithdrawals(db: Db, kind: ContentKind, before?: Fields, afte
     identityKey(kind, fields, findMedia(db, String(fields.url))?.sha256);
 
   if (before && (!after || isKnownByContent(kind))) add(keyOfStored(before));
+  if (before && !after && kind === 'species') {
+    // It may have been renamed since the sheet that lists it.
+    for (const scientificName of (before.aliases ?? []) as string[])
+      add(identityKey(kind, { scientificName }));
+  }
   if (!after) return;
+  for (const [field, value] of Object.entries(before ?? {})) {
+    if (!isBlank(value) && isBlank(after[field])) add(emptiedKey(after.id, field));
+  }
   forget(keyOfStored(after));
   for (const field of WITHDRAWABLE_FIELDS) {
     if (before?.[field] && !after[field]) add(fieldKey(after.id, field));
@@ -42,6 +52,11 @@ export function noteWithdrawals(db: Db, kind: ContentKind, before?: Fields, afte
 
 export function isFieldWithdrawn(db: Db, id: string, field: string): boolean {
   return findWithdrawal(db, fieldKey(id, field)) !== undefined;
+}
+
+/** Whether the field was ever cleared. A reviewer's sheet may fill it again, but the starter not. */
+export function wasEmptied(db: Db, id: string, field: string): boolean {
+  return isFieldWithdrawn(db, id, field) || findWithdrawal(db, emptiedKey(id, field)) !== undefined;
 }
 
 export function isWithdrawn(db: Db, kind: ContentKind, fields: Fields, fileHash?: string): boolean {

@@ -34,9 +34,9 @@ function Faults({ plan: { faults, faultCount } }: { plan: GuidePlan }) {
 interface Props {
   plan: GuidePlan;
   onApply: () => Promise<unknown>;
-  onAllow: (rows: string[]) => void;
+  onAllow?: (rows: string[]) => void;
   /** True while the plan is being made again. */
-  isChecking: boolean;
+  isChecking?: boolean;
   work: LongWork;
   onClose: () => void;
 }
@@ -58,7 +58,7 @@ export function PlanSheet({ plan, onApply, onAllow, isChecking, work, onClose }:
           <WorkProgress work={work} />
         </Section>
       )}
-      {isSound && <Undoings undoings={plan.undoings} onAllow={onAllow} />}
+      {isSound && onAllow && <Undoings undoings={plan.undoings} onAllow={onAllow} />}
       {isSound ? <PlanChanges plan={plan} /> : <Faults plan={plan} />}
     </Sheet>
   );

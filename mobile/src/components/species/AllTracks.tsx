@@ -9,10 +9,14 @@ import { Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
 import { openSpecies } from '~/lib/navigation';
 
+import { PetFigure } from './PetFigure';
+import { PET_PRINTS } from './petPrints';
 import { isPrint, isTrail, spellTrackPart, spellTrackSize, TrackPicture } from './TrackPicture';
 
 const LARGEST_SIDE = 290;
 const UNMEASURED_SIDE = 132;
+const TILE =
+  'max-w-full grow items-center justify-end rounded-xl border border-line bg-surface p-2.5';
 
 /** Every track at one scale, smallest first, for a student who has the print and not the animal. */
 export function AllTracks() {
@@ -22,9 +26,10 @@ export function AllTracks() {
   const [wantsTrails, setWantsTrails] = useState(false);
   const [hasPrints, hasTrails] = [media.some(isPrint), media.some(isTrail)];
   const showsTrails = hasTrails && (wantsTrails || !hasPrints);
-  const tracks = media
-    .filter(showsTrails ? isTrail : isPrint)
-    .sort((a, b) => (a.trackSizeMm ?? Infinity) - (b.trackSizeMm ?? Infinity));
+  const pets = hasPrints && !showsTrails ? PET_PRINTS : [];
+  const tracks = [...media.filter(showsTrails ? isTrail : isPrint), ...pets].sort(
+    (a, b) => (a.trackSizeMm ?? Infinity) - (b.trackSizeMm ?? Infinity),
+  );
   const longest = Math.max(...tracks.map(({ trackSizeMm }) => trackSizeMm ?? 0));
   if (tracks.length === 0)
     return <EmptyState icon="footsteps-outline" title={t('species.tracks.none')} />;
@@ -47,6 +52,13 @@ export function AllTracks() {
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {tracks.map((track) => {
+          if ('pet' in track) {
+            return (
+              <View key={track.pet} className={TILE}>
+                <PetFigure print={track} side={(LARGEST_SIDE * track.trackSizeMm) / longest} />
+              </View>
+            );
+          }
           const species = speciesById.get(track.speciesId ?? '');
           const size = track.trackSizeMm;
           return (
@@ -55,7 +67,7 @@ export function AllTracks() {
                 key={track.id}
                 role="button"
                 onPress={() => openSpecies(species.id)}
-                className="max-w-full grow items-center justify-end rounded-xl border border-line bg-surface p-2.5 active:bg-pressed"
+                className={`${TILE} active:bg-pressed`}
               >
                 <TrackPicture
                   track={track}

@@ -77,7 +77,7 @@ export function SpeciesPage({
             <Section title={t('map.range')}>
               <RangeMap species={species} ranges={ranges} />
             </Section>
-            <Tracks media={media} />
+            <Tracks media={media} traits={species.traits} />
             <CulturalNotes notes={notes} />
             <Sources species={species} media={media} />
           </>

@@ -19,6 +19,16 @@ export const spellTrackPart = ({ trackPart }: GuideMedia) =>
 export const spellTrackSize = (mm: number) =>
   t('species.tracks.size', { mm, inches: (mm / MM_AN_INCH).toFixed(1) });
 
+export function TrackBar({ side }: { side: number }) {
+  return (
+    <View
+      testID="track-bar"
+      className="w-2 border-2 border-l-0 border-body"
+      style={{ height: side * PRINT_SHARE }}
+    />
+  );
+}
+
 /**
  * A track beside a bar as long as the print. The picture is always `side` high, which keeps the bar
  * true: a wide one gets a wider frame, and loses its margins where there is no room for that.
@@ -48,13 +58,7 @@ export function TrackPicture({
           onAspect={setAspect}
         />
       </View>
-      {track.trackSizeMm !== null && (
-        <View
-          testID="track-bar"
-          className="w-2 border-2 border-l-0 border-body"
-          style={{ height: side * PRINT_SHARE }}
-        />
-      )}
+      {track.trackSizeMm !== null && <TrackBar side={side} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { GuideMedia } from '@field-guide/core';
+import type { GuideMedia, Trait } from '@field-guide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,8 @@ import { Section } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 
 import { Paragraph } from './Paragraph';
+import { PetFigure } from './PetFigure';
+import { PET_PRINTS } from './petPrints';
 import { PictureViewer } from './PictureViewer';
 import { isPrint, isTrail, spellTrackPart, spellTrackSize, TrackPicture } from './TrackPicture';
 
@@ -41,16 +43,17 @@ function TrackFigure({ track, side }: { track: GuideMedia; side: number }) {
 }
 
 /** The feet at one scale, and then the trail that they leave. */
-export function Tracks({ media }: { media: GuideMedia[] }) {
+export function Tracks({ media, traits }: { media: GuideMedia[]; traits: Trait[] }) {
   const { t } = useTranslation();
   const isHind = (print: GuideMedia) => Number(print.trackPart === 'hind');
   const prints = media.filter(isPrint).sort((a, b) => isHind(a) - isHind(b));
   const trails = media.filter(isTrail);
   if (prints.length + trails.length === 0) return null;
 
-  const longest = Math.max(...prints.map(({ trackSizeMm }) => trackSizeMm ?? 0));
+  const pets = PET_PRINTS.filter(({ shape }) => prints.length > 0 && traits.includes(shape));
+  const longest = Math.max(...[...prints, ...pets].map(({ trackSizeMm }) => trackSizeMm ?? 0));
   const largestSide = prints.length > 1 ? SIDES.paired : SIDES.alone;
-  const sideOf = ({ trackSizeMm: mm }: GuideMedia) =>
+  const sideOf = ({ trackSizeMm: mm }: Pick<GuideMedia, 'trackSizeMm'>) =>
     mm ? Math.max(SIDES.least, (largestSide * mm) / longest) : largestSide;
   const gaits = new Set([...prints, ...trails].map(({ gaitNote }) => gaitNote).filter(Boolean));
   return (
@@ -72,6 +75,14 @@ export function Tracks({ media }: { media: GuideMedia[] }) {
         </View>
       ))}
       {gaits.size > 0 && <Paragraph text={[t('species.tracks.gait'), ...gaits].join(' ')} />}
+      {pets.map((print) => (
+        <View key={print.pet} className="flex-row flex-wrap items-center gap-3">
+          <PetFigure print={print} side={sideOf(print)} />
+          <View className="shrink grow basis-36">
+            <Paragraph text={t(`speciesPage.pets.${print.pet}.caption`)} />
+          </View>
+        </View>
+      ))}
     </Section>
   );
 }

@@ -1,25 +1,19 @@
 import type { LayerKind } from '@field-guide/core';
-import { importsApi } from '@field-guide/core/api/imports';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { StarterOffer } from '~/components/imports/StarterOffer';
 import { useStaffLayers } from '~/components/map/useStaffLayers';
-import { AttemptButton } from '~/components/ui/AttemptButton';
 import { Icon } from '~/components/ui/Icon';
 import { Row } from '~/components/ui/Row';
-import { ListHeading, Section } from '~/components/ui/Section';
+import { ListHeading } from '~/components/ui/Section';
 import { Tag } from '~/components/ui/Tag';
-import { Text } from '~/components/ui/Text';
-import { useDevice, type Guide } from '~/hooks/device';
-import { useRefresh } from '~/hooks/useServerData';
+import type { Guide } from '~/hooks/device';
 import { hasStreams } from '~/lib/map/base';
 
 /** What a new server needs before a class can use it. It goes once that is done. */
 export function FirstDay({ guide }: { guide: Guide }) {
   const { t } = useTranslation();
-  const { api } = useDevice();
-  const refresh = useRefresh();
-  const loadStarter = () => api.call(importsApi.loadStarter).then(refresh);
   const published = (item: { published: boolean }) => item.published;
   const layers = useStaffLayers();
   const hasLayer = (wanted: LayerKind) => guide.layers.some(({ kind }) => kind === wanted);
@@ -37,12 +31,7 @@ export function FirstDay({ guide }: { guide: Guide }) {
   return (
     <>
       <ListHeading title={t('staff.firstDay.title')} />
-      {guide.species.length === 0 && (
-        <Section>
-          <Text color="body">{t('staff.firstDay.starterHint')}</Text>
-          <AttemptButton variant="primary" label={t('staff.firstDay.starter')} work={loadStarter} />
-        </Section>
-      )}
+      {guide.species.length === 0 && <StarterOffer isFirstStep />}
       {steps.map(({ name, done, to }) => (
         <Row
           key={name}

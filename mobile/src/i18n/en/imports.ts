@@ -67,6 +67,13 @@ export default {
     },
   },
   plan,
+  starter: {
+    title: 'Starter guide',
+    load: 'Load the starter guide',
+    hint: 'The starter guide has local animals with drawings, ranges and text written by an AI model. New species load unpublished, for you to check. You see the plan first.',
+    topUpHint:
+      'In the species that you have, it fills only what is empty, and marks them as not checked. What staff changed or took out stays so.',
+  },
   export: {
     title: 'Export the guide',
     hint: 'A zip of one Excel workbook with every photo, recording and shape, drafts and cultural notes included. Edit it and import it again.',

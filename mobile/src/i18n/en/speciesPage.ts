@@ -62,6 +62,19 @@ export default {
     outside: '{{name}} (not in this guide):',
   },
   trackParts: { front: 'Front foot', hind: 'Hind foot', trail: 'Trail' },
+  pets: {
+    compare: 'A pet, to compare',
+    dog: {
+      name: 'Dog',
+      caption:
+        'A pet dog’s toes spread out, with thick, blunt claws. Dogs come in all sizes. Their trails wander, loop and double back.',
+    },
+    cat: {
+      name: 'House cat',
+      caption:
+        'A house cat’s print is small and round, with four toes and no claw marks. It is not much wider than a quarter.',
+    },
+  },
   allTracks: {
     prints: 'Prints',
     trails: 'Trails',

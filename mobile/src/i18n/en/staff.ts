@@ -22,9 +22,6 @@ export default {
   },
   firstDay: {
     title: 'First day',
-    starter: 'Load the starter guide',
-    starterHint:
-      'The starter guide has local animals with drawings, ranges and text written by an AI model. It loads unpublished, for you to check.',
     species: 'Add species',
     publish: 'Check and publish them',
     areas: 'Add and publish the mitigation areas',

@@ -19,14 +19,14 @@ import type { GuideFolder } from './folder';
 import { readOccurrenceFiles, storeOccurrences } from './occurrenceFiles';
 import { readFolder, unusedFiles } from './readFolder';
 import { Report } from './report';
-import type { SheetRow } from './sheets';
 import { withGuideSource, type GuideSource } from './source';
+import { topUp } from './starter/topUp';
 import { WriteList, type ImportOptions, type Write } from './writes';
 
 const ROLL_BACK = Symbol('roll back');
 
 const guideChanged = () =>
-  new Refusal(409, 'plan_changed', 'The guide changed meanwhile. Choose the files again.');
+  new Refusal(409, 'plan_changed', 'The guide changed meanwhile. Start the import again.');
 
 /** Makes every write, so that the guide's own rules judge them, and keeps all or none. */
 function write(context: Context, writes: Write[], report: Report, keep: boolean): void {
@@ -62,13 +62,7 @@ async function prepare(context: Context, folder: GuideFolder, options: ApplyOpti
   const reading = { context, folder, catalogue, report };
   const list = new WriteList(reading, options);
   const sheets = await readFolder(reading);
-  const isNew = ({ cells }: SheetRow) =>
-    catalogue.species.byScientificName(cells.scientificName ?? '').length === 0;
-  await list.addSheets(
-    options.onlyNew
-      ? sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.filter(isNew) }))
-      : sheets,
-  );
+  await list.addSheets(options.isStarter ? await topUp(sheets, reading) : sheets);
   const carried = await readOccurrenceFiles(reading);
   const { writes, undoings, unchanged } = list;
   write(context, writes, report, false);
@@ -81,7 +75,7 @@ async function prepare(context: Context, folder: GuideFolder, options: ApplyOpti
     unchanged,
     ...faultsOf(report),
     ignored: report.ignored,
-    unused: unusedFiles(reading),
+    unused: options.isStarter ? [] : unusedFiles(reading),
     absentFiles: report.absentFiles,
     occurrences,
     alreadyImported: false,
@@ -123,8 +117,6 @@ function isStale({ db }: Context, writes: Write[], editsAsRead: Map<string, numb
 interface ApplyOptions extends ImportOptions {
   /** Of the plan that was shown. Any other plan is refused. */
   fingerprint?: string;
-  /** Leaves the species that are already in the guide, and their media, as they are. */
-  onlyNew?: boolean;
   onPlanned?: (plan: GuidePlan) => void;
 }
 
@@ -163,6 +155,10 @@ export function importGuide(context: Context, source: GuideSource, options: Appl
   return lockOf(context.db)('import', () => apply(context, source, options));
 }
 
-export function loadStarter(context: Context, publish: boolean): Promise<GuidePlan> {
-  return importGuide(context, { path: STARTER_DIR }, { publish, onlyNew: true });
+export function planStarter(context: Context): Promise<GuidePlan> {
+  return planGuide(context, { path: STARTER_DIR }, { publish: false, isStarter: true });
+}
+
+export function loadStarter(context: Context, publish: boolean, fingerprint?: string) {
+  return importGuide(context, { path: STARTER_DIR }, { publish, fingerprint, isStarter: true });
 }

@@ -34,6 +34,8 @@ export interface ImportOptions {
   publish: boolean;
   /** The rows, such as `species.csv:4`, that may undo a protection or a withdrawal. */
   allow?: string[];
+  /** Takes from the sheets only what the guide lacks: see `topUp`. */
+  isStarter?: boolean;
 }
 
 export interface Write {

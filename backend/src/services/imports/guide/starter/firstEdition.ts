@@ -1,0 +1,60 @@
+// The starter as the first release had it. That release kept no note of what staff took out, so on a
+// server that loaded it, whatever it held and is gone now counts as taken out.
+
+/** Only its drawings were credited so. */
+export const FIRST_CREDIT = 'Model-drawn illustration';
+
+export const FIRST_COLUMNS = [
+  'aliases',
+  'description',
+  'localStatusNote',
+  'climateNote',
+  'climateSource',
+  'rangePolygon',
+  'gbifTaxonKey',
+];
+
+export const FIRST_SPECIES = [
+  'Salvelinus confluentus',
+  'Oncorhynchus clarkii lewisi',
+  'Oncorhynchus mykiss',
+  'Salvelinus fontinalis',
+  'Prosopium williamsoni',
+  'Ptychocheilus oregonensis',
+  'Catostomus macrocheilus',
+  'Esox lucius',
+  'Chrysemys picta',
+  'Thamnophis sirtalis',
+  'Thamnophis elegans',
+  'Charina bottae',
+  'Crotalus viridis',
+  'Anaxyrus boreas',
+  'Rana luteiventris',
+  'Lithobates pipiens',
+  'Ambystoma macrodactylum',
+  'Ascaphus montanus',
+  'Pseudacris regilla',
+  'Castor canadensis',
+  'Lontra canadensis',
+  'Ondatra zibethicus',
+  'Neogale vison',
+  'Procyon lotor',
+  'Ursus americanus',
+  'Ursus arctos',
+  'Alces alces',
+  'Cervus canadensis',
+  'Odocoileus virginianus',
+  'Canis latrans',
+  'Haliaeetus leucocephalus',
+  'Pandion haliaetus',
+  'Ardea herodias',
+  'Anas platyrhynchos',
+  'Aix sponsa',
+  'Histrionicus histrionicus',
+  'Cygnus buccinator',
+  'Branta canadensis',
+  'Megaceryle alcyon',
+  'Cinclus mexicanus',
+  'Agelaius phoeniceus',
+  'Charadrius vociferus',
+];
