@@ -55,13 +55,10 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
       .filter((each) => each.speciesId === id && each.kind === kind)
       .sort((a, b) => a.position - b.position);
   };
-  const change = async (name: string, fields: object) => {
-    const { id, edits, ...stored } = await named(name);
-    const body = { ...stored, ...fields, edits: [...edits, crypto.randomUUID()] };
-    expectOk(await reviewer.put(`/species/${id}`, body));
-  };
-  const remove = async (kind: string, { id, edits }) =>
-    expectOk(await reviewer.delete(`/${kind}/${id}`, { edits: [...edits, crypto.randomUUID()] }));
+  const change = async (name: string, fields: object) =>
+    reviewer.save('species', { ...(await named(name)), ...fields });
+  const remove = async (kind: string, stored: object) =>
+    expectOk(await reviewer.remove(kind, stored));
   await change('Mallard', { voice: '' });
   await remove('species', await named('Killdeer'));
   const [gone, kept] = [await named('Wood Duck'), await named('Mallard')];

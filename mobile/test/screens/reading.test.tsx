@@ -82,8 +82,11 @@ test('the overviews set tracks by size and species by climate level', async () =
   }
   await openAsStudent('/');
   await press('All tracks');
+  await see('House cat');
   expect((await screen.findAllByText(/ mm /)).map(({ props }) => props.children)).toEqual([
+    '32 mm (1.3\u00A0in)',
     '35 mm (1.4\u00A0in)',
+    '75 mm (3.0\u00A0in)',
     '130 mm (5.1\u00A0in)',
   ]);
   await press('Back');
