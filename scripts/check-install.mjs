@@ -53,7 +53,7 @@ async function checkInstall(name, source) {
   npm(folder, 'install', source);
   await whileRunning(folder, 'serve', checkWebApp);
   await whileRunning(folder, 'demo', async (get) => {
-    assert.ok((await (await get('/students.json')).json()).totals.species >= 42);
+    assert.ok((await (await get('/students.json')).json()).totals.species >= 100);
   });
   console.log(`==> Installed from ${name}, and both serve and demo run.`);
 }

@@ -11,7 +11,7 @@ import type { Entry } from '../catalogue';
 import type { Reading } from '../rowValues';
 import { readShapeCell } from '../shapeCells';
 import type { SheetRow } from '../sheets';
-import { FIRST_COLUMNS, FIRST_CREDIT } from './firstEdition';
+import { FIRST_COLUMNS, FIRST_CREDIT, isFirstRange } from './firstEdition';
 
 type Cells = SheetRow['cells'];
 
@@ -102,6 +102,7 @@ export class Gaps {
       isWithdrawn(context.db, 'ranges', { speciesId, kind: season });
     if (SEASON_KINDS.some(hasHad)) return false;
     if (!rangePolygon) return 'rangePolygon' in this.fields();
+    if (isFirstRange(rangePolygon)) return true;
     const { serviceBox } = context.settings;
     const own = await readShapeCell(this.row.cells.rangePolygon!, 'range', folder, serviceBox);
     return isDeepStrictEqual(own.geometry, rangePolygon);
