@@ -27,20 +27,24 @@ function restoreMissingEntries(db: Db): void {
     select id, kind, true, 0 from ${content}`);
 }
 
+function rebuild(context: Context): void {
+  const { db } = context;
+  for (const table of DERIVED_TABLES) if (table !== guideEntries) db.delete(table).run();
+  restoreMissingEntries(db);
+  for (const row of rowsWhere(db, records, eq(records.deleted, false))) indexRecord(context, row);
+  for (const row of rowsWhere(db, content)) indexContent(context, row);
+  rebuildOccurrenceGrids(context);
+  rebuildUsage(db);
+  refreshResultMonths(db);
+  refreshGuide(context);
+  writeState(db, 'publicSettings', settingsStamp(context));
+}
+
 /** Works out all that is derived from the sources again. */
 export function rebuildDerived(context: Context): void {
-  const { db } = context;
-  transact(context, () => {
-    for (const table of DERIVED_TABLES) if (table !== guideEntries) db.delete(table).run();
-    restoreMissingEntries(db);
-    for (const row of rowsWhere(db, records, eq(records.deleted, false))) indexRecord(context, row);
-    for (const row of rowsWhere(db, content)) indexContent(context, row);
-    rebuildOccurrenceGrids(context);
-    rebuildUsage(db);
-    refreshResultMonths(db);
-    refreshGuide(context);
-    writeState(db, 'publicSettings', settingsStamp(context));
-  });
+  // Under a savepoint SQLite's journal grows with each row, and every later write walks all of it.
+  if (context.db.$client.inTransaction) rebuild(context);
+  else transact(context, () => rebuild(context));
 }
 
 /** Grids depend on the service box and public dates on the time zone, and either may be changed. */
