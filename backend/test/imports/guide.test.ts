@@ -249,7 +249,6 @@ test('the starter guide loads as drafts, small, and complete but for what only t
     ...changed.species.map(({ rangeFile }) => rangeFile),
     ...changed.ranges.map(({ shapeFile }) => shapeFile),
   ]);
-  console.log('SIZES', text.bytes.length, usable, rest);
   expect(usable, 'the text and every thumbnail').toBeLessThan(2_000_000);
   expect(usable + rest).toBeLessThan(20_000_000);
-}, 120_000);
+});

@@ -33,6 +33,7 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
       'group,commonName,scientificName,description,voice,conservationStatus,climateSensitivity',
       'bird,Mallard,Anas platyrhynchos,By staff.,Quack,LC,low',
       'mammal,Beaver,Castor canadensis,By staff.,,LC,low',
+      'mammal,Coyote,Canis latrans,By staff.,,LC,low',
       'bird,Osprey,Pandion renamed,By staff.,,LC,low',
       'bird,Killdeer,Charadrius vociferus,By staff.,,LC,low',
       'bird,Wood Duck,Aix sponsa,By staff.,,LC,low',
@@ -42,6 +43,7 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
       `mallard.jpg,Anas platyrhynchos,photo,${FIRST_CREDIT}`,
       `old.jpg,Castor canadensis,photo,${FIRST_CREDIT}`,
       `old.jpg,Castor canadensis,track,${FIRST_CREDIT}`,
+      `old.jpg,Canis latrans,track,${FIRST_CREDIT}`,
     ].join('\n'),
     'mallard.jpg': readFileSync(`${STARTER_DIR}/plates/mallard.jpg`),
     'old.jpg': await makePhoto(),
@@ -66,13 +68,13 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
 
   const { fingerprint, faults } = expectOk(await reviewer.post('/imports/starter/plan'));
   expect(faults).toEqual([]);
-  expect(await reviewer.listAll('/species')).toHaveLength(3);
+  expect(await reviewer.listAll('/species')).toHaveLength(4);
   expectOk(await reviewer.post(`/imports/starter?fingerprint=${fingerprint}`));
 
   const species = await reviewer.listAll('/species');
   const added = starter.species.filter(({ id }) => !FIRST_SPECIES.includes(id));
-  expect(species).toHaveLength(3 + added.length);
-  expect(species.filter(({ published }) => published)).toHaveLength(3);
+  expect(species).toHaveLength(4 + added.length);
+  expect(species.filter(({ published }) => published)).toHaveLength(4);
   expect(species.filter(({ unchecked }) => !unchecked)).toEqual([]);
   expect(await named('Mallard')).toMatchObject({
     description: 'By staff.',
@@ -93,6 +95,11 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
     { trackPart: 'front' },
     { trackPart: 'trail' },
   ]);
+  expect(await picturesOf('Coyote', 'track')).toMatchObject([
+    { trackPart: 'front', credit: FIRST_CREDIT },
+    { trackPart: 'hind' },
+    { trackPart: 'trail' },
+  ]);
 
   await remove('media-assets', hen);
   await change('Mallard', { months: [], unchecked: false });
@@ -103,4 +110,4 @@ test('the starter fills the gaps of an older guide, and undoes nothing that staf
     changes: [],
     faults: [],
   });
-}, 120_000);
+});

@@ -70,3 +70,9 @@ export function isFirstRange({ coordinates }: NonNullable<Species['rangePolygon'
   const hash = sha256(JSON.stringify(coordinates));
   return Object.values(FIRST_RANGES).some((start) => hash.startsWith(start));
 }
+
+/** It had one print of each mammal, which was a front foot but for these. */
+const HIND_FOOTED = ['Castor canadensis', 'Lontra canadensis', 'Ondatra zibethicus'];
+
+export const firstFootOf = (scientificName = '') =>
+  HIND_FOOTED.includes(scientificName) ? 'hind' : 'front';

@@ -11,7 +11,7 @@ import type { Entry } from '../catalogue';
 import type { Reading } from '../rowValues';
 import { readShapeCell } from '../shapeCells';
 import type { SheetRow } from '../sheets';
-import { FIRST_COLUMNS, FIRST_CREDIT, isFirstRange } from './firstEdition';
+import { FIRST_COLUMNS, FIRST_CREDIT, firstFootOf, isFirstRange } from './firstEdition';
 
 type Cells = SheetRow['cells'];
 
@@ -81,7 +81,11 @@ export class Gaps {
     if (same) return this.filling(same, pick(cells, [...SUBJECT_COLUMNS, 'marks']));
     if (isWithdrawn(context.db, 'media-assets', { speciesId, kind: cells.kind }, hash)) return null;
 
-    if (cells.position === '0') {
+    const isMain =
+      cells.kind === 'track' && this.isFromFirst
+        ? cells.trackPart === firstFootOf(cells.scientificName)
+        : cells.position === '0';
+    if (isMain) {
       const older = pictures.find(({ credit }) => credit === FIRST_CREDIT);
       if (older) return this.filling(older, pick(cells, SUBJECT_COLUMNS));
       if (pictures.length > 0 || this.isFromFirst) return null;
