@@ -122,7 +122,7 @@ test("an unlisted frog's eggs reach the department from an offline report, and t
     await button(desk, 'Not in the guide').click();
     await field(desk, 'Its name').fill(NAME);
     await answer(desk, 'Name it');
-    await expect(button(desk, 'Change the name')).toBeVisible();
+    await expect(button(desk, 'Retype its name')).toBeVisible();
     await button(desk, 'Approve with a note').click();
     await field(desk, 'Note').fill(NOTE);
     await answer(desk, 'Approve');

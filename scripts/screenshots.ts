@@ -4,7 +4,7 @@ import path from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { button, openTab, shown } from '../e2e/support/app';
+import { button, openTab } from '../e2e/support/app';
 import { launchOptions, PHONE } from '../e2e/support/browser';
 import { startServer } from '../e2e/support/server';
 
@@ -19,7 +19,7 @@ async function openAs(role: string, options: BrowserContextOptions) {
   const page = await browser.newPage({ ...PHONE, ...options });
   await page.goto(server.url);
   await button(page, `Try as a ${role}`).click();
-  await button(page, /^Bull Trout/).waitFor();
+  await button(page, /^Brook Trout/).waitFor();
   await page.getByRole('progressbar').waitFor({ state: 'detached' });
   return page;
 }
@@ -33,15 +33,20 @@ async function shoot(page: Page) {
 try {
   const phone = await openAs('student', {});
   const shots = [await shoot(phone)];
-  await button(phone, /^Bull Trout/).click();
+  await button(phone, /^What did I see/).click();
+  await button(phone, 'Bird')
+    .or(phone.getByRole('radio', { name: 'Bird' }))
+    .last()
+    .click();
   shots.push(await shoot(phone));
-  await phone.getByRole('heading', { name: 'Climate sensitivity' }).evaluate((heading) => {
-    heading.parentElement!.scrollIntoView();
+  await phone.goto(server.url);
+  await phone.getByRole('searchbox').or(phone.getByRole('textbox')).fill('osprey');
+  await button(phone, /^Osprey/).click();
+  shots.push(await shoot(phone));
+  await phone.getByRole('radio', { name: 'Whole range' }).click();
+  await phone.getByRole('heading', { name: 'Range', exact: true }).evaluate((heading) => {
+    heading.scrollIntoView();
   });
-  shots.push(await shoot(phone));
-  await button(phone, 'Report sighting').click();
-  await button(phone, 'Use the pretend position').click();
-  await shown(phone, 'Change species').scrollIntoViewIfNeeded();
   shots.push(await shoot(phone));
 
   const { width, height } = PHONE.viewport;
