@@ -6,7 +6,6 @@ import {
   type Point,
 } from '@field-guide/core';
 import { View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
 
 import { isPoints, isPolygons, type StaffLayer } from '~/lib/map/base';
 import { metresAPoint, overdrawn, toScreen, type Camera, type Size } from '~/lib/map/camera';
@@ -19,6 +18,7 @@ import { baseStyles } from './baseStyles';
 import { useMapPalette } from './palette';
 import { PlaceNames } from './PlaceNames';
 import { RangeGround, RangeWaters } from './range/RangeShapes';
+import { G, Svg } from './svg';
 import { trace, type Style } from './trace';
 
 /** What a map shows over its base. */

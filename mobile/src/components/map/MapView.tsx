@@ -126,13 +126,7 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
       >
         <Drawing {...contents} {...{ size, covered, camera }} />
         {(marks.all.length > 0 || own.length > 0) && (
-          <RecordMarks
-            {...view}
-            marks={marks.all}
-            chosen={marks.chosen}
-            own={own}
-            here={props.here}
-          />
+          <RecordMarks {...view} marks={marks} chosen={marks.chosen} own={own} here={props.here} />
         )}
         {pinAt && <Pin at={pinAt} onDrop={onPin && placePin} />}
       </PanZoom>

@@ -1,7 +1,6 @@
 import type { GuideArea } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Circle, Text } from 'react-native-svg';
 
 import type { StaffLayer } from '~/lib/map/base';
 import type { Place } from '~/lib/map/basemap';
@@ -12,6 +11,7 @@ import { nearestTown } from '~/lib/map/nearestTown';
 
 import { REGIONAL_SCALE } from './BaseMap';
 import { useMapPalette, type MapPalette } from './palette';
+import { Circle, Text } from './svg';
 
 const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
 /** On Android, `opacity` on a text or a group allocates a bitmap of the whole map. */

@@ -1,6 +1,8 @@
-import { Path, type PathProps } from 'react-native-svg';
+import type { PathProps } from 'react-native-svg';
 
 import { UNITS_A_POINT } from '~/lib/map/paths';
+
+import { Path } from './svg';
 
 export type Style = Omit<PathProps, 'strokeWidth'> & { strokeWidth?: number };
 

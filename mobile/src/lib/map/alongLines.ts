@@ -28,7 +28,7 @@ function runsInView({ xy }: Outline, camera: Camera, size: Size): Spot[][] {
     const y = (xy[at - 1]! - view.top) * camera.scale;
     const dx = (xy[at]! - xy[at - 2]!) * camera.scale;
     const dy = (xy[at + 1]! - xy[at - 1]!) * camera.scale;
-    const length = Math.hypot(dx, dy);
+    const length = Math.sqrt(dx * dx + dy * dy);
     const isBeyond =
       Math.max(x, x + dx) < 0 ||
       Math.max(y, y + dy) < 0 ||
@@ -51,17 +51,21 @@ function seatOver(stretch: Spot[], width: number): Seat & { bend: number } {
   const [first, last] = [stretch[0]!, stretch[stretch.length - 1]!];
   const slope = Math.atan((last.y - first.y) / (last.x - first.x || 1e-9));
   const middle = { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 };
-  const rises = stretch.map(
-    ({ x, y }) => (x - middle.x) * Math.sin(slope) - (y - middle.y) * Math.cos(slope),
-  );
+  const [sin, cos] = [Math.sin(slope), Math.cos(slope)];
   // The name clears the highest bend, so that the line does not run through it.
-  const rise = Math.max(...rises);
+  let rise = -Infinity;
+  let dip = Infinity;
+  for (let at = 0; at < stretch.length; at++) {
+    const height = (stretch[at]!.x - middle.x) * sin - (stretch[at]!.y - middle.y) * cos;
+    if (height > rise) rise = height;
+    if (height < dip) dip = height;
+  }
   const overhang = Math.max(width - Math.hypot(last.x - first.x, last.y - first.y), 0);
   return {
-    x: middle.x + rise * Math.sin(slope),
-    y: middle.y - rise * Math.cos(slope),
+    x: middle.x + rise * sin,
+    y: middle.y - rise * cos,
     angle: slope,
-    bend: rise - Math.min(...rises) + overhang / 4,
+    bend: rise - dip + overhang / 4,
   };
 }
 
@@ -81,5 +85,8 @@ export function seatsAlong(line: NamedLine, width: number, camera: Camera, size:
     .filter(({ bend }) => bend < width / 3);
   const costOf = ({ x, y, bend }: (typeof seats)[number]) =>
     bend + Math.hypot(x - size.width / 2, y - size.height / 2) / MIDDLE_PULL;
-  return seats.sort((a, b) => costOf(a) - costOf(b));
+  return seats
+    .map((seat) => ({ seat, cost: costOf(seat) }))
+    .sort((a, b) => a.cost - b.cost)
+    .map(({ seat }) => seat);
 }

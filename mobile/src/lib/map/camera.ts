@@ -35,8 +35,11 @@ const FIT_MARGIN = { x: 52, y: 22 };
 export const clamp = (value: number, least: number, most: number) =>
   Math.min(Math.max(value, least), most);
 
-export const yOfLat = (lat: number) =>
-  -Math.log(Math.tan(Math.PI / 4 + (clamp(lat, -POLE, POLE) * RADIANS) / 2)) / RADIANS;
+/** Runs for every vertex, so it calls as little as it can. */
+export function yOfLat(lat: number): number {
+  const held = lat > POLE ? POLE : lat < -POLE ? -POLE : lat;
+  return -Math.log(Math.tan(Math.PI / 4 + (held * RADIANS) / 2)) / RADIANS;
+}
 
 export const latOfY = (y: number) =>
   (2 * Math.atan(Math.exp(-y * RADIANS)) - Math.PI / 2) / RADIANS;

@@ -21,15 +21,26 @@ export const touch = (a: Extent, b: Extent, room = 0) =>
   b.top < a.bottom + room;
 
 /** The line through spots that are already projected. */
-export const outlineAround = (spots: Spot[]): Outline => ({
-  xy: Float64Array.from(spots.flatMap(({ x, y }) => [x, y])),
-  ...extentOf(spots.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y }))),
-});
+export function outlineAround(spots: Spot[]): Outline {
+  const xy = new Float64Array(spots.length * 2);
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  spots.forEach(({ x, y }, index) => {
+    xy[index * 2] = x;
+    xy[index * 2 + 1] = y;
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  });
+  return { xy, left, top, right, bottom };
+}
 
 export function lengthOf({ xy }: Outline): number {
   let length = 0;
   for (let at = 2; at < xy.length; at += 2) {
-    length += Math.hypot(xy[at]! - xy[at - 2]!, xy[at + 1]! - xy[at - 1]!);
+    const dx = xy[at]! - xy[at - 2]!;
+    const dy = xy[at + 1]! - xy[at - 1]!;
+    length += Math.sqrt(dx * dx + dy * dy);
   }
   return length;
 }

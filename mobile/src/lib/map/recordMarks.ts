@@ -42,39 +42,41 @@ function placed(squares: Square[]) {
   return placedBySquares.get(squares)!;
 }
 
-/** More than the rows of a world at the closest zoom, so that a column and a row make one key. */
-const ROWS = 2 ** 23;
-
 /** Every square is in exactly one mark, and no two marks touch. A pan changes none of them. */
 export function marksOf(squares: Square[], scale: number): Mark[] {
   const spacing = MARK_SPACING / scale;
   const marks: Mark[] = [];
   // Marks are a spacing apart, so a slot of that size holds one at most.
-  const slots = new Map<number, Mark>();
+  const columns = new Map<number, Map<number, Mark>>();
 
-  function nearestMark(x: number, y: number, slot: number): Mark | undefined {
+  function nearestMark(x: number, y: number, column: number, row: number): Mark | undefined {
     let nearest: Mark | undefined;
     let least = spacing;
-    for (let column = -1; column <= 1; column++)
-      for (let row = -1; row <= 1; row++) {
-        const mark = slots.get(slot + column * ROWS + row);
-        const gap = mark ? Math.max(Math.abs(mark.x - x), Math.abs(mark.y - y)) : Infinity;
+    for (let across = column - 1; across <= column + 1; across++) {
+      const slots = columns.get(across);
+      for (let down = row - 1; slots && down <= row + 1; down++) {
+        const mark = slots.get(down);
+        if (!mark) continue;
+        const gap = Math.max(Math.abs(mark.x - x), Math.abs(mark.y - y));
         if (gap >= least) continue;
         nearest = mark;
         least = gap;
       }
+    }
     return nearest;
   }
 
   for (const { square, x, y } of placed(squares)) {
-    const slot = Math.floor(x / spacing) * ROWS + Math.floor(y / spacing);
-    const near = nearestMark(x, y, slot);
+    const column = Math.floor(x / spacing);
+    const row = Math.floor(y / spacing);
+    const near = nearestMark(x, y, column, row);
     if (near) {
       near.count += square[3];
       near.squares.push(square);
     } else {
       const mark: Mark = { x, y, count: square[3], squares: [square] };
-      slots.set(slot, mark);
+      if (!columns.has(column)) columns.set(column, new Map());
+      columns.get(column)!.set(row, mark);
       marks.push(mark);
     }
   }
@@ -112,14 +114,26 @@ const reachesInto = ({ left, top, right, bottom }: Patch, { width, height }: Siz
 export const isOutlined = (square: Square, { scale }: Camera) =>
   (yOfLat(square[1]) - yOfLat(square[1] + square[2])) * scale > MARK_SIDE;
 
+/** Longitude is asked first, as it needs no projecting and rules out most squares. */
+function isOutlineInView(square: Square, view: Viewport): boolean {
+  const { camera, size } = view;
+  const across = size.width / 2 / camera.scale;
+  if (square[0] > camera.x + across || square[0] + square[2] < camera.x - across) return false;
+  return isOutlined(square, camera) && reachesInto(squarePatch(square, view), size);
+}
+
 export const outlinedPatches = (mark: Mark, view: Viewport): Patch[] =>
   mark.squares
-    .filter((square) => isOutlined(square, view.camera))
-    .map((square) => squarePatch(square, view))
-    .filter((patch) => reachesInto(patch, view.size));
+    .filter((square) => isOutlineInView(square, view))
+    .map((square) => squarePatch(square, view));
 
-export const isInView = (mark: Mark, view: Viewport) =>
-  reachesInto(markPatch(mark, view), view.size) || outlinedPatches(mark, view).length > 0;
+export function isInView({ x, y, squares }: Mark, view: Viewport): boolean {
+  const { camera, size } = view;
+  const isTileInView =
+    Math.abs(x - camera.x) * camera.scale <= (size.width + MARK_SIDE) / 2 &&
+    Math.abs(y - camera.y) * camera.scale <= (size.height + MARK_SIDE) / 2;
+  return isTileInView || squares.some((square) => isOutlineInView(square, view));
+}
 
 /** The mark that a tap is on. Where squares can be told apart, one beside them is on none. */
 export function markAt(marks: Mark[], tap: Spot, view: Viewport): Mark | undefined {

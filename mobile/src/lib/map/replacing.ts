@@ -21,7 +21,7 @@ function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => vo
   for (let at = 2; at < xy.length; at += 2) {
     const dx = xy[at]! - xy[at - 2]!;
     const dy = xy[at + 1]! - xy[at - 1]!;
-    const steps = Math.ceil(Math.hypot(dx, dy) / step);
+    const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy) / step);
     for (let left = steps - 1; left >= 0; left--) {
       visit(xy[at]! - (dx * left) / steps, xy[at + 1]! - (dy * left) / steps);
     }
@@ -32,8 +32,15 @@ function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => vo
 export function withoutReplaced(rough: Outline[], surveyed: Outline[]): Outline[] {
   if (surveyed.length === 0) return rough;
   const cells = new Set<number>();
-  for (const line of surveyed) walk(line, CELL / 2, (x, y) => cells.add(cellAt(x, y)));
-  const near = new Set([...cells].flatMap((cell) => NEIGHBOURS.map((offset) => cell + offset)));
+  let last = NaN;
+  function addCell(x: number, y: number) {
+    const cell = cellAt(x, y);
+    if (cell !== last) cells.add(cell);
+    last = cell;
+  }
+  for (const line of surveyed) walk(line, CELL / 2, addCell);
+  const near = new Set<number>();
+  cells.forEach((cell) => NEIGHBOURS.forEach((offset) => near.add(cell + offset)));
   const reach = extentOf(surveyed);
 
   return rough.flatMap((line) => {

@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
-import { ClipPath, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 
 import { UNITS_A_POINT } from '~/lib/map/paths';
 
+import { ClipPath, Defs, G, Path, Pattern, Rect } from '../svg';
 import { TEXTURES, TILE, type Look } from './paints';
 
 interface Props {

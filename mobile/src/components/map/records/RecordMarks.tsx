@@ -1,7 +1,6 @@
 import type { Point } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { clamp, overdrawn, toScreen, type Size, type Spot } from '~/lib/map/camera';
 import { DENSITY_STEPS, densityStepOf } from '~/lib/map/density';
@@ -17,10 +16,12 @@ import {
 } from '~/lib/map/recordMarks';
 
 import { useMapPalette } from '../palette';
+import { Circle, G, Path, Svg, Text } from '../svg';
+import { useIsPainted } from '../useIsPainted';
 import { useMarkColours } from './useMarkColours';
 
 interface Props extends Viewport {
-  marks: Mark[];
+  marks: { all: Mark[]; inView: Mark[] };
   chosen?: Mark;
   /** The reader's own sightings. Marks are square, and these exact places are round. */
   own?: Point[];
@@ -32,15 +33,18 @@ const MOST_WRITTEN = 99;
 const CORNER = 5;
 const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
 
-function tileData({ x, y }: Spot, side: number): string {
+/** Writes a tile of this side around any spot. */
+function tileWriter(side: number) {
   const edge = side - 2 * CORNER;
   const turn = (dx: number, dy: number) => `a${CORNER} ${CORNER} 0 0 1 ${dx} ${dy}`;
-  return (
-    `M${Math.round(x) - edge / 2} ${Math.round(y) - side / 2}` +
+  const around =
     `h${edge}${turn(CORNER, CORNER)}v${edge}${turn(-CORNER, CORNER)}` +
-    `h${-edge}${turn(-CORNER, -CORNER)}v${-edge}${turn(CORNER, -CORNER)}Z`
-  );
+    `h${-edge}${turn(-CORNER, -CORNER)}v${-edge}${turn(CORNER, -CORNER)}Z`;
+  return ({ x, y }: Spot) => `M${Math.round(x) - edge / 2} ${Math.round(y) - side / 2}${around}`;
 }
+
+const tileData = tileWriter(MARK_SIDE);
+const chosenTileData = tileWriter(MARK_SIDE + 8);
 
 /** Cut just past the drawing's edge, as a phone would dash every point of a far longer line. */
 function outlineData({ left, top, right, bottom }: Patch, { width, height }: Size): string {
@@ -56,8 +60,9 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
   const palette = useMapPalette();
   const { margin, drawn } = overdrawn(size);
   const view = { camera, size: drawn };
-  const shown = marks.filter((mark) => isInView(mark, view));
-  const tiles = shown.map((mark) => ({ ...spotOf(mark, view), count: mark.count }));
+  // The marks beyond the view's edges are most of them, and only a pan needs those.
+  const shown = useIsPainted() ? marks.all.filter((mark) => isInView(mark, view)) : marks.inView;
+  const tiles = shown.map((mark) => ({ ...spotOf(mark, view), mark }));
   const outlinesOf = (some: Mark[]) =>
     some
       .flatMap((mark) => outlinedPatches(mark, view))
@@ -67,10 +72,11 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
   const chosenOutlines = chosen ? outlinesOf([chosen]) : '';
   const shades = DENSITY_STEPS.map((_, step) =>
     tiles
-      .filter(({ count }) => densityStepOf(count) === step)
-      .map((tile) => tileData(tile, MARK_SIDE))
+      .filter(({ mark }) => densityStepOf(mark.count) === step)
+      .map(tileData)
       .join(''),
   );
+  const many = t('records.many', { most: MOST_WRITTEN });
 
   function dot(point: Point, fill: string, testID: string, key?: number) {
     const { x, y } = besideMarks(toScreen(point, camera, drawn), DOT_RADIUS, tiles);
@@ -98,7 +104,7 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
         {chosen && (
           <Path
             testID="map-chosen"
-            d={tileData(spotOf(chosen, view), MARK_SIDE + 8)}
+            d={chosenTileData(spotOf(chosen, view))}
             fill={colours.chosen}
           />
         )}
@@ -115,15 +121,15 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
               />
             ),
         )}
-        <G fill={colours.ring} fontFamily={FONT} fontWeight="700" textAnchor="middle">
-          {tiles.map(({ x, y, count }, index) => (
+        <G fill={colours.ring} fontFamily={FONT} fontSize={12} fontWeight="700" textAnchor="middle">
+          {tiles.map(({ x, y, mark }) => (
             <Text
-              key={index}
+              key={`${mark.x} ${mark.y}`}
               x={Math.round(x)}
               y={Math.round(y) + 4}
-              fontSize={count > MOST_WRITTEN ? 9 : 12}
+              fontSize={mark.count > MOST_WRITTEN ? 9 : undefined}
             >
-              {count > MOST_WRITTEN ? t('records.many', { most: MOST_WRITTEN }) : count}
+              {mark.count > MOST_WRITTEN ? many : mark.count}
             </Text>
           ))}
         </G>
