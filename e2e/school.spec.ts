@@ -89,6 +89,31 @@ test('acceptance 11: after adopting area A and then B offline, the class shows o
     .toMatchObject({ adoptedAreaId: second.id });
 });
 
+test("Sync names this device's version of a class that was also renamed elsewhere", async ({
+  deviceOf,
+  teacher,
+  schoolClass,
+  expectedConsole,
+}) => {
+  expectedConsole.push(/ERR_INTERNET_DISCONNECTED/, /409/);
+  const page = await deviceOf(teacher);
+  await openTab(page, 'Class');
+  await page.context().setOffline(true);
+  await button(page, 'Rename class').click();
+  await field(page, 'Class name').fill('Renamed here');
+  await page.keyboard.press('Enter');
+  await expect(syncBadge(page)).toHaveText(/Pending/);
+  await teacher.put('classes', { ...schoolClass, name: 'Renamed elsewhere' });
+  await page.context().setOffline(false);
+  await expect(syncBadge(page)).toHaveText(/Failed 1/);
+  await syncBadge(page).click();
+  await expect(shown(page, 'Class: Renamed here')).toBeVisible();
+  await button(page, 'Keep my version').click();
+  await expect
+    .poll(() => teacher.get(`/classes/${schoolClass.id}`))
+    .toMatchObject({ name: 'Renamed here' });
+});
+
 test('acceptance 12: a journal entry is created, edited and deleted, back to the empty state', async ({
   deviceOf,
   student,

@@ -22,7 +22,9 @@ function WaitingRow({ view }: { view: RecordView }) {
   const nameOf = useSpeciesName();
   const { online, ownReason } = useSyncStatus();
   const withNextTry = useNextTry();
-  const { kind, record, deleting, sync, problem } = view;
+  const { kind, deleting, sync, problem } = view;
+  // The row stands for what is waiting to be sent, even when the server's version has won.
+  const record = view.unsentVersion ?? view.record;
 
   let name = spellDate(localDate(record.updatedAt, timeZone));
   if ('speciesId' in record) name = nameOf(record.speciesId);
