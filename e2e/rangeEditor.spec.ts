@@ -60,3 +60,26 @@ test('a reviewer adds a season from a coded file, and local waters by name', asy
   await expect.poll(stored).toContainEqual(expect.objectContaining({ kind: 'local', geometry }));
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('the layer sheet offers records today, and not for a future', async ({
+  deviceOf,
+  reviewer,
+}) => {
+  const { id } = await addSpecies(reviewer);
+  await reviewer.put('ranges', {
+    speciesId: id,
+    kind: 'future',
+    label: '2080',
+    credit: 'Made up',
+    geometry: box(42),
+  });
+  const page = await deviceOf(reviewer);
+  const layers = page.getByRole('dialog').getByRole('checkbox');
+  await page.goto(`/app/species/${id}`);
+  await button(page, 'Layers and key').click();
+  await expect(layers).toHaveText(['Its range', 'Records']);
+  await button(page, 'Close').click();
+  await page.getByRole('radio', { name: '2080' }).click();
+  await button(page, 'Layers and key').click();
+  await expect(layers).toHaveText(['Its range']);
+});

@@ -115,7 +115,12 @@ export function RangeMap({ species, ranges }: { species: GuideSpecies; ranges?: 
             onChange={(value) => setChosen({ view: value, times: chosen.times + 1 })}
           />
         )}
-        <LayersButton shown={shown} onShown={setShown} keys={keys} />
+        <LayersButton
+          shown={shown}
+          onShown={setShown}
+          offersRecords={future === null}
+          keys={keys}
+        />
       </View>
       <FieldMap
         title={title}

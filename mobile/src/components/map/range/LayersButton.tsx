@@ -19,17 +19,25 @@ export const ALL_SHOWN: Shown = { range: true, records: true };
 interface Props {
   shown: Shown;
   onShown: (shown: Shown) => void;
+  offersRecords: boolean;
   keys: ReactNode;
 }
 
-function LayerSheet({ shown, onShown, keys, onClose }: Props & { onClose: () => void }) {
+function LayerSheet({
+  shown,
+  onShown,
+  offersRecords,
+  keys,
+  onClose,
+}: Props & { onClose: () => void }) {
   const layers = useStaffLayers();
   const { t } = useTranslation();
+  const offered = LAYERS.filter((layer) => layer !== 'records' || offersRecords);
   return (
     <Sheet title={t('ranges.layers.title')} onClose={onClose}>
       <Section title={t('ranges.layers.show')}>
         <View className="flex-row flex-wrap gap-x-2">
-          {LAYERS.map((layer) => (
+          {offered.map((layer) => (
             <Chip
               key={layer}
               label={t(`ranges.layers.${layer}`)}
