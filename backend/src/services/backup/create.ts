@@ -81,13 +81,13 @@ export async function snapshot(
   const named = new Set(names);
   for (const name of kept) if (!named.has(name)) await rm(join(to, name));
 
-  const manifest: Manifest = {
+  // The caller adds the database's hash, since it may have to read the copy anyway.
+  const facts: Omit<Manifest, 'databaseSha256'> = {
     format: 1,
     createdAt: new Date().toISOString(),
-    databaseSha256: await hashOfFile(database),
     missing: names.filter((name) => !kept.has(name)),
   };
-  return { manifest, present: names.filter((name) => kept.has(name)) };
+  return { facts, present: names.filter((name) => kept.has(name)) };
 }
 
 async function writeZip(stage: string, names: string[], manifest: Manifest, file: string) {
@@ -111,7 +111,8 @@ export async function createBackup(client: Database.Database, dataDir: string, f
     : [join(dirname(file), WORK_BESIDE), copyOnce];
   await mkdir(parent, { recursive: true, mode: 0o700 });
   return withWorkFolder(parent, 'backup', async (stage) => {
-    const { manifest, present } = await snapshot(client, dataDir, stage, keep);
+    const { facts, present } = await snapshot(client, dataDir, stage, keep);
+    const manifest = { ...facts, databaseSha256: await hashOfFile(join(stage, DATABASE_FILE)) };
     const partial = noteUnfinished(stage, file);
     await writeZip(stage, present, manifest, partial);
     await rename(partial, file);

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, linkSync } from 'node:fs';
 import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -8,7 +9,7 @@ import { createGunzip, gzip } from 'node:zlib';
 import type Database from 'better-sqlite3';
 
 import { DATABASE_FILE, MEDIA_FOLDER } from '../../installation';
-import { CHUNK_BYTES, MANIFEST_FILE } from './contents';
+import { CHUNK_BYTES, MANIFEST_FILE, type Manifest } from './contents';
 import { snapshot } from './create';
 import { withWorkFolder } from './workFolders';
 
@@ -30,14 +31,25 @@ async function flushFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+/** Gives the hash of the unpacked bytes, from the same reading. */
+async function packFile(from: string, to: string): Promise<string> {
+  const hash = createHash('sha256');
+  const hashAndPack = (chunk: Buffer) => {
+    hash.update(chunk);
+    return pack(chunk);
+  };
+  await pipeline(reading(from).map(hashAndPack, { concurrency: PACKED_AT_ONCE }), writing(to));
+  return hash.digest('hex');
+}
+
 /** `folder` is on the data's disk, and appears only once it is whole. */
 export function createLinkedBackup(client: Database.Database, dataDir: string, folder: string) {
   return withWorkFolder(dataDir, 'backup', async (work) => {
     const stage = join(work, 'backup');
-    const { manifest } = await snapshot(client, dataDir, stage, linkSync);
+    const { facts } = await snapshot(client, dataDir, stage, linkSync);
     const database = join(stage, DATABASE_FILE);
-    const packed = reading(database).map(pack, { concurrency: PACKED_AT_ONCE });
-    await pipeline(packed, writing(join(stage, PACKED_DATABASE)));
+    const databaseSha256 = await packFile(database, join(stage, PACKED_DATABASE));
+    const manifest: Manifest = { ...facts, databaseSha256 };
     await rm(database);
     await writeFile(join(stage, MANIFEST_FILE), JSON.stringify(manifest), { flush: true });
     await flushFolder(join(stage, MEDIA_FOLDER));
