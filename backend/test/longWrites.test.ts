@@ -1,9 +1,11 @@
 import { cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { backUpAutomatically } from '../src/services/backup/automatic';
+import { inSlices } from '../src/services/derived/slices';
 import { readSettings } from '../src/settings';
 import { restoreBackup } from '../src/startup/restore';
 import { scratchFolder } from './command';
@@ -95,6 +97,25 @@ test('a start after a kill publishes the rest, but for a species that was saved 
   expect(body.changed.species.map(({ id }: any) => id).sort()).toEqual(ids.slice(0, 2).sort());
   expectRebuildToChangeNothing(started.context);
   await started.close();
+});
+
+test('two long writes take turns, and neither works while the other rests', async () => {
+  const events: string[] = [];
+  let clock = performance.now();
+  vi.spyOn(performance, 'now').mockImplementation(() => (clock += 100));
+  betweenSlices.mockImplementation(async () => {
+    await nextTurn();
+    events.push('rest');
+  });
+  const writeInTwoSlices = (name: string) => {
+    let left = 2;
+    return inSlices(school.server.context, () => {
+      events.push(name);
+      return --left > 0;
+    });
+  };
+  await Promise.all([writeInTwoSlices('first'), writeInTwoSlices('second')]);
+  expect(events).toEqual(['first', 'rest', 'second', 'rest', 'first', 'second']);
 });
 
 test('an automatic backup copies no media, yet restores a photo deleted since, and is checked', async () => {

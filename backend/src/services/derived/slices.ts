@@ -1,8 +1,11 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { createLocalLock } from '@field-guide/core/tasks';
+
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { staleEntries } from '../../models/derived';
+import { perDatabase } from '../../models/statements';
 import { countReleased } from '../media/cleanup';
 import { readList, writeList } from '../sources/serverState';
 import { transact } from '../sources/transaction';
@@ -25,8 +28,18 @@ function stepForOneSlice(context: Context, step: Step): boolean {
   return false;
 }
 
+async function commitAndRest(context: Context, slice: Step): Promise<boolean> {
+  const hasMore = transact(context, slice);
+  if (hasMore) await pause(PAUSE_MS);
+  return hasMore;
+}
+
+const lockOf = perDatabase(createLocalLock);
+
+/** Long writes take turns. Otherwise each would work through the other's rest, and serve nobody. */
 async function commitSlices(context: Context, slice: Step): Promise<void> {
-  while (transact(context, slice)) await pause(PAUSE_MS);
+  const inTurn = lockOf(context.db);
+  while (await inTurn('slice', () => commitAndRest(context, slice))) continue;
 }
 
 /** Otherwise whoever reads the guide next would have to make these entries, after every slice. */
