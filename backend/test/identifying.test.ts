@@ -26,6 +26,8 @@ describe('search of the starter guide', () => {
     ['baby frog', 'Columbia Spotted Frog: Tadpole', 'description'],
     ['female mallard', 'Mallard: Hen', 'description'],
     ['animal with a flat tail', 'Beaver', 'description'],
+    ['duck with a green head', 'Mallard: Drake', 'description'],
+    ['crow', 'Common Raven', 'description'],
     ['geese', 'Canada Goose', 'name'],
     ['brown bear', 'Grizzly Bear', 'name'],
     ['grizzly bare', 'Grizzly Bear', 'nearSpelling'],
@@ -80,6 +82,8 @@ describe('the key to the starter guide', () => {
     ['American Dipper', 'group:bird colour:black size:finger place:stream doing:diving'],
     ['Long-toed Salamander: Adult', 'group:reptile reptileShape:lizard colour:black size:hand'],
     ['Western Toad: Tadpole', 'group:fish size:finger colour:black place:pond pattern:plain'],
+    ['Common Merganser: Drake', 'group:bird birdShape:duck head:black breast:white place:stream'],
+    ['Pacific Treefrog: Tadpole', 'group:amphibian colour:grey amphibianMark:sideEyes'],
     ['Beaver', 'group:mammal size:arm colour:green tail:flat doing:swimming'],
     ['Brook Trout', 'group:fish fishShape:trout size:finger fishMark:whiteFinEdges'],
     ['Prairie Rattlesnake', 'group:reptile colour:yellow pattern:spots reptileMark:rattle'],
@@ -134,6 +138,19 @@ describe('the key to the starter guide', () => {
       differs: ['colour:blue'],
       isDescribed: true,
     });
+  });
+
+  test('every form of a bird says the colour of its head and its chest', () => {
+    const birds = species.filter(({ group }) => group === 'bird');
+    const forms = media.filter(
+      (each) =>
+        each.kind === 'photo' &&
+        each.traits.length > 0 &&
+        birds.some(({ id }) => id === each.speciesId),
+    );
+    for (const { traits } of [...birds, ...forms]) {
+      expect(traits.map(questionOfClue)).toEqual(expect.arrayContaining(['head', 'breast']));
+    }
   });
 
   test('a track is found by its toes, claws, webbing and length', () => {

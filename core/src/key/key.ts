@@ -9,7 +9,7 @@ import {
   type KeyPicture,
   type KeySpecies,
 } from './forms';
-import { likelihoodsOf, splitBy } from './likelihood';
+import { likelihoodsOf, splitBy, type Contender } from './likelihood';
 import { cluesIn, EASE, type Answers, type KeyQuestion } from './questions';
 import { reasonsFor } from './reasons';
 import { questionsFor } from './traits';
@@ -73,11 +73,17 @@ function createKey<Item extends KeySpecies, Picture extends KeyPicture>(
   function mostHelpful(open: KeyQuestion[], order: number[], scores: number[]) {
     const best = order.slice(0, CONTENDERS);
     const total = best.reduce((sum, index) => sum + scores[index]!, 0);
-    const contenders = best.map((index) => ({ index, share: scores[index]! / total }));
+    const bySpecies = new Map<Item, Contender>();
+    for (const index of best) {
+      const { species } = forms[index]!;
+      const share = scores[index]! / total;
+      bySpecies.set(species, [...(bySpecies.get(species) ?? []), { index, share }]);
+    }
+    const contenders = [...bySpecies.values()];
     return open
       .map((question) => ({
         question,
-        help: EASE[question] * splitBy(question, contenders, table),
+        help: Math.sqrt(EASE[question]) * splitBy(question, contenders, table),
       }))
       .filter(({ help }) => help > LEAST_HELP_BITS)
       .sort((a, b) => b.help - a.help)[0]?.question;

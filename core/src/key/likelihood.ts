@@ -12,8 +12,8 @@ import { questionsFor } from './traits';
 
 /** A trait is named this much as often as the one listed before it. */
 const LATER_TRAIT = 0.85;
-/** Reviewers list the nearest answers as true already, so mistakes must not count in full again. */
-const MISTAKEN = 0.6;
+/** A form often lists two near answers as true, so mistakes must not count in full again. */
+const MISTAKEN = 0.4;
 
 const QUESTIONS = Object.keys(KEY_QUESTIONS) as KeyQuestion[];
 const CLUES = QUESTIONS.flatMap(cluesOfQuestion);
@@ -85,20 +85,28 @@ export function likelihoodsOf(forms: Form[]): Likelihoods {
   return table;
 }
 
-/** How much a question's answer would tell these forms apart: their mutual information. */
+/** A species' forms that are still in the running, each with its share of all the chance. */
+export type Contender = { index: number; share: number }[];
+
+/** How much a question's answer would tell these species apart: their mutual information. */
 export function splitBy(
   question: KeyQuestion,
-  contenders: { index: number; share: number }[],
+  contenders: Contender[],
   table: Likelihoods,
 ): number {
   let information = 0;
   for (const clue of cluesOfQuestion(question)) {
     const chances = table.get(clue)!;
     let overall = 0;
-    for (const { index, share } of contenders) {
-      const chance = chances[index]!;
-      overall += share * chance;
-      information += share * chance * Math.log2(chance);
+    for (const forms of contenders) {
+      let ofSpecies = 0;
+      let withAnswer = 0;
+      for (const { index, share } of forms) {
+        ofSpecies += share;
+        withAnswer += share * chances[index]!;
+      }
+      overall += withAnswer;
+      information += withAnswer * Math.log2(withAnswer / ofSpecies);
     }
     information -= overall * Math.log2(overall);
   }

@@ -103,7 +103,7 @@ const ALIKE: Mistake[] = [
   ['birdShape:songbird', 'birdShape:woodpecker', 0.1],
   ['bill:spear', 'bill:thin', 0.3],
   ['bill:short', 'bill:thin', 0.3],
-  ['birdMark:greenHead', 'birdMark:blackHead', 0.3],
+  ['head:green', 'head:black', 0.3],
   ['birdMark:mask', 'birdMark:facePatch', 0.3],
 ];
 
@@ -127,8 +127,21 @@ const bothWays = [...ALIKE, ...misjudgedSteps('size'), ...misjudgedSteps('trackL
   ],
 );
 
+const anywhere = [...TAKEN_FOR, ...bothWays];
+
+/** The colour of one part is misjudged as that of the whole animal is. */
+function misjudgedColours(part: KeyQuestion): Mistake[] {
+  const ofPart = (clue: Clue) =>
+    cluesOfQuestion(part).find((each) => each === clue.replace('colour:', `${part}:`));
+  return anywhere.flatMap(([truth, said, weight]): Mistake[] => {
+    const [partTruth, partSaid] = [ofPart(truth), ofPart(said)];
+    return partTruth && partSaid ? [[partTruth, partSaid, weight]] : [];
+  });
+}
+
+const mistakes = [...anywhere, ...misjudgedColours('head'), ...misjudgedColours('breast')];
 const mistakesByTruth = new Map<Clue, Map<Clue, number>>();
-for (const [truth, said, weight] of [...TAKEN_FOR, ...bothWays]) {
+for (const [truth, said, weight] of mistakes) {
   mistakesByTruth.set(truth, (mistakesByTruth.get(truth) ?? new Map()).set(said, weight));
 }
 

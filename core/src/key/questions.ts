@@ -56,6 +56,8 @@ export const EASE: Record<KeyQuestion, number> = {
   doing: 0.85,
   tail: 0.6,
   bill: 0.55,
+  head: 0.75,
+  breast: 0.65,
   fishMark: 0.5,
   reptileMark: 0.55,
   amphibianMark: 0.55,

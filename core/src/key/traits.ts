@@ -1,7 +1,7 @@
 import type { Group } from '../vocabulary';
 
 // What a child can notice about an animal. A trait is written `question:answer`, such as
-// `colour:brown`. An animal lists every answer that is true of it, the most noticeable first.
+// `colour:brown`. An animal lists what a glimpse would show, the most noticeable first.
 
 export interface Question {
   /** The groups that it is asked of. Left out, all of them. */
@@ -99,6 +99,9 @@ export const ANIMAL_QUESTIONS = {
       'bigEardrum',
       'gills',
       'suckerMouth',
+      'sideEyes',
+      'goldFlecks',
+      'whiteBelly',
       'eggClump',
       'eggStrings',
     ],
@@ -142,22 +145,17 @@ export const ANIMAL_QUESTIONS = {
     ],
   },
   bill: { groups: ['bird'], answers: ['flat', 'hooked', 'spear', 'thin', 'short'] },
+  head: {
+    groups: ['bird'],
+    answers: ['brown', 'tan', 'rust', 'grey', 'black', 'white', 'green', 'blue', 'yellow', 'red'],
+  },
+  breast: {
+    groups: ['bird'],
+    answers: ['brown', 'tan', 'rust', 'grey', 'black', 'white', 'blue', 'yellow', 'orange'],
+  },
   birdMark: {
     groups: ['bird'],
-    answers: [
-      'crest',
-      'whiteHead',
-      'greenHead',
-      'redHead',
-      'yellowHead',
-      'blackHead',
-      'mask',
-      'facePatch',
-      'neckRing',
-      'wingPatch',
-      'brightBreast',
-      'longTail',
-    ],
+    answers: ['crest', 'mask', 'facePatch', 'neckRing', 'wingPatch', 'longTail'],
   },
 } as const satisfies Record<string, Question>;
 

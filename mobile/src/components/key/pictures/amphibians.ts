@@ -1,4 +1,15 @@
-import { COLOURS, area, dots, eye, line, mirrored, outlined, oval, placed } from './drawing';
+import {
+  COLOURS,
+  area,
+  dots,
+  eye,
+  line,
+  mirrored,
+  outlined,
+  oval,
+  placed,
+  type Drawing,
+} from './drawing';
 
 const {
   black,
@@ -63,6 +74,13 @@ const beads = dots(black, 3.2, '6 15,12 11.5,19 10,26 12,32 16,38 20,45 22,52 20
 const RINGED = '21 31,31 26,33 37,42 31,18 45';
 const plain = frog(dull);
 
+const largeTadpole = (marks: Drawing) => [
+  area(slate, 'M28 26Q14 22 2 34q12 6 26 4z'),
+  oval(slate, 42, 32, 18, 13),
+  ...marks,
+  ...eye('52 27', 4),
+];
+
 export const AMPHIBIAN_PICTURES = {
   'amphibianShape:frog': frog(green),
   'amphibianShape:toad': [
@@ -108,6 +126,16 @@ export const AMPHIBIAN_PICTURES = {
     outlined(oval(pink, 49, 44, 10, 6), red),
     oval(black, 49, 45, 5, 2.4),
   ],
+  'amphibianMark:sideEyes': [
+    line(dull, 5, 'M32 36q-5 12 2 24'),
+    oval(dull, 32, 22, 14, 18),
+    ...eye('17 16', 9),
+    ...eye('47 16', 9),
+  ],
+  'amphibianMark:goldFlecks': largeTadpole([
+    dots(yellow, 3.5, '30 29,36 24,37 33,43 38,44 30,32 37,52 36,20 32'),
+  ]),
+  'amphibianMark:whiteBelly': largeTadpole([outlined(area(white, 'M26 36h32c-5 12-27 12-32 0z'))]),
   'amphibianMark:eggClump': eggs(
     '32 32,21 32,43 32,26 22,38 22,26 42,38 42,15 22,49 22,15 42,49 42,32 12,21 13,43 13,32 52,21 51,43 51,10 32,54 32',
     11,

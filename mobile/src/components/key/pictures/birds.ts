@@ -11,8 +11,22 @@ import {
   type Drawing,
 } from './drawing';
 
-const { black, blue, brown, dull, green, grey, orange, red, slate, tan, water, white, yellow } =
-  COLOURS;
+const {
+  black,
+  blue,
+  brown,
+  dull,
+  green,
+  grey,
+  orange,
+  red,
+  rust,
+  slate,
+  tan,
+  water,
+  white,
+  yellow,
+} = COLOURS;
 
 export const duck = (colour: string) => [
   area(orange, 'M51 19l11 4q0 3-12 2z'),
@@ -45,6 +59,8 @@ const head = (colour: string, marks: Drawing = []) => [
   ...marks,
   ...eye('37 27', 6),
 ];
+const breast = (colour: string) =>
+  songbird(dull, [outlined(area(colour, 'M53 27q-2 19-21 19 2-17 21-19z'))]);
 const billed = (d: string) => [
   outlined(area(orange, d), brown),
   area(dull, 'M0 16c20-8 32 6 29 20q-2 10-8 14l1 14H0z'),
@@ -124,12 +140,26 @@ export const BIRD_PICTURES = {
   'bill:spear': billed('M26 26l37 8-37 6z'),
   'bill:thin': billed('M27 31l27 3-27 1.5z'),
   'bill:short': billed('M26 25l15 9-15 8z'),
+  'head:brown': head(brown),
+  'head:tan': head(tan),
+  'head:rust': head(rust),
+  'head:grey': head(grey),
+  'head:black': head(black),
+  'head:white': head(white),
+  'head:green': head(green),
+  'head:blue': head(blue),
+  'head:yellow': head(yellow),
+  'head:red': head(red),
+  'breast:brown': breast(brown),
+  'breast:tan': breast(tan),
+  'breast:rust': breast(rust),
+  'breast:grey': breast(grey),
+  'breast:black': breast(black),
+  'breast:white': breast(white),
+  'breast:blue': breast(blue),
+  'breast:yellow': breast(yellow),
+  'breast:orange': breast(orange),
   'birdMark:crest': head(dull, [area(blue, 'M42 20Q36 4 20 1l4 7L9 5l8 8-12 1 11 9q12-7 26-3z')]),
-  'birdMark:whiteHead': head(white),
-  'birdMark:greenHead': head(green),
-  'birdMark:redHead': head(red),
-  'birdMark:yellowHead': head(yellow),
-  'birdMark:blackHead': head(black),
   'birdMark:mask': head(dull, [area(black, 'M46 23q-14-5-30 9 16 7 31 0z')]),
   'birdMark:facePatch': head(slate, [oval(white, 32, 38, 9, 6)]),
   'birdMark:neckRing': head(dull, [
@@ -139,7 +169,6 @@ export const BIRD_PICTURES = {
     area(slate, 'M16 39q14-16 26-10-2 16-26 10z'),
     oval(red, 34, 33, 6.5, 5),
   ]),
-  'birdMark:brightBreast': songbird(dull, [area(orange, 'M53 27q-2 19-21 19 2-17 21-19z')]),
   'birdMark:longTail': [
     area(blue, 'M40 25L1 52l5 6 37-29z'),
     ...placed(songbird(dull), 25, 2, 0.62),
