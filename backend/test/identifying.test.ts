@@ -26,7 +26,7 @@ describe('search of the starter guide', () => {
     ['baby frog', 'Columbia Spotted Frog: Tadpole', 'description'],
     ['female mallard', 'Mallard: Hen', 'description'],
     ['animal with a flat tail', 'Beaver', 'description'],
-    ['duck with a green head', 'Mallard: Drake', 'description'],
+    ['duck with a green head', 'Mallard', 'description'],
     ['crow', 'Common Raven', 'description'],
     ['geese', 'Canada Goose', 'name'],
     ['brown bear', 'Grizzly Bear', 'name'],

@@ -16,16 +16,21 @@ const MISS = { none: 0, lesser: 0.125, near: 0.5, whole: 1 };
 const LEEWAY = 0.375;
 const SIZES = cluesOfQuestion('size');
 
-/** A bird that is mostly white is more of a "white bird" than one with a white collar. */
-function missOfColour({ clues }: Form, colour: Clue): number {
-  const place = clues.filter((clue) => questionOfClue(clue) === 'colour').indexOf(colour);
+/**
+ * A bird that is mostly white is more of a "white bird" than one with a white collar, and a raven
+ * is more of a "crow" than a magpie is.
+ */
+function missOfLaterTrait({ clues }: Form, trait: Clue): number {
+  const question = questionOfClue(trait);
+  if (question !== 'colour' && question !== 'birdShape') return MISS.none;
+  const place = clues.filter((clue) => questionOfClue(clue) === question).indexOf(trait);
   return Math.min(place * MISS.lesser, MISS.near);
 }
 
 function missOfClues(form: Form, meanings: Clue[]): number {
   const misses = meanings.map((clue) => {
     if (!form.clues.includes(clue)) return isCloseTo(form.clues, clue) ? MISS.near : MISS.whole;
-    return questionOfClue(clue) === 'colour' ? missOfColour(form, clue) : MISS.none;
+    return missOfLaterTrait(form, clue);
   });
   return Math.min(...misses);
 }
