@@ -24,7 +24,18 @@ const SEEN = {
   'Prairie Rattlesnake': ['Reptile', 'Snake', 'Like a desk', 'Tan', 'On dry land', 'Rattle'],
   'Western Toad': ['Amphibian', 'Toad', 'Like a hand', 'Brown', 'On dry land', 'Warts'],
   Raccoon: ['Mammal', 'Round body', 'Like an arm', 'Grey', 'Ringed tail', 'Face mask'],
-  'Mallard, Hen': ['Bird', 'Duck', 'Like an arm', 'Brown', 'Mottled', 'Pond or lake', 'Flat bill'],
+  'Mallard, Hen': [
+    'Bird',
+    'Duck',
+    'Like an arm',
+    'Brown',
+    'Mottled',
+    'Pond or lake',
+    'Flat bill',
+    'Brown head',
+    'Brown chest',
+    'Wing patch',
+  ],
   'Beaver, Hind foot': ['A track', 'Five toes', 'Like a hand', 'Claw marks', 'Webbed'],
 };
 
