@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { PermissionsAndroid } from 'react-native';
+
 import { storedValues } from './doubles/asyncStorage';
 import { microphone, players } from './doubles/audio';
 import { camera } from './doubles/camera';
@@ -46,5 +48,6 @@ jest.mock('~/lib/platform/device', () => ({ getDevice: jest.fn() }));
 beforeEach(() => {
   storedValues.clear();
   players.length = 0;
+  jest.spyOn(PermissionsAndroid, 'request').mockClear().mockResolvedValue('granted');
   [disk, camera, keychain, microphone, sensors].forEach((double) => double.reset());
 });

@@ -7,8 +7,7 @@ import type * as Native from './openImage';
 export const openImage: typeof Native.openImage = async (uri, pixels) => {
   const photo = await (await fetch(uri)).blob();
   const bitmap =
-    (await createImageBitmap(photo).catch(logAs('photo.add', null))) ??
-    (await decodeHeic(photo));
+    (await createImageBitmap(photo).catch(logAs('photo.add', null))) ?? (await decodeHeic(photo));
   const scale = Math.min(1, pixels / Math.max(bitmap.width, bitmap.height));
   const [width = 1, height = 1] = [bitmap.width, bitmap.height].map((side) =>
     Math.max(1, Math.round(side * scale)),
