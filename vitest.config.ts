@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 /** `vi.mock` cannot replace a module that an earlier file has loaded. */
-const MOCK_MODULES = ['backend/test/longWrites.test.ts', 'backend/test/dataFolder.test.ts'];
+const MOCK_MODULES = ['backend/test/{dataFolder,longWrites,naming}.test.ts'];
 
 export default defineConfig({
   resolve: { alias: { '~': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
