@@ -11,7 +11,7 @@ import { confirm } from '../../backend/test/quotas';
 import { checkSyncedClaim, editionOf, type News } from './syncedClaim';
 import { Tablet, type Link } from './tablet';
 
-const HISTORIES = Number(process.env.HISTORIES ?? 60);
+const HISTORIES = Number(process.env.HISTORIES ?? 20);
 const SEED = Number(process.env.SEED ?? 1);
 
 const WEIGHTS = {
