@@ -15,7 +15,8 @@ WEB_APP := dist/web/sw.js
 stale = $(if $(shell [ -e $(1) ] && find $(2) -newer $(1) | head -n 1),FORCE)
 
 .PHONY: help run demo dev build test test-all check-lint check-types check-unit check-screens \
-	check-phones check-browser check-install bench screenshots browser FORCE
+	check-phones check-browser check-install bench screenshots browser \
+	lane-of-builds lane-of-tests FORCE
 
 help:
 	@echo 'make run            the server and web app, on your own data'
@@ -56,9 +57,16 @@ dev: $(INSTALLED)
 		'cd mobile && EXPO_PUBLIC_SERVER_URL=http://127.0.0.1:$(PORT) npx expo start --port 8081'
 
 # Two at a time, as each keeps about one core busy. The browser tests get the machine to themselves.
-test: $(INSTALLED)
-	@$(MAKE) -j2 build browser check-phones check-unit check-screens check-lint check-types
+test: $(COMMAND)
+	@$(MAKE) -j2 lane-of-builds lane-of-tests
 	@$(MAKE) check-browser
+
+# The lanes take about as long as each other, so neither core waits.
+lane-of-builds:
+	@$(MAKE) -j1 build browser check-phones check-lint check-types
+
+lane-of-tests:
+	@$(MAKE) -j1 check-unit check-screens
 
 test-all:
 	@$(MAKE) test SPECS= HISTORIES=60
