@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { ACTORS, makeCast } from './cast';
 import { startServer, type TestServer } from './harness';
-import { ACTORS, makeCast, ROUTE_TABLE, WEB_DIR } from './routeTable';
+import { ROUTE_TABLE, WEB_DIR } from './routeTable';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer({ env: { WEB_DIR } })));

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { makeCast, type Cast } from './cast';
 import { formWith, speciesFields, startServer, type Answer, type TestServer } from './harness';
-import { makeCast, ROUTE_TABLE, WEB_DIR, type Cast } from './routeTable';
+import { ROUTE_TABLE, WEB_DIR } from './routeTable';
 
 const SEED = Number(process.env.SEED ?? 8470);
 const RUNS = Number(process.env.RUNS ?? 25);

@@ -3,156 +3,15 @@ import { join } from 'node:path';
 
 import { CONTENT_KINDS, RECORD_KINDS } from '@field-guide/core';
 
-import {
-  areaFields,
-  formWith,
-  makePhoto,
-  sightingFields,
-  speciesFields,
-  square,
-  type Client,
-  type TestServer,
-} from './harness';
+import { ACTORS, REVIEWER, SIGNED_IN, STAFF, type Cast, type Rule } from './cast';
+import { formWith, makePhoto, square } from './harness';
 import { sendFiles } from './imports/files';
+import { draftSpeciesId, KINDS, resourceRules } from './resourceRules';
 
 // Every route of the server, with a valid request to it and who may make that request.
 
-export const ACTORS = [
-  'nobody',
-  'owner',
-  'classmate',
-  'teacher',
-  'otherTeacher',
-  'reviewer',
-] as const;
-export type Actor = (typeof ACTORS)[number];
-export type Cast = Record<Actor, Client> & { server: TestServer; schoolClass: any };
-
-export async function makeCast(server: TestServer): Promise<Cast> {
-  const { student: owner, ...school } = await server.school();
-  const classmate = await server.signIn('student', { joinCode: school.schoolClass.joinCode });
-  const otherTeacher = await server.signIn('teacher');
-  await otherTeacher.addClass();
-  return { ...school, server, nobody: server.nobody, owner, classmate, otherTeacher };
-}
-
-export interface Call {
-  url: string;
-  body?: any;
-  /** The id that a list shows to those in `sees`, and to nobody else. */
-  id?: string;
-}
-
-export interface Rule {
-  may: readonly Actor[];
-  sees?: readonly Actor[];
-  /** The status for those who may, if it is not 200. */
-  status?: number;
-  call: (cast: Cast) => Call | Promise<Call>;
-}
-
-const SIGNED_IN = ACTORS.filter((actor) => actor !== 'nobody');
-const CLASS: Actor[] = ['owner', 'classmate', 'teacher'];
-const REVIEWER: Actor[] = ['reviewer'];
-const STAFF: Actor[] = ['teacher', 'otherTeacher', 'reviewer'];
-
 const at = (url: string, body?: any) => () => ({ url, body });
 const newEmail = () => `${randomUUID()}@example.org`;
-
-interface Kind {
-  author: Actor;
-  readers: readonly Actor[];
-  fields: (cast: Cast) => object | Promise<object>;
-}
-
-const personal = (fields: object): Kind => ({
-  author: 'owner',
-  readers: ['owner'],
-  fields: () => fields,
-});
-const guide = (readers: readonly Actor[], fields: Kind['fields']): Kind => ({
-  author: 'reviewer',
-  readers,
-  fields,
-});
-const draftSpeciesId = async ({ reviewer }: Cast) =>
-  (await reviewer.addSpecies({ published: false })).id;
-
-const KINDS: Record<string, Kind> = {
-  classes: { author: 'teacher', readers: ['teacher'], fields: () => ({ name: 'Room 6' }) },
-  trips: {
-    author: 'teacher',
-    readers: CLASS,
-    fields: ({ schoolClass }) => ({ classId: schoolClass.id, date: '2027-05-04' }),
-  },
-  sightings: {
-    author: 'owner',
-    readers: ['owner', 'teacher', 'reviewer'],
-    fields: () => sightingFields(),
-  },
-  counts: {
-    author: 'owner',
-    readers: ['owner', 'teacher'],
-    fields: () => ({ tripDate: '2027-05-04', tallies: { [randomUUID()]: 2 } }),
-  },
-  'journal-entries': personal({ title: 'By the river', body: 'It was cold.' }),
-  'quiz-results': personal({ kind: 'tracks', score: 3, total: 4, at: '2027-05-04T16:30:00Z' }),
-  'scavenger-lists': personal({ activityId: randomUUID(), found: ['A feather'] }),
-  species: guide(REVIEWER, () =>
-    speciesFields({ published: false, rangePolygon: square(-115, 47, 1) }),
-  ),
-  areas: guide(REVIEWER, () => areaFields({ published: false })),
-  'media-assets': guide(REVIEWER, async (cast) => ({
-    speciesId: await draftSpeciesId(cast),
-    kind: 'photo',
-    url: await cast.reviewer.addPhoto(),
-  })),
-  'cultural-notes': guide(REVIEWER, async (cast) => ({
-    speciesId: await draftSpeciesId(cast),
-    nation: 'salish',
-    body: 'Test text.',
-    approvedBy: 'Test approver',
-  })),
-  ranges: guide(REVIEWER, async (cast) => ({
-    speciesId: await draftSpeciesId(cast),
-    kind: 'summer',
-    geometry: square(-115, 47, 1),
-  })),
-  activities: guide(SIGNED_IN, () => ({ kind: 'fun', title: 'Winter hunt' })),
-  'map-layers': guide(SIGNED_IN, () => ({
-    name: 'Pond',
-    kind: 'water',
-    geometry: square(-114, 47, 0.1),
-  })),
-};
-
-function resourceRules(kind: string): [string, Rule][] {
-  const { author, readers, fields } = KINDS[kind]!;
-  const about = (toCall: (record: any, edits: string[]) => Call) => async (cast: Cast) => {
-    const record = await cast[author].save(kind, await fields(cast));
-    return toCall(record, [...record.edits, randomUUID()]);
-  };
-  const rules: Record<string, Rule> = {
-    [`GET /${kind}`]: {
-      may: SIGNED_IN,
-      sees: readers,
-      call: about(({ id }) => ({ url: `/${kind}`, id })),
-    },
-    [`GET /${kind}/:id`]: { may: readers, call: about(({ id }) => ({ url: `/${kind}/${id}` })) },
-    [`PUT /${kind}/:id`]: {
-      may: [author],
-      call: about((record, edits) => ({
-        url: `/${kind}/${record.id}`,
-        body: { ...record, edits },
-      })),
-    },
-    [`DELETE /${kind}/:id`]: {
-      may: [author],
-      call: about(({ id }, edits) => ({ url: `/${kind}/${id}?edits=${edits}` })),
-    },
-  };
-  return Object.entries(rules);
-}
 
 const aboutSomeone =
   (path: string, body?: object) =>
