@@ -41,7 +41,7 @@ test('the page and the exports show what a child agreed to, under a single first
   await field(page, 'Six-digit code').fill(await server.codeFor(email));
   await page.getByRole('radio', { name: /student/i }).click();
   await button(page, 'Sign in').click();
-  async function settleName(wrong: string, right: string) {
+  async function mendName(wrong: string, right: string) {
     await field(page, 'Your first name').fill(wrong);
     await page.keyboard.press('Enter');
     await expect(shown(page, /Type only your first name/)).toBeVisible();
@@ -49,10 +49,10 @@ test('the page and the exports show what a child agreed to, under a single first
     await page.keyboard.press('Enter');
     await expect(field(page, 'Your first name')).toBeHidden();
   }
-  await settleName('Surname, First', 'First');
+  await mendName('Surname, First', 'First');
   await button(page, 'Settings').click();
   await button(page, /^First/).click();
-  await settleName('First.Surname', 'Mary-Jane');
+  await mendName('First.Surname', 'Mary-Jane');
 
   for (const [name, preview] of [
     ['Bull Trout', /Place withheld$/],

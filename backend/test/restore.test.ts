@@ -168,13 +168,13 @@ test('nobody is taken for deleted because the replaced data never had them', asy
   await restoreInPlace(newer);
   const back = await again(reviewer);
   expect(await emailsOf(back)).toContain(newcomer.user.email);
-  expect((await back.get('/student-page')).body).toEqual({ paused: true, guideHeld: true });
+  expect((await back.get('/student-page')).body).toEqual({ paused: true, guidePaused: true });
 
   const env = { DATA_DIR: scratchFolder() };
   await (await startServer({ env })).close();
   expect(await restoreBackup(readSettings(env), newer, true)).toMatchObject({
     reapplied: 0,
-    isHeld: true,
+    isPaused: true,
   });
 });
 
@@ -220,7 +220,7 @@ test('when the replaced data cannot be read, notes, recordings and maps wait for
   expect(await child.listAll('/cultural-notes')).toEqual([]);
   expect(await child.listAll('/species')).toMatchObject([{ rangePolygon: null }]);
   expect((await child.get(`/species/${speciesId}`)).body.rangePolygon).toBeNull();
-  expect((await staff.get('/student-page')).body).toEqual({ paused: true, guideHeld: true });
+  expect((await staff.get('/student-page')).body).toEqual({ paused: true, guidePaused: true });
 
   expectOk(await staff.put('/student-page', { paused: false }));
   expect(expectOk(await child.get(`/guide?after=${held.version}`)).changed).toEqual(whole);

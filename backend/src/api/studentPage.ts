@@ -10,7 +10,7 @@ import { isPublicPicture } from '../services/public/pictures';
 import { STYLE } from '../services/public/style';
 import { notFound } from '../services/refusals';
 import {
-  isGuideHeld,
+  isGuidePaused,
   isStudentPagePaused,
   setStudentPagePaused,
 } from '../services/sources/serverState';
@@ -75,7 +75,7 @@ export const studentPageRoutes: Routes = async ({ serve, app }, context) => {
 export const pausingRoutes: Routes = ({ serve }, { db }) => {
   serve(studentPageApi.readPause, () => ({
     paused: isStudentPagePaused(db),
-    guideHeld: isGuideHeld(db),
+    guidePaused: isGuidePaused(db),
   }));
   serve(studentPageApi.setPause, ({ body }) => {
     setStudentPagePaused(db, body.paused);

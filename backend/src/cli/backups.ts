@@ -34,12 +34,12 @@ export async function backup(file: string): Promise<void> {
 
 export async function restore(file: string, { replace = false }): Promise<void> {
   const settings = readSettings(process.env);
-  const { createdAt, movedTo, reapplied, isHeld } = await restoreBackup(settings, file, replace);
+  const { createdAt, movedTo, reapplied, isPaused } = await restoreBackup(settings, file, replace);
   console.log(`Restored the backup made at ${createdAt}.`);
   if (movedTo) console.log(`The data that it replaced is in ${movedTo}`);
   if (reapplied > 0) console.log(`Withdrawals, deletions and demotions made again: ${reapplied}.`);
   console.log('Everyone must sign in again.');
-  if (isHeld) {
+  if (isPaused) {
     console.log(
       'Not all that was withdrawn since is known here, so the student page, cultural notes, recordings and maps wait for a reviewer. Check People for deleted accounts and old roles.',
     );

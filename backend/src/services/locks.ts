@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 // and it needs no room on the disk.
 
 /** A connection that is collected as garbage would give up its lock. */
-const held = new Set<Database.Database>();
+const locks = new Set<Database.Database>();
 
 const STATEMENTS = {
   alone: 'BEGIN EXCLUSIVE',
@@ -22,9 +22,9 @@ export function takeLock(file: string, how: keyof typeof STATEMENTS, waitMs: num
     if ((error as { code?: string }).code === 'SQLITE_BUSY') return null;
     throw error;
   }
-  held.add(client);
+  locks.add(client);
   return () => {
-    held.delete(client);
+    locks.delete(client);
     client.close();
   };
 }

@@ -14,7 +14,7 @@ import { listOccurrenceImports, undoOccurrenceImport } from '../services/imports
 import { fillInDefaults } from '../services/sources/defaults';
 import {
   holdForReviewer,
-  isGuideHeld,
+  isGuidePaused,
   isStudentPagePaused,
   setStudentPagePaused,
 } from '../services/sources/serverState';
@@ -41,9 +41,9 @@ async function openReplaced(database: string, copy: string): Promise<Db | null> 
 }
 
 async function undoImportsAgain(restored: Context, replaced: Db, until: string): Promise<number> {
-  const kept = replaced.select({ id: occurrenceImports.id }).from(occurrenceImports).all();
+  const imports = replaced.select({ id: occurrenceImports.id }).from(occurrenceImports).all();
   const undone = listOccurrenceImports(restored).filter(
-    ({ id, importedAt }) => importedAt <= until && !kept.some((each) => each.id === id),
+    ({ id, importedAt }) => importedAt <= until && !imports.some((each) => each.id === id),
   );
   for (const { id } of undone) await undoOccurrenceImport(restored, id!);
   return undone.length;
@@ -57,7 +57,7 @@ export async function reapplyWithdrawals(restored: Context, database: string, ma
   const replaced = await openReplaced(database, join(restored.settings.dataDir, 'replaced.sqlite'));
   try {
     const until = replaced && sharedUntil(restored.db, replaced, madeAt);
-    if (!replaced || until !== madeAt || isGuideHeld(replaced)) holdForReviewer(restored.db);
+    if (!replaced || until !== madeAt || isGuidePaused(replaced)) holdForReviewer(restored.db);
     else setStudentPagePaused(restored.db, isStudentPagePaused(replaced));
     if (!replaced) return 0;
 

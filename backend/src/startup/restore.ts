@@ -8,7 +8,7 @@ import { revokeAllTokens } from '../services/accounts/tokens';
 import { noteFork } from '../services/backup/lineage';
 import { checkBackup, unpackBackup } from '../services/backup/unpack';
 import { withWorkFolder } from '../services/backup/workFolders';
-import { isGuideHeld, renewEpoch } from '../services/sources/serverState';
+import { isGuidePaused, renewEpoch } from '../services/sources/serverState';
 import { SetupError, type Settings } from '../settings';
 import { lockFolder } from './folderLock';
 import { openStore } from './openStore';
@@ -49,7 +49,7 @@ async function prepareRestored(settings: Settings, file: string, stage: string) 
     noteFork(restored.db, createdAt);
     renewEpoch(restored.db);
     revokeAllTokens(restored.db);
-    return { createdAt, reapplied, isHeld: isGuideHeld(restored.db) };
+    return { createdAt, reapplied, isPaused: isGuidePaused(restored.db) };
   } finally {
     restored.close();
   }

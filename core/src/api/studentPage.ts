@@ -69,7 +69,7 @@ export const studentPageApi = declareRoutes('student page', {
     path: '/student-page',
     summary: 'Whether the page is paused after a restore, and notes, recordings and maps with it',
     access: 'reviewer',
-    answer: pauseSchema.extend({ guideHeld: z.boolean().default(false) }),
+    answer: pauseSchema.extend({ guidePaused: z.boolean().default(false) }),
   },
   setPause: {
     method: 'PUT',

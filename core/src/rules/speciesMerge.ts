@@ -44,23 +44,23 @@ export const stricterProtection = (a: Protection, b: Protection): Protection => 
   sensitiveLocation: a.sensitiveLocation || b.sensitiveLocation,
 });
 
-function requireMergeable(kept: Species, gone: Species): void {
-  if (kept.id === gone.id) throw new Refusal(400, 'invalid', 'Choose another species to keep.');
-  if (kept.group !== gone.group) throw cannotMerge('They are in different groups.');
+function requireMergeable(survivor: Species, gone: Species): void {
+  if (survivor.id === gone.id) throw new Refusal(400, 'invalid', 'Choose another species to keep.');
+  if (survivor.group !== gone.group) throw cannotMerge('They are in different groups.');
   for (const field of ['nameSalish', 'nameKootenai'] as const) {
-    if (!kept[field] || !gone[field] || isSameName(kept[field], gone[field])) continue;
+    if (!survivor[field] || !gone[field] || isSameName(survivor[field], gone[field])) continue;
     throw cannotMerge(`Their ${NATIVE_NAMES[field]} names differ. Give both the one to keep.`);
   }
 }
 
-function joinedRanges(kept: Species, gone: Species): Partial<Species> {
-  if (!kept.rangePolygon || !gone.rangePolygon) return {};
-  const polygons = [...polygonsOf(kept.rangePolygon), ...polygonsOf(gone.rangePolygon)];
+function joinedRanges(survivor: Species, gone: Species): Partial<Species> {
+  if (!survivor.rangePolygon || !gone.rangePolygon) return {};
+  const polygons = [...polygonsOf(survivor.rangePolygon), ...polygonsOf(gone.rangePolygon)];
   const distinct = new Map(polygons.map((polygon) => [JSON.stringify(polygon), polygon]));
-  if (distinct.size === polygonsOf(kept.rangePolygon).length) return {};
+  if (distinct.size === polygonsOf(survivor.rangePolygon).length) return {};
   return {
     rangePolygon: { type: 'MultiPolygon', coordinates: [...distinct.values()] },
-    rangeNote: [...new Set([kept.rangeNote, gone.rangeNote])].filter(Boolean).join('; '),
+    rangeNote: [...new Set([survivor.rangeNote, gone.rangeNote])].filter(Boolean).join('; '),
   };
 }
 
@@ -75,24 +75,24 @@ export function distinctLookAlikes(lookAlikes: LookAlike[], ownNames: string[]):
 
 /** The kept species with what the other adds. A field that was withdrawn from it stays empty. */
 export function mergedSpecies(
-  kept: Species,
+  survivor: Species,
   gone: Species,
   wasWithdrawn: (field: SpeciesField) => boolean,
 ): ContentFields<'species'> {
-  requireMergeable(kept, gone);
+  requireMergeable(survivor, gone);
   const taken = FILLED_TOGETHER.filter(
-    ([first]) => isBlank(kept[first]) && !isBlank(gone[first]) && !wasWithdrawn(first),
+    ([first]) => isBlank(survivor[first]) && !isBlank(gone[first]) && !wasWithdrawn(first),
   ).flat();
-  const names = [...allNamesOf(kept), ...allNamesOf(gone)];
+  const names = [...allNamesOf(survivor), ...allNamesOf(gone)];
   const merged = speciesFields.safeParse({
-    ...kept,
+    ...survivor,
     ...Object.fromEntries(taken.map((field) => [field, gone[field]])),
-    ...joinedRanges(kept, gone),
-    ...stricterProtection(kept, gone),
-    aliases: aliasesWith(kept, allNamesOf(gone)),
-    lookAlikes: distinctLookAlikes([...kept.lookAlikes, ...gone.lookAlikes], names),
-    alert: kept.alert || gone.alert,
-    unchecked: kept.unchecked || (gone.unchecked && taken.length > 0),
+    ...joinedRanges(survivor, gone),
+    ...stricterProtection(survivor, gone),
+    aliases: aliasesWith(survivor, allNamesOf(gone)),
+    lookAlikes: distinctLookAlikes([...survivor.lookAlikes, ...gone.lookAlikes], names),
+    alert: survivor.alert || gone.alert,
+    unchecked: survivor.unchecked || (gone.unchecked && taken.length > 0),
   });
   if (!merged.success) throw cannotMerge(merged.error.issues[0]!.message);
   return merged.data;

@@ -29,17 +29,17 @@ function marksOf(record: Mergeable): Marks {
 }
 
 /** `kept` with the work of its twin. With the version that both began from, corrections hold too. */
-export function mergeTwin<Twin extends Mergeable>(kept: Twin, twin: Twin, before?: Twin): Twin {
-  const ours = new Map(Object.entries(marksOf(kept)));
+export function mergeTwin<Twin extends Mergeable>(survivor: Twin, twin: Twin, before?: Twin): Twin {
+  const ours = new Map(Object.entries(marksOf(survivor)));
   const theirs = new Map(Object.entries(marksOf(twin)));
   const earlier = new Map(Object.entries(before ? marksOf(before) : {}));
   const merged = [...new Set([...ours.keys(), ...theirs.keys()])].map(
     (name) => [name, mergeNumber(ours.get(name), theirs.get(name), earlier.get(name))] as const,
   );
-  if ('tallies' in kept && 'tallies' in twin) {
-    const areaId = kept.areaId ?? twin.areaId;
-    const setAside = kept.setAside || twin.setAside;
-    return { ...kept, areaId, setAside, tallies: Object.fromEntries(merged) };
+  if ('tallies' in survivor && 'tallies' in twin) {
+    const areaId = survivor.areaId ?? twin.areaId;
+    const setAside = survivor.setAside || twin.setAside;
+    return { ...survivor, areaId, setAside, tallies: Object.fromEntries(merged) };
   }
-  return { ...kept, found: merged.filter(([, ticks]) => ticks > 0).map(([name]) => name) };
+  return { ...survivor, found: merged.filter(([, ticks]) => ticks > 0).map(([name]) => name) };
 }

@@ -12,7 +12,7 @@ import { createGuide } from './guide/guide';
 import type { Ports } from './ports';
 import { createPreferences } from './preferences';
 import { createDataByAccount } from './records/dataByAccount';
-import { createKeptForms } from './records/keptForms';
+import { createUnfinishedForms } from './records/unfinishedForms';
 import { mergeTwins } from './records/mergeTwins';
 import { createPhotos } from './records/photos';
 import { createRecords } from './records/records';
@@ -114,7 +114,7 @@ export function createDevice(ports: Ports) {
         list(kind).find(({ record }) => record.id === id),
     },
     photos: createPhotos(context, accountList, dataByAccount),
-    keptForms: createKeptForms(context, accountList, dataByAccount),
+    unfinishedForms: createUnfinishedForms(context, accountList, dataByAccount),
     screenState: {
       get: <Value>(key: string) => session.getState().screenState.get(key) as Value | undefined,
       set: setScreenState,

@@ -10,8 +10,8 @@ test('a kept form holds a shape that is larger than Android allows a stored valu
   const form = { kind: 'areas' as const, path: '/staff', name: '', isNew: true, id: '', edits: [] };
   expect(JSON.stringify(shape).length).toBeGreaterThan(2_000_000);
 
-  await device.keptForms.open('large').write(form, new Map([['polygon', shape]]));
-  const kept = await device.keptForms.open('large').read();
+  await device.unfinishedForms.open('large').write(form, new Map([['polygon', shape]]));
+  const kept = await device.unfinishedForms.open('large').read();
   expect(JSON.stringify(kept?.fields.get('polygon'))).toBe(JSON.stringify(shape));
   expect([...storedValues.values()].join('').length).toBeLessThan(100_000);
 });

@@ -25,12 +25,12 @@ type Keep = (from: string, to: string) => Promise<void> | void;
 const copyOnce: Keep = (from, to) => copyFile(from, to, constants.COPYFILE_EXCL);
 
 /** Adds to `kept` each file that is still there. */
-async function keepFiles(names: string[], kept: Set<string>, keep: (name: string) => unknown) {
-  for (const [index, name] of names.filter((each) => !kept.has(each)).entries()) {
+async function keepFiles(names: string[], copied: Set<string>, keep: (name: string) => unknown) {
+  for (const [index, name] of names.filter((each) => !copied.has(each)).entries()) {
     if (index % FILES_A_TURN === 0) await letOthersRun();
     try {
       await keep(name);
-      kept.add(name);
+      copied.add(name);
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
     }
@@ -67,27 +67,27 @@ export async function snapshot(
   const [from, to] = [join(dataDir, MEDIA_FOLDER), join(stage, MEDIA_FOLDER)];
   const database = join(stage, DATABASE_FILE);
   const keepOne = (name: string) => keep(join(from, name), join(to, name));
-  const kept = new Set<string>();
+  const copied = new Set<string>();
   await mkdir(to, { recursive: true, mode: 0o700 });
   let names: string[] = [];
   // A file can be uploaded and deleted between the two passes. One that stays missing is lost.
   for (let tries = 0; tries < TRIES; tries++) {
-    await keepFiles(await readdir(from), kept, keepOne);
+    await keepFiles(await readdir(from), copied, keepOne);
     await copyDatabase(client, database);
     names = namesIn(database);
-    await keepFiles(names, kept, keepOne);
-    if (names.every((name) => kept.has(name))) break;
+    await keepFiles(names, copied, keepOne);
+    if (names.every((name) => copied.has(name))) break;
   }
   const named = new Set(names);
-  for (const name of kept) if (!named.has(name)) await rm(join(to, name));
+  for (const name of copied) if (!named.has(name)) await rm(join(to, name));
 
   // The caller adds the database's hash, since it may have to read the copy anyway.
   const facts: Omit<Manifest, 'databaseSha256'> = {
     format: 1,
     createdAt: new Date().toISOString(),
-    missing: names.filter((name) => !kept.has(name)),
+    missing: names.filter((name) => !copied.has(name)),
   };
-  return { facts, present: names.filter((name) => kept.has(name)) };
+  return { facts, present: names.filter((name) => copied.has(name)) };
 }
 
 async function writeZip(stage: string, names: string[], manifest: Manifest, file: string) {

@@ -11,9 +11,9 @@ import { guideEntries } from '../../models/derived';
 import { densities, refreshGuide } from '../derived/guideEntries';
 import { sha256 } from '../hash';
 import { notFound } from '../refusals';
-import { currentEpoch, isGuideHeld } from '../sources/serverState';
+import { currentEpoch, isGuidePaused } from '../sources/serverState';
 import { shapes } from '../sources/shapes';
-import { isHeldBack, isHeldFrom, withoutMaps } from './held';
+import { waitsOutPause, isPausedFor, withoutMaps } from './paused';
 import { canReadContent } from './read';
 
 function serviceSettingsOf({ settings, demo }: Context): ServiceSettings {
@@ -25,7 +25,7 @@ function serviceSettingsOf({ settings, demo }: Context): ServiceSettings {
 export function guideVersion(context: Context): string {
   const { db } = context;
   refreshGuide(context);
-  const epoch = currentEpoch(db) + (isGuideHeld(db) ? ' held' : '');
+  const epoch = currentEpoch(db) + (isGuidePaused(db) ? ' held' : '');
   const lineage = sha256(JSON.stringify([epoch, serviceSettingsOf(context)]));
   const newest = db
     .select({ seq: max(guideEntries.seq) })
@@ -52,15 +52,15 @@ export function readGuide(
 
   const changed = Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, [] as unknown[]]));
   const removed: string[] = [];
-  const isHeld = !drafts && isGuideHeld(context.db);
+  const isPaused = !drafts && isGuidePaused(context.db);
   for (const entry of context.db.select().from(guideEntries).where(wanted).all()) {
     if (!entry.visible && !drafts) {
       removed.push(entry.id);
       continue;
     }
     const body = JSON.parse(entry.json!) as object;
-    if (!isHeld) changed[entry.kind]!.push(body);
-    else if (!isHeldBack(entry.kind, body)) changed[entry.kind]!.push(withoutMaps(body));
+    if (!isPaused) changed[entry.kind]!.push(body);
+    else if (!waitsOutPause(entry.kind, body)) changed[entry.kind]!.push(withoutMaps(body));
   }
   return {
     version,
@@ -76,7 +76,7 @@ export function readGuideFile(context: Context, id: string, hash: string, user: 
   const { db } = context;
   refreshGuide(context);
   const files = [shapes, densities].find((each) => each.refOf(db, id)?.sha256 === hash);
-  if (!files || isHeldFrom(db, user) || !canReadContent(context, id, user))
+  if (!files || isPausedFor(db, user) || !canReadContent(context, id, user))
     throw notFound('That file');
   return files.read(db, id)!;
 }

@@ -32,14 +32,14 @@ function changeSpecies(context: Context, id: string, changes: Partial<Species>):
   saveContent(context, 'species', { id, fields: { ...wholeSpecies(context.db, id), ...changes } });
 }
 
-function redirectLookAlikes(context: Context, gone: Species, kept: Species): void {
+function redirectLookAlikes(context: Context, gone: Species, survivor: Species): void {
   const all = allSpeciesFacts(context.db);
   const namesGone = ({ name, notInGuide }: Species['lookAlikes'][number]) =>
     !notInGuide && findLookAlike(all, name)?.id === gone.id;
   for (const { id, lookAlikes } of all) {
-    if (id === kept.id || !lookAlikes.some(namesGone)) continue;
+    if (id === survivor.id || !lookAlikes.some(namesGone)) continue;
     const renamed = lookAlikes.map((each) =>
-      namesGone(each) ? { ...each, name: kept.scientificName } : each,
+      namesGone(each) ? { ...each, name: survivor.scientificName } : each,
     );
     changeSpecies(context, id, { lookAlikes: distinctLookAlikes(renamed, []) });
   }
@@ -52,11 +52,13 @@ function redirectLookAlikes(context: Context, gone: Species, kept: Species): voi
 export function beginMerge(context: Context, id: string, mergedInto: string): void {
   const { db } = context;
   transact(context, () => {
-    const [gone, kept] = [wholeSpecies(db, id), wholeSpecies(db, mergedInto)];
-    const fields = mergedSpecies(kept, gone, (field) => isFieldWithdrawn(db, kept.id, field));
-    redirectLookAlikes(context, gone, kept);
-    saveContent(context, 'species', { id: kept.id, fields });
-    changeSpecies(context, gone.id, stricterProtection(kept, gone));
+    const [gone, survivor] = [wholeSpecies(db, id), wholeSpecies(db, mergedInto)];
+    const fields = mergedSpecies(survivor, gone, (field) =>
+      isFieldWithdrawn(db, survivor.id, field),
+    );
+    redirectLookAlikes(context, gone, survivor);
+    saveContent(context, 'species', { id: survivor.id, fields });
+    changeSpecies(context, gone.id, stricterProtection(survivor, gone));
     writeList(db, 'merging', [...unfinishedMerges(db), { id, mergedInto }]);
   });
 }

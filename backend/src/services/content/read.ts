@@ -9,14 +9,14 @@ import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
 import { findContentRow, isLiveContent, wholeContent } from '../sources/content';
 import { shapes } from '../sources/shapes';
-import { isHeldBack, isHeldFrom, withoutMaps } from './held';
+import { waitsOutPause, isPausedFor, withoutMaps } from './paused';
 
 const SHAPE_BYTES_PER_PAGE = 4_000_000;
 
 export function canReadContent(context: Context, id: string, user: User): boolean {
   const row = findContentRow(context.db, id);
   if (!row || row.deleted) return false;
-  if (isHeldFrom(context.db, user) && isHeldBack(row.kind, row.body)) return false;
+  if (isPausedFor(context.db, user) && waitsOutPause(row.kind, row.body)) return false;
   return user.role === 'reviewer' || isVisible(context, id);
 }
 
@@ -31,7 +31,7 @@ export function showContent<Kind extends ContentKind>(
     throw notFound('That part of the guide');
   }
   const whole = wholeContent<Kind>(context.db, row);
-  return isHeldFrom(context.db, user) ? withoutMaps(whole) : whole;
+  return isPausedFor(context.db, user) ? withoutMaps(whole) : whole;
 }
 
 export function listContent<Kind extends ContentKind>(
@@ -57,6 +57,6 @@ export function listContent<Kind extends ContentKind>(
   }
   const page = toPage(rows, (row) => row.id, size);
   const items = page.items.map((row) => wholeContent<Kind>(db, row));
-  if (!isHeldFrom(db, user)) return { ...page, items };
-  return { ...page, items: items.filter((item) => !isHeldBack(kind, item)).map(withoutMaps) };
+  if (!isPausedFor(db, user)) return { ...page, items };
+  return { ...page, items: items.filter((item) => !waitsOutPause(kind, item)).map(withoutMaps) };
 }

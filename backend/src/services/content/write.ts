@@ -23,7 +23,7 @@ import { storeContent, storeContentDeletion } from '../sources/storeContent';
 import { transact } from '../sources/transaction';
 import { contentContextOf } from './contentContext';
 import { placeSightings } from './placeSightings';
-import { settleLanguages } from './settleLanguages';
+import { storeClipLanguages } from './storeClipLanguages';
 import { noteWithdrawals } from './withdrawals';
 
 interface Write<Kind extends ContentKind> extends Omit<ContentWrite<Kind>, 'edits'> {
@@ -62,7 +62,7 @@ export function saveContent<Kind extends ContentKind>(
     if (!applies) return stored!;
 
     const record = contentAfterSave(kind, { ...write, edits }, stored, contentContextOf(context));
-    if ('language' in record && record.language) settleLanguages(context, record as MediaAsset);
+    if ('language' in record && record.language) storeClipLanguages(context, record as MediaAsset);
     noteWithdrawals(db, kind, stored, record);
     indexContent(context, storeContent(db, kind, record), stored);
     if (kind === 'areas') placeSightings(context, stored as Area | undefined, record as Area);
@@ -85,7 +85,7 @@ export function deleteContent<Kind extends ContentKind>(
 
     requireDeletable(kind, id, contentContextOf(context));
     if (kind === 'media-assets' && stored && !isDeletion(stored)) {
-      settleLanguages(context, stored as MediaAsset);
+      storeClipLanguages(context, stored as MediaAsset);
     }
     const deletion: Deletion = { id, edits, deleted: true };
     erase(context, kind, deletion);

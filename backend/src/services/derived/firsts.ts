@@ -4,7 +4,7 @@ import { and, eq, gte, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { sightings } from '../../models/derived';
 import { perDatabase } from '../../models/statements';
-import { isGuideHeld } from '../sources/serverState';
+import { isGuidePaused } from '../sources/serverState';
 import { publicFormOf } from './sightings';
 
 const statements = perDatabase((db) => {
@@ -51,7 +51,7 @@ const statements = perDatabase((db) => {
  */
 export function firstsOf(context: Context, userId: string): string[] {
   const { db, settings } = context;
-  if (isGuideHeld(db)) return [];
+  if (isGuidePaused(db)) return [];
   const year = wallClock(context.now(), settings.timeZone).year();
   const newYear = instantOfWallClock(`${year}-01-01`, settings.timeZone);
   const { own, earlier } = statements(db);

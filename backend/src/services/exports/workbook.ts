@@ -16,9 +16,9 @@ function cellOf(value: unknown): CellObject {
   if (typeof value === 'boolean') return { t: 'b', v: value };
   const text = String(value ?? '');
   // An import takes off the apostrophe that guards a CSV's cell, so a real one is doubled.
-  const kept = restoreText(text) === text ? text : `'${text}`;
+  const guarded = restoreText(text) === text ? text : `'${text}`;
   // The format reads _x0041_ as the letter A, unless its underscore is spelled that way too.
-  return { t: 's', v: kept.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), z: TEXT_FORMAT };
+  return { t: 's', v: guarded.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), z: TEXT_FORMAT };
 }
 
 export function workbookOf(tabs: NamedRows[]): Buffer {

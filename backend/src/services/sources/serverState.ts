@@ -12,7 +12,7 @@ type Key =
   | 'seq'
   | 'inviteHash'
   | 'studentPagePaused'
-  | 'guideHeld'
+  | 'guidePaused'
   | 'forks'
   | 'confirmedAlertMailDue'
   | 'unconfirmedAlertMailDue'
@@ -53,15 +53,15 @@ export const currentEpoch = (db: Db) => readState(db, 'epoch') || renewEpoch(db)
 export const isStudentPagePaused = (db: Db) => readState(db, 'studentPagePaused') === 'true';
 
 /** Whether cultural notes, recordings and maps wait for a reviewer too. */
-export const isGuideHeld = (db: Db) => readState(db, 'guideHeld') === 'true';
+export const isGuidePaused = (db: Db) => readState(db, 'guidePaused') === 'true';
 
 /** Reopening the page also lets go of the guide. */
 export function setStudentPagePaused(db: Db, paused: boolean): void {
-  if (!paused) writeState(db, 'guideHeld', 'false');
+  if (!paused) writeState(db, 'guidePaused', 'false');
   writeState(db, 'studentPagePaused', String(paused));
 }
 
 export function holdForReviewer(db: Db): void {
   setStudentPagePaused(db, true);
-  writeState(db, 'guideHeld', 'true');
+  writeState(db, 'guidePaused', 'true');
 }

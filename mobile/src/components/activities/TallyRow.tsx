@@ -45,7 +45,7 @@ export function TallyRow({ species, tally, onChange }: Props) {
           max={LIMITS.tallyMax}
           invalid={isWrong}
           onChange={change}
-          onSettle={() => (beforeTyping.current = null)}
+          onTypingEnd={() => (beforeTyping.current = null)}
         />
       }
     />

@@ -15,16 +15,25 @@ interface Props {
   invalid?: boolean;
   onChange: (value: string) => void;
   /** A number is finished: a button was pressed, or the field was left. */
-  onSettle?: () => void;
+  onTypingEnd?: () => void;
 }
 
-export function Stepper({ label, value, stepFrom, min, max, invalid, onChange, onSettle }: Props) {
+export function Stepper({
+  label,
+  value,
+  stepFrom,
+  min,
+  max,
+  invalid,
+  onChange,
+  onTypingEnd,
+}: Props) {
   const { t } = useTranslation();
   const text = useTypedText(value, onChange);
   function step(by: number) {
     const from = stepFrom ?? Math.trunc(Number(value) || 0);
     onChange(String(Math.min(max, Math.max(min, from + by))));
-    onSettle?.();
+    onTypingEnd?.();
   }
   const round = 'bg-accent-soft';
   return (
@@ -41,7 +50,7 @@ export function Stepper({ label, value, stepFrom, min, max, invalid, onChange, o
         aria-invalid={invalid}
         inputMode="numeric"
         selectTextOnFocus
-        onBlur={onSettle}
+        onBlur={onTypingEnd}
         {...text}
         className={`min-h-11 w-16 rounded-xl border text-center text-base font-semibold text-ink ${invalid ? 'border-bad-ink' : 'border-edge'}`}
       />

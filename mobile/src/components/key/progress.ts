@@ -63,8 +63,8 @@ export function withAnswer(
   const group = groupIn(answers);
   if (!group) return { isTrack: false, answers };
   const suited: string[] = ['group', ...questionsFor(group)];
-  const kept = Object.entries(answers).filter(([name]) => suited.includes(name));
-  return { isTrack: false, answers: Object.fromEntries(kept) };
+  const stillSuited = Object.entries(answers).filter(([name]) => suited.includes(name));
+  return { isTrack: false, answers: Object.fromEntries(stillSuited) };
 }
 
 export const descriptionOf = ({ answers }: Progress): Description => ({

@@ -12,7 +12,7 @@ import { Notice } from '~/components/ui/Notice';
 import { Section } from '~/components/ui/Section';
 import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useDevice } from '~/hooks/device';
-import { useKeptText } from '~/hooks/staff/useKeptText';
+import { useUnfinishedText } from '~/hooks/staff/useUnfinishedText';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useFetch } from '~/hooks/useServerData';
 import { toast } from '~/stores/toasts';
@@ -22,7 +22,7 @@ function FollowUpForm({ id, fetched }: { id: string; fetched: FollowUp }) {
   const { api } = useDevice();
   const client = useQueryClient();
   const { attempt, busy, problem } = useAttempt();
-  const typed = useKeptText(`staffNote/${id}`);
+  const typed = useUnfinishedText(`staffNote/${id}`);
   const [answered, setAnswered] = useState(fetched);
   const stored = answered.revision > fetched.revision ? answered : fetched;
   const isUnsaved = typed.text !== null && typed.text !== stored.note;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 
-import { KeptTextSheet } from './KeptTextSheet';
+import { UnfinishedTextSheet } from './UnfinishedTextSheet';
 import { UnlistedNameSheet } from './UnlistedNameSheet';
 import type { useDecision } from './useDecision';
 
@@ -69,7 +69,7 @@ export function NameAndNote({ sighting, name, canDecide, busy, decide, children 
         <UnlistedNameSheet initial={taxonName ?? ''} onName={giveName} onClose={close} />
       )}
       {open === 'note' && (
-        <KeptTextSheet
+        <UnfinishedTextSheet
           keptAs={`reviewNote/${sighting.id}`}
           title={t('naming.note.title')}
           label={t('naming.note.label')}

@@ -1,7 +1,7 @@
 import { rejectReasonSchema } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 
-import { KeptTextSheet } from './KeptTextSheet';
+import { UnfinishedTextSheet } from './UnfinishedTextSheet';
 
 interface Props {
   sightingId: string;
@@ -13,7 +13,7 @@ interface Props {
 export function RejectSheet({ sightingId, title, onReject, onClose }: Props) {
   const { t } = useTranslation();
   return (
-    <KeptTextSheet
+    <UnfinishedTextSheet
       keptAs={`reason/${sightingId}`}
       title={title}
       label={t('review.reason')}

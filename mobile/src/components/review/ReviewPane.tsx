@@ -44,7 +44,7 @@ export function ReviewPane(props: Props) {
   const { sighting, guide, keysOn, hasMoved, onMoveOn, newest, ...listeners } = props;
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { settings, areaById } = useGuide((held) => held);
+  const { settings, areaById } = useGuide((guide) => guide);
   const { attempt, busy, problem } = useAttempt();
   const decide = useDecision(sighting, listeners);
   const [open, setOpen] = useState<'species' | 'reject' | null>(null);

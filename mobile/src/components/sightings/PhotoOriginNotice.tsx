@@ -32,13 +32,13 @@ export function PhotoOriginNotice({ news, values, actions }: Props) {
     place: areaAt(areas, place)?.name ?? t('report.photo.onTheMap'),
   };
 
-  const held = problem ? null : partsNamed(Boolean(takenAt), Boolean(place));
+  const partsFound = problem ? null : partsNamed(Boolean(takenAt), Boolean(place));
   const inUse = partsNamed(
     Boolean(takenAt) && values.reading === null,
     Boolean(place) && values.placeFromPhoto,
   );
   const used = replaced && inUse ? t(`report.photo.used.${inUse}`, facts) : '';
-  const offered = held && !replaced ? t(`report.photo.offered.${held}`, facts) : '';
+  const offered = partsFound && !replaced ? t(`report.photo.offered.${partsFound}`, facts) : '';
   const lacking = problem ? 'both' : replaced && partsNamed(!takenAt, !place);
   const reason = problem ?? (takenAt ? 'noPlace' : 'noTime');
   const question =

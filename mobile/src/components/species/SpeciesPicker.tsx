@@ -37,7 +37,7 @@ interface Props {
 
 export function SpeciesPicker({ guide, noneLabel, onPick, onOpenKey, onClose }: Props) {
   const { t } = useTranslation();
-  const published = useGuide((held) => held);
+  const published = useGuide((guide) => guide);
   const { species: all, speciesById: byId } = guide ?? published;
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<Group | null>(null);

@@ -13,7 +13,7 @@ export function PausedPageNotice() {
   const refresh = useRefresh();
   const pause = useFetch(studentPageApi.readPause).data;
   if (!pause?.paused) return null;
-  const waiting = pause.guideHeld ? 'pageAndGuide' : 'page';
+  const waiting = pause.guidePaused ? 'pageAndGuide' : 'page';
   const reopen = () =>
     api.call(studentPageApi.setPause, { body: { paused: false } }).then(refresh, toastError);
   return (

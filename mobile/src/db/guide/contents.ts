@@ -28,7 +28,7 @@ export interface GuideText {
   /** What the server has, and this release cannot read. */
   skippedIds: string[];
   /** By species: the older squares that its map shows until the new ones are on the device. */
-  heldSquares?: Record<string, FileRef>;
+  previousSquares?: Record<string, FileRef>;
 }
 
 export interface Guide {
@@ -146,12 +146,14 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
 export function indexGuide(text: GuideText | null): Guide {
   const content = text ? shownContent(text) : NO_CONTENT;
   const { areas, activities, ranges, 'media-assets': media, 'cultural-notes': notes } = content;
-  const held = text?.heldSquares ?? {};
-  const awaiting = content.species.filter(({ id }) => held[id]);
+  const previous = text?.previousSquares ?? {};
+  const awaiting = content.species.filter(({ id }) => previous[id]);
   const species =
     awaiting.length === 0
       ? content.species
-      : content.species.map((one) => (held[one.id] ? { ...one, densityFile: held[one.id]! } : one));
+      : content.species.map((one) =>
+          previous[one.id] ? { ...one, densityFile: previous[one.id]! } : one,
+        );
   return {
     version: text?.version ?? null,
     needsNewerApp: Boolean(text?.skippedIds.length),

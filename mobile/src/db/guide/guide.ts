@@ -14,7 +14,7 @@ import { isWriteFailure } from '../storage/writeFailures';
 import { adoptText, applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
 import { afterFailedWrite, createDownload } from './download';
 import { createGuideFiles } from './guideFiles';
-import { squaresToHold } from './heldSquares';
+import { squaresToHold } from './previousSquares';
 import { readGuideUpdate } from './updates';
 
 const TEXT_FILE = 'guide/text.json';
@@ -90,9 +90,9 @@ export function createGuide(context: Context, { connection, accountList, prefere
   }
 
   async function keep(next: StoredText) {
-    const heldSquares = await squaresToHold(text, next, guideFiles.isHere);
-    await context.storage.writeFile(TEXT_FILE, { ...next, heldSquares });
-    show({ ...next, heldSquares });
+    const previousSquares = await squaresToHold(text, next, guideFiles.isHere);
+    await context.storage.writeFile(TEXT_FILE, { ...next, previousSquares });
+    show({ ...next, previousSquares });
   }
 
   async function showArrivedSquares() {

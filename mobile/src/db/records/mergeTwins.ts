@@ -54,15 +54,15 @@ function findTwins(state: AccountDataState) {
   }
   return [...groups.values()]
     .map((copies) => copies.sort(keptFirst))
-    .filter(([kept, twin]) => !kept.isReplaced && (twin || hasDiverged(kept)));
+    .filter(([survivor, twin]) => !survivor.isReplaced && (twin || hasDiverged(survivor)));
 }
 
 const beforeChange = ({ change }: Copy) => change?.builtOn as Mergeable | undefined;
 
-async function merge(context: Context, writer: AccountDataWriter, kept: Copy, twins: Copy[]) {
-  const { kind, theirs, latest } = kept;
-  const waiting = hasDiverged(kept) ? undefined : kept.change;
-  let record = waiting ? latest : mergeTwin(theirs!, latest, beforeChange(kept));
+async function merge(context: Context, writer: AccountDataWriter, survivor: Copy, twins: Copy[]) {
+  const { kind, theirs, latest } = survivor;
+  const waiting = hasDiverged(survivor) ? undefined : survivor.change;
+  let record = waiting ? latest : mergeTwin(theirs!, latest, beforeChange(survivor));
   for (const twin of twins) {
     record = mergeTwin(record, twin.latest, twin.isReplaced ? beforeChange(twin) : undefined);
   }
@@ -87,8 +87,8 @@ export async function mergeTwins(context: Context, accountData: AccountData): Pr
   if (findTwins(accountData.store.getState()).length === 0) return;
   await accountData.write(async (writer, state) => {
     const items = { ...state.confirmed.items };
-    for (const [kept, ...twins] of findTwins(state)) {
-      await merge(context, writer, kept, twins);
+    for (const [survivor, ...twins] of findTwins(state)) {
+      await merge(context, writer, survivor, twins);
       // The server drops its copies when the merged one arrives.
       for (const { key, theirs } of twins) if (theirs) delete items[key];
     }

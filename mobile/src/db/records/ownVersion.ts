@@ -4,7 +4,7 @@ import type { Confirmed } from './accountData';
 import { fieldsOf, isOverruled, type Change } from './change';
 import { withLocalAttachments } from './attachmentFiles';
 
-// What a change remembers of the version that it was made on, and how that settles a conflict.
+// What a change remembers of the version that it was made on, and how that resolves a conflict.
 
 type Fields = Record<string, unknown>;
 

@@ -47,7 +47,7 @@ export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boo
     if (isFollowing && location.fix) consider(location.fix);
   }, [isFollowing, location.fix, recenterCount]);
 
-  function settleOn({ lat, lng, accuracyM, pinUncertaintyM, placeFromPhoto }: Place) {
+  function choosePlace({ lat, lng, accuracyM, pinUncertaintyM, placeFromPhoto }: Place) {
     setFollowsUntil(null);
     void autosave.change({ lat, lng, accuracyM, pinUncertaintyM, placeFromPhoto });
   }
@@ -63,10 +63,10 @@ export function useGpsPlace(autosave: FormAutosave<SightingValues>, isFresh: boo
       setRecenterCount((count) => count + 1);
     },
     pin: (point: Point, pinUncertaintyM: number) =>
-      settleOn({ ...point, accuracyM: null, pinUncertaintyM, placeFromPhoto: false }),
+      choosePlace({ ...point, accuracyM: null, pinUncertaintyM, placeFromPhoto: false }),
     /** Takes a photo's or another report's place, which is no surer for being used again. */
     reuse(place: Place) {
-      settleOn(place);
+      choosePlace(place);
       setRecenterCount((count) => count + 1);
     },
   };

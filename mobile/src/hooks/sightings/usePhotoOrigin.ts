@@ -83,8 +83,8 @@ export function usePhotoOrigin(
     const values = autosave.latest();
     const news = { url, origin, problem, replaced: null, answer: null };
     if (problem) {
-      const isSettled = isStored || (values.reading !== null && isPinned(values));
-      if (!isSettled) void autosave.change({ photoNews: news });
+      const isPlaceChosen = isStored || (values.reading !== null && isPinned(values));
+      if (!isPlaceChosen) void autosave.change({ photoNews: news });
       return;
     }
     const wouldOverrule =

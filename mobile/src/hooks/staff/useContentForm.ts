@@ -38,10 +38,10 @@ export interface ContentFormState {
   isSendingFile: boolean;
   problem: string | undefined;
   notice: EditorNotice | null;
-  /** The fields that another reviewer changed too. Nothing is saved until each is settled. */
+  /** The fields that another reviewer changed too. Nothing is saved until each is resolved. */
   clashes: string[];
   versions: () => { mine: Values; theirs: Values };
-  settle: (field: string, choice: ClashChoice) => void;
+  resolveClash: (field: string, choice: ClashChoice) => void;
   whileSendingFile: (work: Promise<unknown>) => Promise<unknown>;
   startOver: () => void;
   /** Forgets the unsaved changes of a form that is about to close. */
@@ -151,7 +151,7 @@ export function useContentForm<Kind extends ContentKind>(
     notice,
     clashes: clashes.map(({ field }) => field),
     versions: () => ({ mine: form.getValues(), theirs: saved }),
-    settle: copy.settle,
+    resolveClash: copy.resolveClash,
     whileSendingFile: copy.whileSendingFile,
     startOver: copy.startOver,
     discard: copy.close,

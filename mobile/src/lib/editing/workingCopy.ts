@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { createStore } from 'zustand';
 
 import type { Device } from '~/db/device';
-import type { KeptField } from '~/db/records/keptForms';
+import type { UnfinishedField } from '~/db/records/unfinishedForms';
 import { toastError } from '~/stores/toasts';
 
 import {
@@ -52,7 +52,7 @@ function nameOf({ commonName, name, title, caption, body }: Values) {
 export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, subject: Subject) {
   const { kind, stored, blank, path } = subject;
   const fields = Object.keys(CONTENT[kind].fields.shape);
-  const kept = device.keptForms.open(formKeyOf(subject));
+  const unfinished = device.unfinishedForms.open(formKeyOf(subject));
   const store = createStore<WorkingState>(() => ({
     saved: stored ?? blank,
     clashes: [],
@@ -64,7 +64,7 @@ export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, sub
   let isClosed = false;
   let restoring: Promise<void> | undefined;
 
-  /** What the changes began from. Until a clash is settled, that is older than what is saved. */
+  /** What the changes began from. Until a clash is resolved, that is older than what is saved. */
   function base(): Values {
     const { saved, clashes } = store.getState();
     return { ...saved, ...Object.fromEntries(clashes.map(({ field, was }) => [field, was])) };
@@ -77,10 +77,10 @@ export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, sub
     // A new form reopens blank, even if its first version has reached the server.
     const was = stored ? base() : blank;
     const changed = changedFields(was, mine, touched);
-    const changes = new Map<string, KeptField | null>(touched.map((field) => [field, null]));
+    const changes = new Map<string, UnfinishedField | null>(touched.map((field) => [field, null]));
     for (const field of changed) changes.set(field, { was: was[field], mine: mine[field] });
     const summary = { kind, path, name: nameOf(mine), isNew: !stored, id, edits };
-    await kept.write(summary, changes).catch(toastError);
+    await unfinished.write(summary, changes).catch(toastError);
   }
 
   function show(values: Values, state: Partial<WorkingState>) {
@@ -91,7 +91,7 @@ export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, sub
   }
 
   async function restore() {
-    const found = await kept.read();
+    const found = await unfinished.read();
     if (!found) return;
     if (!stored) ({ id, edits } = found.form);
     const { saved } = store.getState();
@@ -139,7 +139,7 @@ export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, sub
       show(values, { saved: theirs, clashes, notice });
     },
 
-    settle(field: string, choice: ClashChoice) {
+    resolveClash(field: string, choice: ClashChoice) {
       const { saved, clashes } = store.getState();
       const mine = form.getValues();
       const chosen = choice === 'theirs' ? pick(saved, withFollowers(field)) : {};
@@ -172,7 +172,7 @@ export function openWorkingCopy(device: Device, form: UseFormReturn<Values>, sub
     /** For a form that is going away, with nothing left to keep. */
     async close() {
       isClosed = true;
-      await kept.forget().catch(toastError);
+      await unfinished.forget().catch(toastError);
     },
   };
 }

@@ -37,8 +37,8 @@ export const clamp = (value: number, least: number, most: number) =>
 
 /** Runs for every vertex, so it calls as little as it can. */
 export function yOfLat(lat: number): number {
-  const held = lat > POLE ? POLE : lat < -POLE ? -POLE : lat;
-  return -Math.log(Math.tan(Math.PI / 4 + (held * RADIANS) / 2)) / RADIANS;
+  const clamped = lat > POLE ? POLE : lat < -POLE ? -POLE : lat;
+  return -Math.log(Math.tan(Math.PI / 4 + (clamped * RADIANS) / 2)) / RADIANS;
 }
 
 export const latOfY = (y: number) =>

@@ -34,11 +34,11 @@ export class Catalogue {
       }
     }
     for (const gone of finishedMerges(db)) {
-      const kept = this.withId('species', presentSpeciesId(db, gone.id));
-      if (!kept) continue;
+      const survivor = this.withId('species', presentSpeciesId(db, gone.id));
+      if (!survivor) continue;
       const identity = identityOf('species', { ...gone });
-      this.localIds.set(gone.id, kept.id);
-      this.renamed.set(identity, kept);
+      this.localIds.set(gone.id, survivor.id);
+      this.renamed.set(identity, survivor);
       this.merged.add(gone.id);
       if (!this.byIdentity.has(identity)) this.merged.add(identity);
     }

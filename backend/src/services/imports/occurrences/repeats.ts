@@ -49,7 +49,7 @@ async function storedAliases(db: Db, { id, formerKeys, copyKeys }: SpeciesFindin
  * already stored under another key takes that key, and a shared checklist leaves a marker under
  * each of its other keys, so that its copies are known whenever they come.
  */
-export async function settleKeys(db: Db, found: SpeciesFindings, ownKeys: Set<number>) {
+export async function matchRepeats(db: Db, found: SpeciesFindings, ownKeys: Set<number>) {
   const blocks = found.blocks.map(({ buffer, byteOffset, length }) =>
     Buffer.from(buffer, byteOffset, length),
   );

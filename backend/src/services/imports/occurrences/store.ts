@@ -36,7 +36,7 @@ import { transact } from '../../sources/transaction';
 import { diskFile, type DiskFile, type FileAddress } from '../files/sourceFile';
 import type { Findings } from './findings';
 import { holdsOccurrences, readOccurrences, type Reading } from './read';
-import { ownSightingKeys, settleKeys } from './repeats';
+import { ownSightingKeys, matchRepeats } from './repeats';
 
 const lockOf = perDatabase(createLocalLock);
 
@@ -69,11 +69,11 @@ async function combine({ db, settings }: Context, findings: Findings, importId: 
   const ownKeys = findings.mayHoldExports ? await ownSightingKeys(db) : new Set<number>();
   for (const found of findings.species) {
     const { id: speciesId, commonName } = found;
-    const settled = await settleKeys(db, found, ownKeys);
-    own += settled.own;
+    const matched = await matchRepeats(db, found, ownKeys);
+    own += matched.own;
     const counter = gridCounter(speciesId, settings.serviceBox);
     let count = 0;
-    for (const [shard, records] of settled.blocks.entries()) {
+    for (const [shard, records] of matched.blocks.entries()) {
       const stored = blocksOf(db, speciesId, shard).map(({ records }) => records);
       const all = distinctRecords([...stored, records]);
       const before = distinctRecords(stored);

@@ -50,12 +50,12 @@ export function chooseShape(
   const isLayer = purpose === 'layer';
   // Streams are drawn up close, so only those nearby are kept, in all the detail that fits.
   const isClipped = isLayer || form === 'lines';
-  const kept = isClipped ? clipFeatures(features, form, serviceBox) : features;
-  const parts = kept.flatMap((feature) => feature.parts);
+  const inBox = isClipped ? clipFeatures(features, form, serviceBox) : features;
+  const parts = inBox.flatMap((feature) => feature.parts);
   if (parts.length === 0) {
     throw unreadable(`Nothing in ${layer.name} lies in or near the area that this guide covers.`);
   }
-  const names = kept.flatMap((feature) => feature.parts.map(() => feature.name));
+  const names = inBox.flatMap((feature) => feature.parts.map(() => feature.name));
   const sourceVertices = countPoints(parts);
   const { limit } = POINTS[purpose];
   const aim = isClipped ? limit : POINTS[purpose].aim;

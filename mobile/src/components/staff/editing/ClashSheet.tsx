@@ -51,7 +51,7 @@ function Comparison({ state, field }: { state: ContentFormState; field: string }
             pill
             label={t(`staff.editor.clash.choices.${choice}`)}
             name={`${t(`staff.editor.clash.choices.${choice}`)}: ${label}`}
-            onPress={() => state.settle(field, choice)}
+            onPress={() => state.resolveClash(field, choice)}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '~/components/ui/Row';
 import { Sheet } from '~/components/ui/Sheet';
 import { Tag } from '~/components/ui/Tag';
-import { useKeptForms } from '~/hooks/staff/useKeptForms';
+import { useUnfinishedForms } from '~/hooks/staff/useUnfinishedForms';
 
 import { NEW, Stored } from './Stored';
 
@@ -27,9 +27,9 @@ export function ContentRows<Kind extends ContentKind>(props: Props<Kind>) {
   const [openId, setOpenId] = useState<string | null>(null);
   const close = () => setOpenId(null);
   const path = usePathname();
-  const kept = useKeptForms().filter((form) => form.kind === kind && form.path === path);
-  const isNewKept = kept.some(({ isNew, formKey }) => isNew && formKey.includes(slot ?? ''));
-  const isKept = (id: string) => kept.some((form) => form.id === id);
+  const forms = useUnfinishedForms().filter((form) => form.kind === kind && form.path === path);
+  const isNewUnfinished = forms.some(({ isNew, formKey }) => isNew && formKey.includes(slot ?? ''));
+  const isUnfinished = (id: string) => forms.some((form) => form.id === id);
   const unfinished = <Tag tone="warn" label={t('staff.editor.unfinished')} />;
   return (
     <>
@@ -37,7 +37,7 @@ export function ContentRows<Kind extends ContentKind>(props: Props<Kind>) {
         <Row
           key={id}
           {...row}
-          tags={isKept(id) ? unfinished : row.tags}
+          tags={isUnfinished(id) ? unfinished : row.tags}
           onPress={() => setOpenId(id)}
         />
       ))}
@@ -45,7 +45,7 @@ export function ContentRows<Kind extends ContentKind>(props: Props<Kind>) {
         <Row
           icon="add-circle-outline"
           title={addLabel}
-          tags={isNewKept ? unfinished : undefined}
+          tags={isNewUnfinished ? unfinished : undefined}
           onPress={() => setOpenId(NEW)}
         />
       )}

@@ -5,19 +5,19 @@ import { IconButton } from '~/components/ui/IconButton';
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
 import { useDevice } from '~/hooks/device';
-import { useKeptForms } from '~/hooks/staff/useKeptForms';
+import { useUnfinishedForms } from '~/hooks/staff/useUnfinishedForms';
 import { askToDiscard } from '~/hooks/useLeaveGuard';
 import { toastError } from '~/stores/toasts';
 
 /** Leads back to each editor that was left with unsaved changes. */
 export function UnfinishedForms() {
   const { t } = useTranslation();
-  const { keptForms } = useDevice();
-  const forms = useKeptForms();
+  const { unfinishedForms } = useDevice();
+  const forms = useUnfinishedForms();
   if (forms.length === 0) return null;
 
   async function discard(formKey: string) {
-    if (await askToDiscard()) await keptForms.open(formKey).forget().catch(toastError);
+    if (await askToDiscard()) await unfinishedForms.open(formKey).forget().catch(toastError);
   }
 
   return (

@@ -30,7 +30,7 @@ export function LookAlikesInput({ control, name, ...words }: InputProps<'lookAli
     name,
   );
   const ownName = useWatch({ control, name: 'scientificName' }) ?? '';
-  const published = useGuide((held) => held);
+  const published = useGuide((guide) => guide);
   const drafts = useDraftGuide().data;
   const guide = drafts ?? published;
   const [picking, setPicking] = useState(false);

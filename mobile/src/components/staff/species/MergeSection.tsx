@@ -27,12 +27,13 @@ export function MergeSection({ id, unsaved }: { id: string; unsaved: boolean }) 
   const others = guide.species.filter((other) => other.id !== id && other.group === own.group);
   if (others.length === 0) return null;
 
-  function questionOf(gone: GuideSpecies, kept: GuideSpecies) {
-    const names = { from: gone.commonName, name: kept.commonName };
-    const { published, sensitiveLocation } = stricterProtection(gone, kept);
+  function questionOf(gone: GuideSpecies, survivor: GuideSpecies) {
+    const names = { from: gone.commonName, name: survivor.commonName };
+    const { published, sensitiveLocation } = stricterProtection(gone, survivor);
     const parts = [
       t('naming.merge.message', names),
-      !published && t(`naming.merge.${kept.published ? 'unpublishes' : 'staysUnpublished'}`, names),
+      !published &&
+        t(`naming.merge.${survivor.published ? 'unpublishes' : 'staysUnpublished'}`, names),
       sensitiveLocation && t('naming.merge.protects'),
     ];
     return {
@@ -44,12 +45,12 @@ export function MergeSection({ id, unsaved }: { id: string; unsaved: boolean }) 
   }
 
   const mergeInto = async (keptId: string | null) => {
-    const kept = guide.speciesById.get(keptId ?? '');
-    if (!kept || !(await ask(questionOf(own, kept)))) return;
+    const survivor = guide.speciesById.get(keptId ?? '');
+    if (!survivor || !(await ask(questionOf(own, survivor)))) return;
     await attempt(async () => {
-      await api.call(namingApi.mergeSpecies, { params: { id }, body: { intoId: kept.id } });
-      toast(t('naming.merge.done', { name: kept.commonName }));
-      router.replace(`/staff/species/${kept.id}`);
+      await api.call(namingApi.mergeSpecies, { params: { id }, body: { intoId: survivor.id } });
+      toast(t('naming.merge.done', { name: survivor.commonName }));
+      router.replace(`/staff/species/${survivor.id}`);
       await refresh();
     });
   };

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useDevice } from '~/hooks/device';
 import { toastError } from '~/stores/toasts';
 
-const PREFIX = 'keptText/';
+const PREFIX = 'unfinishedText/';
 
 /** Text that is stored as it is typed, so that it outlasts a reload. Null while none is. */
-export function useKeptText(name: string) {
+export function useUnfinishedText(name: string) {
   const { screenState } = useDevice();
   const key = PREFIX + name;
   const [text, setText] = useState(() => {

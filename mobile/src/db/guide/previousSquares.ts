@@ -15,15 +15,15 @@ export async function squaresToHold(
   next: GuideText,
   isHere: (ref: FileRef) => Promise<boolean>,
 ): Promise<Record<string, FileRef>> {
-  const held: Record<string, FileRef> = {};
+  const squares: Record<string, FileRef> = {};
   const before = new Map(old?.content.species.map((species) => [species.id, species]));
   for (const species of next.content.species) {
     const { id, densityFile } = species;
     const previous = before.get(id);
     if (!previous || !densityFile || !mayShowOldSquares(previous, species)) continue;
-    const shown = old?.heldSquares?.[id] ?? previous.densityFile;
+    const shown = old?.previousSquares?.[id] ?? previous.densityFile;
     if (!shown || shown.sha256 === densityFile.sha256) continue;
-    if ((await isHere(shown)) && !(await isHere(densityFile))) held[id] = shown;
+    if ((await isHere(shown)) && !(await isHere(densityFile))) squares[id] = shown;
   }
-  return held;
+  return squares;
 }

@@ -9,7 +9,7 @@ import { storeContent } from '../sources/storeContent';
  * Stores the language that each of an area's clips has only by its position, so that it stays what
  * it is when a neighbour goes or arrives. Nothing changes in meaning, so it adds no edit.
  */
-export function settleLanguages(context: Context, { areaId }: MediaAsset): void {
+export function storeClipLanguages(context: Context, { areaId }: MediaAsset): void {
   if (!areaId) return;
   const stored = childrenOf(context.db, areaId)
     .filter(({ kind, deleted }) => kind === 'media-assets' && !deleted)

@@ -1,13 +1,13 @@
 import { isImageKind, type ContentKind, type MediaAsset, type User } from '@field-guide/core';
 
 import type { Db } from '../../models/database';
-import { isGuideHeld } from '../sources/serverState';
+import { isGuidePaused } from '../sources/serverState';
 
 // What waits for a reviewer after a restore that could not know what had been withdrawn.
 
-export const isHeldFrom = (db: Db, user: User) => user.role !== 'reviewer' && isGuideHeld(db);
+export const isPausedFor = (db: Db, user: User) => user.role !== 'reviewer' && isGuidePaused(db);
 
-export function isHeldBack(kind: ContentKind, body: object): boolean {
+export function waitsOutPause(kind: ContentKind, body: object): boolean {
   if (kind === 'media-assets') return !isImageKind((body as MediaAsset).kind);
   return kind === 'cultural-notes' || kind === 'map-layers' || kind === 'ranges';
 }

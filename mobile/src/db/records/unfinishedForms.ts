@@ -7,7 +7,7 @@ import type { DataByAccount } from './dataByAccount';
 export const KEPT_FORM_PREFIX = 'editor/';
 
 /** What the screen state holds of an editor's unsaved form. */
-export interface KeptForm {
+export interface UnfinishedForm {
   kind: ContentKind;
   /** The screen that opens it. */
   path: string;
@@ -18,7 +18,7 @@ export interface KeptForm {
   fields: string[];
 }
 
-export interface KeptField {
+export interface UnfinishedField {
   /** The saved value from which the change began. */
   was: unknown;
   mine: unknown;
@@ -28,7 +28,7 @@ export interface KeptField {
  * Each changed field is a file: a shape can be more than Android allows a stored value, and typing
  * a letter should not write the shape again.
  */
-export function createKeptForms(
+export function createUnfinishedForms(
   { storage, files, lock }: Context,
   accountList: AccountList,
   dataByAccount: DataByAccount,
@@ -38,27 +38,30 @@ export function createKeptForms(
     const data = dataByAccount.of(accountList.requireActive().key);
     const key = KEPT_FORM_PREFIX + formKey;
     const fileOf = (field: string) => `${data.formFolder}/${formKey}.${field}.json`;
-    const summary = () => data.store.getState().screenState.get(key) as KeptForm | undefined;
+    const summary = () => data.store.getState().screenState.get(key) as UnfinishedForm | undefined;
     const inTurn = <Result>(task: () => Promise<Result>) => lock(fileOf(''), task);
 
     async function read() {
       const form = summary();
       if (!form) return null;
-      const fields = new Map<string, KeptField>();
+      const fields = new Map<string, UnfinishedField>();
       for (const field of form.fields) {
-        const kept = await storage.readFile<KeptField>(fileOf(field), (value) => value);
-        if (kept) fields.set(field, kept);
+        const unfinished = await storage.readFile<UnfinishedField>(fileOf(field), (value) => value);
+        if (unfinished) fields.set(field, unfinished);
       }
       return { form, fields };
     }
 
     /** Null drops a field. With its last field, the form goes too. */
-    async function write(form: Omit<KeptForm, 'fields'>, changes: Map<string, KeptField | null>) {
+    async function write(
+      form: Omit<UnfinishedForm, 'fields'>,
+      changes: Map<string, UnfinishedField | null>,
+    ) {
       const before = summary()?.fields ?? [];
       const fields = new Set(before);
-      for (const [field, kept] of changes) {
-        if (kept) {
-          await storage.writeFile(fileOf(field), kept);
+      for (const [field, unfinished] of changes) {
+        if (unfinished) {
+          await storage.writeFile(fileOf(field), unfinished);
           fields.add(field);
         } else {
           fields.delete(field);

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { OneFieldSheet } from '~/components/forms/OneFieldForm';
-import { useKeptText } from '~/hooks/staff/useKeptText';
+import { useUnfinishedText } from '~/hooks/staff/useUnfinishedText';
 
 interface Props extends ComponentProps<typeof OneFieldSheet> {
   keptAs: string;
@@ -9,8 +9,8 @@ interface Props extends ComponentProps<typeof OneFieldSheet> {
   onSubmit: (text: string) => Promise<boolean>;
 }
 
-export function KeptTextSheet({ keptAs, initial, onSubmit, ...sheet }: Props) {
-  const typed = useKeptText(keptAs);
+export function UnfinishedTextSheet({ keptAs, initial, onSubmit, ...sheet }: Props) {
+  const typed = useUnfinishedText(keptAs);
   return (
     <OneFieldSheet
       {...sheet}
