@@ -51,7 +51,14 @@ const swallowedErrors = [
 ].map((selector) => ({ selector, message: 'Throw the error on, or log it (logError, logAs).' }));
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data/', 'mobile/{ios,android}/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.cache/',
+    'test-results/',
+    'data/',
+    'mobile/{ios,android}/',
+  ]),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

@@ -7,6 +7,8 @@ import { launchOptions, PHONE } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  // The tests bundle the server into this folder, and Babel need not read it again.
+  build: { external: ['**/test-results/**'] },
   fullyParallel: true,
   // Playwright's own percentage also counts the cores that this process may not use.
   workers: availableParallelism(),

@@ -1,20 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { button, checkAccess, expect, syncBadge, test as base } from './support/fixtures';
-import { startServer, type Server } from './support/server';
+import { button, checkAccess, expect, syncBadge, test } from './support/fixtures';
 
-// The walks change nothing, so those of one worker share a demo.
-const test = base.extend<object, { demo: Server }>({
-  demo: [
-    async ({}, use) => {
-      const demo = await startServer('demo');
-      await use(demo);
-      await demo.stop();
-    },
-    { scope: 'worker', timeout: 300_000 },
-  ],
-  server: ({ demo }, use) => use(demo),
-});
+test.use({ command: 'demo' });
 
 // Each walk taps its way through the screens, and each screen on the way is checked.
 const WALKS: Record<string, (string | RegExp)[][]> = {

@@ -15,6 +15,8 @@ import {
   test,
 } from './support/fixtures';
 
+test.use({ isBuilt: true });
+
 test('a species is published, read offline, reported, approved and shown on the student page', async ({
   server,
   newDevice,

@@ -9,6 +9,7 @@ import { COMMAND } from './support/server';
 const BACKUP = path.join(import.meta.dirname, '../backend/test/fixtures/schema-1/backup.zip');
 
 const test = base.extend({
+  isBuilt: true,
   async settings({}, use) {
     const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'field-guide-'));
     execFileSync(process.execPath, [COMMAND, 'restore', BACKUP], { env: { DATA_DIR } });

@@ -106,7 +106,11 @@ export async function listenToAudio(page: Page): Promise<() => Promise<string[]>
 /** Fails on any WCAG 2.2 AA fault that axe-core can find. */
 export async function checkAccess(page: Page) {
   await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
+  // The builder would send axe-core's whole source to the page again for each check.
+  const isLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
+    // Every rule still runs, but only the faults are described in full.
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()
     .analyze();

@@ -1,7 +1,11 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import { signInByApi, type Client } from './api';
 import { signIn } from './app';
+import { loadLocalServer, type LocalServer } from './loadLocalServer';
 import { startServer, type Server } from './server';
 
 export { expect };
@@ -11,6 +15,8 @@ export { tone } from '../../backend/src/services/demo/tone';
 
 interface Fixtures {
   command: 'serve' | 'demo';
+  /** Runs the built command in a process of its own, which costs a few seconds more. */
+  isBuilt: boolean;
   settings: Record<string, string>;
   /** A new server: empty, unless the command is `demo`. */
   server: Server;
@@ -27,11 +33,36 @@ interface Fixtures {
   deviceOf: (person: Client, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
+interface WorkerFixtures {
+  localServer: LocalServer;
+  /** Gives the demo's data folder, which is seeded when a test first asks. */
+  demoFolder: () => Promise<string>;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  localServer: [
+    async ({}, use, { project, workerIndex }) => {
+      const loaded = await loadLocalServer(path.join(project.outputDir, `server-${workerIndex}`));
+      await use(loaded);
+      await loaded.stopWorkers();
+    },
+    { scope: 'worker' },
+  ],
+  demoFolder: [
+    async ({ localServer }, use) => {
+      let seeding: Promise<string> | undefined;
+      await use(() => (seeding ??= localServer.seedDemoFolder()));
+      if (seeding) await rm(await seeding, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  isBuilt: [false, { option: true }],
   command: ['serve', { option: true }],
   settings: {},
-  async server({ command, settings }, use) {
-    const server = await startServer(command, settings);
+  async server({ command, isBuilt, settings, localServer, demoFolder }, use) {
+    const server = isBuilt
+      ? await startServer(command, settings)
+      : await localServer.start(settings, command === 'demo' ? await demoFolder() : undefined);
     await use(server);
     await server.stop();
   },

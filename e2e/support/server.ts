@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { createTerminal } from './terminal';
+
 const ROOT = path.join(import.meta.dirname, '../..');
 export const COMMAND = path.join(ROOT, 'dist/field-guide.js');
 
@@ -26,26 +28,14 @@ export async function startServer(command: 'serve' | 'demo', settings = {}) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
-  const unread: string[] = [];
-  const terminal = createInterface({ input: child.stdout }).on('line', (line) => unread.push(line));
-  terminal.setMaxListeners(0);
-
-  /** Waits for a line that matches, uses it up, and gives its first group. */
-  async function read(pattern: RegExp): Promise<string> {
-    for (;;) {
-      const index = unread.findIndex((line) => pattern.test(line));
-      if (index >= 0) return pattern.exec(unread.splice(index, 1)[0])![1];
-      if (child.exitCode !== null) throw new Error(`The server stopped:\n${unread.join('\n')}`);
-      await Promise.race([once(terminal, 'line'), exited]);
-    }
-  }
+  const { read, print, close, codes } = createTerminal();
+  createInterface({ input: child.stdout }).on('line', print).on('close', close);
 
   return {
     url: await read(/(http:\/\/127\.0\.0\.1:\d+)/),
     dataDir,
     pid: child.pid!,
-    codeFor: (email: string) => read(new RegExp(`Sign-in code for ${email}: (\\d{6})`)),
-    longCodeFor: (email: string) => read(new RegExp(`Long code for ${email}: (\\S+)`)),
+    ...codes,
     reviewerLink: () => read(/(http\S+invite=\S+)/),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
