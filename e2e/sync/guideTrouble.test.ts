@@ -130,5 +130,6 @@ test("a phone's file is matched to its species, though React Native encodes its 
   await httpClient(caller, { method: 'POST', path, upload }).finally(vi.unstubAllGlobals);
   const { body } = await reviewer.post(`${path}/plan`, { publish: false });
   expect(body.faultCount).toBe(0);
+  expect(body.changes).toMatchObject([{ kind: 'species', name: 'River Otter' }]);
   expect(JSON.stringify(body)).not.toContain('%20');
 });
