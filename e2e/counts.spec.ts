@@ -45,6 +45,8 @@ test("counts from two tablets make one sheet, which the teacher's open lists fol
     ]);
     await field(page, 'Beaver').fill('2');
     await field(page, 'Mallard').selectText();
+    // The field selects its text again in a timer, which would take a digit typed before it.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await page.keyboard.type('12345', { delay: 30 });
     await expect(shown(page, /Not saved, so it stays at 0/)).toBeVisible();
     await expect(shown(page, / 2 counted/)).toBeVisible();

@@ -285,7 +285,12 @@ releasing(
       writeFile(path.join(webDir, name), edit(await readFile(path.join(webDir, name), 'utf8')));
     await change('index.html', (text) => text.replace('<body>', '<body data-release="next">'));
     await change('sw.js', (text) => text.replace(/(url:"index.html",revision:")\w+/, '$1next'));
+    // Chromium puts off the new worker while the page's requests keep the old one awake.
+    const syncEnded = page.waitForEvent('requestfailed', (sent) =>
+      /\/sightings\//.test(sent.url()),
+    );
     await page.context().setOffline(false);
+    await syncEnded;
     await button(page, 'Update').click();
     await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
     await expect(syncBadge(page)).toHaveText(/Pending 1/);

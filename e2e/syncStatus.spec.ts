@@ -19,6 +19,7 @@ import {
 const PHONE = { viewport: { width: 390, height: 844 }, serviceWorkers: 'block' } as const;
 const BUSY = { status: 500, json: { code: 'internal', message: 'The server is busy.' } };
 const WITH_NEXT_TRY = /The server is busy\. Next try at \d/;
+const GUIDE = /\/guide(\?|$)/;
 const PIN = '2468';
 
 async function handOver(page: Page, isFirstTime = false) {
@@ -71,14 +72,19 @@ test('the badge and the Sync screen tell of a failing server and of everyone on 
   }
 
   await test.step('a new device whose guide fails says why', async () => {
-    await fail(/\/guide(\?|$)/);
+    await fail(GUIDE);
     await page.goto('/app/');
     await enter(student.user.email);
     await expect(shown(page, WITH_NEXT_TRY)).toBeVisible();
     await expect(badge).toHaveText(/Offline/);
-    await page.unrouteAll();
+    // The server mends only with the tap, or a try of the app's own could take the button away.
+    await page.evaluate(() => addEventListener('click', () => (window.name = 'tapped'), true));
+    await page.route(GUIDE, async (route) =>
+      (await page.evaluate(() => window.name === 'tapped')) ? route.continue() : route.fallback(),
+    );
     await button(page, 'Try again').click();
     await expect(badge).toHaveText(/Synced/);
+    await page.unrouteAll();
   });
 
   await test.step('a report behind a failing sync says why', async () => {
