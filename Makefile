@@ -4,8 +4,6 @@ MAKEFLAGS += --no-print-directory
 
 SEED ?= 1
 PORT ?= 8470
-# The acceptance checks and the main journeys. With the rest, two cores need over 20 minutes.
-SPECS ?= guide school sightings journey key review publicPage released
 INSTALLED := node_modules/.installed
 COMMAND := dist/field-guide.js
 WEB_APP := dist/web/sw.js
@@ -14,7 +12,7 @@ WEB_APP := dist/web/sw.js
 # as prerequisites, because their names hold brackets.
 stale = $(if $(shell [ -e $(1) ] && find $(2) -newer $(1) | head -n 1),FORCE)
 
-.PHONY: help run demo dev build test test-all check-lint check-types check-unit check-screens \
+.PHONY: help run demo dev build test check-lint check-types check-unit check-screens \
 	check-phones check-browser check-install bench screenshots browser \
 	lane-of-builds lane-of-tests FORCE
 
@@ -22,8 +20,7 @@ help:
 	@echo 'make run            the server and web app, on your own data'
 	@echo 'make demo           the same with the starter guide and a made-up class'
 	@echo 'make dev            the server and Expo, reloading on change'
-	@echo 'make test           every check, with the main browser tests'
-	@echo 'make test-all       the same with every browser test'
+	@echo 'make test           every check'
 	@echo 'make check-install  install the package from a tarball and from git, and run it'
 	@echo 'make bench          time it beside its peers (SEED=1, PARTS="search map")'
 	@echo "make screenshots    renew the README's pictures"
@@ -68,9 +65,6 @@ lane-of-builds:
 lane-of-tests:
 	@$(MAKE) -j1 check-unit check-screens
 
-test-all:
-	@$(MAKE) test SPECS= HISTORIES=60
-
 check-lint: $(INSTALLED)
 	npx prettier --check --log-level warn .
 	npx eslint --max-warnings 0 .
@@ -93,7 +87,7 @@ check-phones: $(WEB_APP)
 	node scripts/check-phone-builds.mjs
 
 check-browser: build browser
-	npx playwright test $(SPECS:%=e2e/%.spec.ts)
+	npx playwright test
 
 check-install: $(INSTALLED)
 	node scripts/check-install.mjs
