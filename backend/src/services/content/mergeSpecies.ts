@@ -74,9 +74,9 @@ export async function finishMerging(context: Context): Promise<void> {
 export async function mergeSpecies(context: Context, id: string, intoId: string) {
   const { db } = context;
   await finishMerging(context);
-  const keptId = presentSpeciesId(db, intoId);
-  const isDone = id !== keptId && presentSpeciesId(db, id) === keptId;
-  if (!isDone) beginMerge(context, id, keptId);
+  const survivorId = presentSpeciesId(db, intoId);
+  const isDone = id !== survivorId && presentSpeciesId(db, id) === survivorId;
+  if (!isDone) beginMerge(context, id, survivorId);
   await finishMerging(context);
-  return wholeSpecies(db, keptId);
+  return wholeSpecies(db, survivorId);
 }

@@ -45,10 +45,10 @@ function* moveRecords(context: Context, goneId: string) {
   }
 }
 
-function* countTogether({ db, settings }: Context, goneId: string, keptId: string) {
-  const counter = gridCounter(keptId, settings.serviceBox);
+function* countTogether({ db, settings }: Context, goneId: string, survivorId: string) {
+  const counter = gridCounter(survivorId, settings.serviceBox);
   for (let shard = 0; shard < SHARDS; shard++) {
-    const blocks = [...blocksOf(db, keptId, shard), ...blocksOf(db, goneId, shard)];
+    const blocks = [...blocksOf(db, survivorId, shard), ...blocksOf(db, goneId, shard)];
     blocks.sort((a, b) => a.id - b.id);
     counter.add(distinctRecords(blocks.map((block) => block.records)));
     yield;
@@ -59,26 +59,33 @@ function* countTogether({ db, settings }: Context, goneId: string, keptId: strin
 const LAST_POSITION = 9999;
 
 /** The kept species' own pictures stay first. */
-function moveChild(context: Context, row: ContentRow, keptId: string, firstPosition: number): void {
+function moveChild(
+  context: Context,
+  row: ContentRow,
+  survivorId: string,
+  firstPosition: number,
+): void {
   const child = wholeContent(context.db, row);
   const moved = {
     ...child,
     ...('position' in child && {
       position: Math.min(firstPosition + child.position, LAST_POSITION),
     }),
-    speciesId: keptId,
+    speciesId: survivorId,
     edits: [...child.edits, randomUUID()],
     updatedAt: context.now().toISOString(),
   };
   indexContent(context, storeContent(context.db, row.kind, moved));
 }
 
-function* moveChildren(context: Context, goneId: string, keptId: string) {
+function* moveChildren(context: Context, goneId: string, survivorId: string) {
   const { db } = context;
-  const positions = childrenOf(db, keptId).map(({ body }) => (body as MediaAsset).position ?? -1);
+  const positions = childrenOf(db, survivorId).map(
+    ({ body }) => (body as MediaAsset).position ?? -1,
+  );
   const firstPosition = Math.max(-1, ...positions) + 1;
   for (let [child] = childrenOf(db, goneId); child; [child] = childrenOf(db, goneId)) {
-    moveChild(context, child, keptId, firstPosition);
+    moveChild(context, child, survivorId, firstPosition);
     yield;
   }
 }
@@ -86,13 +93,13 @@ function* moveChildren(context: Context, goneId: string, keptId: string) {
 /** Moves all that names a species to the one that it is merged into. It can start over at any point. */
 export function* mergeSteps(context: Context, goneId: string) {
   const { db, settings } = context;
-  const keptId = presentSpeciesId(db, goneId);
+  const survivorId = presentSpeciesId(db, goneId);
   yield* moveRecords(context, goneId);
-  const grid = yield* countTogether(context, goneId, keptId);
-  yield* moveChildren(context, goneId, keptId);
+  const grid = yield* countTogether(context, goneId, survivorId);
+  yield* moveChildren(context, goneId, survivorId);
 
   db.update(occurrenceBlocks)
-    .set({ speciesId: keptId })
+    .set({ speciesId: survivorId })
     .where(eq(occurrenceBlocks.speciesId, goneId))
     .run();
   saveGrids(db, [grid, gridCounter(goneId, settings.serviceBox).row()]);
@@ -100,7 +107,7 @@ export function* mergeSteps(context: Context, goneId: string) {
   const { commonName, scientificName } = gone;
   const merged: MergedSpecies = {
     ...deletionOf(gone),
-    mergedInto: keptId,
+    mergedInto: survivorId,
     commonName,
     scientificName,
   };

@@ -44,8 +44,8 @@ export function MergeSection({ id, unsaved }: { id: string; unsaved: boolean }) 
     };
   }
 
-  const mergeInto = async (keptId: string | null) => {
-    const survivor = guide.speciesById.get(keptId ?? '');
+  const mergeInto = async (survivorId: string | null) => {
+    const survivor = guide.speciesById.get(survivorId ?? '');
     if (!survivor || !(await ask(questionOf(own, survivor)))) return;
     await attempt(async () => {
       await api.call(namingApi.mergeSpecies, { params: { id }, body: { intoId: survivor.id } });
@@ -69,7 +69,7 @@ export function MergeSection({ id, unsaved }: { id: string; unsaved: boolean }) 
       {picking && (
         <SpeciesPicker
           guide={{ species: others, speciesById }}
-          onPick={(keptId) => void mergeInto(keptId)}
+          onPick={(survivorId) => void mergeInto(survivorId)}
           onClose={() => setPicking(false)}
         />
       )}
