@@ -7,6 +7,7 @@ import {
   addArea,
   addMedia,
   addSpecies,
+  answer,
   AT_THE_RIVER,
   button,
   expect,
@@ -47,12 +48,18 @@ test('the page and the exports show what a child agreed to, under a single first
     await expect(shown(page, /Type only your first name/)).toBeVisible();
     await field(page, 'Your first name').fill(right);
     await page.keyboard.press('Enter');
-    await expect(field(page, 'Your first name')).toBeHidden();
   }
   await mendName('Surname, First', 'First');
   await button(page, 'Settings').click();
   await button(page, /^First/).click();
-  await mendName('First.Surname', 'Mary-Jane');
+  await mendName('First.Surname', 'First-Surname');
+  await answer(page, 'No');
+  await expect(shown(page, /Take your last name out/)).toBeVisible();
+  expect((await child.get('/me')).displayName).toBe('First');
+  await field(page, 'Your first name').fill('Mary-Jane');
+  await button(page, 'Save').click();
+  await answer(page, 'Yes, all of it');
+  await expect(field(page, 'Your first name')).toBeHidden();
 
   for (const [name, preview] of [
     ['Bull Trout', /Place withheld$/],
@@ -94,6 +101,7 @@ test('the page and the exports show what a child agreed to, under a single first
     const rows = Papa.parse<any>(text, { header: true, skipEmptyLines: true }).data;
     return rows.map(({ occurrenceID }) => occurrenceID).sort();
   }
+  await expect(shown(desk, /on the student page or not.*with no names, notes/)).toBeVisible();
   const sharedIds = await exportedIds();
   expect(sharedIds).toHaveLength(2);
 
@@ -112,6 +120,7 @@ test('the page and the exports show what a child agreed to, under a single first
 
   await desk.getByRole('radio', { name: 'Darwin Core CSV' }).click();
   await desk.getByRole('radio', { name: /^Exact/ }).click();
+  await expect(shown(desk, /may name a child.*taken down are included/)).toBeVisible();
   expect(await exportedIds()).toEqual(sharedIds);
 
   await button(desk, 'All species').click();

@@ -3,9 +3,11 @@
 const WORD = /^(?:[\p{L}\p{M}'‘’]|\u200C|\u200D|·(?![\p{Lu}\p{Lo}]))+$/u;
 const LETTER = /\p{L}/u;
 
+export const partsOfName = (name: string) => name.split(/[-‐‑]/);
+
 /** One word, or two that a hyphen joins. */
 export function isSingleName(name: string): boolean {
-  const words = name.split(/[-‐‑]/);
+  const words = partsOfName(name);
   return words.length <= 2 && words.every((word) => WORD.test(word) && LETTER.test(word));
 }
 

@@ -1,4 +1,3 @@
-import { firstNameSchema } from '@field-guide/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { toastError } from '~/stores/toasts';
 import { DemoSignIn } from './DemoSignIn';
 import { EmailSignIn } from './EmailSignIn';
 import { SwitchableStudents } from './SwitchableStudents';
+import { useFirstNameField } from './useFirstNameField';
 
 function Welcome() {
   const { t } = useTranslation();
@@ -40,16 +40,10 @@ function Welcome() {
 function NameStep() {
   const { t } = useTranslation();
   const { accounts } = useDevice();
+  const nameField = useFirstNameField();
   return (
     <Section>
-      <OneFieldForm
-        autoFocus
-        label={t('accounts.name')}
-        hint={t('accounts.nameHint')}
-        schema={firstNameSchema}
-        submitLabel={t('accounts.start')}
-        onSubmit={accounts.rename}
-      />
+      <OneFieldForm autoFocus {...nameField} submitLabel={t('accounts.start')} />
       <Button
         variant="plain"
         label={t('settings.signOut')}

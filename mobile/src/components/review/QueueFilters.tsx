@@ -15,6 +15,9 @@ const STATES = ['submitted', 'approved', 'rejected'] as const;
 
 export type Filters = SightingFilters & { state: (typeof STATES)[number] };
 
+export const isNarrowed = ({ group, speciesId, areaId, classes }: Filters) =>
+  Boolean(group ?? speciesId ?? areaId ?? classes);
+
 export function QueueFilters({
   filters,
   onChange,
@@ -24,7 +27,7 @@ export function QueueFilters({
 }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const isOn = Boolean(filters.group ?? filters.speciesId ?? filters.areaId ?? filters.classes);
+  const isOn = isNarrowed(filters);
   const change = (changes: Partial<Filters>) => onChange({ ...filters, ...changes });
   return (
     <View className="flex-row items-center border-b border-line bg-surface py-1 pl-4 pr-1">

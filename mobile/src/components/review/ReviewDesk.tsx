@@ -19,7 +19,7 @@ import { useIsWide } from '~/theme/theme';
 
 import { AlertNotice } from './AlertNotice';
 import { SightingWithBylineRow } from './SightingWithBylineRow';
-import { QueueFilters, type Filters } from './QueueFilters';
+import { isNarrowed, QueueFilters, type Filters } from './QueueFilters';
 import { QueueSections } from './QueueSections';
 import { ReviewPane } from './ReviewPane';
 import { isInSection, useReviewQueue } from './useReviewQueue';
@@ -61,8 +61,8 @@ function Desk() {
   ) : (
     <EmptyState
       icon="checkmark-done-outline"
-      title={t(`review.none.${emptySection}`)}
-      hint={t('review.noneHint')}
+      title={t(`review.none.${isNarrowed(filters) ? 'filtered' : emptySection}`)}
+      hint={t(isNarrowed(filters) ? 'review.filteredHint' : 'review.noneHint')}
     />
   );
   const list = (

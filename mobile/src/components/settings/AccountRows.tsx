@@ -1,4 +1,4 @@
-import { firstNameSchema, joinCodeSchema, type User } from '@field-guide/core';
+import { joinCodeSchema, type User } from '@field-guide/core';
 import { personalNumber } from '@field-guide/core/namesakes';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { JOIN_CODE_INPUT } from '~/components/accounts/fields';
 import { PinSheet } from '~/components/accounts/PinSheet';
+import { useFirstNameField } from '~/components/accounts/useFirstNameField';
 import { OneFieldSheet } from '~/components/forms/OneFieldForm';
 import { Row } from '~/components/ui/Row';
 import { useAccounts, useDevice, useRecord } from '~/hooks/device';
@@ -68,7 +69,7 @@ function StudentRows({ id, classId }: Pick<User, 'id' | 'classId'>) {
 
 export function AccountRows({ user }: { user: User }) {
   const { t } = useTranslation();
-  const { accounts } = useDevice();
+  const nameField = useFirstNameField();
   const [renaming, setRenaming] = useState(false);
   return (
     <>
@@ -89,12 +90,9 @@ export function AccountRows({ user }: { user: User }) {
       {renaming && (
         <OneFieldSheet
           title={t('settings.name')}
-          label={t('accounts.name')}
-          hint={t('accounts.nameHint')}
-          schema={firstNameSchema}
+          {...nameField}
           initial={user.displayName}
           submitLabel={t('common.save')}
-          onSubmit={accounts.rename}
           onClose={() => setRenaming(false)}
         />
       )}

@@ -23,6 +23,13 @@ export default {
   invited: "This link makes you the guide's first reviewer.",
   name: 'Your first name',
   nameHint: 'It shows on the student page only beside sightings that you choose to share.',
+  doubleName: {
+    title: 'Is all of “{{name}}” your first name?',
+    message: 'Your last name must stay private.',
+    yes: 'Yes, all of it',
+    no: 'No',
+    leaveOut: 'Take your last name out, and type only your first name.',
+  },
   start: 'Start',
   inviteUsed: 'This link no longer works. Use the newest one, or ask a reviewer to add you.',
   otherRole: {
