@@ -274,25 +274,28 @@ const releasing = test.extend<{ webDir: string }>({
 releasing(
   'a new release reaches an open app without losing its queue',
   async ({ deviceOf, student, webDir, expectedConsole }) => {
-    expectedConsole.push(/ERR_FAILED.*\/sightings\//);
+    expectedConsole.push(/ERR_FAILED.*\/sightings\//, /ERR_INTERNET_DISCONNECTED/);
     const page = await deviceOf(student, AT_THE_RIVER);
     await goOffline(page);
     await startReport(page);
     await button(page, 'Submit').click();
+    await expect(button(page, /^Unknown × 1.*Pending/)).toBeVisible();
     await page.context().route('**/sightings/*', (route) => route.abort());
 
     const change = async (name: string, edit: (text: string) => string) =>
       writeFile(path.join(webDir, name), edit(await readFile(path.join(webDir, name), 'utf8')));
     await change('index.html', (text) => text.replace('<body>', '<body data-release="next">'));
     await change('sw.js', (text) => text.replace(/(url:"index.html",revision:")\w+/, '$1next'));
-    // Chromium puts off the new worker while the page's requests keep the old one awake.
-    const syncEnded = page.waitForEvent('requestfailed', (sent) =>
-      /\/sightings\//.test(sent.url()),
-    );
+    const syncEnded = page.waitForEvent('requestfailed', (sent) => sent.method() === 'PUT');
     await page.context().setOffline(false);
     await syncEnded;
+    await expect(button(page, 'Update')).toBeVisible();
+    // Chromium puts off the new worker if a request wakes the old one, and offline there is none.
+    await page.context().setOffline(true);
+    await page.waitForFunction(() => !navigator.onLine);
     await button(page, 'Update').click();
     await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+    await page.context().setOffline(false);
     await expect(syncBadge(page)).toHaveText(/Pending 1/);
 
     await page.context().unrouteAll();
