@@ -83,6 +83,8 @@ describe('the key to the starter guide', () => {
     ['Long-toed Salamander: Adult', 'group:reptile reptileShape:lizard colour:black size:hand'],
     ['Western Toad: Tadpole', 'group:fish size:finger colour:black place:pond pattern:plain'],
     ['Common Merganser: Drake', 'group:bird birdShape:duck head:black breast:white place:stream'],
+    ['American Dipper', 'group:bird birdShape:songbird habit:bobbing back:black'],
+    ['Osprey', 'group:bird birdShape:gull habit:hovering head:white back:brown'],
     ['Pacific Treefrog: Tadpole', 'group:amphibian colour:grey amphibianMark:sideEyes'],
     ['Beaver', 'group:mammal size:arm colour:green tail:flat doing:swimming'],
     ['Brook Trout', 'group:fish fishShape:trout size:finger fishMark:whiteFinEdges'],

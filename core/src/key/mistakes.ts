@@ -1,4 +1,5 @@
 import { cluesOfQuestion, type Clue, type KeyQuestion } from './questions';
+import { COLOURED_PARTS } from './traits';
 
 // How children misjudge an animal. A weight says how often the second thing is said of an animal
 // that has the first, where the right answer weighs 1.
@@ -24,6 +25,21 @@ const TAKEN_FOR: Mistake[] = [
   ['fishShape:bigHead', 'amphibianShape:tadpole', 1],
 
   ['fishShape:trout', 'fishShape:minnow', 0.15],
+  // A child reaches for the kind that they know best.
+  ['birdShape:diver', 'birdShape:duck', 1],
+  ['birdShape:diver', 'birdShape:goose', 0.3],
+  ['birdShape:swan', 'birdShape:goose', 0.4],
+  ['birdShape:pelican', 'birdShape:swan', 0.4],
+  ['birdShape:pelican', 'birdShape:goose', 0.2],
+  ['birdShape:kingfisher', 'birdShape:woodpecker', 0.4],
+  ['birdShape:kingfisher', 'birdShape:songbird', 0.3],
+  ['birdShape:kingfisher', 'birdShape:crow', 0.3],
+  ['birdShape:swallow', 'birdShape:songbird', 0.5],
+  ['birdShape:robin', 'birdShape:songbird', 0.6],
+  ['birdShape:round', 'birdShape:songbird', 0.6],
+  ['birdShape:songbird', 'birdShape:round', 0.4],
+  ['birdShape:songbird', 'birdShape:robin', 0.3],
+  ['birdShape:duck', 'birdShape:diver', 0.15],
   ['pattern:bands', 'pattern:stripes', 0.5],
   ['pattern:stripes', 'pattern:bands', 0.15],
   // Fine markings vanish at a distance.
@@ -42,6 +58,24 @@ const TAKEN_FOR: Mistake[] = [
   ['colour:grey', 'colour:silver', 0.15],
   ['colour:red', 'colour:rust', 0.15],
   ['colour:orange', 'colour:rust', 0.25],
+  // A bird does more than the thing that it is known for.
+  ['habit:circling', 'habit:waiting', 0.5],
+  ['habit:hovering', 'habit:waiting', 0.6],
+  ['habit:hovering', 'habit:circling', 0.4],
+  ['habit:skimming', 'habit:circling', 0.4],
+  ['habit:bobbing', 'habit:under', 0.4],
+  ['habit:bobbing', 'habit:running', 0.4],
+  ['habit:tipping', 'habit:grazing', 0.3],
+  ['habit:grazing', 'habit:tipping', 0.6],
+  ['habit:tipping', 'habit:under', 0.2],
+  ['habit:running', 'habit:grazing', 0.3],
+  ['habit:running', 'habit:berries', 0.2],
+  ['habit:hiding', 'habit:singing', 0.6],
+  ['habit:hiding', 'habit:flitting', 0.4],
+  ['habit:flitting', 'habit:singing', 0.6],
+  ['habit:singing', 'habit:hiding', 0.3],
+  ['habit:berries', 'habit:flitting', 0.4],
+  ['amphibianMark:goldFlecks', 'amphibianMark:blackDots', 0.2],
   // A print often lacks the small toe, the claws or the web.
   ['toes:five', 'toes:four', 0.3],
   ['toes:four', 'toes:five', 0.08],
@@ -98,7 +132,7 @@ const ALIKE: Mistake[] = [
   ['birdShape:hawk', 'birdShape:owl', 0.1],
   ['birdShape:hawk', 'birdShape:crow', 0.1],
   ['birdShape:hawk', 'birdShape:gull', 0.1],
-  ['birdShape:songbird', 'birdShape:crow', 0.1],
+  ['birdShape:robin', 'birdShape:crow', 0.2],
   ['birdShape:songbird', 'birdShape:shorebird', 0.1],
   ['birdShape:songbird', 'birdShape:woodpecker', 0.1],
   ['bill:spear', 'bill:thin', 0.3],
@@ -139,7 +173,7 @@ function misjudgedColours(part: KeyQuestion): Mistake[] {
   });
 }
 
-const mistakes = [...anywhere, ...misjudgedColours('head'), ...misjudgedColours('breast')];
+const mistakes = [...anywhere, ...COLOURED_PARTS.flatMap(misjudgedColours)];
 const mistakesByTruth = new Map<Clue, Map<Clue, number>>();
 for (const [truth, said, weight] of mistakes) {
   mistakesByTruth.set(truth, (mistakesByTruth.get(truth) ?? new Map()).set(said, weight));
@@ -156,4 +190,4 @@ export const isCloseTo = (truths: readonly Clue[], said: Clue) =>
   truths.some((truth) => (mistakesAbout(truth).get(said) ?? 0) >= 0.2);
 
 /** The share of answers that have nothing to do with the animal. */
-export const slipRate = (question: KeyQuestion) => (question === 'group' ? 0.04 : 0.14);
+export const slipRate = (question: KeyQuestion) => (question === 'group' ? 0.04 : 0.19);

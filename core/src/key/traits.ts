@@ -102,6 +102,8 @@ export const ANIMAL_QUESTIONS = {
       'sideEyes',
       'goldFlecks',
       'whiteBelly',
+      'blackDots',
+      'swarm',
       'eggClump',
       'eggStrings',
     ],
@@ -132,7 +134,10 @@ export const ANIMAL_QUESTIONS = {
     groups: ['bird'],
     answers: [
       'duck',
+      'diver',
       'goose',
+      'swan',
+      'pelican',
       'heron',
       'shorebird',
       'gull',
@@ -141,10 +146,18 @@ export const ANIMAL_QUESTIONS = {
       'crow',
       'woodpecker',
       'chicken',
+      'kingfisher',
+      'swallow',
+      'robin',
       'songbird',
+      'round',
     ],
   },
   bill: { groups: ['bird'], answers: ['flat', 'hooked', 'spear', 'thin', 'short'] },
+  billColour: {
+    groups: ['bird'],
+    answers: ['black', 'grey', 'white', 'blue', 'yellow', 'orange', 'red', 'pink'],
+  },
   head: {
     groups: ['bird'],
     answers: ['brown', 'tan', 'rust', 'grey', 'black', 'white', 'green', 'blue', 'yellow', 'red'],
@@ -153,11 +166,37 @@ export const ANIMAL_QUESTIONS = {
     groups: ['bird'],
     answers: ['brown', 'tan', 'rust', 'grey', 'black', 'white', 'blue', 'yellow', 'orange'],
   },
+  back: {
+    groups: ['bird'],
+    answers: ['brown', 'tan', 'rust', 'grey', 'black', 'white', 'green', 'blue', 'yellow'],
+  },
+  habit: {
+    groups: ['bird'],
+    answers: [
+      'tipping',
+      'under',
+      'bobbing',
+      'waiting',
+      'running',
+      'grazing',
+      'circling',
+      'hovering',
+      'skimming',
+      'pecking',
+      'flitting',
+      'hiding',
+      'singing',
+      'berries',
+    ],
+  },
   birdMark: {
     groups: ['bird'],
     answers: ['crest', 'mask', 'facePatch', 'neckRing', 'wingPatch', 'longTail'],
   },
 } as const satisfies Record<string, Question>;
+
+/** The questions that ask the colour of one part. */
+export const COLOURED_PARTS = ['head', 'breast', 'back', 'billColour'] as const;
 
 /** Set on a picture of a print. Its length is the picture's `trackSizeMm`. */
 export const TRACK_QUESTIONS = {

@@ -74,9 +74,9 @@ const beads = dots(black, 3.2, '6 15,12 11.5,19 10,26 12,32 16,38 20,45 22,52 20
 const RINGED = '21 31,31 26,33 37,42 31,18 45';
 const plain = frog(dull);
 
-const largeTadpole = (marks: Drawing) => [
-  area(slate, 'M28 26Q14 22 2 34q12 6 26 4z'),
-  oval(slate, 42, 32, 18, 13),
+const largeTadpole = (marks: Drawing, colour = slate) => [
+  area(colour, 'M28 26Q14 22 2 34q12 6 26 4z'),
+  oval(colour, 42, 32, 18, 13),
   ...marks,
   ...eye('52 27', 4),
 ];
@@ -136,6 +136,13 @@ export const AMPHIBIAN_PICTURES = {
     dots(yellow, 3.5, '30 29,36 24,37 33,43 38,44 30,32 37,52 36,20 32'),
   ]),
   'amphibianMark:whiteBelly': largeTadpole([outlined(area(white, 'M26 36h32c-5 12-27 12-32 0z'))]),
+  'amphibianMark:blackDots': largeTadpole(
+    [dots(black, 2.2, '30 29,36 24,37 33,43 38,44 30,32 37,52 36,20 32,12 31,48 23')],
+    tan,
+  ),
+  'amphibianMark:swarm': [0, 15, 30, 45].flatMap((y) =>
+    [0, 20, 40].flatMap((x) => placed(tadpole(black), x + (y % 2) * 3, y - 2, 0.34)),
+  ),
   'amphibianMark:eggClump': eggs(
     '32 32,21 32,43 32,26 22,38 22,26 42,38 42,15 22,49 22,15 42,49 42,32 12,21 13,43 13,32 52,21 51,43 51,10 32,54 32',
     11,

@@ -1,3 +1,5 @@
+import { COLOURED_PARTS, QUESTIONS, type Trait } from '@field-guide/core';
+
 import {
   COLOURS,
   area,
@@ -11,22 +13,8 @@ import {
   type Drawing,
 } from './drawing';
 
-const {
-  black,
-  blue,
-  brown,
-  dull,
-  green,
-  grey,
-  orange,
-  red,
-  rust,
-  slate,
-  tan,
-  water,
-  white,
-  yellow,
-} = COLOURS;
+const { black, blue, brown, dull, grey, orange, red, rust, slate, tan, water, white, yellow } =
+  COLOURS;
 
 export const duck = (colour: string) => [
   area(orange, 'M51 19l11 4q0 3-12 2z'),
@@ -51,6 +39,15 @@ export const songbird = (colour: string, marks: Drawing = []) => [
 export const soaring = mirrored([
   area(brown, 'M32.5 17q-4 0-4 8Q16 16 1 20l5 3-4 2 5 2-3 3 6 1q8 7 18 6l-4 11q4 3 8.5 3z'),
 ]);
+export const woodpecker = [
+  area(brown, 'M47 0h17v64H47z'),
+  area(red, 'M20 6l15 3-12 9z'),
+  line(slate, 2.2, 'M35 16l12 1M38 38l9-2M38 43l9 1'),
+  area(black, 'M26 22c-8 18 6 26 20 39l-6-19q2-12-5-21z'),
+  oval(black, 30, 17, 7),
+  line(white, 2, 'M34 20q-7 2-4 10'),
+  ...eye('32 15', 3),
+];
 const HEAD = 'M14 44C10 8 48 6 47 32q0 8-4 14-14 6-29-2z';
 const head = (colour: string, marks: Drawing = []) => [
   area(dull, 'M14 42Q10 54 2 64h46q1-10-5-20z'),
@@ -61,11 +58,22 @@ const head = (colour: string, marks: Drawing = []) => [
 ];
 const breast = (colour: string) =>
   songbird(dull, [outlined(area(colour, 'M53 27q-2 19-21 19 2-17 21-19z'))]);
-const billed = (d: string) => [
-  outlined(area(orange, d), brown),
+const back = (colour: string) =>
+  songbird(dull, [outlined(area(colour, 'M12 40q12-9 24-17 8 2 7 9-8 12-31 8z'))]);
+const billed = (d: string, colour = orange) => [
+  outlined(area(colour, d)),
   area(dull, 'M0 16c20-8 32 6 29 20q-2 10-8 14l1 14H0z'),
   ...eye('18 26', 6),
 ];
+
+const billIn = (colour: string) => billed('M26 23q22 3 32 12-12 7-32 8z', colour);
+
+type ColouredPart = (typeof COLOURED_PARTS)[number];
+
+function inEachColour<Part extends ColouredPart>(part: Part, draw: (colour: string) => Drawing) {
+  const pictures = QUESTIONS[part].answers.map((name) => [`${part}:${name}`, draw(COLOURS[name])]);
+  return Object.fromEntries(pictures) as Record<Extract<Trait, `${Part}:${string}`>, Drawing>;
+}
 
 export const BIRD_PICTURES = {
   'birdShape:duck': [...duck(brown), line(water, 5, 'M4 48h56')],
@@ -75,6 +83,29 @@ export const BIRD_PICTURES = {
     line(black, 5.5, 'M42 34q4-8 1-22 2-5 7-2'),
     area(black, 'M50 7l10 6H49z'),
     line(white, 2.5, 'M46 10l1 3'),
+  ],
+  'birdShape:diver': [
+    line(slate, 2.2, 'M50 20l12 1'),
+    area(slate, 'M2 42q18-10 40-5l6 8H6z'),
+    line(slate, 6, 'M43 42q4-10-1-18 0-6 7-4'),
+    ...eye('46 19.5', 2.5),
+    line(water, 7, 'M4 46h56'),
+  ],
+  'birdShape:swan': [
+    outlined(
+      area(
+        white,
+        'M3 32q16 6 22 0 10 0 16 6 4-10 0-22c-2-14 14-14 13-2l-7 1q8 14 4 28Q42 56 14 50z',
+      ),
+    ),
+    area(black, 'M52 9l10 7-10-1z'),
+    line(water, 5, 'M4 52h56'),
+  ],
+  'birdShape:pelican': [
+    outlined(area(white, 'M2 36q14-8 28-2-4-12-2-20c4-10 15-6 12 3l-3 5q8 12 5 24-18 10-34 2z')),
+    area(orange, 'M38 11l25 22Q42 38 36 19z'),
+    dots(black, 2.4, '35 13'),
+    line(water, 5, 'M4 51h56'),
   ],
   'birdShape:heron': heron,
   'birdShape:shorebird': [
@@ -116,15 +147,7 @@ export const BIRD_PICTURES = {
     ...songbird(black),
     area(black, 'M50 16q9 1 13 7l-12 3zM2 45l20-10 2 8L5 53z'),
   ],
-  'birdShape:woodpecker': [
-    area(brown, 'M47 0h17v64H47z'),
-    area(red, 'M20 6l15 3-12 9z'),
-    line(slate, 2.2, 'M35 16l12 1M38 38l9-2M38 43l9 1'),
-    area(black, 'M26 22c-8 18 6 26 20 39l-6-19q2-12-5-21z'),
-    oval(black, 30, 17, 7),
-    line(white, 2, 'M34 20q-7 2-4 10'),
-    ...eye('32 15', 3),
-  ],
+  'birdShape:woodpecker': woodpecker,
   'birdShape:chicken': [
     line(black, 2, 'M28 48v10h4M35 48l2 10h4'),
     area(tan, 'M20 38L2 32q0-16 16-19z'),
@@ -134,31 +157,40 @@ export const BIRD_PICTURES = {
     line(tan, 1.4, 'M38 32q0 12-16 7'),
     ...eye('48 16', 3),
   ],
+  'birdShape:kingfisher': [
+    line(brown, 3, 'M8 52h44'),
+    area(black, 'M42 19l21 5-21 4z'),
+    area(slate, 'M10 60l8-20q0-8 4-12l-9-6 7-2-5-7 8 1-1-7q20 0 22 16-2 8-5 10 2 16-14 19z'),
+    line(white, 3, 'M23 31q8 4 16 1'),
+    ...eye('36 20', 3.5),
+  ],
+  'birdShape:swallow': mirrored([
+    area(slate, 'M32.5 10q-4 1-4 9Q10 16 1 40q14-12 28-9l-1 10-5 19 9.5-13z'),
+  ]),
+  'birdShape:robin': [
+    line(black, 1.5, 'M32 42l-2 16h4M37 42l3 16h4'),
+    area(black, 'M50 10l10 2-10 3z'),
+    area(slate, 'M2 54l18-18q8-14 18-20c0-12 15-12 14-1 2 22-12 31-28 27L6 58z'),
+    ...eye('46 12', 3),
+  ],
+  'birdShape:round': [
+    line(black, 1.4, 'M30 46v8h3M35 46l1 8h3'),
+    area(black, 'M46 29l7 2-7 2z'),
+    line(brown, 4, 'M22 34l-7-11'),
+    oval(brown, 32, 37, 13, 11),
+    oval(brown, 39, 30, 8),
+    ...eye('42 29', 3),
+  ],
   'birdShape:songbird': placed(songbird(brown, [oval(tan, 42, 36, 7)]), 6, 6, 0.8),
   'bill:flat': billed('M26 26q12 8 30 8 8 4 0 7H26z'),
   'bill:hooked': billed('M26 23c20-4 30 10 22 25q-1-9-7-9l-15 2z'),
   'bill:spear': billed('M26 26l37 8-37 6z'),
   'bill:thin': billed('M27 31l27 3-27 1.5z'),
   'bill:short': billed('M26 25l15 9-15 8z'),
-  'head:brown': head(brown),
-  'head:tan': head(tan),
-  'head:rust': head(rust),
-  'head:grey': head(grey),
-  'head:black': head(black),
-  'head:white': head(white),
-  'head:green': head(green),
-  'head:blue': head(blue),
-  'head:yellow': head(yellow),
-  'head:red': head(red),
-  'breast:brown': breast(brown),
-  'breast:tan': breast(tan),
-  'breast:rust': breast(rust),
-  'breast:grey': breast(grey),
-  'breast:black': breast(black),
-  'breast:white': breast(white),
-  'breast:blue': breast(blue),
-  'breast:yellow': breast(yellow),
-  'breast:orange': breast(orange),
+  ...inEachColour('billColour', billIn),
+  ...inEachColour('head', head),
+  ...inEachColour('breast', breast),
+  ...inEachColour('back', back),
   'birdMark:crest': head(dull, [area(blue, 'M42 20Q36 4 20 1l4 7L9 5l8 8-12 1 11 9q12-7 26-3z')]),
   'birdMark:mask': head(dull, [area(black, 'M46 23q-14-5-30 9 16 7 31 0z')]),
   'birdMark:facePatch': head(slate, [oval(white, 32, 38, 9, 6)]),

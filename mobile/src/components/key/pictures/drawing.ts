@@ -31,7 +31,7 @@ export const COLOURS = {
   water: '#7FBFE0',
   skin: '#C98C5E',
 };
-const { black, white, slate, blue } = COLOURS;
+const { black, white, slate, blue, water } = COLOURS;
 
 export const area = (fill: string, d: string): Shape => ({ d, fill });
 
@@ -59,6 +59,8 @@ export const eye = (centres: string, width = 4) => [
   dots(white, width, centres),
   dots(black, width * 0.6, centres),
 ];
+
+export const waves = (top: number) => area(water, `M0 ${top}q8-5 16 0t16 0 16 0 16 0V64H0z`);
 
 /** Circles a mark that is easy to miss. */
 export const ring = (x: number, y: number, radius: number) =>

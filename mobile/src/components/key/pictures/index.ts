@@ -1,6 +1,7 @@
 import type { Group, Trait } from '@field-guide/core';
 
 import { AMPHIBIAN_PICTURES } from './amphibians';
+import { BIRD_HABIT_PICTURES } from './birdHabits';
 import { BIRD_PICTURES, songbird } from './birds';
 import { COLOURS, dots, line, type Drawing } from './drawing';
 import { FISH_PICTURES, trout } from './fish';
@@ -22,6 +23,7 @@ export const PICTURES: Record<PicturedTrait, Drawing> = {
   ...AMPHIBIAN_PICTURES,
   ...MAMMAL_PICTURES,
   ...BIRD_PICTURES,
+  ...BIRD_HABIT_PICTURES,
   ...TRACK_PICTURES,
   'group:fish': trout,
   'group:reptile': snake(brown),

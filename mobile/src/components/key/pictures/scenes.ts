@@ -1,12 +1,11 @@
 import { frog } from './amphibians';
 import { duck, heron, soaring, songbird } from './birds';
-import { COLOURS, area, dots, eye, line, oval, placed } from './drawing';
+import { COLOURS, area, dots, eye, line, oval, placed, waves } from './drawing';
 import { dog, weasel } from './mammals';
 import { turtle } from './reptiles';
 
 const { black, blue, brown, green, grey, olive, red, slate, tan, water, white, yellow } = COLOURS;
 
-const waves = (top: number) => area(water, `M0 ${top}q8-5 16 0t16 0 16 0 16 0V64H0z`);
 const pine = [
   line(brown, 5, 'M32 46v14'),
   area(green, 'M32 4l13 20h-6l11 14h-7l10 12H11l10-12h-7l11-14h-6z'),
