@@ -7,6 +7,7 @@ import {
 } from '../key/forms';
 import { isCloseTo } from '../key/mistakes';
 import { cluesOfQuestion, questionOfClue, type Clue } from '../key/questions';
+import { COLOURED_PARTS } from '../key/traits';
 import { FORM_WORDS } from './everydayWords';
 import { wordsOf, type FormName, type SizeName, type Term } from './terms';
 
@@ -14,6 +15,7 @@ import { wordsOf, type FormName, type SizeName, type Term } from './terms';
 const MISS = { none: 0, lesser: 0.125, near: 0.5, whole: 1 };
 /** Forms this much further off than the best one are still shown. */
 const LEEWAY = 0.375;
+const RANKED_QUESTIONS: string[] = ['colour', 'birdShape', ...COLOURED_PARTS];
 const SIZES = cluesOfQuestion('size');
 
 /**
@@ -22,7 +24,7 @@ const SIZES = cluesOfQuestion('size');
  */
 function missOfLaterTrait({ clues }: Form, trait: Clue): number {
   const question = questionOfClue(trait);
-  if (question !== 'colour' && question !== 'birdShape') return MISS.none;
+  if (!RANKED_QUESTIONS.includes(question)) return MISS.none;
   const place = clues.filter((clue) => questionOfClue(clue) === question).indexOf(trait);
   return Math.min(place * MISS.lesser, MISS.near);
 }

@@ -71,7 +71,8 @@ export function createNameSearch<Item extends Named>(all: Item[]) {
       if (forgiving) {
         words.resembling(word, visit);
         soundAlikes ??= createSoundAlikes(byWord.keys());
-        for (const alike of soundAlikes(word)) visit(byWord.get(alike)!, FIT.sound);
+        for (const alike of soundAlikes(word))
+          visit(byWord.get(alike.word)!, FIT.sound + alike.lettersOff);
       }
       earlier = fits;
       if (fits.size === 0) break;

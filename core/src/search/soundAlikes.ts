@@ -22,11 +22,12 @@ export function createSoundAlikes(words: Iterable<string>) {
     const consonants = consonantsOf(spoken);
     byConsonants.set(consonants, [...(byConsonants.get(consonants) ?? []), { word, spoken }]);
   }
-  return (typed: string): string[] => {
+  return (typed: string): { word: string; lettersOff: number }[] => {
     if (typed.length < SHORTEST) return [];
     const heard = asSpoken(typed);
     return (byConsonants.get(consonantsOf(heard)) ?? [])
-      .filter(({ spoken }) => distance(spoken, heard) <= heard.length / 2)
-      .map(({ word }) => word);
+      .map(({ word, spoken }) => ({ word, lettersOff: distance(spoken, heard) }))
+      .filter(({ lettersOff }) => lettersOff <= heard.length / 2)
+      .sort((a, b) => a.lettersOff - b.lettersOff);
   };
 }

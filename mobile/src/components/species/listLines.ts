@@ -21,11 +21,11 @@ export function linesOf(matches: SpeciesMatch[], grouped: boolean, columns: numb
       return members.length > 0 ? [`common.groups.${group}`, ...sideBySide(members, columns)] : [];
     });
   }
-  return [...new Set(matches.map(({ how }) => how))].flatMap((how, index): Line[] => {
-    const lines = sideBySide(
-      matches.filter((match) => match.how === how),
-      columns,
-    );
-    return how === 'name' && index === 0 ? lines : [`speciesPage.list.found.${how}`, ...lines];
+  // In the search's own order, which can put a description between two names.
+  const starts = matches.flatMap(({ how }, at) => (how === matches[at - 1]?.how ? [] : [at]));
+  return starts.flatMap((start, run): Line[] => {
+    const { how } = matches[start]!;
+    const lines = sideBySide(matches.slice(start, starts[run + 1]), columns);
+    return how === 'name' && start === 0 ? lines : [`speciesPage.list.found.${how}`, ...lines];
   });
 }
