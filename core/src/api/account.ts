@@ -39,6 +39,7 @@ export const accountApi = declareRoutes('account', {
     summary: 'Delete your account, records and photos',
     access: 'signedIn',
     answer: doneSchema,
+    slow: true,
   },
   signOut: {
     method: 'POST',

@@ -76,5 +76,6 @@ export const peopleApi = declareRoutes('people', {
     access: 'reviewer',
     params: idParams,
     answer: doneSchema,
+    slow: true,
   },
 });

@@ -14,5 +14,6 @@ export const publishingApi = declareRoutes('species', {
       published: flag('published'),
     }),
     answer: z.object({ changed: z.number() }),
+    slow: true,
   },
 });
