@@ -10,6 +10,17 @@ const outfile = path.join(root, bin['field-guide']);
 
 const outdir = path.dirname(outfile);
 
+// Every import loads these, and Node is slow to load their hundreds of files one by one. The type
+// provider comes along so that it uses the same copy of Zod.
+const BUNDLED = [
+  ...['drizzle-orm', 'zod', 'fastify-type-provider-zod', 'dayjs', 'papaparse', 'yauzl', 'yazl'],
+  ...['proj4', 'wkx', 'polygon-clipping', '@xmldom/xmldom', '@tmcw/togeojson'],
+];
+
+// Some of them call `require` for Node's own modules.
+const BANNER = `#!/usr/bin/env node
+const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`;
+
 // Split, so that a command or a worker loads only the libraries that it uses.
 for (const folder of ['parts', 'worker']) {
   rmSync(path.join(outdir, folder), { recursive: true, force: true });
@@ -26,7 +37,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(dependencies),
-  banner: { js: '#!/usr/bin/env node' },
+  external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+  banner: { js: BANNER },
 });
 chmodSync(outfile, 0o755);

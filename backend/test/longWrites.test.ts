@@ -2,10 +2,15 @@ import { cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { accountApi } from '@field-guide/core/api/account';
+import { peopleApi } from '@field-guide/core/api/people';
+import { publishingApi } from '@field-guide/core/api/publishing';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { backUpAutomatically } from '../src/services/backup/automatic';
 import { inSlices } from '../src/services/derived/slices';
+import { importGuide } from '../src/services/imports/guide/importGuide';
+import { allSpeciesFacts } from '../src/services/sources/content';
 import { readSettings } from '../src/settings';
 import { restoreBackup } from '../src/startup/restore';
 import { scratchFolder } from './command';
@@ -97,6 +102,35 @@ test('a start after a kill publishes the rest, but for a species that was saved 
   expect(body.changed.species.map(({ id }: any) => id).sort()).toEqual(ids.slice(0, 2).sort());
   expectRebuildToChangeNothing(started.context);
   await started.close();
+});
+
+test('a large import is stored whole before others are served, and reaches devices after a kill', async () => {
+  const folder = scratchFolder();
+  const header = 'commonName,scientificName,group,conservationStatus,climateSensitivity';
+  const rows = [...'abcdefghijklmnopqrstuvwxy'].map(
+    (end) => `Frog ${end},Rana un${end},amphibian,LC,low`,
+  );
+  writeFileSync(join(folder, 'species.csv'), [header, ...rows].join('\n'));
+  const { context } = school.server;
+  let storedMeanwhile = 0;
+  const DATA_DIR = afterFirstSlice(async () => {
+    storedMeanwhile = allSpeciesFacts(context.db).length;
+  });
+  const { faults } = await importGuide(context, { path: folder }, { publish: true });
+  expect([faults, storedMeanwhile]).toEqual([[], 25]);
+
+  const started = await startServer({ env: { DATA_DIR } });
+  for (const each of [school.server, started]) {
+    const { body } = await (await each.signIn('teacher')).get('/guide');
+    expect(body.changed.species).toHaveLength(25);
+    expectRebuildToChangeNothing(each.context);
+  }
+  await started.close();
+});
+
+test('the app waits as long as it takes for an account to be deleted, or many species published', () => {
+  const routes = [accountApi.remove, peopleApi.remove, publishingApi.publishSpecies];
+  expect(routes.map(({ slow }) => slow)).toEqual([true, true, true]);
 });
 
 test('two long writes take turns, and neither works while the other rests', async () => {

@@ -9,12 +9,15 @@ import {
 } from '@field-guide/core/imports';
 
 import type { Context } from '../context';
-import { addressOfFile, diskFile, extensionOf } from '../services/imports/files/sourceFile';
+import {
+  addressOfFile,
+  diskFile,
+  extensionOf,
+  isShapeFile,
+} from '../services/imports/files/sourceFile';
 import { importGuide, planGuide } from '../services/imports/guide/importGuide';
 import type { GuideSource } from '../services/imports/guide/source';
 import type { ImportOptions } from '../services/imports/guide/writes';
-import { importOccurrences } from '../services/imports/occurrences/store';
-import { isShapeFile } from '../services/imports/shapes/formats';
 import { SetupError } from '../settings';
 import { choicesAmong } from './occurrenceOptions';
 import { printChanges } from './printPlan';
@@ -86,7 +89,7 @@ async function importFolder(
   const plan = await withProgress(() =>
     isTrial
       ? planGuide(context, source, options)
-      : importGuide(context, source, { ...options, onPlanned: printPlan }),
+      : importGuide(context, source, { ...options, onPlanned: printPlan, isCommand: true }),
   );
   if (isTrial) printPlan(plan);
   for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
@@ -119,6 +122,7 @@ export async function importPath(
   ) {
     if (options.plan)
       throw new SetupError('--plan is for guide files. This is an occurrence table.');
+    const { importOccurrences } = await import('../services/imports/occurrences/store');
     printReport((await withProgress(() => importOccurrences(context, file, choices))).report);
   } else if (file && extensionOf(file.name) === 'zip') {
     await importFolder(context, { files: [addressOfFile(file)] }, options);

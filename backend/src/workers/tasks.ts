@@ -4,11 +4,12 @@
  */
 export const TASKS = {
   loadImporters: async () => {
-    await import('../services/imports/guide/importGuide');
+    await import('../services/imports/guide/prepare');
     return () => undefined;
   },
-  planGuide: async () => (await import('../services/imports/guide/importGuide')).planInWorker,
-  prepareGuide: async () => (await import('../services/imports/guide/importGuide')).prepareInWorker,
+  planGuide: async () => (await import('../services/imports/guide/prepare')).planInWorker,
+  prepareGuide: async () => (await import('../services/imports/guide/prepare')).prepareInWorker,
+  backUp: async () => (await import('../services/backup/beforeImport')).backUpInWorker,
   countOccurrences: async () =>
     (await import('../services/imports/occurrences/store')).countInWorker,
   holdsOccurrences: async () =>

@@ -4,8 +4,6 @@ import { join } from 'node:path';
 
 import type Database from 'better-sqlite3';
 
-import { requireRoom } from '../diskSpace';
-import { databaseBytes } from './contents';
 import { createLinkedBackup } from './linked';
 import { withWorkFolder } from './workFolders';
 
@@ -31,10 +29,6 @@ export async function backUpAutomatically(
   dataDir: string,
   before: 'import' | 'migration',
 ): Promise<void> {
-  // A migration may use the reserve, since the server cannot start without it.
-  if (before === 'import') {
-    requireRoom(dataDir, 'files', 2 * databaseBytes(client));
-  }
   const folder = join(dataDir, FOLDER);
   const prefix = `before-${before}-`;
   await mkdir(folder, { recursive: true });

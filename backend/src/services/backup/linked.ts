@@ -3,8 +3,7 @@ import { createReadStream, createWriteStream, linkSync } from 'node:fs';
 import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
-import { createGunzip, gzip } from 'node:zlib';
+import { constants, createBrotliCompress, createBrotliDecompress } from 'node:zlib';
 
 import type Database from 'better-sqlite3';
 
@@ -16,12 +15,9 @@ import { withWorkFolder } from './workFolders';
 // A backup as a folder, whose media are hard links. They cost no room, and they keep their bytes
 // since the server only ever replaces or removes a media file, and never writes into one.
 
-const PACKED_DATABASE = `${DATABASE_FILE}.gz`;
-/** One of Node's four threads stays free for requests. */
-const PACKED_AT_ONCE = 3;
-
-/** Gzip files laid end to end are one gzip file, so several cores can share the work. */
-const pack = (chunk: Buffer) => promisify(gzip)(chunk, { level: 1, chunkSize: CHUNK_BYTES });
+const PACKED_DATABASE = `${DATABASE_FILE}.br`;
+/** Brotli at its fastest packs a database as small as gzip at its fastest, in a third of the time. */
+const PACKING = { chunkSize: CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 0 } };
 
 const reading = (file: string) => createReadStream(file, { highWaterMark: CHUNK_BYTES });
 const writing = (file: string) => createWriteStream(file, { mode: 0o600, flush: true });
@@ -34,11 +30,8 @@ async function flushFolder(folder: string): Promise<void> {
 /** Gives the hash of the unpacked bytes, from the same reading. */
 async function packFile(from: string, to: string): Promise<string> {
   const hash = createHash('sha256');
-  const hashAndPack = (chunk: Buffer) => {
-    hash.update(chunk);
-    return pack(chunk);
-  };
-  await pipeline(reading(from).map(hashAndPack, { concurrency: PACKED_AT_ONCE }), writing(to));
+  const source = reading(from).on('data', (chunk) => hash.update(chunk));
+  await pipeline(source, createBrotliCompress(PACKING), writing(to));
   return hash.digest('hex');
 }
 
@@ -67,5 +60,5 @@ export async function unpackLinkedBackup(folder: string, stage: string): Promise
     await pipeline(reading(join(folder, name)), writing(join(stage, name)));
   }
   const database = writing(join(stage, DATABASE_FILE));
-  await pipeline(reading(join(folder, PACKED_DATABASE)), createGunzip(), database);
+  await pipeline(reading(join(folder, PACKED_DATABASE)), createBrotliDecompress(), database);
 }

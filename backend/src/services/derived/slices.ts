@@ -52,6 +52,8 @@ function postponeStale(db: Db): void {
 export async function refreshPostponed(context: Context): Promise<void> {
   const { db } = context;
   if (readList(db, 'postponedEntries').length === 0) return;
+  // The write that put these off has only just ended.
+  await pause(PAUSE_MS);
   await commitSlices(context, () => {
     const ids = readList(db, 'postponedEntries');
     const hasMore = stepForOneSlice(context, () => {

@@ -65,16 +65,15 @@ export function findSpeciesFacts(db: Db, id: string | null): SpeciesFacts | null
   return known.get(id) ?? null;
 }
 
+const isChild = eq(content.parentId, sql.placeholder('parentId'));
+const children = perDatabase((db) => db.select().from(content).where(isChild).prepare());
+
 export function childrenOf(db: Db, parentId: string): ContentRow[] {
-  return db.select().from(content).where(eq(content.parentId, parentId)).all();
+  return children(db).all({ parentId });
 }
 
 const childIds = perDatabase((db) =>
-  db
-    .select({ id: content.id })
-    .from(content)
-    .where(eq(content.parentId, sql.placeholder('parentId')))
-    .prepare(),
+  db.select({ id: content.id }).from(content).where(isChild).prepare(),
 );
 
 export const childIdsOf = (db: Db, parentId: string) =>

@@ -58,3 +58,7 @@ export function stemOf(name: string): string {
 export function isClutter(name: string): boolean {
   return name.split('/').some((part) => /^(\.[^.]|~\$|__MACOSX$)/.test(part));
 }
+
+export function isShapeFile(name: string): boolean {
+  return ['geojson', 'json', 'kml', 'kmz', 'shp', 'gpkg'].includes(extensionOf(name));
+}

@@ -1,8 +1,7 @@
 import type { LayerKind } from '@field-guide/core';
 
 import { unreadable } from '../files/refusals';
-import { extensionOf, stemOf, type SourceFile } from '../files/sourceFile';
-import { isShapeFile } from '../shapes/formats';
+import { extensionOf, isShapeFile, stemOf, type SourceFile } from '../files/sourceFile';
 import { readLayers } from '../shapes/layers';
 import type { NamedSpecies, SpeciesIndex } from '../speciesIndex';
 import { isSheetFile } from './folder';

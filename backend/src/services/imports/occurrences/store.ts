@@ -16,7 +16,7 @@ import { perDatabase } from '../../../models/statements';
 import { beginSaving, reportProgress } from '../../../workers/job';
 import { runTask } from '../../../workers/pool';
 import { addressOf, withReadOnlyStore, type StoreAddress } from '../../../workers/store';
-import { backUpAutomatically } from '../../backup/automatic';
+import { backUpBeforeImport } from '../../backup/beforeImport';
 import {
   distinctRecords,
   gridCounter,
@@ -156,7 +156,7 @@ export function importOccurrences(
     const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
     if (report.used + report.monthsFilled === 0) return { ...summary, id: null };
 
-    await backUpAutomatically(context.db.$client, context.settings.dataDir, 'import');
+    await backUpBeforeImport(context);
     beginSaving();
     transact(context, () => {
       context.db.insert(occurrenceImports).values(summary).run();

@@ -26,10 +26,6 @@ const HEADER_LENGTH_AT = 8;
 const LANGUAGE_DRIVER_AT = 29;
 const WINDOWS_LANGUAGE_DRIVERS = [0x03, 0x57];
 
-export function isShapeFile(name: string): boolean {
-  return ['geojson', 'json', 'kml', 'kmz', 'shp', 'gpkg'].includes(extensionOf(name));
-}
-
 /** GIS programs still write GeoJSON's former `crs` member for data that is not in degrees. */
 function projectionOf(json: { crs?: { properties?: { name?: string } } }, fileName: string) {
   const code = json.crs?.properties?.name?.match(/EPSG\D.*?(\d+)$/i)?.[1];
