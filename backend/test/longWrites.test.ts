@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
@@ -8,10 +8,12 @@ import { publishingApi } from '@field-guide/core/api/publishing';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { backUpAutomatically } from '../src/services/backup/automatic';
+import { withEarlyBackup } from '../src/services/backup/early';
 import { inSlices } from '../src/services/derived/slices';
 import { importGuide } from '../src/services/imports/guide/importGuide';
 import { allSpeciesFacts } from '../src/services/sources/content';
 import { readSettings } from '../src/settings';
+import { openStore } from '../src/startup/openStore';
 import { restoreBackup } from '../src/startup/restore';
 import { scratchFolder } from './command';
 import { expectRebuildToChangeNothing } from './derived';
@@ -175,4 +177,29 @@ test('an automatic backup copies no media, yet restores a photo deleted since, a
 
   writeFileSync(join(backup, url), 'other bytes');
   await expect(restoreBackup(readSettings(env), backup, true)).rejects.toThrow(/damaged/);
+});
+
+test("the command's early backup is dropped if unused, and made again if the server wrote since", async () => {
+  const { server, reviewer } = school;
+  const command = await openStore(readSettings({ DATA_DIR: server.dataDir }));
+  const backups = () => readdirSync(server.dataDir).filter((name) => name.includes('backup'));
+  await withEarlyBackup(command, async () => undefined);
+  expect(backups()).toEqual([]);
+
+  let species: any;
+  await withEarlyBackup(command, async (backUp) => {
+    const isCopied = () => existsSync(join(server.dataDir, backups()[0]!, 'backup/backup.json'));
+    await vi.waitUntil(isCopied, 10_000);
+    species = await reviewer.addSpecies();
+    await backUp(command);
+  });
+  command.close();
+  const kept = readdirSync(join(server.dataDir, 'backups'));
+  expect([backups(), kept.length]).toEqual([['backups'], 1]);
+
+  const settings = readSettings({ DATA_DIR: join(scratchFolder(), 'data') });
+  await restoreBackup(settings, join(server.dataDir, 'backups', kept[0]!), false);
+  const restored = await openStore(settings);
+  expect(allSpeciesFacts(restored.db).map(({ id }) => id)).toContain(species.id);
+  restored.close();
 });

@@ -9,6 +9,7 @@ import {
 } from '@field-guide/core/imports';
 
 import type { Context } from '../context';
+import type { BackUp } from '../services/backup/beforeImport';
 import {
   addressOfFile,
   diskFile,
@@ -85,11 +86,12 @@ async function importFolder(
   context: Context,
   source: GuideSource,
   { plan: isTrial, ...options }: CommandOptions,
+  backUp?: BackUp,
 ) {
   const plan = await withProgress(() =>
     isTrial
       ? planGuide(context, source, options)
-      : importGuide(context, source, { ...options, onPlanned: printPlan, isCommand: true }),
+      : importGuide(context, source, { ...options, onPlanned: printPlan, isCommand: true, backUp }),
   );
   if (isTrial) printPlan(plan);
   for (const fault of plan.faults) console.error(`${placeOfFault(fault)}: ${fault.message}`);
@@ -107,6 +109,7 @@ export async function importPath(
   context: Context,
   path: string,
   options: CommandOptions,
+  backUp?: BackUp,
 ): Promise<void> {
   const found = await stat(path).catch(() => null);
   if (!found) throw new SetupError(`There is no file or folder at ${path}.`);
@@ -123,10 +126,12 @@ export async function importPath(
     if (options.plan)
       throw new SetupError('--plan is for guide files. This is an occurrence table.');
     const { importOccurrences } = await import('../services/imports/occurrences/store');
-    printReport((await withProgress(() => importOccurrences(context, file, choices))).report);
+    printReport(
+      (await withProgress(() => importOccurrences(context, file, choices, backUp))).report,
+    );
   } else if (file && extensionOf(file.name) === 'zip') {
-    await importFolder(context, { files: [addressOfFile(file)] }, options);
+    await importFolder(context, { files: [addressOfFile(file)] }, options, backUp);
   } else {
-    await importFolder(context, { path }, options);
+    await importFolder(context, { path }, options, backUp);
   }
 }

@@ -3,9 +3,12 @@ import { Command } from 'commander';
 
 import type { Context } from '../context';
 import { VERSION } from '../installation';
+import type { BackUp } from '../services/backup/beforeImport';
 import { readSettings, SetupError } from '../settings';
+import { stopIfCancelled } from '../workers/job';
 import type { CommandOptions } from './importPath';
 import { OCCURRENCE_OPTIONS } from './occurrenceOptions';
+import { withProgress } from './progress';
 
 // Each command imports its own code as it runs, so that none waits for another's libraries.
 
@@ -43,8 +46,12 @@ async function runImport(path: string, options: CommandOptions): Promise<void> {
   const workerReady = warmUpForImport();
   await withStore(async (context) => {
     const { importPath } = await import('./importPath');
-    await workerReady;
-    await importPath(context, path, options);
+    const { withEarlyBackup } = await import('../services/backup/early');
+    const run = async (backUp?: BackUp) => {
+      await withProgress(() => workerReady.then(stopIfCancelled));
+      await importPath(context, path, options, backUp);
+    };
+    await (options.plan ? run() : withEarlyBackup(context, run));
   }).finally(stopWorkers);
 }
 

@@ -55,9 +55,9 @@ export async function openStore(settings: Settings, options: StoreOptions = {}):
   refuseIfDatabaseIsLost(settings.dataDir, mediaDir);
   sweepWorkFolders(settings.dataDir);
   prepareFolder(mediaDir);
-  const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), (client) =>
-    backUpAutomatically(client, settings.dataDir, 'migration'),
-  );
+  const db = await openDatabase(join(settings.dataDir, DATABASE_FILE), async (client) => {
+    await backUpAutomatically(client, settings.dataDir, 'migration');
+  });
   followUsage(db);
   followIndexedSightings(db);
   const sendCode = options.sendCode ?? (await createCodeSender(settings.mail, print));

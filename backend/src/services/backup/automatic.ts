@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, stat } from 'node:fs/promises';
+import { readdir, rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type Database from 'better-sqlite3';
@@ -23,19 +23,24 @@ function discard(dataDir: string, name: string): Promise<void> {
   );
 }
 
-/** A backup in the data folder before a step that changes much. The newest few are kept. */
+/**
+ * A backup in the data folder before a step that changes much. The newest few are kept.
+ * Tells whether this one was wanted in the end.
+ */
 export async function backUpAutomatically(
   client: Database.Database,
   dataDir: string,
   before: 'import' | 'migration',
-): Promise<void> {
+  isWanted = Promise.resolve(true),
+): Promise<boolean> {
   const folder = join(dataDir, FOLDER);
   const prefix = `before-${before}-`;
-  await mkdir(folder, { recursive: true });
-  await createLinkedBackup(client, dataDir, join(folder, prefix + timeStamp()));
+  await createLinkedBackup(client, dataDir, join(folder, prefix + timeStamp()), isWanted);
+  if (!(await isWanted)) return false;
 
   const made = (await readdir(folder)).filter((name) => name.startsWith(prefix));
   for (const name of made.sort().slice(0, -NEWEST_OF_EACH)) await discard(dataDir, name);
+  return true;
 }
 
 /** They hold what has been deleted since, so they are not kept for good. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, linkSync } from 'node:fs';
-import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { constants, createBrotliCompress, createBrotliDecompress } from 'node:zlib';
@@ -35,8 +35,13 @@ async function packFile(from: string, to: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** `folder` is on the data's disk, and appears only once it is whole. */
-export function createLinkedBackup(client: Database.Database, dataDir: string, folder: string) {
+/** `folder` is on the data's disk, and appears only once it is whole and wanted. */
+export function createLinkedBackup(
+  client: Database.Database,
+  dataDir: string,
+  folder: string,
+  isWanted: Promise<boolean>,
+) {
   return withWorkFolder(dataDir, 'backup', async (work) => {
     const stage = join(work, 'backup');
     const { facts } = await snapshot(client, dataDir, stage, linkSync);
@@ -47,6 +52,8 @@ export function createLinkedBackup(client: Database.Database, dataDir: string, f
     await writeFile(join(stage, MANIFEST_FILE), JSON.stringify(manifest), { flush: true });
     await flushFolder(join(stage, MEDIA_FOLDER));
     await flushFolder(stage);
+    if (!(await isWanted)) return;
+    await mkdir(dirname(folder), { recursive: true });
     await rename(stage, folder);
     await flushFolder(dirname(folder));
   });

@@ -8,7 +8,7 @@ import { perDatabase } from '../../../models/statements';
 import { beginSaving } from '../../../workers/job';
 import { runTask } from '../../../workers/pool';
 import { addressOf } from '../../../workers/store';
-import { backUpBeforeImport } from '../../backup/beforeImport';
+import { backUpBeforeImport, type BackUp } from '../../backup/beforeImport';
 import { inSlices } from '../../derived/slices';
 import { findContentRow } from '../../sources/content';
 import { faultsOf, makeWrites } from './makeWrites';
@@ -41,12 +41,13 @@ interface ApplyOptions extends ImportOptions {
   onPlanned?: (plan: GuidePlan) => void;
   /** A command puts nothing off: if it were killed, a running server would not finish the work. */
   isCommand?: boolean;
+  backUp?: BackUp;
 }
 
 async function apply(
   context: Context,
   source: GuideSource,
-  { onPlanned, isCommand, ...options }: ApplyOptions,
+  { onPlanned, isCommand, backUp = backUpBeforeImport, ...options }: ApplyOptions,
 ): Promise<GuidePlan> {
   const { writes, carried, plan, editsAsRead } = await runTask(
     'prepareGuide',
@@ -61,7 +62,7 @@ async function apply(
   onPlanned?.(plan);
   if (plan.faultCount > 0 || !hasWork(plan)) return plan;
 
-  await backUpBeforeImport(context);
+  await backUp(context);
   const report = new Report();
   const saveAll = () => {
     beginSaving();

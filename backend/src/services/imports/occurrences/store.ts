@@ -143,6 +143,7 @@ export function importOccurrences(
   context: Context,
   file: FileAddress,
   choices: OccurrenceChoices = {},
+  backUp = backUpBeforeImport,
 ): Promise<OccurrenceImport> {
   return oneAtATime(context, async () => {
     const id = randomUUID();
@@ -156,7 +157,7 @@ export function importOccurrences(
     const summary = { id, fileName: file.name, importedAt: context.now().toISOString(), report };
     if (report.used + report.monthsFilled === 0) return { ...summary, id: null };
 
-    await backUpBeforeImport(context);
+    await backUp(context);
     beginSaving();
     transact(context, () => {
       context.db.insert(occurrenceImports).values(summary).run();
