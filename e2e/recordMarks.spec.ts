@@ -86,6 +86,11 @@ test('marks keep clear of names, give true totals by tap, key and season, and ho
   await expect(shown(page, /records somewhere/)).toHaveCount(0);
   await button(page, 'Zoom in').click();
 
+  await button(page, 'Layers and key').click();
+  await page.getByRole('checkbox', { name: 'Records' }).click();
+  await button(page, 'Close').click();
+  await expect(shown(page, /your own sighting/)).toHaveCount(0);
+
   await button(page, 'Back').click();
   await button(page, /^Bull trout/).click();
   await page.getByRole('radio', { name: 'Reservation' }).click();

@@ -57,13 +57,15 @@ export function RangeMap({ species, ranges }: { species: GuideSpecies; ranges?: 
     future === null
       ? spellWhen(species, paintsHere, layersOf(today).length > 0)
       : spellFuture(future, picture);
+  // Records are of today, so they stay off a future.
+  const showsRecords = shown.records && future === null;
   const isLacking = isMissing || (species.densityFile && density.state === 'missing');
   const about = isLacking
     ? t('map.notDownloaded')
     : inSentences(
         !exists && t('map.noRange'),
         picture.closeUp === 'water' && paintsHere.length > 0 && t('ranges.streamsUnmapped'),
-        future === null && density.state !== 'loading' && records.summary,
+        showsRecords && density.state !== 'loading' && records.summary,
         future !== null &&
           (spellSources(futures.filter(({ label }) => label === future)) || t('ranges.noSource')),
       );
@@ -72,8 +74,6 @@ export function RangeMap({ species, ranges }: { species: GuideSpecies; ranges?: 
     spellSources(parts.filter(({ kind }) => kind !== 'future')),
   );
 
-  // Records are of today, so they stay off a future.
-  const showsRecords = shown.records && future === null;
   const range = shown.range ? picture : null;
   const keys = (
     <RangeLegend range={range} records={showsRecords ? records : null} here={Boolean(fix)} />
