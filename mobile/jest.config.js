@@ -14,11 +14,16 @@ const PLATFORM_TESTS = [
   '<rootDir>/test/screens/sightings.test.tsx',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+const babelSettings = (platform) =>
+  require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS][1];
+
 const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { [SCRIPTS]: ['<rootDir>/compile/jestTransformer.js', babelSettings(platform)] },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/doubles/stylesheet.ts',

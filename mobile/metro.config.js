@@ -8,6 +8,8 @@ const config = getDefaultConfig(__dirname);
 // Metro's cache does not notice a change to Babel's settings by itself.
 config.cacheVersion = readFileSync(require.resolve('./babel.config.js'), 'utf8');
 
+config.transformerPath = require.resolve('./compile/metroTransformer');
+
 // zod's index pulls in its messages in fifty languages; the app writes its own.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name)
