@@ -14,7 +14,7 @@ stale = $(if $(shell [ -e $(1) ] && find $(2) -newer $(1) | head -n 1),FORCE)
 
 .PHONY: help run demo dev build test check-lint check-types check-unit check-screens \
 	check-phones check-browser check-install bench screenshots browser \
-	lane-of-builds lane-of-tests FORCE
+	bundles FORCE
 
 help:
 	@echo 'make run            the server and web app, on your own data'
@@ -53,17 +53,15 @@ dev: $(INSTALLED)
 		'DEV_ORIGIN=http://localhost:8081 npx tsx watch backend/src/cli/main.ts serve' \
 		'cd mobile && EXPO_PUBLIC_SERVER_URL=http://127.0.0.1:$(PORT) npx expo start --port 8081'
 
-# Two at a time, as each keeps about one core busy. The browser tests get the machine to themselves.
+# Two at a time, as each keeps about one core busy, and the longest first, so that both cores end
+# together. The browser tests get the machine to themselves.
 test: $(COMMAND)
-	@$(MAKE) -j2 lane-of-builds lane-of-tests
+	@$(MAKE) -j2 check-unit bundles check-screens browser check-lint check-types
 	@$(MAKE) check-browser
 
-# The lanes take about as long as each other, so neither core waits.
-lane-of-builds:
-	@$(MAKE) -j1 build browser check-phones check-lint check-types
-
-lane-of-tests:
-	@$(MAKE) -j1 check-unit check-screens
+# One job, or make would put off the phones until it had started all the rest.
+bundles:
+	@$(MAKE) -j1 build check-phones
 
 check-lint: $(INSTALLED)
 	npx prettier --check --log-level warn .
