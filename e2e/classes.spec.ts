@@ -53,6 +53,7 @@ test('a teacher makes a class, which a student joins by its code, leaves and joi
   await button(page, 'Sign in').click();
   await field(page, 'Your first name').fill('Pupil-C');
   await button(page, 'Start').click();
+  await answer(page, 'Yes, all of it');
   await openTab(page, 'Journal');
   await button(page, 'New entry').click();
   await field(page, 'Title').fill('Kept for next year');
