@@ -103,7 +103,7 @@ const speciesRule: Rule<'species'> = ({ id, fields }, stored, context) => {
   }
   const animal = withArticle(fields.group);
   requireSuited(fields.traits, questionsFor(fields.group), animal);
-  for (const { kind, form, traits } of media) {
+  for (const { kind, form, traits } of media.filter((each) => each.traits.length > 0)) {
     const holder = form ? ` of its photo "${form}"` : ' of its photo';
     requireSuited(traits, questionsForMedia(kind, fields.group), animal, holder);
   }

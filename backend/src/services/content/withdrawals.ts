@@ -30,8 +30,8 @@ export function noteWithdrawals(db: Db, kind: ContentKind, before?: Fields, afte
   const add = (key: string) => db.insert(withdrawals).values({ key }).onConflictDoNothing().run();
   const forget = (key: string) =>
     findWithdrawal(db, key) && db.delete(withdrawals).where(eq(withdrawals.key, key)).run();
-  const keyOfStored = (fields: Fields) =>
-    identityKey(kind, fields, findMedia(db, String(fields.url))?.sha256);
+  const fileHashOf = ({ url }: Fields) => (url ? findMedia(db, String(url))?.sha256 : undefined);
+  const keyOfStored = (fields: Fields) => identityKey(kind, fields, fileHashOf(fields));
 
   if (before && (!after || isKnownByContent(kind))) add(keyOfStored(before));
   if (before && !after && kind === 'species') {
