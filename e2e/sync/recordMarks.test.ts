@@ -12,9 +12,11 @@ import {
   marksOf,
   outlinedPatches,
   spotOf,
+  squaresFor,
   type Square,
 } from '~/lib/map/recordMarks';
 import { inSeason, RECORD_SEASONS, undatedIn } from '~/lib/map/recordSeasons';
+import { sidesData } from '~/lib/map/squarePaths';
 
 const size = { width: 360, height: 288 };
 const RONAN = { lng: -114.11, lat: 47.53 };
@@ -87,6 +89,28 @@ test('marks never touch, stand at the middle of a square, and each answers its o
       }
     }),
     { numRuns: 40 },
+  );
+});
+
+test('merging only the squares near a view gives it the same marks as merging them all', () => {
+  const anyMiddle = fc.record({ lng: between(-114.6, -113.9), lat: between(47.2, 47.8) });
+  fc.assert(
+    fc.property(anyRecords, anyScale, anyMiddle, (records, scale, middle) => {
+      const [squares, view] = [squaresOf(records), viewAt(scale, middle)];
+      const shownFrom = (some: Square[]) =>
+        marksOf(some, scale).filter((mark) => isInView(mark, view));
+      expect(shownFrom(squaresFor(squares, view))).toEqual(shownFrom(squares));
+    }),
+    { numRuns: 400 },
+  );
+  const here: Square = [-114.12, 47.52, 0.02, 3];
+  expect(squaresFor([here, [-100, 47.5, 0.5, 1], [-114, 30, 0.5, 1]], viewAt(200))).toEqual([here]);
+});
+
+test('a side that two squares share is drawn once', () => {
+  const square = (left: number) => ({ left, top: 0, right: left + 30, bottom: 40 });
+  expect(sidesData([square(30), square(0), square(90)])).toBe(
+    'M0 0H60M90 0H120M0 40H60M90 40H120M0 0V40M30 0V40M60 0V40M90 0V40M120 0V40',
   );
 });
 

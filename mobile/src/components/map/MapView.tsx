@@ -125,7 +125,7 @@ function Canvas({ size, density, own = [], ...props }: Props & { size: Size }) {
         onMove={(move) => onCamera(moved(camera, move))}
       >
         <Drawing {...contents} {...{ size, covered, camera }} />
-        {(marks.all.length > 0 || own.length > 0) && (
+        {(marks.near.length > 0 || own.length > 0) && (
           <RecordMarks {...view} marks={marks} chosen={marks.chosen} own={own} here={props.here} />
         )}
         {pinAt && <Pin at={pinAt} onDrop={onPin && placePin} />}

@@ -10,51 +10,56 @@ import { areaNames, lineNamesOf, placeNamesOf } from '~/lib/map/names';
 import { nearestTown } from '~/lib/map/nearestTown';
 
 import { REGIONAL_SCALE } from './BaseMap';
-import { useMapPalette, type MapPalette } from './palette';
-import { Circle, Text } from './svg';
+import { useMapPalette } from './palette';
+import { Circle, G, Text } from './svg';
 
 const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
 /** On Android, `opacity` on a text or a group allocates a bitmap of the whole map. */
-const HALO = { fill: 'none', strokeWidth: 3, strokeLinejoin: 'round', strokeOpacity: 0.8 } as const;
+const HALO = { strokeWidth: 3, strokeLinejoin: 'round', strokeOpacity: 0.8 } as const;
 const CORNER = { x: 8, y: 8 + LABEL_SIZE };
 
-type NameProps = Label & { palette: MapPalette; textAnchor?: 'start' | 'middle' };
+const isBold = ({ kind }: Label) => kind === 'area' || kind === 'home';
 
-function Name({ name, kind, x, y, angle, dot, palette, textAnchor = 'middle' }: NameProps) {
-  const text = {
-    x,
-    y,
-    textAnchor,
-    fontFamily: FONT,
-    fontSize: LABEL_SIZE,
-    fontWeight: kind === 'area' || kind === 'home' ? '700' : '400',
-    fontStyle: kind === 'water' ? 'italic' : 'normal',
-    transform: angle ? `rotate(${((angle * 180) / Math.PI).toFixed(1)} ${x} ${y})` : undefined,
-  } as const;
+/** What the names share is set on their group, as each attribute of each text takes time. */
+function Names({ labels, textAnchor }: { labels: Label[]; textAnchor: 'start' | 'middle' }) {
+  const palette = useMapPalette();
+  function write(label: Label, key: number, fill: string) {
+    const { name, kind, x, y, angle } = label;
+    return (
+      <Text
+        key={key}
+        x={x}
+        y={y}
+        fill={fill}
+        fontWeight={isBold(label) ? '700' : undefined}
+        fontStyle={kind === 'water' ? 'italic' : undefined}
+        transform={angle ? `rotate(${((angle * 180) / Math.PI).toFixed(1)} ${x} ${y})` : undefined}
+      >
+        {name}
+      </Text>
+    );
+  }
   return (
-    <>
-      {dot && <Circle cx={dot.x} cy={dot.y} r={2} fill={palette.label} />}
-      <Text {...text} {...HALO} stroke={palette.land}>
-        {name}
-      </Text>
-      <Text {...text} fill={kind === 'water' ? palette.waterLabel : palette.label}>
-        {name}
-      </Text>
-    </>
+    <G fontFamily={FONT} fontSize={LABEL_SIZE} textAnchor={textAnchor} fill={palette.label}>
+      {labels.map(({ dot }, index) => dot && <Circle key={index} cx={dot.x} cy={dot.y} r={2} />)}
+      <G {...HALO} stroke={palette.land}>
+        {labels.map((label, index) => write(label, index, 'none'))}
+      </G>
+      {labels.map((label, index) =>
+        write(label, index, label.kind === 'water' ? palette.waterLabel : palette.label),
+      )}
+    </G>
   );
 }
 
 function WayToTown({ places, camera }: { places: Place[]; camera: Camera }) {
   const { t } = useTranslation();
-  const palette = useMapPalette();
   const { direction, ...town } = nearestTown(places, camera);
   const name = t('map.base.nearestTown', {
     ...town,
     direction: t(`map.base.directions.${direction}`),
   });
-  return (
-    <Name {...CORNER} name={name} kind="town" angle={0} textAnchor="start" palette={palette} />
-  );
+  return <Names labels={[{ ...CORNER, name, kind: 'town', angle: 0 }]} textAnchor="start" />;
 }
 
 interface Props {
@@ -66,10 +71,9 @@ interface Props {
 }
 
 export function PlaceNames({ areas, layers, camera, size, covered }: Props) {
-  const palette = useMapPalette();
   const places = [...areaNames(areas), ...placeNamesOf(layers)];
   const lines = camera.scale >= REGIONAL_SCALE ? lineNamesOf(layers) : [];
   const labels = placeLabels({ places, lines }, camera, size, covered);
   if (labels.length === 0) return <WayToTown places={places} camera={camera} />;
-  return labels.map((label, index) => <Name key={index} {...label} palette={palette} />);
+  return <Names labels={labels} textAnchor="middle" />;
 }

@@ -1,5 +1,5 @@
 import type { Camera, Size, Spot } from './camera';
-import { touch, type Extent } from './extent';
+import { extentOfView, touch } from './extent';
 import type { NamedLine } from './names';
 import type { Outline } from './paths';
 
@@ -13,14 +13,9 @@ const STEP = 10;
 /** A name this many points nearer the middle of the view is worth one point more of bend. */
 const MIDDLE_PULL = 25;
 
-export function extentInView({ x, y, scale }: Camera, { width, height }: Size): Extent {
-  const [across, down] = [width / 2 / scale, height / 2 / scale];
-  return { left: x - across, top: y - down, right: x + across, bottom: y + down };
-}
-
 /** Each stretch of the line that is in view, as evenly spaced spots on the screen. */
 function runsInView({ xy }: Outline, camera: Camera, size: Size): Spot[][] {
-  const view = extentInView(camera, size);
+  const view = extentOfView(camera, size);
   const runs: Spot[][] = [[]];
   let ahead = 0;
   for (let at = 2; at < xy.length; at += 2) {
@@ -48,10 +43,12 @@ function runsInView({ xy }: Outline, camera: Camera, size: Size): Spot[][] {
 
 /** The seat across a stretch, and how far the stretch strays from a name of that `width`. */
 function seatOver(stretch: Spot[], width: number): Seat & { bend: number } {
-  const [first, last] = [stretch[0]!, stretch[stretch.length - 1]!];
+  const first = stretch[0]!;
+  const last = stretch[stretch.length - 1]!;
   const slope = Math.atan((last.y - first.y) / (last.x - first.x || 1e-9));
   const middle = { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 };
-  const [sin, cos] = [Math.sin(slope), Math.cos(slope)];
+  const sin = Math.sin(slope);
+  const cos = Math.cos(slope);
   // The name clears the highest bend, so that the line does not run through it.
   let rise = -Infinity;
   let dip = Infinity;
@@ -71,7 +68,7 @@ function seatOver(stretch: Spot[], width: number): Seat & { bend: number } {
 
 /** Seats for a name `width` points long, best first: on straight stretches near the middle. */
 export function seatsAlong(line: NamedLine, width: number, camera: Camera, size: Size): Seat[] {
-  const view = extentInView(camera, size);
+  const view = extentOfView(camera, size);
   const span = Math.ceil(width / STEP) + 1;
   const seats = line.outlines
     .filter((outline) => touch(outline, view))

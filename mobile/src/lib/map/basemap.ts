@@ -1,7 +1,8 @@
 import type { Point } from '@field-guide/core';
 
 import packed from '../../../assets/basemap.json';
-import { projected, type Outline } from './paths';
+import { PackedOutline } from './packedOutline';
+import type { Outline } from './paths';
 
 export interface Place extends Point {
   name: string;
@@ -19,18 +20,8 @@ export function once<Value>(make: () => Value): () => Value {
   return () => (made ??= make());
 }
 
-/** Each path is stored as whole steps from one position to the next. */
-function unpack(paths: number[][]): Outline[] {
-  const { stepsADegree } = packed;
-  return paths.map((steps) => {
-    const lngLat = new Float64Array(steps.length);
-    for (let at = 0, x = 0, y = 0; at < steps.length; at += 2) {
-      lngLat[at] = (x += steps[at]!) / stepsADegree;
-      lngLat[at + 1] = (y += steps[at + 1]!) / stepsADegree;
-    }
-    return projected(lngLat);
-  });
-}
+const unpack = (paths: number[][]): Outline[] =>
+  paths.map((steps) => new PackedOutline(steps, packed.stepsADegree));
 
 function places(): Place[] {
   const towns = (packed.towns as [string, number, number, number][]).map(

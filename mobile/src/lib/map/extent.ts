@@ -1,17 +1,28 @@
-import type { Spot } from './camera';
+import type { Camera, Size, Spot } from './camera';
 import type { Outline } from './paths';
 
-export type Extent = Omit<Outline, 'xy'>;
+export interface Extent {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
 
 export function extentOf(parts: Extent[]): Extent {
   const all = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { left, top, right, bottom } of parts) {
-    all.left = Math.min(all.left, left);
-    all.top = Math.min(all.top, top);
-    all.right = Math.max(all.right, right);
-    all.bottom = Math.max(all.bottom, bottom);
-  }
+  parts.forEach(({ left, top, right, bottom }) => {
+    if (left < all.left) all.left = left;
+    if (top < all.top) all.top = top;
+    if (right > all.right) all.right = right;
+    if (bottom > all.bottom) all.bottom = bottom;
+  });
   return all;
+}
+
+export function extentOfView({ x, y, scale }: Camera, { width, height }: Size): Extent {
+  const across = width / 2 / scale;
+  const down = height / 2 / scale;
+  return { left: x - across, top: y - down, right: x + across, bottom: y + down };
 }
 
 export const touch = (a: Extent, b: Extent, room = 0) =>

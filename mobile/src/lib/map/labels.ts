@@ -1,7 +1,7 @@
-import { extentInView, seatsAlong, type Seat } from './alongLines';
+import { seatsAlong, type Seat } from './alongLines';
 import { TOWN_SCALES, type Place } from './basemap';
 import { toScreen, type Camera, type Size, type Spot } from './camera';
-import { touch, type Extent } from './extent';
+import { extentOfView, touch, type Extent } from './extent';
 import type { NamedLine } from './names';
 
 export const LABEL_SIZE = 11;
@@ -26,20 +26,40 @@ export interface Label extends Seat {
   dot?: Spot;
 }
 
-const isMinor = ({ from }: Place) => from >= TOWN_SCALES.at(-1)!;
+const MINOR_FROM = TOWN_SCALES[TOWN_SCALES.length - 1]!;
+const isMinor = ({ from }: Place) => from >= MINOR_FROM;
 const widthOf = (name: string) => name.length * LETTER_WIDTH;
 
 /** A slanting name is covered by a chain of small patches, as one box would take far too much. */
 function patchesOf({ name, x, y, angle }: Label): Patch[] {
   const reach = widthOf(name) / 2;
   if (angle === 0) return [{ left: x - reach, top: y - LABEL_SIZE, right: x + reach, bottom: y }];
-  const [cos, sin, half] = [Math.cos(angle), Math.sin(angle), LABEL_SIZE / 2];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  const half = LABEL_SIZE / 2;
   const links = Math.ceil(reach / half);
-  return Array.from({ length: links }, (_, link) => {
+  const patches: Patch[] = [];
+  for (let link = 0; link < links; link++) {
     const along = ((2 * link + 1) / links - 1) * reach;
-    const [midX, midY] = [x + along * cos + half * sin, y + along * sin - half * cos];
-    return { left: midX - half, top: midY - half, right: midX + half, bottom: midY + half };
-  });
+    const midX = x + along * cos + half * sin;
+    const midY = y + along * sin - half * cos;
+    patches.push({ left: midX - half, top: midY - half, right: midX + half, bottom: midY + half });
+  }
+  return patches;
+}
+
+/** Runs for every seat of every name, so it calls nothing. */
+function touchesAny({ left, top, right, bottom }: Patch, others: Patch[], room: number): boolean {
+  const west = left - room;
+  const north = top - room;
+  const east = right + room;
+  const south = bottom + room;
+  for (let index = 0, count = others.length; index < count; index++) {
+    const other = others[index]!;
+    if (west < other.right && other.left < east && north < other.bottom && other.top < south)
+      return true;
+  }
+  return false;
 }
 
 /** The ways to set a place's name, best first. */
@@ -79,9 +99,7 @@ export function placeLabels(
   const isInView = ({ left, top, right, bottom }: Patch) =>
     left >= 0 && top >= 0 && right <= size.width && bottom <= size.height;
   const isFree = (patch: Patch) =>
-    isInView(patch) &&
-    !covered.some((other) => touch(patch, other)) &&
-    !taken.some((other) => touch(patch, other, ROOM));
+    isInView(patch) && !touchesAny(patch, covered, 0) && !touchesAny(patch, taken, ROOM);
 
   function setFirstFree(choices: Label[]): boolean {
     const label = choices.find((choice) => patchesOf(choice).every(isFree));
@@ -95,7 +113,7 @@ export function placeLabels(
     if (camera.scale < place.from || camera.scale > (place.until ?? Infinity)) return;
     const at = toScreen(place, camera, size);
     const spot = { left: at.x, top: at.y, right: at.x, bottom: at.y };
-    if (!isInView(spot) || taken.some((other) => touch(spot, other, 2))) return;
+    if (!isInView(spot) || touchesAny(spot, taken, 2)) return;
     setFirstFree(choicesFor(place, at));
   }
 
@@ -112,9 +130,10 @@ export function placeLabels(
     return setFirstFree(choices);
   }
 
+  const view = extentOfView(camera, size);
+  const nearPlaces = places.filter(({ lng }) => lng >= view.left && lng <= view.right);
   // Streams matter more to this guide than the smallest places do.
-  places.filter((place) => !isMinor(place)).forEach(setPlace);
-  const view = extentInView(camera, size);
+  nearPlaces.filter((place) => !isMinor(place)).forEach(setPlace);
   let lineNamesLeft = Math.ceil((size.width * size.height) / ROOM_A_LINE_NAME);
   const longEnough = lines.filter(
     (line) => touch(line, view) && line.length * camera.scale >= widthOf(line.name),
@@ -126,6 +145,6 @@ export function placeLabels(
     tried++;
     if (setLine(line)) lineNamesLeft--;
   }
-  places.filter(isMinor).forEach(setPlace);
+  nearPlaces.filter(isMinor).forEach(setPlace);
   return labels;
 }

@@ -76,11 +76,11 @@ export const lineNamesOf = oncePerLayers((layers): NamedLine[] => {
       byName.get(name)!.outlines.push(outline);
     });
   }
-  const lines = [...byName].map(([name, line]) => ({
-    name,
-    ...line,
-    ...extentOf(line.outlines),
-    length: line.outlines.reduce((sum, outline) => sum + lengthOf(outline), 0),
-  }));
+  const lines: NamedLine[] = [];
+  byName.forEach(({ isWater, outlines }, name) => {
+    const { left, top, right, bottom } = extentOf(outlines);
+    const length = outlines.reduce((sum, outline) => sum + lengthOf(outline), 0);
+    lines.push({ name, isWater, outlines, length, left, top, right, bottom });
+  });
   return lines.sort((a, b) => b.length - a.length);
 });

@@ -1,15 +1,18 @@
-import { pathsOf, type Geometry, type Position } from '@field-guide/core';
+import { pathsOf, type Geometry } from '@field-guide/core';
 
-import { yOfLat, type Camera, type Size, type Spot } from './camera';
+import type { Camera, Size, Spot } from './camera';
+import { extentOfView, touch, type Extent } from './extent';
+import { StretchedOutline, stretchesOf } from './stretches';
 
-/** A ring or line, projected once: x and y by turns, with its extent. */
-export interface Outline {
-  xy: Float64Array;
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
+/** A ring or line. Ask its extent first, as reading its vertices may have to project them. */
+export interface Outline extends Extent {
+  /** x and y by turns. */
+  readonly xy: Float64Array;
+  /** Fewer vertices, which make the same line and enclose the same area inside that extent. */
+  xyNear?(extent: Extent): Float64Array;
 }
+
+export const xyNear = (outline: Outline, extent: Extent) => outline.xyNear?.(extent) ?? outline.xy;
 
 /** Paths are written in whole tenths of a point, as whole numbers turn into text far faster. */
 export const UNITS_A_POINT = 10;
@@ -17,39 +20,18 @@ export const UNITS_A_POINT = 10;
 /** A vertex closer than this to the last one drawn cannot be seen. */
 const LEAST_STEP_SQUARED = (1.8 * UNITS_A_POINT) ** 2;
 
-/** Projects longitudes and latitudes, given by turns, in place. */
-export function projected(xy: Float64Array): Outline {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let at = 0; at < xy.length; at += 2) {
-    const x = xy[at]!;
-    const y = (xy[at + 1] = yOfLat(xy[at + 1]!));
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (y < top) top = y;
-    if (y > bottom) bottom = y;
-  }
-  return { xy, left, top, right, bottom };
-}
-
-function outlineOf(positions: Position[]): Outline {
-  const lngLat = new Float64Array(positions.length * 2);
-  for (let index = 0; index < positions.length; index++) {
-    lngLat[index * 2] = positions[index]![0]!;
-    lngLat[index * 2 + 1] = positions[index]![1]!;
-  }
-  return projected(lngLat);
-}
-
 const outlinesByShape = new WeakMap<Geometry, Outline[]>();
 
 export function outlinesOf(geometry: Geometry): Outline[] {
-  if (!outlinesByShape.has(geometry))
-    outlinesByShape.set(geometry, pathsOf(geometry).map(outlineOf));
+  if (!outlinesByShape.has(geometry)) {
+    const outlines = pathsOf(geometry).map((path) => new StretchedOutline(stretchesOf(path)));
+    outlinesByShape.set(geometry, outlines);
+  }
   return outlinesByShape.get(geometry)!;
 }
 
 /** How degrees become path units in a view: multiplied by `scale`, then shifted. */
-export function pathSpace(camera: Camera, size: Size) {
+function pathSpace(camera: Camera, size: Size) {
   const scale = camera.scale * UNITS_A_POINT;
   const width = size.width * UNITS_A_POINT;
   const height = size.height * UNITS_A_POINT;
@@ -69,49 +51,45 @@ export function circlesData(spots: Spot[], radius: number): string {
   return circles.join('');
 }
 
+type PathSpace = ReturnType<typeof pathSpace>;
+
+/** Runs for every vertex, so it makes no calls but to round: each is dear in Hermes. */
+function lineData(xy: Float64Array, { scale, width, height, shiftX, shiftY }: PathSpace): string {
+  const end = xy.length - 2;
+  let lastX = xy[0]! * scale + shiftX;
+  let lastY = xy[1]! * scale + shiftY;
+  let data = 'M' + Math.round(lastX) + ' ' + Math.round(lastY);
+  for (let at = 2; at <= end; at += 2) {
+    const x = xy[at]! * scale + shiftX;
+    const y = xy[at + 1]! * scale + shiftY;
+    const dx = x - lastX;
+    const dy = y - lastY;
+    if (at < end) {
+      if (dx * dx + dy * dy < LEAST_STEP_SQUARED) continue;
+      // A run of vertices beyond one edge of the view is as good as a straight line there.
+      const nextX = xy[at + 2]! * scale + shiftX;
+      const nextY = xy[at + 3]! * scale + shiftY;
+      if (x < 0 && lastX < 0 && nextX < 0) continue;
+      if (y < 0 && lastY < 0 && nextY < 0) continue;
+      if (x > width && lastX > width && nextX > width) continue;
+      if (y > height && lastY > height && nextY > height) continue;
+    }
+    data += ' ' + Math.round(x) + ' ' + Math.round(y);
+    lastX = x;
+    lastY = y;
+  }
+  return data;
+}
+
 /**
  * SVG path data for one view. Phones keep coordinates as 32-bit floats, too coarse for degrees
  * at a close zoom, so shapes are redrawn for each view and not scaled by the SVG.
  */
 export function pathData(outlines: Outline[], camera: Camera, size: Size, closed: boolean): string {
-  const { scale, width, height, shiftX, shiftY } = pathSpace(camera, size);
-  const sidesBeyond = (x: number, y: number) =>
-    (x < 0 ? 1 : x > width ? 2 : 0) | (y < 0 ? 4 : y > height ? 8 : 0);
-
-  let data = '';
-  for (const { xy, left, top, right, bottom } of outlines) {
-    const isOffScreen =
-      sidesBeyond(left * scale + shiftX, top * scale + shiftY) &
-      sidesBeyond(right * scale + shiftX, bottom * scale + shiftY);
-    if (isOffScreen) continue;
-
-    let lastX = xy[0]! * scale + shiftX;
-    let lastY = xy[1]! * scale + shiftY;
-    let lastSides = sidesBeyond(lastX, lastY);
-    data += `M${Math.round(lastX)} ${Math.round(lastY)}`;
-    for (let at = 2; at < xy.length; at += 2) {
-      const x = xy[at]! * scale + shiftX;
-      const y = xy[at + 1]! * scale + shiftY;
-      const isLast = at === xy.length - 2;
-      // In Hermes `**` is a function call, too slow for every vertex.
-      const stepSquared = (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY);
-      if (!isLast && stepSquared < LEAST_STEP_SQUARED) continue;
-      const sides = sidesBeyond(x, y);
-      if (!isLast) {
-        // A run of vertices beyond one edge of the view is as good as a straight line there.
-        const shared = sides & lastSides;
-        if (
-          shared &&
-          shared & sidesBeyond(xy[at + 2]! * scale + shiftX, xy[at + 3]! * scale + shiftY)
-        )
-          continue;
-      }
-      data += ` ${Math.round(x)} ${Math.round(y)}`;
-      lastX = x;
-      lastY = y;
-      lastSides = sides;
-    }
-    if (closed) data += 'Z';
-  }
-  return data;
+  const space = pathSpace(camera, size);
+  const view = extentOfView(camera, size);
+  return outlines
+    .filter((outline) => touch(outline, view))
+    .map((outline) => lineData(xyNear(outline, view), space) + (closed ? 'Z' : ''))
+    .join('');
 }

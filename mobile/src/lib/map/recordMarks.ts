@@ -1,7 +1,9 @@
 import type { DensityGrid } from '@field-guide/core';
 
 import { yOfLat, type Camera, type Size, type Spot } from './camera';
+import { extentOfView } from './extent';
 import type { Patch } from './labels';
+import { squaresNear } from './nearSquares';
 
 export type Square = DensityGrid['cells'][number];
 
@@ -45,42 +47,51 @@ function placed(squares: Square[]) {
 /** Every square is in exactly one mark, and no two marks touch. A pan changes none of them. */
 export function marksOf(squares: Square[], scale: number): Mark[] {
   const spacing = MARK_SPACING / scale;
+  const slotsAColumn = Math.ceil(360 / spacing) + 3;
   const marks: Mark[] = [];
-  // Marks are a spacing apart, so a slot of that size holds one at most.
-  const columns = new Map<number, Map<number, Mark>>();
+  // A mark is listed in its own slot and the eight around, so a square has one list to look in.
+  const marksBySlot = new Map<number, Mark[]>();
 
-  function nearestMark(x: number, y: number, column: number, row: number): Mark | undefined {
-    let nearest: Mark | undefined;
-    let least = spacing;
-    for (let across = column - 1; across <= column + 1; across++) {
-      const slots = columns.get(across);
-      for (let down = row - 1; slots && down <= row + 1; down++) {
-        const mark = slots.get(down);
-        if (!mark) continue;
-        const gap = Math.max(Math.abs(mark.x - x), Math.abs(mark.y - y));
-        if (gap >= least) continue;
-        nearest = mark;
-        least = gap;
+  function add(mark: Mark, slot: number) {
+    marks.push(mark);
+    for (let across = -1; across <= 1; across++) {
+      for (let down = -1; down <= 1; down++) {
+        const near = slot + across * slotsAColumn + down;
+        const listed = marksBySlot.get(near);
+        if (listed) listed.push(mark);
+        else marksBySlot.set(near, [mark]);
       }
     }
-    return nearest;
   }
 
-  for (const { square, x, y } of placed(squares)) {
-    const column = Math.floor(x / spacing);
-    const row = Math.floor(y / spacing);
-    const near = nearestMark(x, y, column, row);
-    if (near) {
-      near.count += square[3];
-      near.squares.push(square);
-    } else {
-      const mark: Mark = { x, y, count: square[3], squares: [square] };
-      if (!columns.has(column)) columns.set(column, new Map());
-      columns.get(column)!.set(row, mark);
-      marks.push(mark);
-    }
-  }
+  placed(squares).forEach(({ square, x, y }) => {
+    const slot = Math.floor(x / spacing) * slotsAColumn + Math.floor(y / spacing);
+    const near = nearestWithin(spacing, x, y, marksBySlot.get(slot));
+    if (!near) return add({ x, y, count: square[3], squares: [square] }, slot);
+    near.count += square[3];
+    near.squares.push(square);
+  });
   return marks;
+}
+
+function nearestWithin(reach: number, x: number, y: number, marks: Mark[] = []) {
+  let nearest: Mark | undefined;
+  let least = reach;
+  for (let index = 0; index < marks.length; index++) {
+    const mark = marks[index]!;
+    const across = mark.x > x ? mark.x - x : x - mark.x;
+    const down = mark.y > y ? mark.y - y : y - mark.y;
+    if (across >= least || down >= least) continue;
+    nearest = mark;
+    least = across > down ? across : down;
+  }
+  return nearest;
+}
+
+/** Enough of the squares that the marks in this view come out as they would from all of them. */
+export function squaresFor(squares: Square[], { camera, size }: Viewport): Square[] {
+  const withMarksAtEdges = { width: size.width + MARK_SIDE, height: size.height + MARK_SIDE };
+  return squaresNear(squares, extentOfView(camera, withMarksAtEdges), MARK_SPACING / camera.scale);
 }
 
 export const spotOf = ({ x, y }: Spot, { camera, size }: Viewport): Spot => ({

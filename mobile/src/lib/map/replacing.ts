@@ -15,16 +15,40 @@ const NEIGHBOURS = [-1, 0, 1].flatMap((column) => [-1, 0, 1].map((row) => column
 
 const cellAt = (x: number, y: number) => Math.floor(x / CELL) * ROWS + Math.floor(y / CELL);
 
-/** Visits every vertex, and spots between those that are more than a step apart. */
-function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => void) {
+/** Adds the cell of every vertex, and of spots between those that are over half a cell apart. */
+function addCells({ xy }: Outline, cells: Set<number>) {
+  let lastX = xy[0]!;
+  let lastY = xy[1]!;
+  let lastCell = NaN;
+  for (let at = 0, end = xy.length; at < end; at += 2) {
+    const x = xy[at]!;
+    const y = xy[at + 1]!;
+    const cell = cellAt(x, y);
+    if (cell !== lastCell) {
+      const steps = Math.ceil(Math.hypot(x - lastX, y - lastY) / (CELL / 2));
+      for (let step = 1; step < steps; step++)
+        cells.add(cellAt(x + ((lastX - x) * step) / steps, y + ((lastY - y) * step) / steps));
+      cells.add(cell);
+    }
+    lastX = x;
+    lastY = y;
+    lastCell = cell;
+  }
+}
+
+/** Visits every vertex, and inside `reach` the spots between those that are over a step apart. */
+function walk({ xy }: Outline, reach: Extent, visit: (x: number, y: number) => void) {
   visit(xy[0]!, xy[1]!);
   for (let at = 2; at < xy.length; at += 2) {
-    const dx = xy[at]! - xy[at - 2]!;
-    const dy = xy[at + 1]! - xy[at - 1]!;
-    const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy) / step);
-    for (let left = steps - 1; left >= 0; left--) {
-      visit(xy[at]! - (dx * left) / steps, xy[at + 1]! - (dy * left) / steps);
-    }
+    const x = xy[at]!;
+    const y = xy[at + 1]!;
+    const dx = x - xy[at - 2]!;
+    const dy = y - xy[at - 1]!;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const isNear = touch({ left: x, top: y, right: x, bottom: y }, reach, length + 2 * CELL);
+    const steps = isNear ? Math.ceil(length / STEP) : 1;
+    for (let left = steps - 1; left >= 0; left--)
+      visit(x - (dx * left) / steps, y - (dy * left) / steps);
   }
 }
 
@@ -32,23 +56,20 @@ function walk({ xy }: Outline, step: number, visit: (x: number, y: number) => vo
 export function withoutReplaced(rough: Outline[], surveyed: Outline[]): Outline[] {
   if (surveyed.length === 0) return rough;
   const cells = new Set<number>();
-  let last = NaN;
-  function addCell(x: number, y: number) {
-    const cell = cellAt(x, y);
-    if (cell !== last) cells.add(cell);
-    last = cell;
-  }
-  for (const line of surveyed) walk(line, CELL / 2, addCell);
-  const near = new Set<number>();
-  cells.forEach((cell) => NEIGHBOURS.forEach((offset) => near.add(cell + offset)));
+  surveyed.forEach((line) => addCells(line, cells));
   const reach = extentOf(surveyed);
 
   return rough.flatMap((line) => {
     if (!touch(line, reach, 2 * CELL)) return [line];
     const runs: Spot[][] = [[]];
-    walk(line, STEP, (x, y) => {
+    let lastCell = NaN;
+    let isReplaced = false;
+    walk(line, reach, (x, y) => {
+      const cell = cellAt(x, y);
+      if (cell !== lastCell) isReplaced = NEIGHBOURS.some((offset) => cells.has(cell + offset));
+      lastCell = cell;
       const run = runs[runs.length - 1]!;
-      if (!near.has(cellAt(x, y))) run.push({ x, y });
+      if (!isReplaced) run.push({ x, y });
       else if (run.length > 0) runs.push([]);
     });
     return runs.filter((run) => run.length > 1).map(outlineAround);

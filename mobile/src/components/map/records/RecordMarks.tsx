@@ -2,9 +2,8 @@ import type { Point } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { clamp, overdrawn, toScreen, type Size, type Spot } from '~/lib/map/camera';
+import { overdrawn, toScreen, type Spot } from '~/lib/map/camera';
 import { DENSITY_STEPS, densityStepOf } from '~/lib/map/density';
-import type { Patch } from '~/lib/map/labels';
 import {
   besideMarks,
   isInView,
@@ -14,6 +13,7 @@ import {
   type Mark,
   type Viewport,
 } from '~/lib/map/recordMarks';
+import { cutTo, sidesData, squaresData } from '~/lib/map/squarePaths';
 
 import { useMapPalette } from '../palette';
 import { Circle, G, Path, Svg, Text } from '../svg';
@@ -21,7 +21,7 @@ import { useIsPainted } from '../useIsPainted';
 import { useMarkColours } from './useMarkColours';
 
 interface Props extends Viewport {
-  marks: { all: Mark[]; inView: Mark[] };
+  marks: { near: Mark[]; inView: Mark[] };
   chosen?: Mark;
   /** The reader's own sightings. Marks are square, and these exact places are round. */
   own?: Point[];
@@ -46,13 +46,6 @@ function tileWriter(side: number) {
 const tileData = tileWriter(MARK_SIDE);
 const chosenTileData = tileWriter(MARK_SIDE + 8);
 
-/** Cut just past the drawing's edge, as a phone would dash every point of a far longer line. */
-function outlineData({ left, top, right, bottom }: Patch, { width, height }: Size): string {
-  const across = (x: number) => Math.round(clamp(x, -4, width + 4));
-  const down = (y: number) => Math.round(clamp(y, -4, height + 4));
-  return `M${across(left)} ${down(top)}H${across(right)}V${down(bottom)}H${across(left)}Z`;
-}
-
 /** Lies over the map's drawing and its names. */
 export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Props) {
   const { t } = useTranslation();
@@ -61,18 +54,18 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
   const { margin, drawn } = overdrawn(size);
   const view = { camera, size: drawn };
   // The marks beyond the view's edges are most of them, and only a pan needs those.
-  const shown = useIsPainted() ? marks.all.filter((mark) => isInView(mark, view)) : marks.inView;
-  const tiles = shown.map((mark) => ({ ...spotOf(mark, view), mark }));
-  const outlinesOf = (some: Mark[]) =>
-    some
-      .flatMap((mark) => outlinedPatches(mark, view))
-      .map((patch) => outlineData(patch, drawn))
-      .join('');
-  const outlines = outlinesOf(shown);
-  const chosenOutlines = chosen ? outlinesOf([chosen]) : '';
+  const shown = useIsPainted() ? marks.near.filter((mark) => isInView(mark, view)) : marks.inView;
+  const tiles = shown.map((mark) => {
+    const { x, y } = spotOf(mark, view);
+    return { x, y, mark, step: densityStepOf(mark.count) };
+  });
+  const squaresOf = (some: Mark[]) =>
+    some.flatMap((mark) => outlinedPatches(mark, view)).map((patch) => cutTo(drawn, patch));
+  const squares = squaresOf(shown);
+  const chosenOutlines = chosen ? squaresData(squaresOf([chosen])) : '';
   const shades = DENSITY_STEPS.map((_, step) =>
     tiles
-      .filter(({ mark }) => densityStepOf(mark.count) === step)
+      .filter((tile) => tile.step === step)
       .map(tileData)
       .join(''),
   );
@@ -87,16 +80,22 @@ export function RecordMarks({ marks, chosen, own = [], here, camera, size }: Pro
   return (
     <View className="absolute" style={{ left: -margin.x, top: -margin.y }}>
       <Svg width={drawn.width} height={drawn.height} aria-hidden>
-        {outlines !== '' && (
-          <Path
-            testID="map-squares"
-            d={outlines}
-            fill={colours.shades[0]}
-            fillOpacity={0.1}
-            stroke={colours.shades[0]}
-            strokeWidth={1.25}
-            strokeDasharray="4 3"
-          />
+        {squares.length > 0 && (
+          <>
+            <Path
+              testID="map-squares"
+              d={squaresData(squares)}
+              fill={colours.shades[0]}
+              fillOpacity={0.1}
+            />
+            <Path
+              d={sidesData(squares)}
+              fill="none"
+              stroke={colours.shades[0]}
+              strokeWidth={1.25}
+              strokeDasharray="4 3"
+            />
+          </>
         )}
         {chosenOutlines !== '' && (
           <Path d={chosenOutlines} fill="none" stroke={colours.chosen} strokeWidth={2} />

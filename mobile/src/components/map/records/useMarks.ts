@@ -1,12 +1,13 @@
 import type { DensityGrid } from '@field-guide/core';
 import { useMemo, useState } from 'react';
 
-import type { Spot } from '~/lib/map/camera';
+import { overdrawn, type Spot } from '~/lib/map/camera';
 import {
   isInView,
   markAt,
   markHolding,
   marksOf,
+  squaresFor,
   type Mark,
   type Square,
   type Viewport,
@@ -16,9 +17,14 @@ import {
 export function useMarks(density: DensityGrid | null | undefined, view: Viewport) {
   const [place, setPlace] = useState<Square>();
   const squares = density?.cells;
-  const { scale } = view.camera;
-  const all = useMemo(() => marksOf(squares ?? [], scale), [squares, scale]);
-  const inView = all.filter((mark) => isInView(mark, view));
+  const { x, y, scale } = view.camera;
+  const { width, height } = overdrawn(view.size).drawn;
+  const nearSquares = useMemo(
+    () => squaresFor(squares ?? [], { camera: { x, y, scale }, size: { width, height } }),
+    [squares, x, y, scale, width, height],
+  );
+  const near = useMemo(() => marksOf(nearSquares, scale), [nearSquares, scale]);
+  const inView = near.filter((mark) => isInView(mark, view));
   const chosen = place && markHolding(inView, place);
 
   function choose(mark: Mark | undefined) {
@@ -27,7 +33,7 @@ export function useMarks(density: DensityGrid | null | undefined, view: Viewport
   }
 
   return {
-    all,
+    near,
     inView,
     chosen,
     chooseAt: (tap: Spot) => choose(markAt(inView, tap, view)),

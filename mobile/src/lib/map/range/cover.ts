@@ -1,8 +1,8 @@
 import type { Box } from '@field-guide/core';
 
-import { yOfLat, type Camera, type Size } from '../camera';
+import { yOfLat } from '../camera';
 import { touch, type Extent } from '../extent';
-import type { Outline } from '../paths';
+import { xyNear, type Outline } from '../paths';
 
 const ROWS = 24;
 
@@ -13,11 +13,6 @@ export const extentOfBox = ([west, south, east, north]: Box): Extent => ({
   bottom: yOfLat(south),
 });
 
-export function extentOfView({ x, y, scale }: Camera, { width, height }: Size): Extent {
-  const [across, down] = [width / 2 / scale, height / 2 / scale];
-  return { left: x - across, top: y - down, right: x + across, bottom: y + down };
-}
-
 /** Where the rings cross each of the evenly spaced rows, and which way. */
 function crossingsOf(rings: Outline[], extent: Extent) {
   const gap = (extent.bottom - extent.top) / ROWS;
@@ -25,7 +20,7 @@ function crossingsOf(rings: Outline[], extent: Extent) {
   const rows = Array.from({ length: ROWS }, (): { x: number; turn: number }[] => []);
   for (const ring of rings) {
     if (!touch(ring, extent)) continue;
-    const { xy } = ring;
+    const xy = xyNear(ring, extent);
     let lastRow = Math.ceil((xy[1]! - firstY) / gap);
     for (let at = 2; at < xy.length; at += 2) {
       const nextRow = Math.ceil((xy[at + 1]! - firstY) / gap);
@@ -70,7 +65,7 @@ export function enters(outlines: Outline[], extent: Extent): boolean {
   const { left, top, right, bottom } = extent;
   return outlines.some((outline) => {
     if (!touch(outline, extent)) return false;
-    const { xy } = outline;
+    const xy = xyNear(outline, extent);
     for (let at = 0; at < xy.length; at += 2)
       if (xy[at]! >= left && xy[at]! <= right && xy[at + 1]! >= top && xy[at + 1]! <= bottom)
         return true;

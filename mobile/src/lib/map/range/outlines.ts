@@ -8,50 +8,42 @@ import {
 } from '@field-guide/core';
 
 import { latOfY } from '../camera';
-import { projected, type Outline } from '../paths';
+import type { Outline } from '../paths';
+import { reverse, StretchedOutline, stretchesOf, type Stretch } from '../stretches';
 
 /** From western Alaska to Newfoundland, and from Panama to the Arctic coast. */
 const NORTH_AMERICA: Box = [-170, 7, -52, 73];
 
 export const isPolygonal = (shape: Geometry): shape is Polygonal => shape.type.endsWith('Polygon');
 
+/** In degrees. A longer step goes the other way round the world. */
+const LONGEST_STEP = 300;
+
+function crossesDateLine({ left, right, positions }: Stretch): boolean {
+  if (right - left <= LONGEST_STEP) return false;
+  return positions.slice(1).some((position, before) => {
+    const step = Math.abs(position[0]! - positions[before]![0]!);
+    return step > LONGEST_STEP && step < 360;
+  });
+}
+
 /** A path that steps over the date line goes on westwards, and not back across the world. */
-function outlineOf(positions: Position[]): Outline {
-  const lngLat = new Float64Array(positions.length * 2);
-  let crosses = false;
-  for (let index = 0; index < positions.length; index++) {
-    const lng = (lngLat[index * 2] = positions[index]![0]!);
-    lngLat[index * 2 + 1] = positions[index]![1]!;
-    const step = index === 0 ? 0 : Math.abs(lng - lngLat[index * 2 - 2]!);
-    if (step > 300 && step < 360) crosses = true;
-  }
-  for (let at = 0; crosses && at < lngLat.length; at += 2) if (lngLat[at]! > 0) lngLat[at]! -= 360;
-  return projected(lngLat);
+function unbroken(positions: Position[]): Stretch[] {
+  const stretches = stretchesOf(positions);
+  if (!stretches.some(crossesDateLine)) return stretches;
+  return stretchesOf(positions.map(([lng, lat]) => [lng! > 0 ? lng! - 360 : lng!, lat!]));
 }
 
-function isClockwise({ xy }: Outline): boolean {
-  let sum = 0;
-  for (let at = 2; at < xy.length; at += 2)
-    sum += (xy[at - 2]! - xy[at]!) * (xy[at - 1]! + xy[at + 1]!);
-  return sum > 0;
-}
-
-function reverse({ xy }: Outline): void {
-  xy.reverse();
-  for (let at = 0; at < xy.length; at += 2) {
-    const y = xy[at]!;
-    xy[at] = xy[at + 1]!;
-    xy[at + 1] = y;
-  }
-}
+const outlineOf = (positions: Position[]) => new StretchedOutline(unbroken(positions));
 
 /** Edges wind one way and holes the other, so that under the nonzero rule overlaps add up. */
 function woundRings(shape: Polygonal): Outline[] {
   return polygonsOf(shape).flatMap((rings) =>
     rings.map((ring, index) => {
-      const outline = outlineOf(ring);
-      if (isClockwise(outline) !== (index === 0)) reverse(outline);
-      return outline;
+      const stretches = unbroken(ring);
+      const isClockwise = stretches.reduce((sum, { sweep }) => sum + sweep, 0) > 0;
+      if (isClockwise !== (index === 0)) reverse(stretches);
+      return new StretchedOutline(stretches);
     }),
   );
 }

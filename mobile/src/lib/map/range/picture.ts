@@ -1,8 +1,9 @@
 import type { Box, Geometry, RangeKind } from '@field-guide/core';
 
 import type { Camera, Size } from '../camera';
+import { extentOfView } from '../extent';
 import type { Outline } from '../paths';
-import { enters, extentOfBox, extentOfView, fills, shareInside } from './cover';
+import { enters, extentOfBox, fills, shareInside } from './cover';
 import { isPolygonal, rangeOutlines } from './outlines';
 import { splitReaches } from './reaches';
 

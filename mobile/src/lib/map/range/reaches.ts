@@ -1,3 +1,4 @@
+import { extentOf } from '../extent';
 import type { Outline } from '../paths';
 
 /** About 150 m here. Two surveys of one stream seldom lie further apart. */
@@ -43,7 +44,7 @@ export function splitReaches(lines: Outline[], others: Outline[]) {
     for (let at = 2; at < steps.length; at += 2) {
       if (at < steps.length - 2 && isAlong(at) === wasAlong) continue;
       const xy = Float64Array.from(steps.slice(start, at + 2));
-      (wasAlong ? along : apart).push({ ...line, xy });
+      (wasAlong ? along : apart).push({ ...extentOf([line]), xy });
       start = at;
       wasAlong = !wasAlong;
     }
