@@ -4,6 +4,7 @@ import { questionsFor, type QuestionName, type Trait } from '../key/traits';
 import { mediaMissing, Refusal } from '../refusal';
 import type { ContentFields, ContentKind, ContentOf, MediaAsset } from '../schemas/content';
 import type { Group, MediaKind } from '../vocabulary';
+import { isNameRecording, isRestricted, sharingAfterSave } from './audience';
 import { isImageKind, isSensitiveAfterSave, mediaKindsFor } from './content';
 import { languageAfterSave } from './placeNames';
 import { faultOfRange } from './ranges';
@@ -125,7 +126,13 @@ const mediaRule: Rule<'media-assets'> = ({ fields, authorId }, stored, context) 
     const needed = isImageKind(fields.kind) ? 'an image' : 'a recording';
     throw invalid(`${NAMES_OF_KINDS[fields.kind]} needs ${needed}, and this file is not one.`);
   }
-  return { ...fields, durationSec: file.durationSec, language: languageAfterSave(fields, stored) };
+  const sharing = sharingAfterSave(fields, stored);
+  if (isRestricted(sharing) && !isNameRecording(fields.kind)) {
+    const name = NAMES_OF_KINDS[fields.kind];
+    throw invalid(`${name} is for everyone, all year. Only a name has an audience or months.`);
+  }
+  const language = languageAfterSave(fields, stored);
+  return { ...fields, ...sharing, durationSec: file.durationSec, language };
 };
 
 const areaRule: Rule<'areas'> = ({ fields }, _stored, { serviceBox }) => {
@@ -153,9 +160,9 @@ const RULES: { [Kind in ContentKind]?: Rule<Kind> } = {
   areas: areaRule,
   ranges: rangeRule,
   'media-assets': mediaRule,
-  'cultural-notes': ({ fields }, _stored, context) => {
+  'cultural-notes': ({ fields }, stored, context) => {
     requireGroup(fields.speciesId, context);
-    return fields;
+    return { ...fields, ...sharingAfterSave(fields, stored) };
   },
 };
 

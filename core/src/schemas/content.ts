@@ -16,6 +16,7 @@ import {
   PLACE_NAME_LANGUAGES,
   TRACK_PARTS,
 } from '../vocabulary';
+import { sharingFields, storedSharing } from './audience';
 import {
   choice,
   decimal,
@@ -120,16 +121,19 @@ export const mediaAssetFields = z.object({
   /** Of a print, or of a form that differs from its species: see `traitsOfForm`. */
   traits: traitsSchema,
   marks: marksSchema,
+  /** Of a name recording. */
+  ...sharingFields,
 });
-export const mediaAssetSchema = mediaAssetFields.extend(stored);
+export const mediaAssetSchema = mediaAssetFields.extend({ ...stored, ...storedSharing });
 
 export const culturalNoteFields = z.object({
   speciesId: id('The species'),
   nation: choice('Nation', NATIONS),
   body: requiredText('The note', longTextLength),
   approvedBy: requiredText('Who approved the note', nameLength),
+  ...sharingFields,
 });
-export const culturalNoteSchema = culturalNoteFields.extend(stored);
+export const culturalNoteSchema = culturalNoteFields.extend({ ...stored, ...storedSharing });
 
 export const areaFields = z.object({
   name: requiredText('Name', nameLength),

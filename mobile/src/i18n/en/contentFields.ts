@@ -36,12 +36,16 @@ export default {
     form: 'Form',
     traits: 'Traits',
     marks: 'Marks',
+    audience: 'Audience',
+    months: 'Months',
   },
   'cultural-notes': {
     speciesId: 'Species',
     nation: 'Nation',
     body: 'Note',
     approvedBy: 'Approved by',
+    audience: 'Audience',
+    months: 'Months',
   },
   activities: {
     kind: 'Kind',

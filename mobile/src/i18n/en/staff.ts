@@ -1,3 +1,4 @@
+import audience from './audience';
 import editor from './editor';
 import identifying from './identifying';
 import ranges from './rangeEditor';
@@ -12,6 +13,7 @@ export default {
   published: 'Published',
   unpublished: 'Unpublished',
   openToAll: OPEN_TO_ALL,
+  audience,
   ranges,
   hub: {
     guide: 'The guide',

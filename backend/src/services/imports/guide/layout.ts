@@ -90,6 +90,7 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
       ...columnsOf(mediaAssetFields, {
         kind: oneOf(MEDIA_KINDS, MEDIA_WORDS),
         marks,
+        months,
         url: NO_COLUMN,
         durationSec: NO_COLUMN,
         speciesId: NO_COLUMN,
@@ -106,7 +107,7 @@ export const SHEETS: Record<ContentKind, SheetLayout> = {
     names: ['cultural-notes', 'notes'],
     columns: {
       scientificName: REFERENCE,
-      ...columnsOf(culturalNoteFields, { speciesId: NO_COLUMN }),
+      ...columnsOf(culturalNoteFields, { months, speciesId: NO_COLUMN }),
       speciesId: REFERENCE,
       id: REFERENCE,
     },

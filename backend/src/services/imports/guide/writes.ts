@@ -7,9 +7,11 @@ import {
   isSensitiveAfterSave,
   languageAfterSave,
   ownNamesOf,
+  sharingAfterSave,
   type ContentFields,
   type ContentKind,
   type MediaAsset,
+  type Sharing,
   type Species,
   type SpeciesRange,
 } from '@field-guide/core';
@@ -98,6 +100,9 @@ export class WriteList {
         merged.scientificName = stored.scientificName;
       }
       if (stored) merged.aliases = this.aliasesOf({ ...merged, aliases }, stored as Species);
+    }
+    if (kind === 'media-assets' || kind === 'cultural-notes') {
+      Object.assign(merged, sharingAfterSave(values, stored as Partial<Sharing> | undefined));
     }
     if (kind === 'media-assets') {
       merged.position ??= catalogue.nextPosition(merged.speciesId ?? merged.areaId);
