@@ -290,12 +290,10 @@ releasing(
     await page.context().setOffline(false);
     await syncEnded;
     await expect(button(page, 'Update')).toBeVisible();
-    // Chromium puts off the new worker if a request wakes the old one, and offline there is none.
-    await page.context().setOffline(true);
-    await page.waitForFunction(() => !navigator.onLine);
+    // Requests that reached the old worker would keep the new one waiting.
+    await page.evaluate(() => void setInterval(() => fetch('/health'), 20));
     await button(page, 'Update').click();
     await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
-    await page.context().setOffline(false);
     await expect(syncBadge(page)).toHaveText(/Pending 1/);
 
     await page.context().unrouteAll();

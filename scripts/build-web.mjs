@@ -47,6 +47,7 @@ const { count, warnings } = await generateSW({
   swDest: path.join(outDir, 'sw.js'),
   navigateFallback: `${BASE_PATH}/index.html`,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+  importScripts: ['sw-routes.js'],
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
