@@ -36,7 +36,7 @@ test('a reviewer names an Unknown, sees the public line, and the next sighting o
   await press('Name the species');
   await press(/Castor/);
   await see(/^Beaver × 1 · .* · 47.35° N, 114.30° W · Student, Room 5$/);
-  await see(/may be a home/);
+  await see(/could be their home/);
   await press('Approve');
 
   await see('Unknown × 2');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '~/components/forms/Stepper';
 import { SpeciesThumbnail } from '~/components/species/SpeciesThumbnail';
+import { Notice } from '~/components/ui/Notice';
 import { Row } from '~/components/ui/Row';
 import { useTheme } from '~/theme/theme';
 
@@ -32,22 +33,30 @@ export function TallyRow({ species, tally, onChange }: Props) {
 
   const isWrong = typed !== null && !isTally(typed);
   return (
-    <Row
-      leading={!cramped && <SpeciesThumbnail speciesId={species.id} />}
-      title={species.commonName}
-      detail={isWrong ? t('activities.tally.wrong', { most: LIMITS.tallyMax, tally }) : undefined}
-      actions={
-        <Stepper
-          label={species.commonName}
-          value={typed ?? String(tally)}
-          stepFrom={isWrong ? tally : undefined}
-          min={0}
-          max={LIMITS.tallyMax}
-          invalid={isWrong}
-          onChange={change}
-          onTypingEnd={() => (beforeTyping.current = null)}
+    <>
+      <Row
+        leading={!cramped && <SpeciesThumbnail speciesId={species.id} />}
+        title={species.commonName}
+        actions={
+          <Stepper
+            label={species.commonName}
+            value={typed ?? String(tally)}
+            stepFrom={isWrong ? tally : undefined}
+            min={0}
+            max={LIMITS.tallyMax}
+            invalid={isWrong}
+            onChange={change}
+            onTypingEnd={() => (beforeTyping.current = null)}
+          />
+        }
+      />
+      {isWrong && (
+        <Notice
+          tone="bad"
+          className="m-2"
+          message={t('activities.tally.wrong', { most: LIMITS.tallyMax, tally })}
         />
-      }
-    />
+      )}
+    </>
   );
 }

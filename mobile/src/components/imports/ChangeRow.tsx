@@ -7,6 +7,9 @@ import { Row } from '~/components/ui/Row';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
 import { fieldLabels } from '~/lib/editing/fieldLabels';
+import { spellValue } from '~/lib/editing/spellValue';
+
+const BETWEEN_ITEMS = ' | ';
 
 function Value({ kind, value }: { kind: ContentKind; value: ChangedValue }) {
   const { t } = useTranslation();
@@ -14,7 +17,8 @@ function Value({ kind, value }: { kind: ContentKind; value: ChangedValue }) {
   function shown(text: string) {
     if (form === 'flag') return t(text === 'true' ? 'imports.plan.yes' : 'imports.plan.no');
     if (text === '') return t('imports.plan.empty');
-    return form === 'shape' ? t('imports.plan.shape', { points: Number(text) }) : text;
+    if (form === 'shape') return t('imports.plan.shape', { points: Number(text) });
+    return spellValue(kind, field, text.split(BETWEEN_ITEMS)).join(BETWEEN_ITEMS);
   }
   return (
     <View className="mt-2 border-l-2 border-line pl-3">

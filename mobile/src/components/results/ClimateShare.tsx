@@ -8,7 +8,7 @@ import { Text } from '~/components/ui/Text';
 import { Hint } from './Hint';
 import { joined } from './Seasons';
 
-const FILLS = { high: 'bg-warn-ink', moderate: 'bg-edge', low: 'bg-pressed' };
+const FILLS = { high: 'bg-warn-ink', moderate: 'bg-edge', low: 'border border-edge bg-pressed' };
 
 export function ClimateShare({ climate }: Pick<Results, 'climate'>) {
   const { t } = useTranslation();

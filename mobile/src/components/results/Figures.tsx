@@ -30,7 +30,7 @@ function Totals({ results }: { results: Results }) {
               {results[name].toLocaleString(i18n.language)}
             </Text>
             <Text size="sm" color="muted">
-              {t(`results.totals.${name}`)}
+              {t(`results.totals.${name}`, { count: results[name] })}
             </Text>
           </View>
         ))}

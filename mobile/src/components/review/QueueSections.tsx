@@ -27,7 +27,7 @@ export function QueueSections({ sensitive, waiting, onChange }: Props) {
         onChange={onChange}
       />
       {sensitive === 'true' && (
-        <Text size="sm" color="muted" className="pb-2">
+        <Text size="sm" color="muted" className="py-2">
           {t('review.sections.hint')}
         </Text>
       )}

@@ -104,35 +104,11 @@ export function ReviewPane(props: Props) {
           }
         />
         <Section>
-          <NameAndNote
-            sighting={sighting}
-            name={name}
-            canDecide={canDecide}
-            busy={busy}
-            decide={decide}
-          >
-            <Button
-              pill
-
-              label={t(speciesId ? 'review.correct' : 'review.nameIt')}
-              disabled={busy}
-              onPress={() => setOpen('species')}
-            />
-          </NameAndNote>
           {species && (
             <Doubts
               sighting={sighting}
               species={species}
               ranges={guide.rangesBySpecies.get(species.id)}
-            />
-          )}
-          {canDecide && species && sighting.classId && (
-            <SameAnimal
-              sighting={sighting}
-              classId={sighting.classId}
-              species={species}
-              newest={newest}
-              {...listeners}
             />
           )}
           {sighting.rejectReason && (
@@ -145,6 +121,26 @@ export function ReviewPane(props: Props) {
           {state !== 'rejected' && !withdrawnAt && (
             <PublicLinePreview sources={sources} homeWarning={t('review.home')} />
           )}
+          {offPage && state === 'approved' && !withdrawnAt && (
+            <Notice icon="eye-off-outline" message={t('review.keptOffPage')} />
+          )}
+        </Section>
+        <SightingFacts sighting={sighting} species={species} sideBySide={wide} />
+        <Section>
+          <NameAndNote
+            sighting={sighting}
+            name={name}
+            canDecide={canDecide}
+            busy={busy}
+            decide={decide}
+          >
+            <Button
+              pill
+              label={t(speciesId ? 'review.correct' : 'review.nameIt')}
+              disabled={busy}
+              onPress={() => setOpen('species')}
+            />
+          </NameAndNote>
           {sighting.publicConsent && isWaiting && (
             <ToggleField
               label={t('review.offPage')}
@@ -153,11 +149,16 @@ export function ReviewPane(props: Props) {
               onChange={(value) => act({ decision: 'correct', offPage: value })}
             />
           )}
-          {offPage && state === 'approved' && !withdrawnAt && (
-            <Notice icon="eye-off-outline" message={t('review.keptOffPage')} />
+          {canDecide && species && sighting.classId && (
+            <SameAnimal
+              sighting={sighting}
+              classId={sighting.classId}
+              species={species}
+              newest={newest}
+              {...listeners}
+            />
           )}
         </Section>
-        <SightingFacts sighting={sighting} species={species} sideBySide={wide} />
         {(species?.alert || sighting.followedUp !== undefined) && (
           <FollowUpSection sightingId={sighting.id} />
         )}

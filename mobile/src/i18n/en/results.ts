@@ -10,7 +10,13 @@ export default {
     allDates: 'All dates',
     dates: '{{from}} to {{to}}',
   },
-  totals: { reports: 'Reports', speciesFound: 'Species', trips: 'Trips' },
+  totals: {
+    reports_one: 'Report',
+    reports_other: 'Reports',
+    speciesFound: 'Species',
+    trips_one: 'Trip',
+    trips_other: 'Trips',
+  },
   notACensus:
     'These are approved reports, not a census. They show where and when people looked, and several may be of one animal.',
   waiting_one: '1 report still waits for review, and is not counted.',

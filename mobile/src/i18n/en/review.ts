@@ -48,7 +48,7 @@ export default {
   next: 'Next sighting',
   rejectedBecause: 'Rejected: {{reason}}',
   noConsent: 'The student did not ask to show this, so it stays off the page.',
-  home: 'This line has a name and lies outside every area. It may be a home.',
+  home: "This shows a child's name with a place outside the mitigation areas. It could be their home.",
   nameIt: 'Name the species',
   correct: 'Correct the species',
   approve: 'Approve',

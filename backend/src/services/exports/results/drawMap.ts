@@ -26,6 +26,7 @@ function frameOf([west, south, east, north]: Box) {
     y: (degrees: number) => Math.round(HEIGHT / 2 - (degrees - lat) * scale),
   };
 }
+type Square = Results['map']['squares'][number];
 type Frame = ReturnType<typeof frameOf>;
 
 function outline(geometry: Geometry, { x, y }: Frame): string {
@@ -36,13 +37,21 @@ function outline(geometry: Geometry, { x, y }: Frame): string {
   return paths.join('');
 }
 
-function drawArea({ name, polygon }: Area, frame: Frame) {
-  const [west, , east, north] = boundsOf(polygon);
+/** The name goes above the squares that touch the area, so that it covers none of their numbers. */
+function drawArea({ name, polygon }: Area, squares: Square[], frame: Frame) {
+  const [west, south, east, north] = boundsOf(polygon);
+  const upwards = squares.toSorted((a, b) => a.south - b.south);
+  const top = upwards.reduce((reached, { west: left, south: bottom, size }) => {
+    const box: Box = [left, bottom, left + size, bottom + size];
+    const isInTheWay = boxesMeet(box, [west, south, east, reached + size / 2]);
+    return isInTheWay ? Math.max(reached, bottom + size) : reached;
+  }, north);
+  const y = Math.max(frame.y(top) - 4, ROOM_FOR_A_NUMBER);
   return markup`<path class="area" d="${outline(polygon, frame)}"/>
-    <text class="name" x="${frame.x((west + east) / 2)}" y="${frame.y(north) - 4}">${name}</text>`;
+    <text class="name" x="${frame.x((west + east) / 2)}" y="${y}">${name}</text>`;
 }
 
-function drawSquare(square: Results['map']['squares'][number], most: number, { x, y }: Frame) {
+function drawSquare(square: Square, most: number, { x, y }: Frame) {
   const { west, south, size, reports } = square;
   const [left, top] = [x(west), y(south + size)];
   const [width, height] = [Math.max(2, x(west + size) - left), Math.max(2, y(south) - top)];
@@ -66,7 +75,7 @@ export function drawMap({ squares, fit }: Results['map'], { areas, layers }: Gro
     <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Map of the reports">
       ${squares.map((square) => drawSquare(square, most, frame))}
       ${lines.map(({ kind, geometry }) => markup`<path class="${kind}" d="${outline(geometry, frame)}"/>`)}
-      ${areas.filter(({ polygon }) => isInView(polygon)).map((area) => drawArea(area, frame))}
+      ${areas.filter(({ polygon }) => isInView(polygon)).map((area) => drawArea(area, squares, frame))}
     </svg>
     <figcaption>Darker squares hold more reports, up to ${most}. North is up. Latitude ${south} to
       ${north}, longitude ${west} to ${east}.${beyond > 0 && ` Reports beyond this map: ${beyond}.`}</figcaption>

@@ -5,48 +5,25 @@ import {
   type LookAlike,
   type Mark,
   type MediaKind,
-  type Trait,
 } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 
 import { ShapePreview } from '~/components/imports/ShapeSheet';
-import { spellByQuestion } from '~/components/key/words';
 import { RecordPhoto } from '~/components/photos/RecordPhoto';
-import { spellMonths } from '~/components/species/spellFacts';
 import { markWithPlace } from '~/components/staff/identifying/markWithPlace';
 import { Text } from '~/components/ui/Text';
 import type { Values } from '~/lib/editing/merge';
+import { spellValue } from '~/lib/editing/spellValue';
 
 import { PlayUploaded } from './PlayButtons';
-
-/** Where the words for each choice are. */
-const CHOICE_WORDS: Record<string, string> = {
-  'species.group': 'common.group',
-  'species.conservationStatus': 'common.status',
-  'species.climateSensitivity': 'common.climate',
-  'species.climateCauses': 'climate.causes',
-  'species.climateOutlook': 'staff.identifying.choices.climateOutlook',
-  'species.waterLimitMeasure': 'staff.identifying.choices.waterLimitMeasure',
-  'species.abundance': 'staff.identifying.choices.abundance',
-  'species.origin': 'staff.identifying.choices.origin',
-  'species.localStatus': 'staff.identifying.choices.localStatus',
-  'media-assets.trackPart': 'staff.identifying.choices.trackPart',
-  'cultural-notes.nation': 'common.nation',
-  'media-assets.kind': 'staff.media.kinds',
-  'media-assets.language': 'recordings.languages',
-  'ranges.kind': 'staff.ranges.kinds',
-  'map-layers.kind': 'staff.layers.kinds',
-};
 
 const lookAlikeLine = ({ name, difference }: LookAlike) =>
   [name, difference].filter(Boolean).join(': ');
 
-function linesOf(field: string, items: unknown[]): unknown[] {
-  if (field === 'traits') return spellByQuestion(items as Trait[]);
-  if (field === 'months' && items.length > 0) return [spellMonths(items as number[], 'MMM')];
+function textsOf(field: string, items: unknown[]): string[] {
   if (field === 'lookAlikes') return (items as LookAlike[]).map(lookAlikeLine);
   if (field === 'marks') return (items as Mark[]).map(markWithPlace);
-  return items;
+  return items.map(String);
 }
 
 interface Props {
@@ -68,11 +45,7 @@ export function FieldValue({ kind, field, values }: Props) {
   if (typeof value === 'object' && !Array.isArray(value)) {
     return <ShapePreview geometry={value as Geometry} />;
   }
-  const words = CHOICE_WORDS[`${kind}.${field}`];
-  const text = (Array.isArray(value) ? linesOf(field, value) : [value])
-    .map(String)
-    .map((line) => (words && line ? t(`${words}.${line}`, { defaultValue: line }) : line))
-    .join('\n');
+  const text = spellValue(kind, field, textsOf(field, [value].flat())).join('\n');
   if (!text) return <Text color="muted">{t('staff.editor.clash.empty')}</Text>;
   return <Text selectable>{text}</Text>;
 }
