@@ -20,18 +20,18 @@ export function TallyRow({ species, tally, onChange }: Props) {
   const { t } = useTranslation();
   const { cramped } = useTheme();
   // What was typed shows until it is saved, and stays if it is not a tally.
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useState<{ text: string; before: number } | null>(null);
   const beforeTyping = useRef<number | null>(null);
 
   async function change(text: string) {
-    setTyped(text);
     const before = (beforeTyping.current ??= tally);
+    setTyped({ text, before });
     // Each key is saved, so a wrong number takes back the digits that led up to it.
     await onChange(species.id, isTally(text) ? Number(text) : before);
-    if (text && isTally(text)) setTyped((latest) => (latest === text ? null : latest));
+    if (text && isTally(text)) setTyped((latest) => (latest?.text === text ? null : latest));
   }
 
-  const isWrong = typed !== null && !isTally(typed);
+  const isWrong = typed !== null && !isTally(typed.text);
   return (
     <>
       <Row
@@ -40,7 +40,7 @@ export function TallyRow({ species, tally, onChange }: Props) {
         actions={
           <Stepper
             label={species.commonName}
-            value={typed ?? String(tally)}
+            value={typed?.text ?? String(tally)}
             stepFrom={isWrong ? tally : undefined}
             min={0}
             max={LIMITS.tallyMax}
@@ -54,7 +54,7 @@ export function TallyRow({ species, tally, onChange }: Props) {
         <Notice
           tone="bad"
           className="m-2"
-          message={t('activities.tally.wrong', { most: LIMITS.tallyMax, tally })}
+          message={t('activities.tally.wrong', { most: LIMITS.tallyMax, tally: typed.before })}
         />
       )}
     </>

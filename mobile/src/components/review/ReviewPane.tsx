@@ -121,6 +121,14 @@ export function ReviewPane(props: Props) {
           {state !== 'rejected' && !withdrawnAt && (
             <PublicLinePreview sources={sources} homeWarning={t('review.home')} />
           )}
+          {sighting.publicConsent && isWaiting && (
+            <ToggleField
+              label={t('review.offPage')}
+              hint={t('review.offPageHint')}
+              value={offPage}
+              onChange={(value) => act({ decision: 'correct', offPage: value })}
+            />
+          )}
           {offPage && state === 'approved' && !withdrawnAt && (
             <Notice icon="eye-off-outline" message={t('review.keptOffPage')} />
           )}
@@ -141,14 +149,6 @@ export function ReviewPane(props: Props) {
               onPress={() => setOpen('species')}
             />
           </NameAndNote>
-          {sighting.publicConsent && isWaiting && (
-            <ToggleField
-              label={t('review.offPage')}
-              hint={t('review.offPageHint')}
-              value={offPage}
-              onChange={(value) => act({ decision: 'correct', offPage: value })}
-            />
-          )}
           {canDecide && species && sighting.classId && (
             <SameAnimal
               sighting={sighting}

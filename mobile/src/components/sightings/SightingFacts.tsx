@@ -26,7 +26,7 @@ const SURROUNDINGS_DEGREES = 0.08;
 
 interface Props {
   sighting: Sighting;
-  /** Given, the point is shown over this species' range. */
+  /** Given, a point outside this species' range is flagged, and the range is drawn. */
   species?: GuideSpecies;
   sideBySide?: boolean;
   withoutMap?: boolean;
@@ -38,6 +38,7 @@ export function SightingFacts({ sighting, species, sideBySide, withoutMap }: Pro
   const { areas, areaById, settings } = useGuide((guide) => guide);
   const range = useGuideJson<Polygonal>(species?.rangeFile).data;
   const point = pointOf(sighting);
+  const isOutside = range && point && !shapeContains(range, point);
   const place = point
     ? spellPlace(sighting, areaById.get(sighting.areaId ?? ''))
     : t('sightings.place.none');
@@ -68,9 +69,7 @@ export function SightingFacts({ sighting, species, sideBySide, withoutMap }: Pro
           <FoundFacts sighting={sighting} />
           {sighting.note ? <Text color="body">{sighting.note}</Text> : null}
           <Described description={sighting} />
-          {range && point && !shapeContains(range, point) && (
-            <Notice tone="warn" message={t('sightings.outsideRange')} />
-          )}
+          {isOutside && <Notice tone="warn" message={t('sightings.outsideRange')} />}
         </View>
         {point && !withoutMap && (
           <View className={column}>
@@ -78,7 +77,7 @@ export function SightingFacts({ sighting, species, sideBySide, withoutMap }: Pro
               title={t('sightings.place.label')}
               summary={t('sightings.place.summary', { place })}
               fit={boxAround([point], SURROUNDINGS_DEGREES)}
-              shape={range}
+              shape={isOutside ? range : null}
               areas={areas}
               pin={point}
             />
