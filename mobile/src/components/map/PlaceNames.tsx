@@ -16,6 +16,8 @@ import { Circle, G, Text } from './svg';
 const FONT = Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined;
 /** On Android, `opacity` on a text or a group allocates a bitmap of the whole map. */
 const HALO = { strokeWidth: 3, strokeLinejoin: 'round', strokeOpacity: 0.8 } as const;
+/** A browser can paint a text's stroke under its fill. A phone needs a second text for that. */
+const UNDER_FILL = Platform.OS === 'web' ? { paintOrder: 'stroke' } : null;
 const CORNER = { x: 8, y: 8 + LABEL_SIZE };
 
 const isBold = ({ kind }: Label) => kind === 'area' || kind === 'home';
@@ -39,15 +41,16 @@ function Names({ labels, textAnchor }: { labels: Label[]; textAnchor: 'start' | 
       </Text>
     );
   }
+  const names = labels.map((label, index) =>
+    write(label, index, label.kind === 'water' ? palette.waterLabel : palette.label),
+  );
   return (
     <G fontFamily={FONT} fontSize={LABEL_SIZE} textAnchor={textAnchor} fill={palette.label}>
       {labels.map(({ dot }, index) => dot && <Circle key={index} cx={dot.x} cy={dot.y} r={2} />)}
-      <G {...HALO} stroke={palette.land}>
-        {labels.map((label, index) => write(label, index, 'none'))}
+      <G {...HALO} {...UNDER_FILL} stroke={palette.land}>
+        {UNDER_FILL ? names : labels.map((label, index) => write(label, index, 'none'))}
       </G>
-      {labels.map((label, index) =>
-        write(label, index, label.kind === 'water' ? palette.waterLabel : palette.label),
-      )}
+      {!UNDER_FILL && names}
     </G>
   );
 }

@@ -16,4 +16,5 @@ export const Path = element('path');
 export const Pattern = element('pattern');
 export const Rect = element('rect');
 export const Svg = element('svg');
-export const Text = element('text');
+/** The most numerous, and none has a test id. */
+export const Text = 'text';

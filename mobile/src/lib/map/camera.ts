@@ -41,6 +41,9 @@ export function yOfLat(lat: number): number {
   return -Math.log(Math.tan(Math.PI / 4 + (clamped * RADIANS) / 2)) / RADIANS;
 }
 
+/** How many times the map magnifies a degree of latitude there. */
+export const magnifyingAt = (lat: number) => 1 / Math.cos(Math.min(lat, POLE) * RADIANS);
+
 export const latOfY = (y: number) =>
   (2 * Math.atan(Math.exp(-y * RADIANS)) - Math.PI / 2) / RADIANS;
 

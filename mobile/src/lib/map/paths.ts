@@ -8,17 +8,21 @@ import { StretchedOutline, stretchesOf } from './stretches';
 export interface Outline extends Extent {
   /** x and y by turns. */
   readonly xy: Float64Array;
-  /** Fewer vertices, which make the same line and enclose the same area inside that extent. */
-  xyNear?(extent: Extent): Float64Array;
+  /** Fewer vertices, for the same line and area inside the extent, to within `grain` degrees. */
+  xyNear?(extent: Extent, grain: number): Float64Array;
 }
 
-export const xyNear = (outline: Outline, extent: Extent) => outline.xyNear?.(extent) ?? outline.xy;
+export const xyNear = (outline: Outline, extent: Extent, grain = 0) =>
+  outline.xyNear?.(extent, grain) ?? outline.xy;
 
 /** Paths are written in whole tenths of a point, as whole numbers turn into text far faster. */
 export const UNITS_A_POINT = 10;
 
 /** A vertex closer than this to the last one drawn cannot be seen. */
-const LEAST_STEP_SQUARED = (1.8 * UNITS_A_POINT) ** 2;
+const LEAST_STEP = 1.8 * UNITS_A_POINT;
+const LEAST_STEP_SQUARED = LEAST_STEP ** 2;
+/** Further out, 32-bit floats would round a step, and so shift all that follows it. */
+const FAR_SQUARED = (2 ** 22) ** 2;
 
 const outlinesByShape = new WeakMap<Geometry, Outline[]>();
 
@@ -58,7 +62,10 @@ function lineData(xy: Float64Array, { scale, width, height, shiftX, shiftY }: Pa
   const end = xy.length - 2;
   let lastX = xy[0]! * scale + shiftX;
   let lastY = xy[1]! * scale + shiftY;
-  let data = 'M' + Math.round(lastX) + ' ' + Math.round(lastY);
+  let penX = Math.round(lastX);
+  let penY = Math.round(lastY);
+  let wasFar = penX * penX + penY * penY > FAR_SQUARED;
+  let data = 'M' + penX + ' ' + penY;
   for (let at = 2; at <= end; at += 2) {
     const x = xy[at]! * scale + shiftX;
     const y = xy[at + 1]! * scale + shiftY;
@@ -74,7 +81,14 @@ function lineData(xy: Float64Array, { scale, width, height, shiftX, shiftY }: Pa
       if (x > width && lastX > width && nextX > width) continue;
       if (y > height && lastY > height && nextY > height) continue;
     }
-    data += ' ' + Math.round(x) + ' ' + Math.round(y);
+    const toX = Math.round(x);
+    const toY = Math.round(y);
+    const isFar = x * x + y * y > FAR_SQUARED;
+    // A step from the last vertex is shorter to write and to read than a place.
+    data += isFar || wasFar ? 'L' + toX + ' ' + toY : 'l' + (toX - penX) + ' ' + (toY - penY);
+    wasFar = isFar;
+    penX = toX;
+    penY = toY;
     lastX = x;
     lastY = y;
   }
@@ -88,8 +102,9 @@ function lineData(xy: Float64Array, { scale, width, height, shiftX, shiftY }: Pa
 export function pathData(outlines: Outline[], camera: Camera, size: Size, closed: boolean): string {
   const space = pathSpace(camera, size);
   const view = extentOfView(camera, size);
+  const grain = LEAST_STEP / space.scale;
   return outlines
     .filter((outline) => touch(outline, view))
-    .map((outline) => lineData(xyNear(outline, view), space) + (closed ? 'Z' : ''))
+    .map((outline) => lineData(xyNear(outline, view, grain), space) + (closed ? 'Z' : ''))
     .join('');
 }

@@ -17,22 +17,24 @@ const cellAt = (x: number, y: number) => Math.floor(x / CELL) * ROWS + Math.floo
 
 /** Adds the cell of every vertex, and of spots between those that are over half a cell apart. */
 function addCells({ xy }: Outline, cells: Set<number>) {
-  let lastX = xy[0]!;
-  let lastY = xy[1]!;
-  let lastCell = NaN;
+  // The cell of the last vertex, where most of the next ones are too.
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
   for (let at = 0, end = xy.length; at < end; at += 2) {
     const x = xy[at]!;
     const y = xy[at + 1]!;
-    const cell = cellAt(x, y);
-    if (cell !== lastCell) {
-      const steps = Math.ceil(Math.hypot(x - lastX, y - lastY) / (CELL / 2));
-      for (let step = 1; step < steps; step++)
-        cells.add(cellAt(x + ((lastX - x) * step) / steps, y + ((lastY - y) * step) / steps));
-      cells.add(cell);
-    }
-    lastX = x;
-    lastY = y;
-    lastCell = cell;
+    if (x >= left && x < right && y >= top && y < bottom) continue;
+    const dx = at === 0 ? 0 : xy[at - 2]! - x;
+    const dy = at === 0 ? 0 : xy[at - 1]! - y;
+    const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy) / (CELL / 2)) || 1;
+    for (let step = 0; step < steps; step++)
+      cells.add(cellAt(x + (dx * step) / steps, y + (dy * step) / steps));
+    left = Math.floor(x / CELL) * CELL;
+    top = Math.floor(y / CELL) * CELL;
+    right = left + CELL;
+    bottom = top + CELL;
   }
 }
 

@@ -1,20 +1,25 @@
 import type { Position } from '@field-guide/core';
 
-import { yOfLat } from './camera';
+import { magnifyingAt, yOfLat } from './camera';
 import { extentOf, touch, type Extent } from './extent';
 import type { Outline } from './paths';
 
 // A close view shows a few of a range's thousands of vertices. So a path is measured in short
-// stretches, and a stretch is projected only when a view first reaches it.
+// stretches, and a stretch is projected only when a view reaches it, and only as finely as it shows.
 
-const STEPS_A_STRETCH = 100;
+/** At this level, a stretch is one straight step. */
+const COARSEST = 7;
+const STEPS_A_STRETCH = 2 ** COARSEST;
 
 /** Ends on the position that the next one starts from. */
 export interface Stretch extends Extent {
   positions: Position[];
   /** Added up around a ring, this is over 0 if the ring runs clockwise on the screen. */
   sweep: number;
-  xy: Float64Array | null;
+  /** In degrees on the map, or a little more. */
+  longestStep: number;
+  /** Every vertex, every second, every fourth and so on, each once it has been asked for. */
+  xyByLevel: Float64Array[];
 }
 
 function stretchOf(positions: Position[]): Stretch {
@@ -25,6 +30,7 @@ function stretchOf(positions: Position[]): Stretch {
   let south = lastLat;
   let north = lastLat;
   let sweep = 0;
+  let longestSquared = 0;
   for (let index = 1, count = positions.length; index < count; index++) {
     const position = positions[index]!;
     const lng = position[0]!;
@@ -33,13 +39,18 @@ function stretchOf(positions: Position[]): Stretch {
     if (lng > east) east = lng;
     if (lat < south) south = lat;
     if (lat > north) north = lat;
-    sweep += (lng - lastLng) * (lat + lastLat);
+    const across = lng - lastLng;
+    const up = lat - lastLat;
+    const stepSquared = across * across + up * up;
+    if (stepSquared > longestSquared) longestSquared = stepSquared;
+    sweep += across * (lat + lastLat);
     lastLng = lng;
     lastLat = lat;
   }
   const top = yOfLat(north);
   const bottom = yOfLat(south);
-  return { left: west, top, right: east, bottom, positions, sweep, xy: null };
+  const longestStep = Math.sqrt(longestSquared) * magnifyingAt(Math.max(north, -south));
+  return { left: west, top, right: east, bottom, positions, sweep, longestStep, xyByLevel: [] };
 }
 
 export function stretchesOf(positions: Position[]): Stretch[] {
@@ -58,38 +69,36 @@ export function reverse(stretches: Stretch[]): void {
   }
 }
 
-function projected(positions: Position[]): Float64Array {
-  const xy = new Float64Array(positions.length * 2);
-  for (let index = 0, count = positions.length; index < count; index++) {
-    const position = positions[index]!;
-    xy[index * 2] = position[0]!;
-    xy[index * 2 + 1] = yOfLat(position[1]!);
+/** Every `stride`th position, and the last. */
+function projected(positions: Position[], stride: number): Float64Array {
+  const last = positions.length - 1;
+  const xy = new Float64Array(2 * Math.ceil(last / stride) + 2);
+  for (let at = 0, end = xy.length, index = 0; at < end; at += 2, index += stride) {
+    const position = positions[index < last ? index : last]!;
+    xy[at] = position[0]!;
+    xy[at + 1] = yOfLat(position[1]!);
   }
   return xy;
 }
 
-const xyOf = (stretch: Stretch) => (stretch.xy ??= projected(stretch.positions));
+const xyOf = (stretch: Stretch, level: number) =>
+  (stretch.xyByLevel[level] ??= projected(stretch.positions, 1 << level));
 
-/** A stretch that is not wanted becomes one straight step. */
-function joined(stretches: Stretch[], wanted: boolean[]): Float64Array {
-  const steps = stretches.reduce(
-    (sum, { positions }, index) => sum + (wanted[index] ? positions.length - 1 : 1),
-    0,
-  );
-  const xy = new Float64Array(2 * steps + 2);
-  xy.set(projected(stretches[0]!.positions.slice(0, 1)));
+/** The coarsest level whose steps are all shorter than `grain`. */
+function levelWithin(grain: number, { longestStep }: Stretch): number {
+  let level = 0;
+  while (level < COARSEST && (2 << level) * longestStep < grain) level++;
+  return level;
+}
+
+/** Each part starts on the last vertex of the one before. */
+function joined(parts: Float64Array[]): Float64Array {
+  if (parts.length < 2) return parts[0] ?? new Float64Array();
+  const xy = new Float64Array(parts.reduce((sum, part) => sum + part.length - 2, 2));
   let at = 0;
-  stretches.forEach((stretch, index) => {
-    const { positions } = stretch;
-    if (wanted[index]) {
-      xy.set(xyOf(stretch), at);
-      at += 2 * (positions.length - 1);
-    } else {
-      const end = positions[positions.length - 1]!;
-      at += 2;
-      xy[at] = end[0]!;
-      xy[at + 1] = yOfLat(end[1]!);
-    }
+  parts.forEach((part) => {
+    xy.set(part, at);
+    at += part.length - 2;
   });
   return xy;
 }
@@ -112,15 +121,13 @@ export class StretchedOutline implements Outline {
   }
 
   get xy(): Float64Array {
-    const { stretches } = this;
-    if (stretches.length === 1) return xyOf(stretches[0]!);
-    const all = () => stretches.map(() => true);
-    return (this.whole ??= joined(stretches, all()));
+    return (this.whole ??= joined(this.stretches.map((stretch) => xyOf(stretch, 0))));
   }
 
-  xyNear(extent: Extent): Float64Array {
-    if (this.stretches.length === 1) return this.xy;
-    const wanted = this.stretches.map((stretch) => touch(stretch, extent));
-    return wanted.includes(false) ? joined(this.stretches, wanted) : this.xy;
+  xyNear(extent: Extent, grain: number): Float64Array {
+    const parts = this.stretches.map((stretch) =>
+      xyOf(stretch, touch(stretch, extent) ? levelWithin(grain, stretch) : COARSEST),
+    );
+    return joined(parts);
   }
 }
