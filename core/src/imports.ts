@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from './limits';
 import { WITHDRAWABLE_FIELDS } from './rules/content';
+import { storedSharing } from './schemas/audience';
 import { CONTENT_KINDS } from './schemas/content';
 import { id } from './schemas/fields';
 import { geometrySchema } from './schemas/geometry';
@@ -83,8 +84,14 @@ export function placeOfFault({ file, row, column }: Fault): string {
   return [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
 }
 
-/** What a row can undo: a deletion or replacement, a species' protection, or a withdrawn field. */
-export const UNDOABLE = ['removal', 'sensitiveLocation', ...WITHDRAWABLE_FIELDS] as const;
+/** What a row can undo: a deletion or replacement, a protection, or a withdrawn field. */
+export const UNDOABLE = [
+  'removal',
+  'sensitiveLocation',
+  'audience',
+  'months',
+  ...WITHDRAWABLE_FIELDS,
+] as const;
 export type Undoable = (typeof UNDOABLE)[number];
 
 /** A field before and after, as text: a shape's number of points, or a flag's `true`. '' is none. */
@@ -122,6 +129,8 @@ export const guidePlanSchema = z.object({
         .object({ owner: z.string(), kind: z.enum(MEDIA_KINDS) })
         .nullable()
         .default(null),
+      /** Who gets a new name recording or note. `isAssumed` if the files name no audience. */
+      sharing: z.object({ ...storedSharing, isAssumed: z.boolean() }).optional(),
     }),
   ),
   /** Rows that would undo a protection or a withdrawal. They do so only when allowed. */
@@ -152,6 +161,10 @@ export const guidePlanSchema = z.object({
   fingerprint: z.string(),
 });
 export type GuidePlan = z.infer<typeof guidePlanSchema>;
+
+/** How many new name recordings and notes go to everyone for want of an audience. */
+export const countAssumedAudiences = ({ changes }: GuidePlan) =>
+  changes.filter(({ sharing }) => sharing?.isAssumed).length;
 
 export const hasWork = (plan: GuidePlan) => plan.changes.length + plan.occurrences.length > 0;
 

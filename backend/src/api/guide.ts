@@ -1,13 +1,15 @@
 import { devicesApi } from '@field-guide/core/api/devices';
 
 import { guideVersion, readGuide, readGuideFile } from '../services/content/guideUpdates';
+import { readRestrictedGuide } from '../services/content/restrictedGuide';
 import { reviewersOnly } from './routing';
 import type { Routes } from './serve';
 
 export const guideRoutes: Routes = ({ serve }, context) => {
-  serve(devicesApi.guide, async ({ query, request, reply }) => {
+  serve(devicesApi.guide, async ({ user, query, request, reply }) => {
     if (query.drafts) await reviewersOnly(request);
-    const version = guideVersion(context);
+    const restricted = query.restricted ? readRestrictedGuide(context, user) : undefined;
+    const version = restricted?.version ?? guideVersion(context);
     if (!query.drafts) {
       const tag = `"${version}"`;
       reply.header('etag', `W/${tag}`);
@@ -15,7 +17,7 @@ export const guideRoutes: Routes = ({ serve }, context) => {
         return reply.code(304).send();
       }
     }
-    return readGuide(context, version, query);
+    return restricted ?? readGuide(context, version, query);
   });
 
   serve(devicesApi.guideFile, ({ user, params, reply }) => {

@@ -43,6 +43,8 @@ const SKIPS: Record<SkipReason, string> = {
 const UNDOINGS: Record<Undoable, string> = {
   removal: 'bring back what was deleted or replaced',
   sensitiveLocation: 'make its places public',
+  audience: 'open it to a wider audience',
+  months: 'show it in more months',
   published: 'publish what was unpublished',
   nameSalish: 'bring back a removed Salish name',
   nameKootenai: 'bring back a removed Kootenai name',

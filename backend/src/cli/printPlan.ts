@@ -1,4 +1,10 @@
-import type { ChangedValue, GuidePlan, UnusedReason } from '@field-guide/core/imports';
+import type { Sharing } from '@field-guide/core';
+import {
+  countAssumedAudiences,
+  type ChangedValue,
+  type GuidePlan,
+  type UnusedReason,
+} from '@field-guide/core/imports';
 
 const UNUSED: Record<UnusedReason, string> = {
   notNamed: 'no row names it',
@@ -20,18 +26,29 @@ function lineOf({ field, form, before, after }: ChangedValue): string {
   return `${field}: ${shown(before)} -> ${after === '' ? 'CLEARED' : shown(after)}`;
 }
 
-export function printChanges({ changes, occurrences, unused, absentFiles }: GuidePlan): void {
+const sharingLine = ({ audience, months }: Sharing) =>
+  `audience: ${audience}, months: ${months.join(' | ') || 'all year'}`;
+
+export function printChanges(plan: GuidePlan): void {
+  const { changes, occurrences, unused, absentFiles } = plan;
   for (const { file, reason } of unused) console.log(`Not used: ${file}: ${UNUSED[reason]}.`);
   if (absentFiles > 0) {
     console.log(
       `Exported files that did not come with the sheet, and change nothing: ${absentFiles}.`,
     );
   }
-  for (const { action, kind, name, fields, values, media } of changes) {
+  for (const { action, kind, name, fields, values, media, sharing } of changes) {
     const owner = media ? ` as ${media.kind} of ${media.owner}` : '';
     const touched = fields.length > 0 ? ` (${fields.join(', ')})` : '';
     console.log(`${action} ${kind}: ${name}${owner}${touched}`);
     for (const value of values) console.log(`  ${lineOf(value)}`);
+    if (sharing) console.log(`  ${sharingLine(sharing)}`);
+  }
+  const assumed = countAssumedAudiences(plan);
+  if (assumed > 0) {
+    console.log(
+      `New name recordings and notes that name no audience, and so are for everyone who signs in: ${assumed}.`,
+    );
   }
   for (const { name, records } of occurrences) {
     console.log(`add occurrence records: ${name} (${records})`);

@@ -25,7 +25,13 @@ export const devicesApi = declareRoutes('devices', {
     path: '/guide',
     summary: "What brings a device's copy of the guide up to date",
     access: 'signedIn',
-    query: pageQuery.extend({ drafts: z.stringbool('drafts must be true or false.').optional() }),
+    query: pageQuery.extend({
+      drafts: z.stringbool('drafts must be true or false.').optional(),
+      restricted: z
+        .stringbool('restricted must be true or false.')
+        .optional()
+        .describe('Instead, the name recordings and notes that you may have and others may not'),
+    }),
     answer: guideUpdateSchema,
     mayBeUnchanged: true,
   },

@@ -36,6 +36,8 @@ export const syncPageSchema = z.object({
   taughtClassIds: z.array(z.string()).optional(),
   /** All of the user's sightings that are their species' first at their area this year. */
   firstIds: z.array(z.string()).optional(),
+  /** The version of `GET /guide?restricted=true`. Left out when that holds nothing. */
+  restrictedVersion: z.string().optional(),
   epoch: z.string(),
   user: userSchema,
   items: z.array(z.object({ kind: z.enum(RECORD_KINDS), record: z.looseObject({ id: id() }) })),

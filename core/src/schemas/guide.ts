@@ -68,7 +68,8 @@ export const serviceSettingsSchema = z.object({
 });
 
 /**
- * `GET /guide?after=VERSION`: published content only, whoever asks; 304 when nothing changed.
+ * `GET /guide?after=VERSION`: what is for everyone all year, whoever asks; 304 when nothing changed.
+ * `GET /guide?restricted=true` gives the other name recordings and notes that the asker may have now.
  * `GET /guide?drafts=true` gives a reviewer all of it, for the editors.
  */
 export const guideUpdateSchema = z.object({

@@ -50,7 +50,11 @@ export function createDevice(ports: Ports) {
   const accountList = createAccountList(context, connection, dataByAccount);
   const guide = createGuide(context, { connection, accountList, preferences });
   const parts = { connection, accountList, dataByAccount };
-  const scheduler = createScheduler(context, { ...parts, updateGuide: guide.update });
+  const scheduler = createScheduler(context, {
+    ...parts,
+    updateGuide: guide.update,
+    updateRestricted: guide.updateRestricted,
+  });
   const status = createSyncStatus({ ...parts, session, outcomes: scheduler.outcomes });
   accountList.store.subscribe(updateSession);
   connection.server.subscribe(updateSession);

@@ -1,4 +1,4 @@
-import { CONTENT_KINDS, DEFAULT_SETTINGS, isImageKind } from '@field-guide/core';
+import { CONTENT_KINDS, DEFAULT_SETTINGS, isImageKind, isRestricted } from '@field-guide/core';
 
 import { sha256, type Store } from './store';
 
@@ -23,9 +23,14 @@ function entryOf(store: Store, kind: string, { edits, createdAt, updatedAt, ...b
 }
 
 /** Always the whole guide, which the contract allows. It has no density grids or area lists. */
-export function readGuide(store: Store, { after, drafts }: Record<string, unknown>) {
+export function readGuide(store: Store, user, query: Record<string, unknown>) {
+  const { after, drafts, restricted } = query;
+  const isInPart = (body) =>
+    restricted ? isRestricted(body) && store.mayHave(user, body) : !isRestricted(body);
   const lists = CONTENT_KINDS.map((kind) => {
-    const shown = store.live(kind).filter((body) => drafts || store.isPublished(body));
+    const shown = store
+      .live(kind)
+      .filter((body) => drafts || (store.isPublished(body) && isInPart(body)));
     return [kind, shown.map((body) => entryOf(store, kind, body))];
   });
   const version = sha256(JSON.stringify(lists));
@@ -37,4 +42,9 @@ export function readGuide(store: Store, { after, drafts }: Record<string, unknow
     changed: Object.fromEntries(lists),
     removed: [],
   };
+}
+
+export function restrictedVersion(store: Store, user): string | undefined {
+  const { changed, version } = readGuide(store, user, { restricted: true })!;
+  return Object.values(changed).flat().length > 0 ? version : undefined;
 }

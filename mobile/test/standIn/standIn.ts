@@ -15,7 +15,7 @@ import { validate } from '~/db/validate';
 import { ApiError, noConnection, timedOut } from '~/lib/api/ApiError';
 import type { ApiClient, ApiRequest, PickedFile } from '~/lib/api/types';
 
-import { readGuide } from './guide';
+import { readGuide, restrictedVersion } from './guide';
 import { notFound, Store } from './store';
 
 const TROUBLES = {
@@ -117,9 +117,14 @@ export function createStandIn(
           const counted = (name: string) => names.filter((each) => each === name).length;
           return { items: [...new Set(names)].map((name) => ({ name, sightings: counted(name) })) };
         }),
-      'GET sync': () => store.sync(user, query.after as string),
+      'GET sync': () => ({
+        ...store.sync(user, query.after as string),
+        restrictedVersion: restrictedVersion(store, user),
+      }),
       'GET guide': () =>
-        query.drafts ? asReviewer(user, () => readGuide(store, query)) : readGuide(store, query),
+        query.drafts
+          ? asReviewer(user, () => readGuide(store, user, query))
+          : readGuide(store, user, query),
       'POST media': async () => {
         const extension = upload!.name.split('.').at(-1);
         return { url: store.addFile(user.id, await readUpload(upload!), extension).url };

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import {
   applyReview,
+  audienceOf,
   canRead,
   classAsSeenBy,
   CONTENT,
@@ -12,7 +13,9 @@ import {
   lineToAgree,
   isDeletion,
   isSensitiveReport,
+  mayHave,
   mediaMissing,
+  monthAt,
   ownerOf,
   attachmentsOf,
   RECORDS,
@@ -62,10 +65,18 @@ export class Store {
 
   readable(kind: any, user): any[] {
     if (kind in CONTENT)
-      return this.live(kind).filter((body) => user.role === 'reviewer' || this.isPublished(body));
+      return this.live(kind).filter(
+        (body) => user.role === 'reviewer' || (this.isPublished(body) && this.mayHave(user, body)),
+      );
     return this.live(kind)
       .filter((body) => canRead(kind, body, { user, taughtClassIds: this.taughtBy(user) }))
       .map((body) => (kind === 'classes' ? classAsSeenBy(body, user) : body));
+  }
+
+  mayHave(user, body): boolean {
+    const teacher = this.users.get(this.find('classes', user.classId)?.teacherId);
+    const month = monthAt(Date.now(), DEFAULT_SETTINGS.timeZone);
+    return mayHave({ audience: audienceOf(user, teacher), month }, body);
   }
 
   isPublished(body): boolean {

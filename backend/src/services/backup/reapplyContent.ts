@@ -1,6 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { Refusal, WITHDRAWABLE_FIELDS, type ContentKind, type ContentOf } from '@field-guide/core';
+import {
+  isRestricted,
+  Refusal,
+  takesAudience,
+  widenedFields,
+  WITHDRAWABLE_FIELDS,
+  type ContentKind,
+  type ContentOf,
+} from '@field-guide/core';
 
 import type { Context } from '../../context';
 import { content, withdrawals } from '../../models/content';
@@ -25,6 +33,7 @@ function withdrawnIn(kind: ContentKind, backedUp: Fields, later: Fields): Fields
     if (backedUp[field] && field in later && !later[field]) changes[field] = later[field];
   }
   if (!backedUp.sensitiveLocation && later.sensitiveLocation) changes.sensitiveLocation = true;
+  for (const field of widenedFields(later, backedUp)) changes[field] = later[field];
   if (kind === 'cultural-notes' && backedUp.body !== later.body) {
     Object.assign(changes, { body: later.body, approvedBy: later.approvedBy });
   }
@@ -63,6 +72,10 @@ function reapply(context: Context, replaced: Db, row: ContentRow, later: Content
   if (savedAt(later) < savedAt(row)) return false;
   // Its file was replaced by one that the backup does not have.
   if ((row.body as Fields).url !== (later.body as Fields).url) return deleteAgain(context, row);
+  // It has become a name since, and the backup's kind cannot be held back.
+  if (isRestricted(later.body) && !takesAudience(row.kind, row.body)) {
+    return deleteAgain(context, row);
+  }
   return protect(context, row, wholeContent(replaced, later));
 }
 

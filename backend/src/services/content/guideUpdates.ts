@@ -1,5 +1,7 @@
 import {
   CONTENT_KINDS,
+  isRestricted,
+  type ContentKind,
   type GuideUpdate,
   type ServiceSettings,
   type User,
@@ -41,6 +43,17 @@ function seqOf(after: string, version: string): number | null {
   return itsLineage === lineage && Number(itsSeq) <= Number(seq) ? Number(itsSeq) : null;
 }
 
+export function updateOf(
+  context: Context,
+  entries: { kind: ContentKind; body: object }[],
+  rest: Pick<GuideUpdate, 'version' | 'full' | 'removed'>,
+): GuideUpdate {
+  const changed = Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, [] as unknown[]]));
+  for (const { kind, body } of entries) changed[kind]!.push(body);
+  const settings = serviceSettingsOf(context);
+  return { ...rest, settings, changed: changed as GuideUpdate['changed'] };
+}
+
 export function readGuide(
   context: Context,
   version: string,
@@ -50,25 +63,18 @@ export function readGuide(
   let wanted: SQL = drafts ? isNotNull(guideEntries.json) : eq(guideEntries.visible, true);
   if (since !== null) wanted = gt(guideEntries.seq, since);
 
-  const changed = Object.fromEntries(CONTENT_KINDS.map((kind) => [kind, [] as unknown[]]));
+  const changed: { kind: ContentKind; body: object }[] = [];
   const removed: string[] = [];
   const isPaused = !drafts && isGuidePaused(context.db);
-  for (const entry of context.db.select().from(guideEntries).where(wanted).all()) {
-    if (!entry.visible && !drafts) {
-      removed.push(entry.id);
-      continue;
-    }
-    const body = JSON.parse(entry.json!) as object;
-    if (!isPaused) changed[entry.kind]!.push(body);
-    else if (!waitsOutPause(entry.kind, body)) changed[entry.kind]!.push(withoutMaps(body));
+  const entries = context.db.select().from(guideEntries).where(wanted).all();
+  for (const { id, kind, visible, json } of entries) {
+    const body = visible || drafts ? (JSON.parse(json!) as object) : null;
+    if (!body || (!drafts && isRestricted(body))) {
+      if (since !== null) removed.push(id);
+    } else if (!isPaused) changed.push({ kind, body });
+    else if (!waitsOutPause(kind, body)) changed.push({ kind, body: withoutMaps(body) });
   }
-  return {
-    version,
-    full: since === null,
-    settings: serviceSettingsOf(context),
-    changed: changed as GuideUpdate['changed'],
-    removed,
-  };
+  return updateOf(context, changed, { version, full: since === null, removed });
 }
 
 /** Only the present files are served: an earlier grid may be finer than the rules now allow. */

@@ -1,4 +1,11 @@
-import type { ContentKind, ContentOf, Page, User } from '@field-guide/core';
+import {
+  isRestricted,
+  mayHave,
+  type ContentKind,
+  type ContentOf,
+  type Page,
+  type User,
+} from '@field-guide/core';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -7,9 +14,10 @@ import { guideEntries } from '../../models/derived';
 import { isVisible, refreshGuide } from '../derived/guideEntries';
 import { PAGE_SIZE, toPage } from '../paging';
 import { notFound } from '../refusals';
-import { findContentRow, isLiveContent, wholeContent } from '../sources/content';
+import { findContentRow, isLiveContent, wholeContent, type ContentRow } from '../sources/content';
 import { shapes } from '../sources/shapes';
 import { waitsOutPause, isPausedFor, withoutMaps } from './paused';
+import { readerOf } from './readers';
 
 const SHAPE_BYTES_PER_PAGE = 4_000_000;
 
@@ -17,7 +25,9 @@ export function canReadContent(context: Context, id: string, user: User): boolea
   const row = findContentRow(context.db, id);
   if (!row || row.deleted) return false;
   if (isPausedFor(context.db, user) && waitsOutPause(row.kind, row.body)) return false;
-  return user.role === 'reviewer' || isVisible(context, id);
+  if (user.role === 'reviewer') return true;
+  if (isRestricted(row.body) && !mayHave(readerOf(context, user), row.body)) return false;
+  return isVisible(context, id);
 }
 
 export function showContent<Kind extends ContentKind>(
@@ -43,14 +53,23 @@ export function listContent<Kind extends ContentKind>(
   const { db } = context;
   refreshGuide(context);
   const mayRead = user.role === 'reviewer' ? undefined : eq(guideEntries.visible, true);
-  const rows = db
-    .select(getTableColumns(content))
-    .from(content)
-    .innerJoin(guideEntries, eq(guideEntries.id, content.id))
-    .where(and(isLiveContent(kind), mayRead, gt(content.id, after)))
-    .orderBy(content.id)
-    .limit(PAGE_SIZE + 1)
-    .all();
+  const reader = readerOf(context, user);
+  const rowsAfter = (id: string) =>
+    db
+      .select(getTableColumns(content))
+      .from(content)
+      .innerJoin(guideEntries, eq(guideEntries.id, content.id))
+      .where(and(isLiveContent(kind), mayRead, gt(content.id, id)))
+      .orderBy(content.id)
+      .limit(PAGE_SIZE + 1)
+      .all();
+  // What is held back leaves no gap in a page, and is never its cursor.
+  const rows: ContentRow[] = [];
+  for (let from: string | undefined = after; from !== undefined && rows.length <= PAGE_SIZE;) {
+    const batch = rowsAfter(from);
+    rows.push(...batch.filter(({ body }) => user.role === 'reviewer' || mayHave(reader, body)));
+    from = batch[PAGE_SIZE]?.id;
+  }
   let size = 0;
   for (let bytes = 0; size < PAGE_SIZE && rows[size] && bytes < SHAPE_BYTES_PER_PAGE; size++) {
     bytes += shapes.refOf(db, rows[size]!.id)?.bytes ?? 0;

@@ -2,7 +2,7 @@ import { placeNameClips, type MediaAsset } from '@field-guide/core';
 
 import type { Context } from '../../context';
 import { indexContent } from '../derived/follow';
-import { childrenOf } from '../sources/content';
+import { clipsOfArea } from '../sources/content';
 import { storeContent } from '../sources/storeContent';
 
 /**
@@ -11,9 +11,7 @@ import { storeContent } from '../sources/storeContent';
  */
 export function storeClipLanguages(context: Context, { areaId }: MediaAsset): void {
   if (!areaId) return;
-  const stored = childrenOf(context.db, areaId)
-    .filter(({ kind, deleted }) => kind === 'media-assets' && !deleted)
-    .map(({ body }) => body as MediaAsset);
+  const stored = clipsOfArea(context.db, areaId);
   for (const clip of placeNameClips(stored)) {
     const before = stored.find(({ id }) => id === clip.id)!;
     if (before.language) continue;

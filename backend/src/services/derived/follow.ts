@@ -23,9 +23,12 @@ export function indexRecord(context: Context, row: RecordRow): void {
 /** `before` is the body that the row replaced, if it replaced one. */
 export function indexContent(context: Context, row: ContentRow, before?: object): void {
   const { db } = context;
-  const { url } = row.body as Partial<MediaAsset>;
+  const { url, areaId } = row.body as Partial<MediaAsset>;
   setMediaUses(db, row.id, url ? [url] : []);
   markStale(db, [row.id, ...childIdsOf(db, row.id)]);
+  // A clip's language may follow from its neighbours' positions.
+  const areaIds = [areaId, (before as Partial<MediaAsset> | undefined)?.areaId];
+  for (const id of areaIds) if (id) markStale(db, childIdsOf(db, id));
   if (row.kind === 'species' && before && !row.deleted) {
     followSpecies(context, before as SpeciesFacts, row.body as SpeciesFacts);
   }

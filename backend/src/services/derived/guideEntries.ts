@@ -1,11 +1,16 @@
-import type { Area, MediaAsset } from '@field-guide/core';
+import { placeNameClips, type Area, type MediaAsset } from '@field-guide/core';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { densityFiles, guideEntries, staleEntries } from '../../models/derived';
 import { perDatabase, rowFinder, rowWriter } from '../../models/statements';
 import { findMedia } from '../media/uses';
-import { findContentRow, type ContentRow, type SpeciesFacts } from '../sources/content';
+import {
+  clipsOfArea,
+  findContentRow,
+  type ContentRow,
+  type SpeciesFacts,
+} from '../sources/content';
 import { jsonFilesIn } from '../sources/jsonFiles';
 import { nextSeq } from '../sources/serverState';
 import { shapes } from '../sources/shapes';
@@ -17,6 +22,12 @@ export const densities = jsonFilesIn(densityFiles);
 const findEntry = rowFinder(guideEntries, guideEntries.id);
 const writeEntry = rowWriter(guideEntries, [guideEntries.id]);
 const staleIds = perDatabase((db) => db.select().from(staleEntries).prepare());
+
+/** A device cannot tell it from the clip's position, as it may not have the area's other clips. */
+function languageOf(db: Db, { id, areaId, language }: MediaAsset) {
+  if (language || !areaId) return language;
+  return placeNameClips(clipsOfArea(db, areaId)).find((clip) => clip.id === id)?.language ?? null;
+}
 
 /** What a device gets besides, or in place of, the stored fields. */
 function derivedFields(context: Context, { id, kind, body }: ContentRow): object {
@@ -35,7 +46,8 @@ function derivedFields(context: Context, { id, kind, body }: ContentRow): object
       return { speciesSeen: speciesSeenIn(db, body as Area) };
     case 'media-assets': {
       const { url, sha256, bytes, thumbnail, playable } = findMedia(db, (body as MediaAsset).url)!;
-      return { url: undefined, file: playable ?? { url, sha256, bytes }, thumbnail };
+      const file = playable ?? { url, sha256, bytes };
+      return { url: undefined, file, thumbnail, language: languageOf(db, body as MediaAsset) };
     }
     case 'map-layers':
     case 'ranges':
@@ -46,7 +58,7 @@ function derivedFields(context: Context, { id, kind, body }: ContentRow): object
   }
 }
 
-/** Whether everyone may read it: it, or what it belongs to, is published. */
+/** Whether it, or what it belongs to, is published. An audience may narrow that. */
 function isPublished(db: Db, { deleted, parentId, body }: ContentRow): boolean {
   if (deleted) return false;
   if (parentId) return isPublished(db, findContentRow(db, parentId)!);

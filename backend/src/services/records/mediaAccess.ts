@@ -7,11 +7,16 @@ import { viewerOf } from '../school/classes';
 import { isDeparting } from '../sources/departing';
 import { findRecordRow } from '../sources/records';
 
-/** A file is open to whoever uploaded it, and to whoever may read something that names it. */
+/**
+ * A file is open to whoever may read something that names it. It is open to its uploader too until
+ * it enters the guide, as they may not stay a reviewer.
+ */
 export function canReadMedia(context: Context, url: string, user: User): boolean {
   const { db } = context;
-  if (findMedia(db, url)?.ownerId === user.id) return true;
-  return usersOf(db, url).some((id) => {
+  const ids = usersOf(db, url);
+  const isOwn = findMedia(db, url)?.ownerId === user.id;
+  if (isOwn && ids.every((id) => findRecordRow(db, id))) return true;
+  return ids.some((id) => {
     const record = findRecordRow(db, id);
     if (!record) return canReadContent(context, id, user);
     if (isDeparting(db, record.ownerId)) return false;

@@ -4,6 +4,7 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { records } from '../../models/records';
+import { restrictedVersion } from '../content/restrictedGuide';
 import { firstsOf } from '../derived/firsts';
 import { viewerOf } from '../school/classes';
 import { currentEpoch } from '../sources/serverState';
@@ -50,6 +51,7 @@ export function readSyncPage(context: Context, user: User, after = ''): SyncPage
     user,
     taughtClassIds,
     firstIds: firstsOf(context, user.id),
+    restrictedVersion: restrictedVersion(context, user),
     items,
     cursor,
     next: own.more || shared.more ? cursor : null,

@@ -87,3 +87,9 @@ export const allAreas = cachedUntil('areasStamp', (db): Area[] => allContent(db,
 export function findArea(db: Db, id: string | null): Area | null {
   return (id && allAreas(db).find((area) => area.id === id)) || null;
 }
+
+export function clipsOfArea(db: Db, areaId: string): ContentOf<'media-assets'>[] {
+  return childrenOf(db, areaId)
+    .filter(({ kind, deleted }) => kind === 'media-assets' && !deleted)
+    .map(({ body }) => body as ContentOf<'media-assets'>);
+}

@@ -3,6 +3,7 @@ import {
   CONTENT_KINDS,
   DEFAULT_SETTINGS,
   guideUpdateSchema,
+  isInSeason,
   RANGE_KINDS,
   serviceSettingsSchema,
   withDefaults,
@@ -53,6 +54,8 @@ export interface Guide {
   rangesBySpecies: Map<string, GuideRange[]>;
   /** The replacements of the squares that are held. */
   awaitedSquares: FileRef[];
+  /** Of the restricted recordings of everyone on the device, whether shown now or not. */
+  restrictedFiles: FileRef[];
 }
 
 const NO_CONTENT: GuideContent = {
@@ -82,7 +85,10 @@ function orders(): { [Kind in keyof GuideContent]: Order<GuideContent[Kind][numb
 }
 
 /** A kind that the update does not touch keeps its array. */
-function updatedContent(base: GuideContent, update: ReadUpdate): GuideContent {
+function updatedContent(
+  base: GuideContent,
+  update: Pick<ReadUpdate, 'changed' | 'removed' | 'skippedIds'>,
+): GuideContent {
   const gone = [...update.removed, ...update.skippedIds];
   const orderOf = orders();
   const lists = CONTENT_KINDS.map((kind) => {
@@ -110,6 +116,28 @@ export function applyUpdate(old: GuideText | null, update: ReadUpdate): GuideTex
     skippedIds: [...stillSkipped, ...update.skippedIds],
   };
 }
+
+/** The shared text with one person's restricted part, as far as it may be shown in that month. */
+export function withRestricted(text: GuideText, part: GuideText, month: number): GuideText {
+  const { content, skippedIds } = part;
+  const items = [...content['media-assets'], ...content['cultural-notes']];
+  const isShown = (item: object) => isInSeason(item, month);
+  const changed = {
+    ...NO_CONTENT,
+    'media-assets': content['media-assets'].filter(isShown),
+    'cultural-notes': content['cultural-notes'].filter(isShown),
+  };
+  // The shared text may still hold one from before it was restricted.
+  const removed = items.map(({ id }) => id);
+  return {
+    ...text,
+    content: updatedContent(text.content, { changed, removed, skippedIds }),
+    skippedIds: [...text.skippedIds, ...skippedIds],
+  };
+}
+
+export const isGuideText = ({ content, settings }: Partial<GuideText> = {}) =>
+  settings && content && Object.values(content).every(Array.isArray);
 
 /** A text that another release stored, with the kinds and fields that it lacks. */
 export function adoptText<Text extends GuideText>(text: Text): Text {
@@ -143,7 +171,7 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | null) {
   return groups;
 }
 
-export function indexGuide(text: GuideText | null): Guide {
+export function indexGuide(text: GuideText | null, restrictedFiles: FileRef[] = []): Guide {
   const content = text ? shownContent(text) : NO_CONTENT;
   const { areas, activities, ranges, 'media-assets': media, 'cultural-notes': notes } = content;
   const previous = text?.previousSquares ?? {};
@@ -172,11 +200,13 @@ export function indexGuide(text: GuideText | null): Guide {
     notesBySpecies: groupBy(notes, ({ speciesId }) => speciesId),
     rangesBySpecies: groupBy(ranges, ({ speciesId }) => speciesId),
     awaitedSquares: awaiting.flatMap(({ densityFile }) => densityFile ?? []),
+    restrictedFiles,
   };
 }
 
 /** Every file that the guide names, the most useful first: thumbnails, then maps, then the rest. */
-export function filesOf({ species, layers, ranges, media, awaitedSquares }: Guide): FileRef[] {
+export function filesOf(guide: Guide): FileRef[] {
+  const { species, layers, ranges, media, awaitedSquares, restrictedFiles } = guide;
   return [
     ...media.map(({ thumbnail }) => thumbnail),
     ...layers.map(({ shapeFile }) => shapeFile),
@@ -184,5 +214,6 @@ export function filesOf({ species, layers, ranges, media, awaitedSquares }: Guid
     ...ranges.map(({ shapeFile }) => shapeFile),
     ...awaitedSquares,
     ...media.map(({ file }) => file),
+    ...restrictedFiles,
   ].filter((file) => file !== null);
 }

@@ -1,9 +1,13 @@
+import { monthAt } from '@field-guide/core';
 import { devicesApi } from '@field-guide/core/api/devices';
+import { ignore } from '@field-guide/core/tasks';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { noConnection } from '~/lib/api/ApiError';
 import { requestOf } from '~/lib/api/calls';
 import type { Send } from '~/lib/api/types';
+import { logAs } from '~/lib/errors/errorLog';
 
 import type { AccountList } from '../accounts/accountList';
 import type { Connection } from '../connection';
@@ -11,14 +15,24 @@ import type { Context } from '../context';
 import type { PreferenceStore } from '../preferences';
 import { schemaStamp } from '../storage/schemaStamp';
 import { isWriteFailure } from '../storage/writeFailures';
-import { adoptText, applyUpdate, indexGuide, type Guide, type GuideText } from './contents';
+import {
+  adoptText,
+  applyUpdate,
+  indexGuide,
+  isGuideText,
+  withRestricted,
+  type Guide,
+  type GuideText,
+} from './contents';
 import { afterFailedWrite, createDownload } from './download';
 import { createGuideFiles } from './guideFiles';
 import { squaresToHold } from './previousSquares';
+import { createRestrictedParts } from './restrictedParts';
 import { readGuideUpdate } from './updates';
 
 const TEXT_FILE = 'guide/text.json';
 const TEXT_TIMEOUT_MS = 120_000;
+const MONTH_CHECK_MS = 60_000;
 
 interface StoredText extends GuideText {
   server: string;
@@ -32,16 +46,19 @@ interface Parts {
   preferences: PreferenceStore;
 }
 
-/** The one copy of the guide that everyone on this device shares. */
+/** The one copy of the guide that everyone on this device shares, with the user's restricted part. */
 export function createGuide(context: Context, { connection, accountList, preferences }: Parts) {
   const store = createStore<Guide>(() => indexGuide(null));
   const serverUrl = () => connection.server.getState().url;
   const reader = () => accountList.active() ?? accountList.signedIn()[0];
   let text: StoredText | null = null;
   let isStarted = false;
+  let drawnFrom: unknown[] = [];
+  let stopMonthCheck = ignore;
+  const restricted = createRestrictedParts(context, accountList, redraw);
 
   const send: Send = async (request) => {
-    const account = reader();
+    const account = restricted.holderOf(request.path) ?? reader();
     if (!account) throw noConnection();
     return accountList.senderFor(account)(request);
   };
@@ -58,15 +75,39 @@ export function createGuide(context: Context, { connection, accountList, prefere
 
   function show(next: StoredText | null) {
     text = next?.server === serverUrl() ? next : null;
-    store.setState(indexGuide(text), true);
+    drawnFrom = [];
+    redraw();
+  }
+
+  /** Shows the guide for whoever has the device, in the month that its clock gives. */
+  function redraw() {
+    const held = restricted.held();
+    const own = held.find(({ account }) => account.key === accountList.active()?.key)?.part;
+    const month = own && monthAt(context.clock.now(), own.settings.timeZone);
+    stopMonthCheck();
+    if (own && isStarted) stopMonthCheck = context.clock.after(MONTH_CHECK_MS, redraw);
+
+    const sources = [text, own, month, ...held.map(({ part }) => part)];
+    if (shallow(sources, drawnFrom)) return;
+    drawnFrom = sources;
+    const shown = text && own && month ? withRestricted(text, own, month) : text;
+    const files = held.flatMap(({ part }) => part.content['media-assets'].map(({ file }) => file));
+    store.setState(indexGuide(shown, files), true);
     if (isStarted) void download.run();
   }
 
+  async function dropSignedOut() {
+    if (await restricted.tidy()) await download.run();
+  }
+
+  // Ahead of the session, so that no screen has the new user with the last one's guide.
+  accountList.store.subscribe(() => {
+    redraw();
+    if (isStarted) dropSignedOut().catch(logAs('storage.write'));
+  });
+
   const section = context.sections.define('guide', async () => {
-    const stored = await context.storage.readFile<StoredText>(
-      TEXT_FILE,
-      ({ content, settings }) => settings && content && Object.values(content).every(Array.isArray),
-    );
+    const stored = await context.storage.readFile<StoredText>(TEXT_FILE, isGuideText);
     const isOwn = stored?.schemas === (await schemaStamp(context));
     show(stored && !isOwn ? adoptText(stored) : stored);
   });
@@ -126,12 +167,21 @@ export function createGuide(context: Context, { connection, accountList, prefere
     const stopWatching = connection.server.subscribe(({ url }, before) => {
       if (url !== before.url) show(text);
     });
+    // Timers stand still while a phone sleeps.
+    const stopWaking = context.inForeground.watch(redraw);
+    redraw();
+    dropSignedOut().catch(logAs('storage.write'));
     return () => {
       isStarted = false;
+      stopMonthCheck();
+      stopWaking();
       guideFiles.cancel();
       stopWatching();
     };
   }
 
-  return { store, load: section.refresh, start, update, checkFiles, download, guideFiles };
+  const load = () => Promise.all([section.refresh(), restricted.load()]);
+  const updateRestricted = restricted.update;
+
+  return { store, load, start, update, updateRestricted, checkFiles, download, guideFiles };
 }

@@ -124,7 +124,7 @@ export async function pull(
   const schemas = await schemaStamp(context);
   const goesOn = isSameUser && before.schemas === schemas;
   const news = await fetchNews(send, goesOn ? before.cursor : null);
-  const { epoch, cursor, firstIds = [] } = news;
+  const { epoch, cursor, firstIds = [], restrictedVersion } = news;
   const sentUser = readKnown(userSchema, news.user);
   const user = sentUser ?? { ...knownUser, id: news.user.id };
   const isUserUnreadable = sentUser === null;
@@ -133,7 +133,7 @@ export async function pull(
   const keepsClasses = handedOver(before.items, news.taughtClassIds).length === 0;
   const keepsFirsts = shallow(firstIds, before.firstIds);
   if (goesOn && isSameEpoch && isQuiet && keepsClasses && keepsFirsts)
-    return { user, changed: false };
+    return { user, restrictedVersion, changed: false };
 
   await accountData.write(async (writer, state) => {
     // A new id in the same epoch means that the old account was deleted, records and all.
@@ -154,5 +154,5 @@ export async function pull(
     const arrived = [...state.changes].filter(([key, change]) => covers(items[key], change));
     await writer.dequeue(...arrived.map(([key]) => key));
   });
-  return { user, changed: true };
+  return { user, restrictedVersion, changed: true };
 }

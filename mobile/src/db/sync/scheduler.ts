@@ -6,7 +6,7 @@ import { isUnauthorized } from '~/lib/api/ApiError';
 
 import type { Context } from '../context';
 import { createLanes, GUIDE_LANE, SERVER_LANE, SIGN_OUT_LANE } from './lanes';
-import { revokeTokens, syncAccount, type SyncParts } from './syncAccounts';
+import { revokeTokens, syncAccount, type AccountSyncParts } from './syncAccounts';
 
 /** How often an open app asks for review results and changes to the guide. */
 const POLL_MS = 30_000;
@@ -15,7 +15,7 @@ const POLL_MS = 30_000;
 const TAPPED_KINDS: RecordKind[] = ['counts', 'scavenger-lists'];
 const TAP_PAUSE_MS = 2000;
 
-interface Parts extends SyncParts {
+interface Parts extends AccountSyncParts {
   updateGuide: () => Promise<void>;
 }
 

@@ -22,6 +22,10 @@ export interface SyncParts {
   dataByAccount: DataByAccount;
 }
 
+export interface AccountSyncParts extends SyncParts {
+  updateRestricted: (account: SignedInAccount, version: string | undefined) => Promise<void>;
+}
+
 function unlessUnauthorized(error: unknown) {
   if (!isUnauthorized(error)) throw error;
 }
@@ -39,7 +43,7 @@ export async function revokeTokens({ connection, accountList }: SyncParts) {
 
 async function exchange(
   context: Context,
-  { accountList, dataByAccount }: SyncParts,
+  { accountList, dataByAccount, updateRestricted }: AccountSyncParts,
   account: SignedInAccount,
   ignoreTimers: boolean,
 ) {
@@ -48,25 +52,36 @@ async function exchange(
 
   // Reading comes first. It makes up for lost replies and notices a restore, and while the server is out
   // of reach no change counts as sent, so that edits go on being merged into one.
-  const { user, changed } = await pull(context, accountData, send, account.user).catch(
-    async (error: unknown) => {
-      // The queue does not wait for an app that can read the server again.
-      if (isUnexpectedAnswer(error)) await push(context, accountData, send, ignoreTimers);
-      throw error;
-    },
-  );
+  const { user, changed, restrictedVersion } = await pull(
+    context,
+    accountData,
+    send,
+    account.user,
+  ).catch(async (error: unknown) => {
+    // The queue does not wait for an app that can read the server again.
+    if (isUnexpectedAnswer(error)) await push(context, accountData, send, ignoreTimers);
+    throw error;
+  });
   await accountList.noteUser(account, user);
-  const pushed = await push(context, accountData, send, ignoreTimers);
-  if (changed || pushed) await sweepAttachments(context, accountData);
-  await releaseUploads(accountData, send);
-  await copyEditableAttachments(context, accountData, send).catch(logAs('photo.store'));
-  await accountList.finishLeaving(account);
+
+  async function sendWork() {
+    const pushed = await push(context, accountData, send, ignoreTimers);
+    if (changed || pushed) await sweepAttachments(context, accountData);
+    await releaseUploads(accountData, send);
+    await copyEditableAttachments(context, accountData, send).catch(logAs('photo.store'));
+    await accountList.finishLeaving(account);
+  }
+
+  // Neither holds up the other, and the run is over only when both are.
+  const tasks = [sendWork(), updateRestricted(account, restrictedVersion)];
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
 }
 
 /** Syncs one person under their own token, whoever is using the device. */
 export function syncAccount(
   context: Context,
-  parts: SyncParts,
+  parts: AccountSyncParts,
   key: string,
   ignoreTimers: boolean,
 ) {

@@ -48,6 +48,8 @@ export default {
     undo: {
       removal: 'bring back what was deleted or replaced',
       sensitiveLocation: 'make its places public',
+      audience: 'open it to a wider audience',
+      months: 'show it in more months',
       published: 'publish it again',
       nameSalish: 'bring back the Salish name',
       nameKootenai: 'bring back the Kootenai name',

@@ -1,4 +1,4 @@
-import { WITHDRAWABLE_FIELDS, type ContentKind } from '@field-guide/core';
+import { widenedFields, WITHDRAWABLE_FIELDS, type ContentKind } from '@field-guide/core';
 import type { Undoable } from '@field-guide/core/imports';
 
 import type { Db } from '../../../models/database';
@@ -22,11 +22,12 @@ function bringsBack(db: Db, { kind, sheetId, stored, fields, fileHash }: RowToWr
 /** What writing the row would undo. A sheet does not say how old it is, so any may be older. */
 export function undoneBy(db: Db, row: RowToWrite): Undoable[] {
   const { stored, fields } = row;
-  if (bringsBack(db, row)) return ['removal'];
+  const widened = stored ? widenedFields(stored, fields) : [];
+  if (bringsBack(db, row)) return ['removal', ...widened];
   if (!stored) return [];
   const restored = WITHDRAWABLE_FIELDS.filter(
     (field) => fields[field] && isFieldWithdrawn(db, stored.id, field),
   );
   const exposes = stored.sensitiveLocation && fields.sensitiveLocation === false;
-  return exposes ? ['sensitiveLocation', ...restored] : restored;
+  return exposes ? ['sensitiveLocation', ...restored] : [...widened, ...restored];
 }

@@ -8,6 +8,8 @@ import {
   languageAfterSave,
   ownNamesOf,
   sharingAfterSave,
+  sharingOf,
+  takesAudience,
   type ContentFields,
   type ContentKind,
   type MediaAsset,
@@ -244,6 +246,9 @@ export class WriteList {
     }
 
     const change = this.describe(kind, row, fields, stored);
+    if (!stored && takesAudience(kind, fields)) {
+      change.sharing = { ...sharingOf(fields), isAssumed: values.audience === undefined };
+    }
     if (stored && change.values.length === 0) return void this.unchanged++;
     const isUsed = media?.url === fields.url;
     this.writes.push({ id, fields: parsed.data, media: isUsed ? media : undefined, place, change });
