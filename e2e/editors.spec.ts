@@ -129,6 +129,7 @@ test('a form and a sheet outlast browser Back, a reload and being signed out', a
   await expect(field(page, 'Note')).toHaveValue('Test text.');
   await field(page, 'Approved by').fill('Tester');
   await page.getByRole('radio', { name: 'Salish' }).click();
+  await page.getByRole('radio', { name: 'Everyone' }).click();
   await answer(page, 'Save');
   await expect(button(page, /^Salish.*Test text/)).toBeVisible();
   await expect(shown(page, 'Unfinished')).toHaveCount(0);

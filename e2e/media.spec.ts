@@ -39,7 +39,7 @@ test('a Salish place name that is recorded again plays first, and a far area sta
   await page.goto(`/app/staff/areas/${areaId}`);
   const inEditor = await listenForStarts(page);
 
-  await button(page, 'Salish place name').click();
+  await button(page, /^Salish place name/).click();
   await inSheet(page, 'Delete this file').click();
   await expect(shown(page, 'Delete this file?')).toBeVisible();
   await inSheet(page, 'Delete').click();
@@ -54,6 +54,7 @@ test('a Salish place name that is recorded again plays first, and a far area sta
   await (await chooser).setFiles({ name: 'a.wav', mimeType: 'audio/wav', buffer: tone(0.5) });
   await inSheet(page, 'Play').click();
   await expect.poll(inEditor).toEqual(['started 2', 'started 0.5']);
+  await page.getByRole('radio', { name: 'Everyone' }).click();
   await inSheet(page, 'Save').click();
   await expect(button(page, 'Play: Salish place name')).toBeVisible();
 

@@ -77,9 +77,11 @@ test('a species is written, given a photo and a note, and previewed', async () =
   await type('Note', 'Test text.');
   await press('Save');
   await see('Who approved the note is needed.');
+  await see('Choose who may have this.');
   await type('Approved by', 'Tester');
+  await press('Confirmed', 'radio');
   await press('Save');
-  await onServer('cultural-notes', [{ approvedBy: 'Tester' }]);
+  await onServer('cultural-notes', [{ approvedBy: 'Tester', audience: 'confirmed' }]);
   await press('Preview');
   await see('Approved by Tester');
 });

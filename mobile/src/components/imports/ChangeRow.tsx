@@ -3,6 +3,7 @@ import type { ChangedValue, GuidePlan } from '@field-guide/core/imports';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SharingLine } from '~/components/staff/editing/SharingLine';
 import { Row } from '~/components/ui/Row';
 import { Tag } from '~/components/ui/Tag';
 import { Text } from '~/components/ui/Text';
@@ -46,7 +47,7 @@ function Value({ kind, value }: { kind: ContentKind; value: ChangedValue }) {
 
 export function ChangeRow({ change }: { change: GuidePlan['changes'][number] }) {
   const { t } = useTranslation();
-  const { kind, action, name, values, media } = change;
+  const { kind, action, name, values, media, sharing } = change;
   const detail = media
     ? t('imports.plan.media', {
         owner: media.owner,
@@ -60,6 +61,7 @@ export function ChangeRow({ change }: { change: GuidePlan['changes'][number] }) 
       detail={detail}
       tags={<Tag tone={tone} label={t(`imports.guide.action.${action}`)} />}
     >
+      {sharing && <SharingLine sharing={sharing} />}
       {values.map((value) => (
         <Value key={value.field} kind={kind} value={value} />
       ))}

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
+import { countAssumedAudiences, IMPORT_LIMITS, type GuidePlan } from '@field-guide/core/imports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,6 +37,7 @@ function Summary({ plan }: { plan: GuidePlan }) {
   const changed = changes.filter(({ action }) => action === 'change').length;
   const added = changes.length - changed + occurrences.length;
   const cleared = changes.reduce((sum, change) => sum + clearedBy(change), 0);
+  const assumed = countAssumedAudiences(plan);
   const nothing = unchanged > 0 ? 'imports.guide.nothing' : 'imports.plan.nothingUsable';
   return (
     <Section>
@@ -46,6 +47,9 @@ function Summary({ plan }: { plan: GuidePlan }) {
           : t(nothing)}
       </Text>
       {cleared > 0 && <Notice tone="bad" message={t('imports.plan.clears', { count: cleared })} />}
+      {assumed > 0 && (
+        <Notice tone="warn" message={t('imports.plan.assumedAudiences', { count: assumed })} />
+      )}
       {unused.length > 0 && (
         <Notice tone="warn" message={t('imports.plan.unusedCount', { count: unused.length })} />
       )}

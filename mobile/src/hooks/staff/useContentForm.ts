@@ -25,6 +25,7 @@ import { readToEdit } from '~/db/needsNewerApp';
 import { useDevice } from '~/hooks/device';
 import { useAttempt } from '~/hooks/useAttempt';
 import { useRefresh } from '~/hooks/useServerData';
+import { editorSchema } from '~/lib/editing/editorSchema';
 import type { ClashChoice, Values } from '~/lib/editing/merge';
 import { openWorkingCopy, type EditorNotice } from '~/lib/editing/workingCopy';
 import { askThen } from '~/stores/questions';
@@ -65,7 +66,7 @@ export function useContentForm<Kind extends ContentKind>(
   const path = usePathname();
   const refresh = useRefresh();
   const { attempt, busy, problem } = useAttempt();
-  const schema = CONTENT[kind].fields;
+  const schema = editorSchema(kind);
   const form = useForm<Input, unknown, ContentFields<Kind>>({
     resolver: zodResolver(schema) as unknown as Resolver<Input, unknown, ContentFields<Kind>>,
     defaultValues: (stored ?? blank) as DefaultValues<Input>,

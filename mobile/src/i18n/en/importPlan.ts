@@ -3,6 +3,10 @@ export default {
   nothingUsable: 'There is nothing to import.',
   clears_one: '{{count, number}} value will be cleared.',
   clears_other: '{{count, number}} values will be cleared.',
+  assumedAudiences_one:
+    '1 new name recording or note names no audience, so it is for everyone who signs in.',
+  assumedAudiences_other:
+    '{{count, number}} new name recordings or notes name no audience, so they are for everyone who signs in.',
   cleared: 'Cleared',
   before: 'Now: {{value}}',
   after: 'New: {{value}}',

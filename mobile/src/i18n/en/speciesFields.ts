@@ -8,6 +8,8 @@ export interface FieldWords {
 export const OPEN_TO_ALL =
   'What you publish is open to everyone who signs in, and anyone can sign in as a teacher.';
 
+export const OPEN_BUT_FOR_AUDIENCES = `${OPEN_TO_ALL} That includes written names. Name recordings and cultural notes go only to their own audience.`;
+
 /** The words of each row of the species editor. */
 export default {
   group: { label: 'Group' },
@@ -61,5 +63,5 @@ export default {
     hint: 'The public sees only the species, count and month, and maps use coarse squares.',
   },
   unchecked: { label: 'Text not checked yet', hint: 'Readers are told that it is a draft.' },
-  published: { label: 'Published', hint: OPEN_TO_ALL },
+  published: { label: 'Published', hint: OPEN_BUT_FOR_AUDIENCES },
 } satisfies Record<SpeciesField, FieldWords>;

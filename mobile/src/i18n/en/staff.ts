@@ -2,7 +2,7 @@ import audience from './audience';
 import editor from './editor';
 import identifying from './identifying';
 import ranges from './rangeEditor';
-import speciesFields, { OPEN_TO_ALL } from './speciesFields';
+import speciesFields, { OPEN_BUT_FOR_AUDIENCES, OPEN_TO_ALL } from './speciesFields';
 
 export default {
   title: 'Guide editors and tools',
@@ -13,6 +13,7 @@ export default {
   published: 'Published',
   unpublished: 'Unpublished',
   openToAll: OPEN_TO_ALL,
+  openButForAudiences: OPEN_BUT_FOR_AUDIENCES,
   audience,
   ranges,
   hub: {

@@ -69,7 +69,7 @@ function AreaForm({ stored }: { stored: Area | undefined }) {
           control={control}
           name="published"
           label={t('staff.published')}
-          hint={t('staff.openToAll')}
+          hint={t('staff.openButForAudiences')}
         />
         {!stored && <Notice message={t('staff.areas.saveFirst')} />}
       </Section>

@@ -1,4 +1,10 @@
-import { isImageKind, type GuideMedia, type MediaAsset, type MediaKind } from '@field-guide/core';
+import {
+  isImageKind,
+  isNameRecording,
+  type GuideMedia,
+  type MediaAsset,
+  type MediaKind,
+} from '@field-guide/core';
 import { contentApi } from '@field-guide/core/api/resources';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +18,7 @@ import { toastError } from '~/stores/toasts';
 import { ContentRows } from './ContentRows';
 import { MediaSheet } from './MediaSheet';
 import { PlaySaved } from './PlayButtons';
+import { SharingLine } from './SharingLine';
 
 interface Props {
   /** What a new file belongs to. Without a position, it goes last. */
@@ -71,6 +78,7 @@ export function MediaRows({ owner, kinds, media, addLabel }: Props) {
     id: asset.id,
     title: titleOf(asset),
     detail: asset.caption || asset.credit,
+    children: isNameRecording(asset.kind) && <SharingLine sharing={asset} />,
     icon: 'volume-medium-outline' as const,
     leading: asset.thumbnail ? (
       <View className="h-14 w-14 overflow-hidden rounded-lg bg-paper">

@@ -1,5 +1,7 @@
 import {
   isImageKind,
+  isNameRecording,
+  isRestricted,
   LIMITS,
   PLACE_NAME_LANGUAGES,
   type MediaAsset,
@@ -22,6 +24,7 @@ import { useFileChoice } from '~/hooks/staff/useFileChoice';
 
 import { EditorSheet } from './EditorSheet';
 import { PlayUploaded } from './PlayButtons';
+import { SharingFields } from './SharingFields';
 
 const MEGABYTES = LIMITS.uploadBytes / 1_000_000;
 // A browser matches by extension too, and only so offers a HEIC on Windows.
@@ -83,6 +86,9 @@ export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
   const kind = useWatch({ control, name: 'kind' });
   const { field, fieldState } = useController({ control, name: 'url' });
   const isImage = isImageKind(kind);
+  const [audience, months] = useWatch({ control, name: ['audience', 'months'] });
+  // A change of kind must not lift a restriction unseen.
+  const showsSharing = isNameRecording(kind) || isRestricted({ audience, months });
   return (
     <EditorSheet
       title={t(`staff.media.kinds.${kind}`)}
@@ -115,6 +121,7 @@ export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
+      {showsSharing && <SharingFields control={control} />}
       <FormText
         control={control}
         name="caption"

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText } from '~/components/forms/bound';
 import { ContentRows } from '~/components/staff/editing/ContentRows';
 import { EditorSheet } from '~/components/staff/editing/EditorSheet';
-import { Notice } from '~/components/ui/Notice';
+import { SharingFields } from '~/components/staff/editing/SharingFields';
+import { SharingLine } from '~/components/staff/editing/SharingLine';
 import { useContentForm } from '~/hooks/staff/useContentForm';
 
 interface SheetProps {
@@ -24,7 +25,6 @@ function NoteSheet({ speciesId, stored, onClose }: SheetProps) {
       deleteName={t('staff.notes.thisNote')}
       onClose={onClose}
     >
-      <Notice message={t('staff.openToAll')} />
       <FormChoice
         control={control}
         name="nation"
@@ -39,6 +39,7 @@ function NoteSheet({ speciesId, stored, onClose }: SheetProps) {
         label={t('staff.notes.body')}
       />
       <FormText control={control} name="approvedBy" label={t('staff.notes.approvedBy')} />
+      <SharingFields control={control} />
     </EditorSheet>
   );
 }
@@ -48,10 +49,11 @@ export function NoteRows({ speciesId, notes }: { speciesId: string; notes: Guide
   return (
     <ContentRows
       kind="cultural-notes"
-      rows={notes.map(({ id, nation, body }) => ({
+      rows={notes.map(({ id, nation, body, audience, months }) => ({
         id,
         title: t(`common.nation.${nation}`),
         detail: body,
+        children: <SharingLine sharing={{ audience, months }} />,
       }))}
       addLabel={t('staff.notes.add')}
       editor={(stored, close) => (

@@ -17,7 +17,7 @@ export function PublishBar({ ids, onDone }: { ids: string[]; onDone: () => void 
   function set(published: boolean) {
     const verb = published ? 'publish' : 'unpublish';
     const label = t(`staff.desk.${verb}`, { count });
-    const message = published ? t('staff.openToAll') : t('staff.desk.unpublishMessage');
+    const message = published ? t('staff.openButForAudiences') : t('staff.desk.unpublishMessage');
     return askThen({ title: label, message, confirmLabel: label }, async () => {
       await api.call(publishingApi.publishSpecies, { body: { ids, published } });
       await refresh();
