@@ -8,6 +8,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { ZodType } from 'zod';
 
 import { authRoutes } from './api/auth';
+import { cardRoutes } from './api/cards';
 import { classRoutes } from './api/classes';
 import { serializerOf } from './api/declaredFields';
 import { demoRoutes } from './api/demo';
@@ -49,6 +50,7 @@ const ROUTES: Routes[] = [
   recordRoutes,
   sightingRoutes,
   classRoutes,
+  cardRoutes,
   userRoutes,
   publishingRoutes,
   namingRoutes,

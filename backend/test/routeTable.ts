@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { CONTENT_KINDS, RECORD_KINDS } from '@field-guide/core';
 
-import { ACTORS, REVIEWER, SIGNED_IN, STAFF, type Cast, type Rule } from './cast';
+import { ACTORS, REVIEWER, SIGNED_IN, STAFF, type Call, type Cast, type Rule } from './cast';
 import { formWith, makePhoto, square } from './harness';
 import { sendFiles } from './imports/files';
 import { draftSpeciesId, KINDS, resourceRules } from './resourceRules';
@@ -39,6 +39,13 @@ const aboutTable =
     url: `${await sendFiles(reviewer, { 'a.csv': 'species,lat,lng' })}/${path}`,
     body: { projection: 'degrees' },
   });
+
+const aboutHolder =
+  (call: (card: any) => Call) =>
+  async ({ teacher, schoolClass }: Cast) => {
+    const added = await teacher.post(`/classes/${schoolClass.id}/students`, { names: ['Sam'] });
+    return call(added.body.items[0]);
+  };
 
 /** Any folder with an index.html will do for the web app's route. */
 export const WEB_DIR = join(import.meta.dirname, '../../mobile/public');
@@ -202,6 +209,30 @@ export const ROUTE_TABLE: Record<string, Rule> = {
 
   'GET /classes/:id/roster': { may: ['teacher'], call: aboutClass('roster') },
   'DELETE /classes/:id/roster/:userId': { may: ['teacher'], call: aboutClass('roster/:userId') },
+  'POST /classes/:id/students': {
+    may: ['teacher'],
+    call: (cast) => ({ ...aboutClass('students')(cast), body: { names: ['Sam'] } }),
+  },
+  'GET /classes/:id/cards': { may: ['teacher'], call: aboutClass('cards') },
+  'POST /auth/card': {
+    may: ACTORS,
+    call: aboutHolder(({ cardCode }) => ({ url: '/auth/card', body: { code: cardCode } })),
+  },
+  'POST /cards': {
+    may: ['teacher'],
+    call: aboutHolder(({ user }) => ({ url: '/cards', body: { userIds: [user.id] } })),
+  },
+  'POST /cards/sign-ins': {
+    may: ['teacher'],
+    call: aboutHolder(({ user }) => ({ url: '/cards/sign-ins', body: { userIds: [user.id] } })),
+  },
+  'PUT /cards/:id/permission': {
+    may: ['teacher'],
+    call: aboutHolder(({ user }) => ({
+      url: `/cards/${user.id}/permission`,
+      body: { nameAllowed: true },
+    })),
+  },
   'GET /classes/:id/count-days': { may: ['teacher'], call: aboutClass('count-days') },
   'GET /classes/:id/sheets': { may: ['teacher'], call: aboutClass('sheets?tripDate=2027-05-04') },
   'POST /counts/:id/set-aside': {

@@ -22,6 +22,9 @@ export const LIMITS = {
   displayNameLength: 40,
   classNameLength: 60,
   joinCodeLength: 6,
+  /** Of sign-in cards. A class takes no more card holders once it has this many students. */
+  namesAtOnce: 60,
+  studentsPerClass: 200,
   journalTitleLength: 80,
   journalBodyLength: 5000,
   nameLength: 120,

@@ -5,6 +5,7 @@ import { isLongCode } from '@field-guide/core/schemas/signInCodes';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
+import { signInByCard } from '../services/accounts/cardSignIn';
 import { sendCodeIfKnown, sendSignInCode } from '../services/accounts/codes';
 import { isInviteOpen, verifySignIn } from '../services/accounts/signIn';
 import type { Routes } from './serve';
@@ -43,6 +44,9 @@ export const authRoutes: Routes = ({ serve }, context) => {
   });
   serve(signInApi.verify, ({ body }) => verifySignIn(context, body), {
     config: { rateLimit: verifyLimit },
+  });
+  serve(signInApi.card, ({ body }) => signInByCard(context, body.code), {
+    config: { rateLimit: networkLimit('Try again in 10 minutes.') },
   });
   serve(signInApi.checkInvite, ({ body }) => ({ isOpen: isInviteOpen(context, body.invite) }));
 };

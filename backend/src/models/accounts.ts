@@ -5,13 +5,15 @@ export const users = sqliteTable(
   'users',
   {
     id: text().primaryKey(),
-    email: text().notNull().unique(),
+    email: text().unique(),
     displayName: text().notNull(),
     role: text().$type<Role>().notNull(),
     classId: text(),
     createdAt: text().notNull(),
     /** A reviewer knows this teacher. */
     confirmed: integer({ mode: 'boolean' }).notNull().default(false),
+    nameAllowed: integer({ mode: 'boolean' }).notNull().default(false),
+    cardCheck: text(),
   },
   (table) => [index('users_by_class').on(table.classId)],
 );
@@ -33,6 +35,16 @@ export const tokens = sqliteTable(
   { hash: text().primaryKey(), userId: userId(), lastUsedAt: integer().notNull() },
   (table) => [index('tokens_by_user').on(table.userId)],
 );
+
+/** One row for each student who has no address. */
+export const cards = sqliteTable('cards', {
+  userId: userId().primaryKey(),
+  /** Null once a restore has ended the card. */
+  hash: text().unique(),
+  /** The request that added the student, by which a repeat of it is known. */
+  request: text(),
+  hasSignedIn: integer({ mode: 'boolean' }).notNull(),
+});
 
 /** One row for each e-mail that was sent. */
 export const signInCodes = sqliteTable(

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { openDatabase, type Db } from '../models/database';
 import { occurrenceImports } from '../models/occurrences';
 import { sharedUntil } from '../services/backup/lineage';
+import { endAllCards, reapplyToCards } from '../services/backup/reapplyCards';
 import { reapplyToContent } from '../services/backup/reapplyContent';
 import { reapplyToPeople } from '../services/backup/reapplyPeople';
 import { reapplyToRecords } from '../services/backup/reapplyRecords';
@@ -59,9 +60,11 @@ export async function reapplyWithdrawals(restored: Context, database: string, ma
     const until = replaced && sharedUntil(restored.db, replaced, madeAt);
     if (!replaced || until !== madeAt || isGuidePaused(replaced)) holdForReviewer(restored.db);
     else setStudentPagePaused(restored.db, isStudentPagePaused(replaced));
+    if (!replaced || until !== madeAt) endAllCards(restored.db);
     if (!replaced) return 0;
 
     const changed = transact(restored, () => {
+      if (until) reapplyToCards(restored.db, replaced, until);
       const records = reapplyToRecords(restored, replaced);
       const people = until ? reapplyToPeople(restored, replaced, until) : 0;
       return records + people + reapplyToContent(restored, replaced);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { cardRequestSchema } from '../schemas/cards';
 import {
   codeRequestSchema,
   roleRequestSchema,
@@ -23,6 +24,14 @@ export const signInApi = declareRoutes('sign-in', {
     summary: 'Trade either code for a token',
     access: 'anyone',
     body: verifyRequestSchema,
+    answer: signInSchema,
+  },
+  card: {
+    method: 'POST',
+    path: '/auth/card',
+    summary: "Trade a card's code for a token",
+    access: 'anyone',
+    body: cardRequestSchema,
     answer: signInSchema,
   },
   checkInvite: {

@@ -122,7 +122,7 @@ type LineSources = Pick<PublicSightingSources, 'species' | 'area' | 'byline'> & 
 export function lineToAgree({ sighting, species, area, byline }: LineSources): AgreedLine {
   if (hidesPlace(species) || findingHidesPlace(sighting)) return MONTH_ONLY;
   const areaId = publicAreaOf(area, species)?.id ?? null;
-  const firstName = firstNameOf(byline.firstName) || null;
+  const firstName = byline.nameWithheld ? null : firstNameOf(byline.firstName) || null;
   return { day: true, point: !areaId, areaId, firstName, className: byline.className };
 }
 

@@ -11,6 +11,7 @@ import type {
 } from '../schemas/records';
 import { areaAt, type AreaShape } from './areas';
 import { placeProblem, pointOf, timeProblem } from './sightings';
+import { isNameWithheld } from './cardHolders';
 
 /** What the rules need to know of the world. The server, its stand-in and the device each supply it. */
 export interface WriteContext {
@@ -91,7 +92,9 @@ const sightingRule: Rule<'sightings'> = (fields, stored, context, madeAt = field
     reportedSpeciesId: null,
   };
   if (!sent.publicConsent || staysDraft) return { ...sighting, agreedLine: null };
-  return { ...sighting, agreedLine: sent.agreedLine ?? context.lineToAgree(sighting) };
+  const agreedLine = sent.agreedLine ?? context.lineToAgree(sighting);
+  if (!agreedLine || !isNameWithheld(context.author)) return { ...sighting, agreedLine };
+  return { ...sighting, agreedLine: { ...agreedLine, firstName: null } };
 };
 
 const RULES: { [Kind in RecordKind]: Rule<Kind> } = {

@@ -7,7 +7,8 @@ import { signInCodeSchema } from './signInCodes';
 
 export const userSchema = z.object({
   id: id(),
-  email: z.string(),
+  /** Null for a card holder. */
+  email: z.string().nullable(),
   /** Empty until the app has asked for it. */
   displayName: z.string(),
   role: z.enum(ROLES),
@@ -15,6 +16,10 @@ export const userSchema = z.object({
   createdAt: z.string(),
   /** A reviewer knows this teacher, so no quota holds for them or their students. */
   confirmed: z.boolean().default(false),
+  /** A guardian allows this card holder's first name on the student page. */
+  nameAllowed: z.boolean().default(false),
+  /** Lets a device know this holder's card with no signal. */
+  cardCheck: z.string().nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;
 

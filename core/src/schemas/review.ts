@@ -6,7 +6,12 @@ import { choice, flag, id, requiredText, text } from './fields';
 import { sightingSchema } from './records';
 
 /** Who a public line names. It is stored at approval, so a later rename does not change it. */
-export const bylineSchema = z.object({ firstName: z.string(), className: z.string().nullable() });
+export const bylineSchema = z.object({
+  firstName: z.string(),
+  className: z.string().nullable(),
+  /** No guardian has allowed the first name in public. */
+  nameWithheld: z.boolean().optional(),
+});
 export type Byline = z.infer<typeof bylineSchema>;
 
 export const rejectReasonSchema = text('The reason', LIMITS.reasonLength)

@@ -5,7 +5,7 @@ export const CODE_MINUTES = 10;
 /** Each e-mail also holds a code that is too long to guess, so that no limit need ever block it. */
 export const LONG_CODE_LENGTH = 16;
 
-const withoutGaps = (typed: string) => typed.replace(/[\s-]/g, '').toUpperCase();
+export const withoutGaps = (typed: string) => typed.replace(/[\s‐-―-]/g, '').toUpperCase();
 
 export const isLongCode = (typed: string) => withoutGaps(typed).length === LONG_CODE_LENGTH;
 

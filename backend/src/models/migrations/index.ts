@@ -14,6 +14,7 @@ import { unlistedAnimals } from './13-unlistedAnimals';
 import { pageMonths } from './14-pageMonths';
 import { alerts } from './15-alerts';
 import { results } from './16-results';
+import { cards } from './17-cards';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -34,4 +35,5 @@ export const STEPS: Step[] = [
   pageMonths,
   alerts,
   results,
+  cards,
 ];

@@ -64,7 +64,9 @@ async function tellReviewers(context: Context, subject: string, animals: string)
   const transport = await openTransport(mail);
   const reviewers = db.select().from(users).where(eq(users.role, 'reviewer')).all();
   const results = await Promise.allSettled(
-    reviewers.map(({ email }) => transport.sendMail({ from: mail.from, to: email, subject, text })),
+    reviewers.map(({ email }) =>
+      transport.sendMail({ from: mail.from, to: email!, subject, text }),
+    ),
   );
   for (const result of results) {
     if (result.status === 'rejected') print(`An alert could not be sent: ${String(result.reason)}`);

@@ -8,7 +8,7 @@ import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { signInCodes } from '../../models/accounts';
 import { sha256 } from '../hash';
-import { readableCode } from '../school/readableCode';
+import { inFours, readableCode } from '../school/readableCode';
 import { findUserByEmail } from '../sources/people';
 import { transact } from '../sources/transaction';
 import { checkAttempts, countAttempt } from './attempts';
@@ -50,7 +50,7 @@ export async function sendSignInCode(context: Context, email: string): Promise<v
     .returning()
     .get();
   try {
-    await context.sendCode(email, code, longCode.match(/.{4}/g)!.join('-'));
+    await context.sendCode(email, code, inFours(longCode));
   } catch (error) {
     db.delete(signInCodes).where(eq(signInCodes.id, id)).run();
     throw error;

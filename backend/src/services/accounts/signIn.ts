@@ -76,5 +76,6 @@ export function verifySignIn(context: Context, request: VerifyRequest): SignIn {
 
 export function joinClass(context: Context, user: User, joinCode: string): User {
   if (user.role !== 'student') throw forbidden('Only a student can join a class.');
-  return placeInClass(context, user.id, classIdOfCode(context, user.email, joinCode));
+  const classId = classIdOfCode(context, user.email ?? user.id, joinCode);
+  return placeInClass(context, user.id, classId);
 }

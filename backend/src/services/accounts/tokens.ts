@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { User } from '@field-guide/core';
-import { eq } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { signInCodes, tokens } from '../../models/accounts';
@@ -40,6 +40,10 @@ export function revokeToken(db: Db, token: string): void {
   db.delete(tokens)
     .where(eq(tokens.hash, sha256(token)))
     .run();
+}
+
+export function countTokensOf(db: Db, userId: string): number {
+  return db.select({ made: count() }).from(tokens).where(eq(tokens.userId, userId)).get()!.made;
 }
 
 export function revokeTokensOf(db: Db, userId: string): void {

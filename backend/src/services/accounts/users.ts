@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { Refusal, type Page, type Role, type User } from '@field-guide/core';
+import { isCardHolder } from '@field-guide/core/rules/cardHolders';
 import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { signInCodes, users } from '../../models/accounts';
+import { users } from '../../models/accounts';
 import type { Db } from '../../models/database';
 import { perDatabase } from '../../models/statements';
 import { PAGE_SIZE, toPage } from '../paging';
-import { findUser, findUserByEmail, requireUser, updateUser } from '../sources/people';
+import { findUserByEmail, requireUser, updateUser } from '../sources/people';
 import { writeState } from '../sources/serverState';
 import { transact } from '../sources/transaction';
+import { forgetCodes } from './codes';
 import { beginErasing, eraseSome, finishErasing } from './erase';
 
 export function createUser(
@@ -40,6 +42,13 @@ export function changeRole(context: Context, id: string, role: Role): User {
   const { db } = context;
   return transact(context, () => {
     const user = requireUser(db, id);
+    if (isCardHolder(user) && role !== 'student') {
+      throw new Refusal(
+        409,
+        'card_holder',
+        'Someone who signs in with a card can only be a student.',
+      );
+    }
     if (role === 'reviewer') writeState(db, 'inviteHash', '');
     else keepLastReviewer(db, user);
     return updateUser(db, id, { role, classId: role === 'student' ? user.classId : null });
@@ -65,7 +74,7 @@ function closeAccount(context: Context, id: string): void {
     const user = requireUser(db, id);
     keepLastReviewer(db, user);
     beginErasing(context, id);
-    db.delete(signInCodes).where(eq(signInCodes.email, user.email)).run();
+    if (user.email) forgetCodes(context, user.email);
     db.delete(users).where(eq(users.id, id)).run();
   });
 }
@@ -87,6 +96,9 @@ const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLo
 /** SQLite's own `lower` knows only A to Z. */
 const defineFold = perDatabase((db) => db.$client.function('fold', { deterministic: true }, fold));
 
+/** By address, and then the card holders by name. */
+const sortKey = sql<string>`coalesce(${users.email}, '~' || ${users.displayName} || ${users.id})`;
+
 export function listUsers(
   db: Db,
   { q = '', email, after = '' }: { q?: string; email?: string; after?: string },
@@ -94,16 +106,17 @@ export function listUsers(
   defineFold(db);
   const hasAddress = email ? eq(users.email, email) : undefined;
   const matches = [users.email, users.displayName].map(
-    (column) => sql`instr(fold(${column}), ${fold(q.trim())})`,
+    (column) => sql`instr(fold(coalesce(${column}, '')), ${fold(q.trim())})`,
   );
   // The cursor is an id, which keeps addresses out of URLs and so out of a proxy's log.
-  const lastEmail = findUser(db, after)?.email ?? '';
+  const last = db.select({ sortKey }).from(users).where(eq(users.id, after)).get();
   const rows = db
     .select()
     .from(users)
-    .where(and(or(...matches), hasAddress, gt(users.email, lastEmail)))
-    .orderBy(users.email)
+    .where(and(or(...matches), hasAddress, gt(sortKey, last?.sortKey ?? '')))
+    .orderBy(sortKey)
     .limit(PAGE_SIZE + 1)
-    .all();
+    .all()
+    .map((user) => ({ ...user, cardCheck: null }));
   return toPage(rows, (user) => user.id);
 }

@@ -31,7 +31,8 @@ export function reapplyToPeople(context: Context, replaced: Db, sharedUntil: str
   if (!hasReviewer(db)) {
     const successors = replaced.select().from(users).where(eq(users.role, 'reviewer')).all();
     for (const successor of successors) {
-      const { id } = findUserByEmail(db, successor.email) ?? createUser(context, successor);
+      const email = successor.email!;
+      const { id } = findUserByEmail(db, email) ?? createUser(context, { ...successor, email });
       changeRole(context, id, 'reviewer');
     }
   }

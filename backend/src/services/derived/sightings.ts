@@ -7,12 +7,14 @@ import {
   type Byline,
   type Sighting,
 } from '@field-guide/core';
+import { withPermission } from '@field-guide/core/rules/cardHolders';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sightings, type SightingRow } from '../../models/derived';
 import { perDatabase, rowFinder, rowsWhere, rowWriter } from '../../models/statements';
 import { allAreas, findArea, findSpeciesFacts, type SpeciesFacts } from '../sources/content';
+import { findUser } from '../sources/people';
 import type { RecordRow } from '../sources/records';
 import { markStale } from './stale';
 import { addToCell, addToTotals } from './totals';
@@ -49,17 +51,17 @@ export function publicFormOf({ db, settings }: Context, row: SightingFacts) {
     sighting: row,
     species: findSpeciesFacts(db, row.speciesId),
     area: findArea(db, row.areaId),
-    byline: row.byline ?? NO_BYLINE,
+    byline: row.byline ? withPermission(row.byline, findUser(db, row.userId)) : NO_BYLINE,
     settings,
   });
 }
 
 const pageDateOf = (context: Context, row: SightingFacts) =>
-  publicFormOf(context, row)?.line?.date ?? null;
+  publicFormOf(context, { ...row, byline: null })?.line?.date ?? null;
 
 /** Its species is left out, since that is applied to the totals whenever they are read. */
 function countingOf(context: Context, row: SightingFacts) {
-  const shown = publicFormOf(context, { ...row, speciesId: null });
+  const shown = publicFormOf(context, { ...row, speciesId: null, byline: null });
   return {
     month: shown ? Number(shown.date.split('-')[1]) : 0,
     placeWithheld: shown?.cell.size === CELL_DEGREES.sensitive,

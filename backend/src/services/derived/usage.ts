@@ -16,11 +16,11 @@ export const findUsageTotal = rowFinder(usageTotals, usageTotals.teacherId);
 /** A student counts with the teacher of their class, or of the last one if they are in none. */
 const STANDINGS = `
   create temp view standings as
-  select person.id as user_id, person.teacher_id,
+  select person.id as user_id, person.teacher_id, person.has_card,
     coalesce(teacher.role = 'reviewer' or (teacher.role = 'teacher' and teacher.confirmed), false)
       as confirmed
   from (
-    select id, coalesce((
+    select id, email is null as has_card, coalesce((
       select owner_id from records where users.role = 'student' and records.id = coalesce(
         users.class_id,
         (select class_id from memberships where user_id = users.id order by rowid desc limit 1))
@@ -71,8 +71,9 @@ const updateStandings = (condition: string) => `
     (select teacher_id, confirmed from standings where standings.user_id = usage.user_id)
   where ${condition};`;
 
+/** A card holder counts as one record, since a teacher can make them with no address. */
 const ADD_PEOPLE =
-  'insert into usage select user_id, teacher_id, confirmed, 0, 0, 0 from standings';
+  'insert into usage select user_id, teacher_id, confirmed, 0, has_card, 0 from standings';
 
 const FOLLOW_PEOPLE = `
   create temp trigger person_added after insert on users

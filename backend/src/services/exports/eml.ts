@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { localDate } from '@field-guide/core';
+import { markup } from '@field-guide/core/markup';
 import type { ExportRequest, Licence } from '@field-guide/core/schemas/exports';
 
 import type { Context } from '../../context';
-import { markup } from '../markup';
 
 /** GBIF knows a licence by its address. */
 const LICENCE_LINKS: Record<Licence, { url: string; name: string }> = {

@@ -1,7 +1,7 @@
 import { GROUPS, spellDate, spellObserver, type Group } from '@field-guide/core';
 import { studentPageApi, type Feed } from '@field-guide/core/api/studentPage';
+import { Markup, markup, type Piece } from '@field-guide/core/markup';
 
-import { Markup, markup, type Piece } from '../markup';
 import type { PicturedFeed, PicturedLine } from './feed';
 import { STYLE } from './style';
 

@@ -1,4 +1,5 @@
 import { lineToAgree, type AgreedLine, type Sighting, type User } from '@field-guide/core';
+import { withPermission } from '@field-guide/core/rules/cardHolders';
 
 import type { Db } from '../../models/database';
 import { findClass } from '../derived/classes';
@@ -11,6 +12,9 @@ export function presentLineToAgree(db: Db, author: User, sighting: Sighting): Ag
     sighting,
     species: findSpeciesFacts(db, sighting.speciesId),
     area: findArea(db, sighting.areaId),
-    byline: { firstName: author.displayName, className: schoolClass?.name ?? null },
+    byline: withPermission(
+      { firstName: author.displayName, className: schoolClass?.name ?? null },
+      author,
+    ),
   });
 }

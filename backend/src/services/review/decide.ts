@@ -9,6 +9,7 @@ import {
   type Sighting,
   type User,
 } from '@field-guide/core';
+import { withPermission } from '@field-guide/core/rules/cardHolders';
 
 import type { Context } from '../../context';
 import type { Db } from '../../models/database';
@@ -26,10 +27,12 @@ import { unlistedNameOf } from './unlisted';
 /** An approved sighting keeps the byline that its reviewer saw; others follow the present names. */
 export function withByline(db: Db, sighting: Sighting): SightingWithByline {
   const stored = findRecordRow(db, sighting.id)?.approval?.byline;
-  const byline = stored ?? {
-    firstName: firstNameOf(findUser(db, sighting.userId)?.displayName ?? ''),
+  const author = findUser(db, sighting.userId);
+  const names = stored ?? {
+    firstName: firstNameOf(author?.displayName ?? ''),
     className: (sighting.classId && findClass(db, sighting.classId)?.name) ?? null,
   };
+  const byline = withPermission(names, author);
   return { ...sighting, byline, sensitive: findSightingRow(db, sighting.id)?.sensitive ?? false };
 }
 

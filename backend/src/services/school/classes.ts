@@ -7,6 +7,7 @@ import type { Db } from '../../models/database';
 import { records } from '../../models/records';
 import { classesOfTeacher, findClassByCode } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
+import { releaseCardHolders } from '../sources/cards';
 import { deletionOf, storeDeletion } from '../sources/records';
 import { readableCode } from './readableCode';
 
@@ -24,6 +25,7 @@ export function viewerOf(db: Db, user: User): Viewer {
 /** Follows a class's deletion. Its students keep their records, and can join another class. */
 export function dissolveClass(context: Context, classId: string): void {
   const { db } = context;
+  releaseCardHolders(db, eq(users.classId, classId));
   db.update(users).set({ classId: null }).where(eq(users.classId, classId)).run();
   const isItsTrip = and(eq(records.classId, classId), eq(records.kind, 'trips'));
   for (const trip of db.select().from(records).where(isItsTrip).all()) {

@@ -19,7 +19,7 @@ function tripsOf(db: Db, classId: string): Trip[] {
   return rows.filter(({ deleted }) => !deleted).map(({ body }) => body as Trip);
 }
 
-const countStudents = (db: Db, classId: string) =>
+export const countStudents = (db: Db, classId: string) =>
   db.select({ students: count() }).from(users).where(eq(users.classId, classId)).get()!.students;
 
 /** What depends on a teacher's account. */

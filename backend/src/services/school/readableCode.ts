@@ -5,3 +5,5 @@ const CHARACTERS = 'BCDFGHJKMNPQRTVWXZ34679';
 
 export const readableCode = (length: number) =>
   Array.from({ length }, () => CHARACTERS[randomInt(CHARACTERS.length)]).join('');
+
+export const inFours = (code: string) => code.match(/.{4}/g)!.join('-');

@@ -8,6 +8,7 @@ import { findClass } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
 import { PAGE_SIZE, toPage } from '../paging';
 import { forbidden, notFound } from '../refusals';
+import { releaseCardHolders } from '../sources/cards';
 import { findUser, requireUser, updateUser } from '../sources/people';
 import { findRecordRow, storeRecord } from '../sources/records';
 import { transact } from '../sources/transaction';
@@ -55,7 +56,9 @@ export function removePupil(context: Context, classId: string, teacher: User, us
   transact(context, () => {
     taughtClass(context.db, classId, teacher);
     const pupil = findUser(context.db, userId);
-    if (pupil?.classId === classId) leaveClass(context, pupil);
+    if (pupil?.classId !== classId) return;
+    leaveClass(context, pupil);
+    releaseCardHolders(context.db, eq(users.id, userId));
   });
 }
 

@@ -28,6 +28,7 @@ export type SignedInAccount = Account & { token: string };
 export interface AccountListState {
   accounts: Account[];
   activeKey: string | null;
+  /** Whose sign-in has ended during their turn. It is empty for a card holder. */
   refusedEmail: string | null;
   /** Whose code is on its way, so that a reload comes back to the same step. */
   awaitedCode?: { email: string; until: number };
@@ -119,7 +120,7 @@ export function createAccountList(
     return updateIfCurrent(account, (state) => {
       const dropped = withAccount(state, account.key, { token: null });
       if (state.activeKey !== account.key) return dropped;
-      return { ...dropped, activeKey: null, refusedEmail: account.user.email };
+      return { ...dropped, activeKey: null, refusedEmail: account.user.email ?? '' };
     });
   }
 

@@ -30,5 +30,5 @@ export async function decryptTokens({ secrets }: Ports, stored: AccountListState
   const state = await withTokens(stored, (token) => secrets.decrypt(token.slice(MARK.length)));
   const active = state.accounts.find(({ key }) => key === state.activeKey);
   if (!active || active.token) return state;
-  return { ...state, activeKey: null, refusedEmail: active.user.email };
+  return { ...state, activeKey: null, refusedEmail: active.user.email ?? '' };
 }

@@ -1,4 +1,5 @@
 import { areaAt, lineToAgree, pointOf, type PublicSightingSources } from '@field-guide/core';
+import { withPermission } from '@field-guide/core/rules/cardHolders';
 
 import { useGuide, useRecord, useUser } from '~/hooks/device';
 
@@ -15,7 +16,10 @@ export function usePublicSources(values: SightingValues): PublicSightingSources 
   const known = {
     species: speciesById.get(values.speciesId ?? '') ?? null,
     area: areaAt(areas, pointOf(values)),
-    byline: { firstName: user?.displayName ?? '', className: schoolClass?.name ?? null },
+    byline: withPermission(
+      { firstName: user?.displayName ?? '', className: schoolClass?.name ?? null },
+      user,
+    ),
   };
   const sighting = {
     ...fieldsOf(values, settings.timeZone),

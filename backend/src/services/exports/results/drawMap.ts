@@ -1,10 +1,9 @@
 import { boundsOf, boxContains, boxesMeet, pathsOf } from '@field-guide/core';
 import type { Area, Box, Geometry, MapLayer } from '@field-guide/core';
+import { markup } from '@field-guide/core/markup';
 import { centreOf } from '@field-guide/core/results/map';
 import { shadeOf } from '@field-guide/core/results/model';
 import type { Results } from '@field-guide/core/schemas/results';
-
-import { markup } from '../../markup';
 
 const [WIDTH, HEIGHT] = [720, 360];
 const ROOM_FOR_A_NUMBER = 16;

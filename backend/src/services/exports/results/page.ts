@@ -1,7 +1,7 @@
+import { markup } from '@field-guide/core/markup';
 import { shadeOf } from '@field-guide/core/results/model';
 import type { Results } from '@field-guide/core/schemas/results';
 
-import { markup } from '../../markup';
 import { drawMap, SHADES, type Ground } from './drawMap';
 import { MONTHS, NOT_A_CENSUS, tablesOf, type Table } from './tables';
 

@@ -40,7 +40,7 @@ export function People() {
           <Row
             key={person.id}
             title={person.displayName || t('common.noName')}
-            detail={person.email}
+            detail={person.email ?? undefined}
             tags={
               <>
                 <Tag label={t(`common.role.${person.role}`)} />

@@ -34,7 +34,7 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
   }
 
   return (
-    <Sheet title={person.email} onClose={onClose}>
+    <Sheet title={person.email ?? person.displayName} onClose={onClose}>
       <View className="gap-3 p-4">
         <ChoiceField
           label={t('staff.people.role')}

@@ -22,7 +22,7 @@ export function usePersonQuestion() {
   return async (action: PersonAction, person: User): Promise<Question> => {
     const name = person.displayName || t('accounts.people.unnamed');
     const who = t(`accounts.people.is.${person.role}`, { name });
-    let message = `${who} ${t(`staff.people.${action}.message`, { email: person.email })}`;
+    let message = `${who} ${t(`staff.people.${action}.message`, { email: person.email ?? name })}`;
     const fate = FATE_OF_CLASSES[action];
     if (fate) {
       const { items } = await api.call(peopleApi.classes, { params: { id: person.id } });
