@@ -1,10 +1,10 @@
-// Renews the README's pictures from the demo. Usage: make screenshots
+// Renews the pictures of the README and the docs from the demo. Usage: make screenshots
 import path from 'node:path';
 
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { button, openTab } from '../e2e/support/app';
+import { button, chooseFile, openTab } from '../e2e/support/app';
 import { launchOptions, PHONE } from '../e2e/support/browser';
 import { startServer } from '../e2e/support/server';
 
@@ -59,10 +59,22 @@ try {
     .toFile(path.join(IMAGES, 'phone.png'));
 
   const desk = await openAs('reviewer', { viewport: { width: 1280, height: 720 } });
+  const save = async (name: string) =>
+    sharp(await shoot(desk))
+      .png({ palette: true })
+      .toFile(path.join(IMAGES, name));
   await openTab(desk, 'Review');
-  await sharp(await shoot(desk))
-    .png({ palette: true })
-    .toFile(path.join(IMAGES, 'review.png'));
+  await save('review.png');
+  await button(desk, /^Results/).click();
+  await save('results.png');
+  await desk.goto(`${server.url}/app/staff/species`);
+  await button(desk, /^Mallard/).click();
+  await save('editor.png');
+  await desk.goto(`${server.url}/app/staff/import`);
+  const sheet = 'scientificName,months,voice\nPandion haliaetus,Mar-Oct,\n';
+  await chooseFile(desk, 'Choose guide files', 'species.csv', sheet);
+  await button(desk, 'Import').waitFor();
+  await save('plan.png');
 } finally {
   await browser.close();
   await server.stop();
