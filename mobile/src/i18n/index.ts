@@ -7,27 +7,22 @@ import areas from './en/areas';
 import classes from './en/classes';
 import climate from './en/climate';
 import common from './en/common';
-import confirming from './en/confirming';
 import errorLog from './en/errorLog';
-import imports from './en/imports';
 import journal from './en/journal';
 import key from './en/key';
 import map from './en/map';
 import mine from './en/mine';
-import naming from './en/naming';
 import ranges from './en/ranges';
 import recordings from './en/recordings';
 import records from './en/records';
-import results from './en/results';
-import review from './en/review';
 import settings from './en/settings';
 import report from './en/report';
 import sightings from './en/sightings';
 import species from './en/species';
 import speciesPage from './en/speciesPage';
-import staff from './en/staff';
 import sync from './en/sync';
 import work from './en/work';
+import type { staffEnglish } from './staffWords';
 
 const english = {
   accounts,
@@ -36,32 +31,26 @@ const english = {
   classes,
   climate,
   common,
-  confirming,
   errorLog,
-  imports,
   work,
   journal,
   key,
   map,
   mine,
-  naming,
   ranges,
   recordings,
   records,
-  results,
-  review,
   settings,
   report,
   sightings,
   species,
   speciesPage,
-  staff,
   sync,
 };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof english };
+    resources: { translation: typeof english & typeof staffEnglish };
   }
 }
 

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '~/components/ui/Text';
 import { baseOf, type StaffLayer } from '~/lib/map/base';
+import { usePackedBase } from '~/lib/map/packedBase';
 
 import { baseStyles, type LineStyle } from './baseStyles';
 import { useMapPalette } from './palette';
@@ -23,8 +24,12 @@ function Swatch({ dashes, ...style }: LineStyle) {
   );
 }
 
-/** Explains each line of the base map. */
-export function BaseLegend({ layers, hasAreas }: { layers: StaffLayer[]; hasAreas: boolean }) {
+interface Props {
+  layers: StaffLayer[];
+  hasAreas: boolean;
+}
+
+function Lines({ layers, hasAreas }: Props) {
   const { t } = useTranslation();
   const styles = baseStyles(useMapPalette());
   const base = baseOf(layers);
@@ -51,4 +56,9 @@ export function BaseLegend({ layers, hasAreas }: { layers: StaffLayer[]; hasArea
       ))}
     </View>
   );
+}
+
+/** Explains each line of the base map. */
+export function BaseLegend(props: Props) {
+  return usePackedBase().data ? <Lines {...props} /> : null;
 }

@@ -29,6 +29,7 @@ import { DOT_RADIUS, RecordMarks } from './records/RecordMarks';
 import { useMarks } from './records/useMarks';
 import { ScaleBar, scaleBarPatch } from './ScaleBar';
 import type { StaffLayer } from './useStaffLayers';
+import { WithBaseMap } from './WithBaseMap';
 
 export interface MapProps extends MapContents {
   /** What the map shows, in words, for those who cannot see it. */
@@ -182,7 +183,7 @@ export function MapView(props: Props) {
       className="flex-1 overflow-hidden"
       style={{ backgroundColor: water }}
     >
-      {size && <Canvas size={size} {...props} />}
+      <WithBaseMap>{size && <Canvas size={size} {...props} />}</WithBaseMap>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TripBar } from '~/components/classes/TripBar';
 import { Messages } from '~/components/ui/Messages';
 import { useStartup } from '~/hooks/device';
+import { keepBaseMap } from '~/lib/map/packedBase';
 
 import { useIconsReady } from '../ui/Icon';
 import { CannotStart } from './CannotStart';
@@ -21,7 +22,9 @@ export function AppFrame() {
   const canShow = useIconsReady() && (ready || problem !== null);
 
   useEffect(() => {
-    if (canShow) SplashScreen.hide();
+    if (!canShow) return;
+    SplashScreen.hide();
+    keepBaseMap();
   }, [canShow]);
 
   if (!canShow) return null;

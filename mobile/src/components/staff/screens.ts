@@ -1,4 +1,6 @@
 // The screens of teachers and reviewers. On the web they are one download, which students skip.
+import '~/i18n/staffWords';
+
 export { ClassTab } from '../classes/ClassTab';
 export { ImportScreen } from '../imports/ImportScreen';
 export { ResultsScreen } from '../results/ResultsScreen';

@@ -1,6 +1,6 @@
 import type { Point } from '@field-guide/core';
 
-import packed from '../../../assets/basemap.json';
+import { packedBase } from './packedBase';
 import { PackedOutline } from './packedOutline';
 import type { Outline } from './paths';
 
@@ -21,28 +21,30 @@ export function once<Value>(make: () => Value): () => Value {
 }
 
 const unpack = (paths: number[][]): Outline[] =>
-  paths.map((steps) => new PackedOutline(steps, packed.stepsADegree));
+  paths.map((steps) => new PackedOutline(steps, packedBase().stepsADegree));
 
 function places(): Place[] {
-  const towns = (packed.towns as [string, number, number, number][]).map(
+  const towns = (packedBase().towns as [string, number, number, number][]).map(
     ([name, lng, lat, rank]): Place => ({ name, lng, lat, kind: 'town', from: TOWN_SCALES[rank]! }),
   );
-  const states = (packed.states as [string, number, number][]).map(([name, lng, lat]): Place => ({
-    name,
-    lng,
-    lat,
-    kind: 'state',
-    from: 7,
-    until: 110,
-  }));
+  const states = (packedBase().states as [string, number, number][]).map(
+    ([name, lng, lat]): Place => ({
+      name,
+      lng,
+      lat,
+      kind: 'state',
+      from: 7,
+      until: 110,
+    }),
+  );
   return [...towns, ...states];
 }
 
 /** Natural Earth and US Census data. Each part is unpacked when a map first shows it. */
 export const basemap = {
-  land: once(() => unpack(packed.land)),
-  lakes: once(() => unpack(packed.lakes)),
-  rivers: once(() => unpack(packed.rivers)),
-  roads: once(() => unpack(packed.roads)),
+  land: once(() => unpack(packedBase().land)),
+  lakes: once(() => unpack(packedBase().lakes)),
+  rivers: once(() => unpack(packedBase().rivers)),
+  roads: once(() => unpack(packedBase().roads)),
   places: once(places),
 };
