@@ -121,6 +121,8 @@ export const mediaAssetFields = z.object({
   /** Of a print, or of a form that differs from its species: see `traitsOfForm`. */
   traits: traitsSchema,
   marks: marksSchema,
+  /** What the speaker agreed to, and when. Only reviewers can read it. */
+  consent: optionalText('Consent', shortTextLength),
   /** Of a name recording. */
   ...sharingFields,
 });

@@ -27,11 +27,13 @@ export const guideSpeciesSchema = speciesSchema
     densityCount: z.number().nullable().default(null),
   });
 
-export const guideMediaSchema = mediaAssetSchema.omit({ ...bookkeeping, url: true }).extend({
-  file: fileRefSchema,
-  /** Null for audio. */
-  thumbnail: fileRefSchema.nullable(),
-});
+export const guideMediaSchema = mediaAssetSchema
+  .omit({ ...bookkeeping, url: true, consent: true })
+  .extend({
+    file: fileRefSchema,
+    /** Null for audio. */
+    thumbnail: fileRefSchema.nullable(),
+  });
 
 export const guideAreaSchema = areaSchema.omit(bookkeeping).extend({ speciesSeen: z.array(id()) });
 

@@ -9,6 +9,8 @@ import { createAccountList } from './accounts/accountList';
 import { createConnection } from './connection';
 import type { Context } from './context';
 import { createGuide } from './guide/guide';
+import { createNameList } from './names/nameList';
+import { createNameTakes } from './names/nameTakes';
 import type { Ports } from './ports';
 import { createPreferences } from './preferences';
 import { createDataByAccount } from './records/dataByAccount';
@@ -97,6 +99,16 @@ export function createDevice(ports: Ports) {
     if (account) await dataByAccount.of(account.key).setScreenState(key, value);
   }
 
+  /** The name recorder's storage, for whoever is signed in now. */
+  function names() {
+    const account = accountList.requireActive();
+    const accountData = dataByAccount.of(account.key);
+    return {
+      takes: createNameTakes(context, accountData, () => void scheduler.run()),
+      list: createNameList(context, accountData, accountList.senderFor(account)),
+    };
+  }
+
   return {
     start,
     stop: () => stoppers.splice(0).forEach((stop) => stop()),
@@ -119,6 +131,7 @@ export function createDevice(ports: Ports) {
     },
     photos: createPhotos(context, accountList, dataByAccount),
     unfinishedForms: createUnfinishedForms(context, accountList, dataByAccount),
+    names,
     screenState: {
       get: <Value>(key: string) => session.getState().screenState.get(key) as Value | undefined,
       set: setScreenState,

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AccountList } from './accounts/accountList';
+import { oldestFirst, type NameTake } from './names/take';
 import type { Confirmed } from './records/accountData';
 import type { DataByAccount } from './records/dataByAccount';
 import { isUnreadable } from './records/items';
@@ -23,6 +24,7 @@ export interface Session {
   switchable: SwitchableStudent[];
   records: RecordLists;
   waiting: RecordView[];
+  takes: NameTake[];
   pending: number;
   failed: number;
   /** Whether something of theirs is left out until the app is updated. */
@@ -43,6 +45,7 @@ export function createSessionStore() {
     switchable: [],
     records: lists,
     waiting,
+    takes: [],
     pending: 0,
     failed: 0,
     needsNewerApp: false,
@@ -92,6 +95,7 @@ export function deriveSession(
     switchable: reuse(old.switchable, switchable),
     records,
     waiting: reuse(old.waiting, waiting),
+    takes: reuse(old.takes, state ? oldestFirst(state.takes) : []),
     pending: (state?.changes.size ?? 0) - failed,
     failed,
     needsNewerApp: state !== null && holdsUnreadable(state.confirmed),

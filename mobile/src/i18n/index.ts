@@ -21,6 +21,7 @@ import sightings from './en/sightings';
 import species from './en/species';
 import speciesPage from './en/speciesPage';
 import sync from './en/sync';
+import takes from './en/takes';
 import work from './en/work';
 import type { staffEnglish } from './staffWords';
 
@@ -46,6 +47,7 @@ const english = {
   species,
   speciesPage,
   sync,
+  takes,
 };
 
 declare module 'i18next' {

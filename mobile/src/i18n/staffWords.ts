@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import './index';
 import confirming from './en/confirming';
 import imports from './en/imports';
+import names from './en/names';
 import naming from './en/naming';
 import results from './en/results';
 import review from './en/review';
@@ -12,6 +13,7 @@ import staff from './en/staff';
 export const staffEnglish = {
   confirming,
   imports,
+  names,
   naming,
   results,
   review,

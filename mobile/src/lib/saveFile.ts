@@ -2,8 +2,9 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { isOnDisk, type Download } from './api/types';
+import { isOnDisk, type Download, type PickedFile } from './api/types';
 import { discardCopy } from './platform/cache';
+import { mediaTypeOf } from './platform/mediaTypes';
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile(name: string, mimeType: string, content: Download): Promise<void> {
@@ -17,4 +18,9 @@ export async function saveFile(name: string, mimeType: string, content: Download
     // On Android the other app reads the file later, so there it waits for this app's next start.
     if (Platform.OS === 'ios') discardCopy(file.uri);
   }
+}
+
+/** The same for a file in the app's own storage, which stays there. */
+export async function saveCopy(name: string, { uri }: PickedFile): Promise<void> {
+  await saveFile(name, mediaTypeOf(name), await new File(uri).bytes());
 }

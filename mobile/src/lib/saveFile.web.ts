@@ -9,3 +9,7 @@ export const saveFile: typeof Native.saveFile = async (name, mimeType, bytes) =>
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), TIME_TO_START_MS);
 };
+
+export const saveCopy: typeof Native.saveCopy = async (name, { file }) => {
+  await saveFile(name, file!.type, new Uint8Array(await file!.arrayBuffer()));
+};

@@ -14,7 +14,7 @@ function entryOf(store: Store, kind: string, { edits, createdAt, updatedAt, ...b
     return { ...rest, shapeFile: asFile({ geometry, labels }) };
   }
   if (kind === 'media-assets') {
-    const { url, ...rest } = body;
+    const { url, consent: _consent, ...rest } = body;
     const { bytes } = store.files.get(url)!;
     const file = { url, sha256: sha256(bytes), bytes: bytes.length };
     return { ...rest, file, thumbnail: isImageKind(body.kind) ? file : null };

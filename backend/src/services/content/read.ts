@@ -30,6 +30,10 @@ export function canReadContent(context: Context, id: string, user: User): boolea
   return isVisible(context, id);
 }
 
+function withoutConsent<Item extends object>(item: Item, user: User): Item {
+  return 'consent' in item && user.role !== 'reviewer' ? { ...item, consent: '' } : item;
+}
+
 export function showContent<Kind extends ContentKind>(
   context: Context,
   kind: Kind,
@@ -40,7 +44,7 @@ export function showContent<Kind extends ContentKind>(
   if (row?.kind !== kind || !canReadContent(context, id, user)) {
     throw notFound('That part of the guide');
   }
-  const whole = wholeContent<Kind>(context.db, row);
+  const whole = withoutConsent(wholeContent<Kind>(context.db, row), user);
   return isPausedFor(context.db, user) ? withoutMaps(whole) : whole;
 }
 
@@ -75,7 +79,7 @@ export function listContent<Kind extends ContentKind>(
     bytes += shapes.refOf(db, rows[size]!.id)?.bytes ?? 0;
   }
   const page = toPage(rows, (row) => row.id, size);
-  const items = page.items.map((row) => wholeContent<Kind>(db, row));
+  const items = page.items.map((row) => withoutConsent(wholeContent<Kind>(db, row), user));
   if (!isPausedFor(db, user)) return { ...page, items };
   return { ...page, items: items.filter((item) => !waitsOutPause(kind, item)).map(withoutMaps) };
 }

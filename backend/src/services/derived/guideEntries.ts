@@ -47,7 +47,13 @@ function derivedFields(context: Context, { id, kind, body }: ContentRow): object
     case 'media-assets': {
       const { url, sha256, bytes, thumbnail, playable } = findMedia(db, (body as MediaAsset).url)!;
       const file = playable ?? { url, sha256, bytes };
-      return { url: undefined, file, thumbnail, language: languageOf(db, body as MediaAsset) };
+      return {
+        url: undefined,
+        consent: undefined,
+        file,
+        thumbnail,
+        language: languageOf(db, body as MediaAsset),
+      };
     }
     case 'map-layers':
     case 'ranges':

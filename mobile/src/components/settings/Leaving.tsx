@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { withClasses } from '~/components/accounts/classWords';
 import { Button } from '~/components/ui/Button';
 import { Section } from '~/components/ui/Section';
-import { useDevice, useSyncStatus } from '~/hooks/device';
+import { useDevice, useNameTakes, useSyncStatus } from '~/hooks/device';
 import { askThen } from '~/stores/questions';
 import { toastError } from '~/stores/toasts';
 
 export function Leaving() {
   const { t } = useTranslation();
   const { accounts, api } = useDevice();
-  const count = useSyncStatus().waiting.length;
+  const count = useSyncStatus().waiting.length + useNameTakes().length;
 
   const signOut = () =>
     askThen(

@@ -1,13 +1,27 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FetchedList } from '~/components/ui/FetchedList';
 import { Row } from '~/components/ui/Row';
+import { Screen } from '~/components/ui/Screen';
 import { ListHeading } from '~/components/ui/Section';
 import type { Guide } from '~/hooks/device';
+import { useDraftGuide } from '~/hooks/staff/useDraftGuide';
 
 import { UnfinishedForms } from './editing/UnfinishedForms';
 import { FirstDay } from './FirstDay';
-import { GuideScreen } from './GuideScreen';
+
+function RecordNamesRow() {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="mic-outline"
+      title={t('names.title')}
+      detail={t('names.hint')}
+      onPress={() => router.push('/staff/names')}
+    />
+  );
+}
 
 function Tools({ guide }: { guide: Guide }) {
   const { t } = useTranslation();
@@ -38,6 +52,7 @@ function Tools({ guide }: { guide: Guide }) {
         detail={counted(guide.areas)}
         onPress={() => router.push('/staff/areas')}
       />
+      <RecordNamesRow />
       <Row icon="layers-outline" {...tool('layers')} />
       <Row icon="compass-outline" {...tool('activities')} />
       <ListHeading title={t('staff.hub.data')} />
@@ -55,5 +70,12 @@ function Tools({ guide }: { guide: Guide }) {
 
 export function StaffHome() {
   const { t } = useTranslation();
-  return <GuideScreen title={t('staff.title')}>{(guide) => <Tools guide={guide} />}</GuideScreen>;
+  const draft = useDraftGuide();
+  return (
+    <Screen title={t('staff.title')}>
+      {/* The one tool that works with no signal. */}
+      {!draft.data && draft.error && <RecordNamesRow />}
+      <FetchedList query={draft}>{(guide) => <Tools guide={guide} />}</FetchedList>
+    </Screen>
+  );
 }

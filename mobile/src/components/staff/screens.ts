@@ -10,6 +10,7 @@ export { AreaEditor } from './areas/AreaEditor';
 export { AreaList } from './areas/AreaList';
 export { BaseLayers } from './BaseLayers';
 export { ExportForm } from './ExportForm';
+export { NameRecorder } from './names/NameRecorder';
 export { People } from './people/People';
 export { SpeciesDesk } from './species/SpeciesDesk';
 export { SpeciesEditor } from './species/SpeciesEditor';

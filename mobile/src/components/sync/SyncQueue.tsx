@@ -8,21 +8,22 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { Row } from '~/components/ui/Row';
 import { Screen } from '~/components/ui/Screen';
 import { Section } from '~/components/ui/Section';
-import { useDevice, useGuide, useSyncStatus, type RecordView } from '~/hooks/device';
-import { useNextTry } from '~/hooks/useNextTry';
+import type { NameTake } from '~/db/names/take';
+import { useDevice, useGuide, useNameTakes, useSyncStatus, type RecordView } from '~/hooks/device';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
+import { useWhyWaiting } from '~/hooks/useWhyWaiting';
 
 import { SyncNotices } from './SyncNotices';
 import { SyncProblem } from './SyncProblem';
 import { SyncTag } from './SyncTag';
+import { WaitingTake } from './WaitingTake';
 
 function WaitingRow({ view }: { view: RecordView }) {
   const { t } = useTranslation();
   const timeZone = useGuide((guide) => guide.settings.timeZone);
   const nameOf = useSpeciesName();
-  const { online, ownReason } = useSyncStatus();
-  const withNextTry = useNextTry();
-  const { kind, deleting, sync, problem } = view;
+  const why = useWhyWaiting(view);
+  const { kind, deleting, sync } = view;
   // The row stands for what is waiting to be sent, even when the server's version has won.
   const record = view.unsentVersion ?? view.record;
 
@@ -35,10 +36,6 @@ function WaitingRow({ view }: { view: RecordView }) {
     name,
   });
 
-  let why = t('sync.inLine');
-  if (online && ownReason) why = withNextTry(ownReason);
-  else if (problem) why = withNextTry(problem.message, view.nextTryAt);
-  else if (!online) why = withNextTry(t('sync.noSignal'));
   const screens = {
     sightings: `/sighting/${record.id}`,
     'journal-entries': `/entry/${record.id}`,
@@ -61,12 +58,15 @@ function WaitingRow({ view }: { view: RecordView }) {
   );
 }
 
+const hasFailed = (item: RecordView | NameTake) =>
+  'record' in item ? item.sync === 'failed' : item.failed;
+
 export function SyncQueue() {
   const { t } = useTranslation();
   const { sync } = useDevice();
   const { badge, syncing, waiting } = useSyncStatus();
-  const failedFirst = [...waiting].sort(
-    (a, b) => Number(b.sync === 'failed') - Number(a.sync === 'failed'),
+  const failedFirst = [...waiting, ...useNameTakes()].sort(
+    (a, b) => Number(hasFailed(b)) - Number(hasFailed(a)),
   );
   return (
     <Screen
@@ -84,8 +84,10 @@ export function SyncQueue() {
     >
       <FlatList
         data={failedFirst}
-        keyExtractor={({ record }) => record.id}
-        renderItem={({ item }) => <WaitingRow view={item} />}
+        keyExtractor={(item) => ('record' in item ? item.record.id : item.id)}
+        renderItem={({ item }) =>
+          'record' in item ? <WaitingRow view={item} /> : <WaitingTake take={item} />
+        }
         ListHeaderComponent={SyncNotices}
         ListEmptyComponent={
           <EmptyState

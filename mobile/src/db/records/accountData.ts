@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Context } from '../context';
+import type { NameTake } from '../names/take';
 import { schemaStamp } from '../storage/schemaStamp';
 import { recordKey, type Change } from './change';
 import { adoptItem, isRecordKind, recordWithDefaults, type StoredItem } from './items';
@@ -30,20 +31,31 @@ export interface AccountDataState {
   confirmed: Confirmed;
   /** The queue, by `recordKey`. Each change is a stored value of its own. */
   changes: ReadonlyMap<string, Change>;
+  /** A reviewer's recorded names, by id. They wait beside the queue, in the same way. */
+  takes: ReadonlyMap<string, NameTake>;
   screenState: ReadonlyMap<string, unknown>;
 }
 
 export interface AccountDataWriter {
   queue(change: Change): Promise<void>;
   dequeue(...keys: string[]): Promise<void>;
+  putTake(take: NameTake): Promise<void>;
+  removeTake(id: string): Promise<void>;
   confirm(confirmed: Partial<Confirmed>): Promise<void>;
 }
 
 const EMPTY: AccountDataState = {
   confirmed: { epoch: null, userId: null, cursor: null, items: {}, photoUrls: {} },
   changes: new Map(),
+  takes: new Map(),
   screenState: new Map(),
 };
+
+/** All that the server has yet to get from an account. */
+export const unsentOf = ({ changes, takes }: AccountDataState) => [
+  ...changes.values(),
+  ...takes.values(),
+];
 
 function edited<Value>(map: ReadonlyMap<string, Value>, key: string, value: Value | undefined) {
   const copy = new Map(map);
@@ -76,6 +88,7 @@ export function createAccountData(context: Context, accountKey: string) {
   const root = `accounts/${accountKey}`;
   const confirmedFile = `${root}/confirmed.json`;
   const queuePrefix = `${root}/queue/`;
+  const takePrefix = `${root}/takes/`;
   // The stored name is older than the name in the code.
   const screenStatePrefix = `${root}/kept/`;
   const photoFolder = `${root}/photos`;
@@ -84,13 +97,14 @@ export function createAccountData(context: Context, accountKey: string) {
   let hasReadScreenState = false;
 
   const section = sections.define(root, async () => {
-    const [stored, queue, screenState] = await Promise.all([
+    const [stored, queue, takes, screenState] = await Promise.all([
       storage.readFile<Confirmed>(confirmedFile, (value) => value.items && value.photoUrls),
       storage.readAll<Change>(
         queuePrefix,
         ({ kind, edits, record, deleting }) =>
           kind && Array.isArray(edits) && (deleting || record?.createdAt),
       ),
+      storage.readAll<NameTake>(takePrefix, ({ id, file, speaker }) => id && file && speaker),
       // Another tab's half-typed form must not replace this one's.
       hasReadScreenState ? null : storage.readAll<unknown>(screenStatePrefix, () => true),
     ]);
@@ -101,6 +115,7 @@ export function createAccountData(context: Context, accountKey: string) {
     store.setState({
       confirmed: confirmed ?? EMPTY.confirmed,
       changes,
+      takes,
       ...(screenState && { screenState }),
     });
   });
@@ -122,6 +137,14 @@ export function createAccountData(context: Context, accountKey: string) {
       } finally {
         store.setState({ changes });
       }
+    },
+    async putTake(take) {
+      await storage.write(takePrefix + take.id, take);
+      store.setState(({ takes }) => ({ takes: edited(takes, take.id, take) }));
+    },
+    async removeTake(id) {
+      await values.remove(takePrefix + id);
+      store.setState(({ takes }) => ({ takes: edited(takes, id, undefined) }));
     },
     async confirm(news) {
       const confirmed = { ...store.getState().confirmed, ...news };

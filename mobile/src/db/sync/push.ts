@@ -21,7 +21,7 @@ const RECORDS_AT_ONCE = 4;
 
 const isMediaMissing = (error: unknown) => isRefused(error) && error.code === 'media_missing';
 
-function problemOf(error: unknown): Problem {
+export function problemOf(error: unknown): Problem {
   if (error instanceof Refusal) return { code: error.code, message: error.message };
   return { code: 'unexpected', message: 'This could not be sent. It will be tried again.' };
 }

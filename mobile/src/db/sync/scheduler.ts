@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { isUnauthorized } from '~/lib/api/ApiError';
 
 import type { Context } from '../context';
+import { unsentOf } from '../records/accountData';
 import { createLanes, GUIDE_LANE, SERVER_LANE, SIGN_OUT_LANE } from './lanes';
 import { revokeTokens, syncAccount, type AccountSyncParts } from './syncAccounts';
 
@@ -44,7 +45,7 @@ export function createScheduler(context: Context, parts: Parts) {
   function nextWake(): number | null {
     const ofRecords = accountList
       .signedIn()
-      .flatMap(({ key }) => [...dataByAccount.of(key).store.getState().changes.values()])
+      .flatMap(({ key }) => unsentOf(dataByAccount.of(key).store.getState()))
       .flatMap(({ nextTryAt }) => nextTryAt ?? []);
     const ofLanes = [...lanes.store.getState().setbacks.values()].map(({ retryAt }) => retryAt);
     const retries = [...ofRecords, ...ofLanes].filter((time) => time > lastStart);

@@ -2,6 +2,7 @@ import { nameAmong } from '@field-guide/core/namesakes';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../accounts/accountList';
+import { unsentOf } from '../records/accountData';
 import type { Session } from '../session';
 import { GUIDE_LANE, SERVER_LANE, type LaneOutcomes } from './lanes';
 import type { SyncParts } from './syncAccounts';
@@ -53,7 +54,7 @@ function deriveStatus({ connection, accountList, dataByAccount, outcomes }: Part
   const people = accounts.map(({ user }) => user);
   const backlogs = accounts.map((account): Backlog => {
     const { key, server, user } = account;
-    const changes = [...dataByAccount.of(key).store.getState().changes.values()];
+    const changes = unsentOf(dataByAccount.of(key).store.getState());
     const pending = changes.filter(({ failed }) => !failed);
     const recordsReason = pending.find(({ problem }) => problem)?.problem?.message;
     return {

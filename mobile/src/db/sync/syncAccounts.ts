@@ -12,6 +12,7 @@ import { copyEditableAttachments } from '../records/attachmentCopies';
 import { sweepAttachments } from '../records/attachmentFiles';
 import { pull } from './pull';
 import { push } from './push';
+import { pushTakes } from './pushTakes';
 import { releaseUploads } from './releaseUploads';
 
 export const syncLockOf = (accountKey: string) => `sync/${accountKey}`;
@@ -66,6 +67,7 @@ async function exchange(
 
   async function sendWork() {
     const pushed = await push(context, accountData, send, ignoreTimers);
+    await pushTakes(context, accountData, send, ignoreTimers);
     if (changed || pushed) await sweepAttachments(context, accountData);
     await releaseUploads(accountData, send);
     await copyEditableAttachments(context, accountData, send).catch(logAs('photo.store'));

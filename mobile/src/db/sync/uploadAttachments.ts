@@ -14,7 +14,7 @@ import {
 } from '../records/attachmentFiles';
 import type { Receipts } from './receipts';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** All that one push works with. */
 export interface Pushing {

@@ -41,7 +41,7 @@ function useLoaded<Value>(
   return current ? { value: current.value, state: 'ready' } : { value: null, state: 'loading' };
 }
 
-function useOpenFile(key: string | null | undefined, open: () => Promise<OpenFile | null>) {
+export function useOpenFile(key: string | null | undefined, open: () => Promise<OpenFile | null>) {
   const { value, state } = useLoaded(key, open, (opened) => opened.release());
   return { uri: value?.uri ?? null, state };
 }

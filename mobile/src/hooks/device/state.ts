@@ -42,6 +42,9 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null
   );
 }
 
+/** The user's recorded names that the server does not have in full, oldest first. */
+export const useNameTakes = () => useSession(({ takes }) => takes);
+
 export function useScreenState<Value>(key: string): Value | undefined {
   return useSession(({ screenState }) => screenState.get(key) as Value | undefined);
 }

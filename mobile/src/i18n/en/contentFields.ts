@@ -36,6 +36,7 @@ export default {
     form: 'Form',
     traits: 'Traits',
     marks: 'Marks',
+    consent: 'Consent',
     audience: 'Audience',
     months: 'Months',
   },

@@ -1,7 +1,15 @@
 import type * as Native from './microphone';
 
-/** A browser's filters for calls would take a frog or a bird for noise. */
-const UNFILTERED = { echoCancellation: false, noiseSuppression: false, channelCount: 1 };
+/** A browser's filters for calls would take a frog, a bird or a soft consonant for noise. */
+const UNFILTERED = {
+  echoCancellation: false,
+  noiseSuppression: false,
+  autoGainControl: false,
+  channelCount: 1,
+};
+
+/** As on a phone. A browser's own choice may be meant for calls too. */
+const BITS_PER_SECOND = 128_000;
 
 async function openMicrophone(): Promise<MediaStream | 'denied'> {
   try {
@@ -18,7 +26,7 @@ export const startRecording: typeof Native.startRecording = async () => {
   const freeMicrophone = () => stream.getTracks().forEach((track) => track.stop());
 
   try {
-    const recorder = new MediaRecorder(stream);
+    const recorder = new MediaRecorder(stream, { audioBitsPerSecond: BITS_PER_SECOND });
     // It comes once, as the recorder stops, which it also does when the microphone is unplugged.
     const recorded = new Promise<Blob>((resolve) => {
       recorder.ondataavailable = ({ data }) => resolve(data);

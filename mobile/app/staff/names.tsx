@@ -1,0 +1,3 @@
+import { staffScreen } from '~/components/staff/staffScreen';
+
+export default staffScreen('NameRecorder');
