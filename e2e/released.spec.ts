@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { Client } from '../backend/test/harness';
-import { released, startOnReleaseDay, unzipFixture } from '../backend/test/released/fixtures';
+import { FIRST_RELEASE } from '../backend/test/released/fixtures';
 import { button, expect, field, shown, syncBadge, test as base } from './support/fixtures';
 import { replaceIndexedDb } from './support/storedDevice';
 
@@ -16,8 +16,11 @@ const STORE = readFileSync(path.join(ROOT, 'mobile/test/fixtures/store-1-browser
 const test = base.extend<{ server: any }>({
   async server({}, use) {
     const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'field-guide-'));
-    unzipFixture('data-folder.zip', DATA_DIR);
-    const server = await startOnReleaseDay({ DATA_DIR, WEB_DIR: path.join(ROOT, 'dist/web') });
+    FIRST_RELEASE.unzip('data-folder.zip', DATA_DIR);
+    const server = await FIRST_RELEASE.startOnItsDay({
+      DATA_DIR,
+      WEB_DIR: path.join(ROOT, 'dist/web'),
+    });
     await server.listen();
     await use(server);
     await server.close();
@@ -45,7 +48,7 @@ test("a browser's store from the first release opens whole offline, and both stu
   newDevice,
 }) => {
   const page = await newDevice();
-  await page.clock.install({ time: released.writtenAt });
+  await page.clock.install({ time: FIRST_RELEASE.writtenAt });
   await page.goto('/app/');
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await page.goto('/students');
@@ -53,7 +56,7 @@ test("a browser's store from the first release opens whole offline, and both stu
   await page.context().setOffline(true);
 
   await page.goto('/app/');
-  await expect(syncBadge(page)).toHaveText(/Pending 3/);
+  await expect(syncBadge(page)).toHaveText(/Pending 4/);
   await button(page, 'Settings').click();
   await expect(shown(page, /The whole guide is on this device/)).toBeVisible();
   await button(page, 'Back').click();
@@ -83,7 +86,7 @@ test("a browser's store from the first release opens whole offline, and both stu
 
   await page.context().setOffline(false);
   await expect(syncBadge(page)).toHaveText(/Synced/);
-  const [studentA, studentB] = released.people
+  const [studentA, studentB] = FIRST_RELEASE.people
     .filter(({ role }) => role === 'student')
     .map(({ token }) => new Client(server, token));
   for (const [student, note, photoCount] of [

@@ -16,7 +16,7 @@ import { evenLoudness, levelOf } from '../src/services/media/sound/loudness';
 import { mixedToMono, type Sound } from '../src/services/media/sound/pcm';
 import { fieldGuide, killedAtRename, scratchFolder } from './command';
 import { Client, expectOk, startServer } from './harness';
-import { released, startOnReleaseDay, unzipFixture } from './released/fixtures';
+import { FIRST_RELEASE } from './released/fixtures';
 import { useSchool } from './useSchool';
 
 const school = useSchool();
@@ -147,11 +147,11 @@ test('the original and its copy come back from an export and from a backup', asy
 
 test("the first release's recordings are converted through a kill, and a broken one is kept", async () => {
   const DATA_DIR = scratchFolder();
-  unzipFixture('data-folder.zip', DATA_DIR);
-  const { token, answers } = released.people.find(({ role }) => role === 'reviewer')!;
+  FIRST_RELEASE.unzip('data-folder.zip', DATA_DIR);
+  const { token, answers } = FIRST_RELEASE.first('reviewer');
   const stored = answers['/media-assets'].items.filter(({ durationSec }) => durationSec);
   const mediaDir = join(DATA_DIR, 'media');
-  const server = await startOnReleaseDay({ DATA_DIR });
+  const server = await FIRST_RELEASE.startOnItsDay({ DATA_DIR });
   onTestFinished(() => server.close());
   const reviewer = new Client(server, token);
   const { version } = (await reviewer.get('/guide')).body;

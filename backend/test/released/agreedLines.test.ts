@@ -5,20 +5,20 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { scratchFolder } from '../command';
 import { Client, expectOk } from '../harness';
-import { released, startOnReleaseDay, unzipFixture } from './fixtures';
+import { FIRST_RELEASE } from './fixtures';
 
 test('lines of schema 1 never show more than they did, nor what may be a surname', async () => {
   const DATA_DIR = scratchFolder();
-  unzipFixture('data-folder.zip', DATA_DIR);
+  FIRST_RELEASE.unzip('data-folder.zip', DATA_DIR);
   const stored = new Database(join(DATA_DIR, 'field-guide.sqlite'));
   stored.exec(`
     update sightings set byline = replace(byline, 'NameAtApproval', 'First.Surname');
     update users set display_name = 'StudentB First' where display_name like 'StudentB%'`);
   stored.close();
-  const server = await startOnReleaseDay({ DATA_DIR });
+  const server = await FIRST_RELEASE.startOnItsDay({ DATA_DIR });
   onTestFinished(() => server.close());
 
-  const reviewer = new Client(server, released.people[0]!.token);
+  const reviewer = new Client(server, FIRST_RELEASE.first('reviewer').token);
   const trout = (await reviewer.listAll('/species')).find(({ group }) => group === 'fish');
   await reviewer.save('species', { ...trout, conservationStatus: 'LC', sensitiveLocation: false });
   expect(expectOk(await server.nobody.get('/students.json')).items).toMatchObject([

@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 export type Fetch = (path: string) => Promise<{ type: string; bytes: Buffer }>;
 
 /** Where a reader has got to. An upgrade or a restore may move these. */
-const POSITIONS = ['version', 'epoch', 'cursor', 'next'];
+const POSITIONS = ['version', 'epoch', 'cursor', 'next', 'restrictedVersion'];
 
 const isFileRef = (value) => typeof value?.url === 'string' && typeof value.sha256 === 'string';
 

@@ -5,29 +5,67 @@ import { unzipSync } from 'fflate';
 
 import { TestServer } from '../harness';
 
-export const fixturePath = (name: string) =>
-  join(import.meta.dirname, '../fixtures/schema-1', name);
+export interface Person {
+  /** Null for a card holder. */
+  email: string | null;
+  role: any;
+  token: string;
+  cardCode?: string;
+  /** What the released server answered, by path. */
+  answers: Record<string, any>;
+}
 
-interface Released {
+interface Written {
   writtenAt: string;
-  /** Each person's answers from the released server, by path. */
-  people: { email: string; role: any; token: string; answers: Record<string, any> }[];
+  people: Person[];
+  /** What the server keeps though no answer shows it. */
+  remembered?: { merge: { goneId: string; keptId: string }; withdrawnNameOf: string };
 }
 
-export const released: Released = JSON.parse(readFileSync(fixturePath('answers.json'), 'utf8'));
-
-export function unzipFixture(name: string, folder: string): void {
-  for (const [path, bytes] of Object.entries(unzipSync(readFileSync(fixturePath(name))))) {
-    if (path.endsWith('/')) continue;
-    mkdirSync(dirname(join(folder, path)), { recursive: true });
-    writeFileSync(join(folder, path), bytes);
-  }
+interface Row {
+  version: string;
+  folder: string;
+  backups: string[];
+  guides: string[];
 }
 
-/** Tokens lapse and sightings grow too old to send, so it is the day the fixtures were written. */
-export async function startOnReleaseDay(env: Record<string, string>): Promise<TestServer> {
-  const server = new TestServer({ env });
-  server.setTime(released.writtenAt);
-  await server.start();
-  return server;
+function load(row: Row) {
+  const pathOf = (name: string) => join(import.meta.dirname, '../fixtures', row.folder, name);
+  const written: Written = JSON.parse(readFileSync(pathOf('answers.json'), 'utf8'));
+  return {
+    ...row,
+    ...written,
+    pathOf,
+    first: (role: string) => written.people.find((person) => person.role === role)!,
+
+    unzip(name: string, folder: string): void {
+      for (const [path, bytes] of Object.entries(unzipSync(readFileSync(pathOf(name))))) {
+        if (path.endsWith('/')) continue;
+        mkdirSync(dirname(join(folder, path)), { recursive: true });
+        writeFileSync(join(folder, path), bytes);
+      }
+    },
+
+    /** Tokens lapse and sightings grow too old to send, so it is the day that these were written. */
+    async startOnItsDay(env: Record<string, string>): Promise<TestServer> {
+      const server = new TestServer({ env });
+      server.setTime(written.writtenAt);
+      await server.start();
+      return server;
+    },
+  };
 }
+
+export type Release = ReturnType<typeof load>;
+
+/** A row for each release, oldest first. */
+export const RELEASES = [
+  load({
+    version: '0.1.0',
+    folder: 'schema-1',
+    backups: ['backup.zip'],
+    guides: ['guide-folder.zip'],
+  }),
+];
+
+export const FIRST_RELEASE = RELEASES[0]!;
