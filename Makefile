@@ -13,7 +13,7 @@ WEB_APP := dist/web/sw.js
 stale = $(if $(shell [ -e $(1) ] && find $(2) -newer $(1) | head -n 1),FORCE)
 
 .PHONY: help run demo dev build test check-lint check-types check-unit check-screens \
-	check-phones check-browser check-install bench screenshots browser \
+	check-phones check-browser check-install bench screenshots fixtures browser \
 	bundles FORCE
 
 help:
@@ -24,6 +24,7 @@ help:
 	@echo 'make check-install  install the package from a tarball and from git, and run it'
 	@echo 'make bench          time it beside its peers (SEED=1, PARTS="search map")'
 	@echo "make screenshots    renew the README's pictures"
+	@echo "make fixtures       store this release's formats, for later releases' tests"
 
 $(INSTALLED): package-lock.json
 	@echo '==> Installing packages (SQLite may take two minutes to compile)'
@@ -102,3 +103,6 @@ bench: build browser bench/node_modules/.installed
 
 screenshots: build browser
 	npx tsx scripts/screenshots.ts
+
+fixtures: build browser
+	npx tsx scripts/fixtures/main.ts $(if $(REPLACE),--replace)

@@ -35,3 +35,29 @@ export function replaceIndexedDb(page: Page, { values, files }: StoredDevice) {
     { values, files },
   );
 }
+
+/** All that the app has stored in the page's browser. */
+export function readIndexedDb(page: Page): Promise<StoredDevice> {
+  // No named function in here: tsx would wrap it in a helper that the page lacks.
+  return page.evaluate(async () => {
+    const stored = { values: {}, files: {} };
+    for (const [name, rows] of Object.entries(stored)) {
+      const opening = indexedDB.open(`field-guide-${name}`);
+      await new Promise((resolve) => opening.addEventListener('success', resolve));
+      const table = opening.result.transaction(name).objectStore(name);
+      const [keys, items] = [table.getAllKeys(), table.getAll()];
+      await new Promise((resolve) => table.transaction.addEventListener('complete', resolve));
+      for (const [index, item] of items.result.entries()) {
+        const key = String(keys.result[index]);
+        if (typeof item === 'string') {
+          rows[key] = item;
+          continue;
+        }
+        const bytes = new Uint8Array(await item.arrayBuffer());
+        const letters = Array.from(bytes, (byte) => String.fromCharCode(byte));
+        rows[key] = { type: item.type, base64: btoa(letters.join('')) };
+      }
+    }
+    return stored;
+  });
+}
