@@ -17,6 +17,8 @@ const CHOICE_WORDS: Record<string, string> = {
   'species.localStatus': 'staff.identifying.choices.localStatus',
   'media-assets.trackPart': 'staff.identifying.choices.trackPart',
   'cultural-notes.nation': 'common.nation',
+  'cultural-notes.audience': 'staff.audience.who',
+  'media-assets.audience': 'staff.audience.who',
   'media-assets.kind': 'staff.media.kinds',
   'media-assets.language': 'recordings.languages',
   'ranges.kind': 'staff.ranges.kinds',
