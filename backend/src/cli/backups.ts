@@ -43,5 +43,6 @@ export async function restore(file: string, { replace = false }): Promise<void> 
     console.log(
       'Not all that was withdrawn since is known here, so the student page, cultural notes, recordings and maps wait for a reviewer. Check People for deleted accounts and old roles.',
     );
+    console.log('Sign-in cards may have ended. Teachers see which under Class, Students.');
   }
 }

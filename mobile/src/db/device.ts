@@ -5,6 +5,7 @@ import { logAs, logError } from '~/lib/errors/errorLog';
 
 import { createAccounts } from './accounts/accounts';
 import { createOnlineApi } from './accounts/onlineApi';
+import { createTabletSetUp } from './accounts/tablet';
 import { createAccountList } from './accounts/accountList';
 import { createConnection } from './connection';
 import type { Context } from './context';
@@ -118,6 +119,7 @@ export function createDevice(ports: Ports) {
     preferences: { store: preferences.store, set: preferences.set },
     server: { store: connection.server, link: connection.link, connect: connection.connect },
     accounts: createAccounts(context, { ...parts, requestSync: () => void scheduler.run() }),
+    setUpTablet: createTabletSetUp(context, parts, scheduler.now),
     api: createOnlineApi(accountList),
     records: {
       ...createRecords(context, {

@@ -1,9 +1,11 @@
 import { RECORD_KINDS, type User } from '@field-guide/core';
 import { nameAmong } from '@field-guide/core/namesakes';
+import { isCardHolder } from '@field-guide/core/rules/cardHolders';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { AccountList } from './accounts/accountList';
+import { takesTurns, type AccountList } from './accounts/accountList';
+import { isFreeToClaim } from './accounts/cards';
 import { oldestFirst, type NameTake } from './names/take';
 import type { Confirmed } from './records/accountData';
 import type { DataByAccount } from './records/dataByAccount';
@@ -14,6 +16,10 @@ export interface SwitchableStudent {
   key: string;
   displayName: string;
   pending: number;
+  hasCard: boolean;
+  hasPin: boolean;
+  /** Their first PIN can be chosen without their card. */
+  isFreeToClaim: boolean;
 }
 
 /** All that belongs to whoever is using the device. It changes hands in a single update. */
@@ -74,15 +80,18 @@ export function deriveSession(
     RECORD_KINDS.map((kind) => [kind, reuse<unknown>(old.records[kind], lists[kind])]),
   ) as RecordLists;
 
-  const queueLength = (key: string) => dataByAccount.of(key).store.getState().changes.size;
+  const dataOf = (key: string) => dataByAccount.of(key).store.getState();
   const others = accountList.onThisServer().filter((account) => account !== active);
-  const withPins = others.filter(({ token, pin }) => token && pin);
-  const classmates = withPins.map((account) => account.user);
-  const switchable = withPins
-    .map(({ key, user }) => ({
-      key,
-      displayName: nameAmong(classmates, user),
-      pending: queueLength(key),
+  const inLine = others.filter((account) => account.token && takesTurns(account));
+  const classmates = inLine.map((account) => account.user);
+  const switchable = inLine
+    .map((account) => ({
+      key: account.key,
+      displayName: nameAmong(classmates, account.user),
+      pending: dataOf(account.key).changes.size,
+      hasCard: isCardHolder(account.user),
+      hasPin: account.pin !== null,
+      isFreeToClaim: isFreeToClaim(account, dataOf(account.key)),
     }))
     .sort((a, b) => a.displayName.localeCompare(b.displayName))
     .map((student, index) => reuse(old.switchable[index], student)!);

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 import './index';
+import cards from './en/cards';
 import confirming from './en/confirming';
 import imports from './en/imports';
 import names from './en/names';
@@ -11,6 +12,7 @@ import staff from './en/staff';
 
 /** These come with the staff's screens, so no screen of a student's may use them. */
 export const staffEnglish = {
+  cards,
   confirming,
   imports,
   names,

@@ -15,6 +15,7 @@ import { validate } from '~/db/validate';
 import { ApiError, noConnection, timedOut } from '~/lib/api/ApiError';
 import type { ApiClient, ApiRequest, PickedFile } from '~/lib/api/types';
 
+import { createCards } from './cards';
 import { readGuide, restrictedVersion } from './guide';
 import { notFound, Store } from './store';
 
@@ -36,6 +37,7 @@ export function createStandIn(
   const store = new Store();
   const codes = new Map<string, string>();
   const tokens = new Map<string, string>();
+  const cards = createCards(store, tokens);
   let trouble: { kind: keyof typeof TROUBLES; when: (request: ApiRequest) => boolean } | null =
     null;
 
@@ -88,6 +90,7 @@ export function createStandIn(
     const key = route.filter(Boolean).join(' ');
     if (key === 'GET health') return { ok: true, version: '0', demo: false };
     if (key === 'POST auth verify') return verify(body);
+    if (key === 'POST auth card') return cards.signIn(body);
     if (key === 'POST auth code') {
       codes.set(validate(codeRequestSchema, body).email, String(randomInt(100_000, 1_000_000)));
       return DONE;
@@ -102,6 +105,7 @@ export function createStandIn(
         ),
       );
     const routes = {
+      ...cards.routes(id, body),
       'POST auth sign-out': () => tokens.delete(token) && DONE,
       'GET me': () => user,
       'PATCH me': () => Object.assign(user, validate(profileSchema, body)),
@@ -177,6 +181,7 @@ export function createStandIn(
     api,
     store,
     appoint,
+    cards,
     codeFor: (email: string) => codes.get(email)!,
     revokeTokens: () => tokens.clear(),
     /** Null puts it right again. */

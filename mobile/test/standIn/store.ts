@@ -24,6 +24,7 @@ import {
   recordAfterSave,
   shouldApply,
 } from '@field-guide/core';
+import { withPermission } from '@field-guide/core/rules/cardHolders';
 
 import { validate } from '~/db/validate';
 
@@ -155,7 +156,10 @@ export class Store {
         sighting,
         species: this.find('species', sighting.speciesId) ?? null,
       }),
-      byline: { firstName, className: this.find('classes', sighting.classId)?.name ?? null },
+      byline: withPermission(
+        { firstName, className: this.find('classes', sighting.classId)?.name ?? null },
+        this.users.get(sighting.userId),
+      ),
     };
   }
 

@@ -40,7 +40,7 @@ export function EmailSignIn() {
 
   return (
     <Section title={switchable.length > 0 ? t('accounts.someoneElse') : undefined}>
-      {refusedEmail && <Notice tone="warn" message={t('accounts.refused')} />}
+      {refusedEmail !== null && <Notice tone="warn" message={t('accounts.refused')} />}
       {isOpen && <Notice tone="accent" message={t('accounts.invited')} />}
       {isOpen === false && <Notice tone="warn" message={t('accounts.inviteUsed')} />}
       {sent ? (

@@ -13,6 +13,7 @@ import { Heading, Text } from '~/components/ui/Text';
 import { useDevice, useServer, useUser } from '~/hooks/device';
 import { toastError } from '~/stores/toasts';
 
+import { CardSignIn } from './CardSignIn';
 import { DemoSignIn } from './DemoSignIn';
 import { EmailSignIn } from './EmailSignIn';
 import { SwitchableStudents } from './SwitchableStudents';
@@ -88,6 +89,7 @@ function Steps() {
     <>
       <SwitchableStudents />
       {health?.demo && <DemoSignIn />}
+      <CardSignIn />
       <EmailSignIn />
       {!isFixed && (
         <Row

@@ -13,11 +13,13 @@ import { PIN_INPUT } from './fields';
 
 interface Props {
   student: SwitchableStudent;
+  onForgot: () => void;
   onClose: () => void;
 }
 
 /** Takes a student's PIN, to start their turn or to sign them out. */
-export function TurnSheet({ student: { key, displayName: name }, onClose }: Props) {
+export function TurnSheet({ student, onForgot, onClose }: Props) {
+  const { key, displayName: name, hasCard } = student;
   const { t } = useTranslation();
   const { accounts } = useDevice();
   const { attempt, busy, problem } = useAttempt();
@@ -51,7 +53,7 @@ export function TurnSheet({ student: { key, displayName: name }, onClose }: Prop
         <TextField
           autoFocus
           label={t('accounts.pin.label')}
-          hint={t('accounts.pin.forgot')}
+          hint={hasCard ? undefined : t('accounts.pin.forgot')}
           value={pin}
           onChangeText={setPin}
           onSubmitEditing={unlock}
@@ -59,6 +61,9 @@ export function TurnSheet({ student: { key, displayName: name }, onClose }: Prop
           {...PIN_INPUT}
         />
         <Button variant="primary" label={t('accounts.pin.unlock')} busy={busy} onPress={unlock} />
+        {hasCard && (
+          <Button variant="plain" label={t('accounts.card.pin.forgot')} onPress={onForgot} />
+        )}
         <Button variant="plain" label={t('accounts.switchable.leave')} onPress={signOut} />
       </View>
     </Sheet>

@@ -62,7 +62,7 @@ function ClassPage() {
           <ActivityChoices schoolClass={schoolClass} />
         </>
       )}
-      {view === 'roster' && <Roster classId={schoolClass.id} />}
+      {view === 'roster' && <Roster schoolClass={schoolClass} />}
       {view === 'counts' && <CountDays classId={schoolClass.id} />}
       {view === 'feed' && <ClassFeed classId={schoolClass.id} />}
     </>

@@ -1,67 +1,78 @@
-import type { Pupil } from '@field-guide/core';
+import type { Pupil, SchoolClass } from '@field-guide/core';
+import { cardsApi, type Card } from '@field-guide/core/api/cards';
 import { classesApi } from '@field-guide/core/api/classes';
 import { nameAmong } from '@field-guide/core/namesakes';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardActions } from '~/components/cards/CardActions';
+import { CardSheet } from '~/components/cards/CardSheet';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { IconButton } from '~/components/ui/IconButton';
+import { Fetched } from '~/components/ui/Fetched';
 import { PagedRows } from '~/components/ui/PagedRows';
-import { Row } from '~/components/ui/Row';
-import { useDevice } from '~/hooks/device';
-import { usePages, useRefresh } from '~/hooks/useServerData';
-import { askThen } from '~/stores/questions';
+import { useFetch, usePages, useRefresh } from '~/hooks/useServerData';
+
+import { RosterRow } from './RosterRow';
 
 const byName = (a: Pupil, b: Pupil) => a.displayName.localeCompare(b.displayName);
 
-export function Roster({ classId }: { classId: string }) {
+export function Roster({ schoolClass }: { schoolClass: SchoolClass }) {
   const { t } = useTranslation();
-  const { api } = useDevice();
   const refresh = useRefresh();
-  const pupils = usePages(classesApi.roster, { params: { id: classId } }, byName);
+  const params = { id: schoolClass.id };
+  const pupils = usePages(classesApi.roster, { params }, byName);
+  const holders = useFetch(cardsApi.holders, { params });
+  const [cards, setCards] = useState<Card[] | null>(null);
+  const classmates = pupils.data ?? [];
 
-  const remove = (id: string, name: string) =>
-    askThen(
-      {
-        title: t('classes.roster.removeTitle', { name }),
-        message: t('classes.roster.removeMessage'),
-        confirmLabel: t('classes.roster.remove'),
-        destructive: true,
-      },
-      () =>
-        api.call(classesApi.removeStudent, { params: { id: classId, userId: id } }).then(refresh),
-    );
+  function showCards(made: Card[]) {
+    setCards(made);
+    void refresh();
+  }
 
   return (
-    <PagedRows
-      query={pupils}
-      empty={
-        <EmptyState
-          icon="people-outline"
-          title={t('classes.roster.none')}
-          hint={t('classes.code.hint')}
+    <>
+      <Fetched query={holders}>
+        {({ items }) => (
+          <>
+            <CardActions
+              classId={schoolClass.id}
+              classmates={classmates}
+              holders={items}
+              onMade={showCards}
+            />
+            <PagedRows
+              query={pupils}
+              empty={
+                <EmptyState
+                  icon="people-outline"
+                  title={t('classes.roster.none')}
+                  hint={t('classes.code.hint')}
+                />
+              }
+            >
+              {(pupil) => (
+                <RosterRow
+                  key={pupil.id}
+                  classId={schoolClass.id}
+                  userId={pupil.id}
+                  name={pupil.displayName ? nameAmong(classmates, pupil) : t('common.noName')}
+                  holder={items.find(({ id }) => id === pupil.id)}
+                  onMade={showCards}
+                />
+              )}
+            </PagedRows>
+          </>
+        )}
+      </Fetched>
+      {cards && (
+        <CardSheet
+          cards={cards}
+          className={schoolClass.name}
+          classmates={classmates}
+          onClose={() => setCards(null)}
         />
-      }
-    >
-      {({ id, displayName }) => {
-        const name = displayName
-          ? nameAmong(pupils.data ?? [], { id, displayName })
-          : t('common.noName');
-        return (
-          <Row
-            key={id}
-            icon="person-outline"
-            title={name}
-            actions={
-              <IconButton
-                icon="person-remove-outline"
-                color="muted"
-                label={t('common.remove', { name })}
-                onPress={() => remove(id, name)}
-              />
-            }
-          />
-        );
-      }}
-    </PagedRows>
+      )}
+    </>
   );
 }

@@ -76,7 +76,10 @@ export function AccountRows({ user }: { user: User }) {
       <Row
         icon="person-circle-outline"
         title={user.displayName}
-        detail={t('settings.who', { role: t(`common.role.${user.role}`), email: user.email })}
+        detail={t('settings.who', {
+          role: t(`common.role.${user.role}`),
+          email: user.email ?? t('accounts.card.holder'),
+        })}
         onPress={() => setRenaming(true)}
       />
       {user.role === 'student' && <StudentRows id={user.id} classId={user.classId} />}

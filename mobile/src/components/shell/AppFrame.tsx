@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCardLink } from '~/components/accounts/useCardLink';
 import { TripBar } from '~/components/classes/TripBar';
 import { Messages } from '~/components/ui/Messages';
 import { useStartup } from '~/hooks/device';
@@ -20,6 +21,7 @@ export function AppFrame() {
   const { ready, problem } = useStartup();
   const { top, left, right } = useSafeAreaInsets();
   const canShow = useIconsReady() && (ready || problem !== null);
+  useCardLink(canShow && ready);
 
   useEffect(() => {
     if (!canShow) return;

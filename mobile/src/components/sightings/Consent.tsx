@@ -26,6 +26,9 @@ export function Consent({
       {sighting.observedAt !== '' && (
         <PublicLinePreview homeWarning={t('sightings.public.home')} sources={sources} />
       )}
+      {sighting.publicConsent && byline.nameWithheld && (
+        <Notice message={t('accounts.card.nameWithheld')} />
+      )}
       {sighting.publicConsent && !firstNameOf(byline.firstName) && (
         <Notice message={t('sightings.public.nameLeftOff')} />
       )}

@@ -12,7 +12,7 @@ import type { Pin } from './pin';
 import { decryptTokens, encryptTokens } from './storedTokens';
 
 export interface Account {
-  /** Made from the server and the e-mail address, which outlast a user id across a restore. */
+  /** From `accountKeyOf`. */
   key: string;
   server: string;
   user: User;
@@ -21,6 +21,8 @@ export interface Account {
   pin: Pin | null;
   /** Signed out to the eye. The token is kept only until their work has been sent. */
   isLeaving?: boolean;
+  /** Put here by their teacher. It says what they need to choose their first PIN. */
+  awaitsPin?: 'byName' | 'byCard';
 }
 
 export type SignedInAccount = Account & { token: string };
@@ -47,17 +49,19 @@ export function withAccount(state: AccountListState, key: string, changes: Parti
 export function withSignedOut(state: AccountListState, key: string): AccountListState {
   const { server, token } = state.accounts.find((account) => account.key === key) ?? {};
   return {
-    ...withAccount(state, key, { token: null, pin: null, isLeaving: false }),
+    ...withAccount(state, key, { token: null, pin: null, isLeaving: false, awaitsPin: undefined }),
     activeKey: state.activeKey === key ? null : state.activeKey,
     toRevoke: server && token ? [...state.toRevoke, { server, token }] : state.toRevoke,
   };
 }
 
-/** Only a student with a PIN stays signed in while someone else has the device. */
+export const takesTurns = ({ pin, awaitsPin }: Account) => Boolean(pin ?? awaitsPin);
+
+/** Only a student who takes turns stays signed in while someone else has the device. */
 function withOnlySwitchableSignedIn(state: AccountListState): AccountListState {
   return state.accounts
     .filter(({ key, token, isLeaving }) => token && !isLeaving && key !== state.activeKey)
-    .filter(({ user, pin }) => user.role !== 'student' || !pin)
+    .filter((account) => account.user.role !== 'student' || !takesTurns(account))
     .reduce((result, { key }) => withSignedOut(result, key), state);
 }
 

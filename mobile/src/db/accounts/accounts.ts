@@ -11,6 +11,7 @@ import {
 } from '@field-guide/core';
 import { accountApi } from '@field-guide/core/api/account';
 import { signInApi } from '@field-guide/core/api/signIn';
+import { isCardHolder } from '@field-guide/core/rules/cardHolders';
 import { CODE_MINUTES } from '@field-guide/core/schemas/signInCodes';
 
 import { call } from '~/lib/api/calls';
@@ -22,10 +23,16 @@ import type { Context } from '../context';
 import type { DataByAccount } from '../records/dataByAccount';
 import { syncLockOf } from '../sync/syncAccounts';
 import { validate } from '../validate';
+import { accountKeyOf } from './accountKey';
+import { createCards } from './cards';
 import { checkPinWait, makePin, pinMatches } from './pin';
-import { withAccount, withSignedOut, type AccountList, type AccountListState } from './accountList';
-
-const KEY_LENGTH = 24;
+import {
+  takesTurns,
+  withAccount,
+  withSignedOut,
+  type AccountList,
+  type AccountListState,
+} from './accountList';
 
 interface Parts {
   connection: Connection;
@@ -39,14 +46,18 @@ export function createAccounts(context: Context, parts: Parts) {
 
   async function signIn({ token, user }: SignIn): Promise<User> {
     const server = connection.server.getState().url!;
-    const hash = await context.sha256(new TextEncoder().encode(`${server}\n${user.email}`));
-    const key = hash.slice(0, KEY_LENGTH);
+    const key = await accountKeyOf(context, server, user);
 
     await accountList.update((state) => {
       const others = state.accounts.filter((account) => account.key !== key);
+      // A card holder keeps their place on a shared tablet meanwhile.
+      const tookTurns = state.accounts.some(
+        (account) => account.key === key && takesTurns(account),
+      );
+      const awaitsPin = tookTurns && isCardHolder(user) ? 'byCard' : undefined;
       return {
         // A forgotten PIN is the usual reason to sign in again, so the next hand-over asks for one.
-        accounts: [...others, { key, server, user, token, pin: null }],
+        accounts: [...others, { key, server, user, token, pin: null, awaitsPin }],
         activeKey: key,
         refusedEmail: null,
         toRevoke: withSignedOut(state, key).toRevoke,
@@ -72,7 +83,8 @@ export function createAccounts(context: Context, parts: Parts) {
     let isRight = false;
     await accountList.update(async (state) => {
       const pin = accountList.signedIn().find((account) => account.key === key)?.pin;
-      if (!pin) throw new Refusal(401, 'signed_out', 'Sign in again with your e-mail address.');
+      if (!pin)
+        throw new Refusal(401, 'signed_out', 'Sign in again with your card or e-mail address.');
       const now = context.clock.now();
       checkPinWait(pin, now);
       isRight = await pinMatches(context, pin, digits);
@@ -92,6 +104,7 @@ export function createAccounts(context: Context, parts: Parts) {
   }
 
   return {
+    ...createCards(context, { ...parts, signIn }),
     awaitCode,
 
     awaitedEmail() {
@@ -156,7 +169,7 @@ export function createAccounts(context: Context, parts: Parts) {
         throw new Refusal(403, 'forbidden', 'Only students take turns by PIN. Sign out instead.');
       }
       const pin = await makePin(context, digits);
-      await accountList.update((state) => withAccount(state, key, { pin }));
+      await accountList.update((state) => withAccount(state, key, { pin, awaitsPin: undefined }));
     },
 
     async handOver() {

@@ -98,6 +98,24 @@ export default {
       '{{name}} will need a connection to sign in here again. Unsent work will still be sent.',
     removeConfirm: 'Sign out',
   },
+  card: {
+    signIn: 'I have a card',
+    code: 'Card code',
+    codeHint: 'The 12 letters and digits on your card.',
+    holder: 'Signs in with a card',
+    nameWithheld: 'Your name is left off until your teacher has your guardian’s permission.',
+    pin: {
+      first: 'Tap to choose your PIN',
+      title: 'A PIN for {{name}}',
+      forgot: 'I forgot my PIN',
+    },
+    link: {
+      title: 'Sign in with this card?',
+      inUse: 'It is {{name}}’s turn on this device. That ends, and their work stays here.',
+      server: 'This connects the app to {{server}}.',
+      otherServer: 'This card is for {{server}}, and this device uses another server.',
+    },
+  },
   pin: {
     label: 'Four-digit PIN',
     repeat: 'The same PIN again',

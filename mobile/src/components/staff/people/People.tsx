@@ -1,5 +1,6 @@
 import { type User } from '@field-guide/core';
 import { peopleApi } from '@field-guide/core/api/people';
+import { personalNumber } from '@field-guide/core/namesakes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +41,7 @@ export function People() {
           <Row
             key={person.id}
             title={person.displayName || t('common.noName')}
-            detail={person.email ?? undefined}
+            detail={person.email ?? `${t('accounts.card.holder')} · ${personalNumber(person.id)}`}
             tags={
               <>
                 <Tag label={t(`common.role.${person.role}`)} />

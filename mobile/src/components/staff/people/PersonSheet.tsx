@@ -1,8 +1,10 @@
 import { ROLES, type User } from '@field-guide/core';
 import { peopleApi } from '@field-guide/core/api/people';
+import { isCardHolder } from '@field-guide/core/rules/cardHolders';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NewCardButton } from '~/components/cards/NewCardButton';
 import { ChoiceField } from '~/components/forms/ChoiceField';
 import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
@@ -36,15 +38,18 @@ export function PersonSheet({ person, onClose }: { person: User; onClose: () => 
   return (
     <Sheet title={person.email ?? person.displayName} onClose={onClose}>
       <View className="gap-3 p-4">
-        <ChoiceField
-          label={t('staff.people.role')}
-          options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
-          value={person.role}
-          onChange={(role) =>
-            role !== person.role &&
-            act(role, () => api.call(peopleApi.changeRole, { params, body: { role } }))
-          }
-        />
+        {isCardHolder(person) && !person.classId && <NewCardButton holder={person} />}
+        {!isCardHolder(person) && (
+          <ChoiceField
+            label={t('staff.people.role')}
+            options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+            value={person.role}
+            onChange={(role) =>
+              role !== person.role &&
+              act(role, () => api.call(peopleApi.changeRole, { params, body: { role } }))
+            }
+          />
+        )}
         <ConfirmationButton person={person} onDone={onClose} />
         <Button
           label={t('staff.people.signOut.label')}

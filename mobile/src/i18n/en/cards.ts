@@ -1,0 +1,52 @@
+export default {
+  add: {
+    title: 'Add students with cards',
+    hint: 'No e-mail address is needed',
+    names: 'First names',
+    namesHint: 'One to a line, or paste a spreadsheet’s column. Up to {{max}} at a time.',
+    badLine: 'Line {{line}}: “{{text}}” is not a single first name.',
+    rule: 'Leave out last names and initials. Join a double name with a hyphen.',
+    make: 'Make cards',
+    again: 'Add these names again?',
+    againMessage: 'Your class already has {{names}}. Go on only if these are other children.',
+    double: 'Are these first names only?',
+    doubleMessage: '{{names}}. A last name must stay private.',
+  },
+  sheet: {
+    title: 'Sign-in cards',
+    once: 'These codes are shown only now. Print them before you close this.',
+    opens: 'The QR codes open',
+    web: 'The web app',
+    phone: 'The phone app',
+    print: 'Print the cards',
+    share: 'Share or print the cards',
+    done: 'I have printed them',
+    leave: 'Close without the cards?',
+    leaveMessage: 'The codes cannot be shown again. You would have to make new cards.',
+    steps: 'Scan this, or open {{server}} and tap “I have a card”. Keep your card to yourself.',
+  },
+  replace: {
+    label: 'New card',
+    name: 'New card for {{name}}',
+    unused_one: 'New card for 1 student',
+    unused_other: 'New cards for {{count}} students',
+    unusedHint: 'Those whose card is unused or has ended',
+    message:
+      'An old card stops working, and its holder is signed out everywhere. Unsent work is kept, and is sent when they sign in on that device again.',
+    ended: 'This card has ended. Make a new one.',
+  },
+  permission: 'A guardian allows “{{name}}” on the student page',
+  removeUsed:
+    'They keep their card, sightings and journal, and can join again with the code. Their name leaves the student page. Until they join a class, only a reviewer can replace their card or delete them.',
+  removeUnused: 'They have never signed in, so they are deleted and their card stops working.',
+  tablet: {
+    title: 'Set up this tablet',
+    hint: 'Choose who will use it, and hand it over',
+    about:
+      'Tick who will use it. You are then signed out, and everything of yours is sent and removed from it.',
+    elsewhere: 'Already on a device',
+    handOver: 'Hand over the tablet',
+    unfinished: 'You have an unfinished form here',
+    unfinishedMessage: 'Handing the tablet over discards it.',
+  },
+};
