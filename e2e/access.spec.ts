@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { button, checkAccess, expect, syncBadge, test } from './support/fixtures';
+import { button, checkAccess, expect, field, syncBadge, test } from './support/fixtures';
 
 test.use({ command: 'demo' });
 
+async function nameSpeaker(page: Page) {
+  await field(page, "Speaker's credit").fill('Test speaker');
+  await page.getByRole('checkbox', { name: 'The speaker agrees' }).click();
+}
+
 // Each walk taps its way through the screens, and each screen on the way is checked.
-const WALKS: Record<string, (string | RegExp)[][]> = {
+const WALKS: Record<string, (string | RegExp | typeof nameSpeaker)[][]> = {
   student: [
     [
       '/',
@@ -53,6 +58,16 @@ const WALKS: Record<string, (string | RegExp)[][]> = {
     ['/staff/areas', /^Example Bend/],
     ['/staff/layers', 'Add a layer'],
     ['/staff/activities', /scavenger/],
+    [
+      '/staff/names',
+      'Kootenai names',
+      'Draft',
+      nameSpeaker,
+      'Begin',
+      'Go to a name',
+      'Close',
+      'Stop for today',
+    ],
     ['/staff/import'],
     ['/staff/export'],
     ['/staff/people', /^Teacher/],
@@ -138,6 +153,10 @@ for (const [role, walks] of Object.entries(WALKS)) {
         await page.goto(`/app${path}`);
         await check(page);
         for (const name of taps) {
+          if (typeof name === 'function') {
+            await name(page);
+            continue;
+          }
           await button(page, name)
             .or(page.getByRole('radio', { name, exact: true }))
             .last()

@@ -33,7 +33,6 @@ async function record(page: Page) {
   await expect(shown(page, 'Not kept yet')).toBeVisible();
 }
 
-
 test('names are recorded in a house with no signal, and reach the guide afterwards', async ({
   deviceOf,
   reviewer,
@@ -91,7 +90,10 @@ test('names are recorded in a house with no signal, and reach the guide afterwar
   });
 
   await test.step('a take of a deleted species stays, and can be saved', async () => {
-    await reviewer.send('DELETE', `/species/${otter.id}?edits=${otter.edits},${crypto.randomUUID()}`);
+    await reviewer.send(
+      'DELETE',
+      `/species/${otter.id}?edits=${otter.edits},${crypto.randomUUID()}`,
+    );
     await syncBadge(page).click();
     await page.context().setOffline(false);
     await expect(shown(page, /That species is not in the guide/)).toBeVisible();
@@ -111,7 +113,9 @@ test('names are recorded in a house with no signal, and reach the guide afterwar
     await record(page);
     await button(page, 'Keep').click();
     await expect(shown(page, '2 of 2')).toBeVisible();
-    await expect.poll(() => reviewer.get(`/areas/${area.id}`)).toMatchObject({ nameSalish: 'qqzz' });
+    await expect
+      .poll(() => reviewer.get(`/areas/${area.id}`))
+      .toMatchObject({ nameSalish: 'qqzz' });
   });
 
   expect((await reviewer.get(`/species/${beaver.id}`)).nameSalish).toBe('');

@@ -21,7 +21,7 @@ export default {
       'A spelling that you type goes on the page of its species or area, for everyone who can see that page.',
     spellingsWait:
       'A spelling that you type stays with its recording. It goes on the page, for everyone who can see that page, only if you say so.',
-    begin: 'Start recording',
+    begin: 'Begin',
     ready: 'The list is on this device, so you can record with no signal.',
     copying: 'Copying the list to this device, for use with no signal…',
     notCopied: 'The list or its pictures could not be copied to this device. {{reason}}',
@@ -47,7 +47,12 @@ export default {
   skip: 'Skip',
   next: 'Next',
   spelling: 'Spelling',
-  spellingHint: 'It is saved when you keep a take.',
+  spellingHint: {
+    on: 'Keep puts it on the page, for everyone.',
+    off: 'Keep saves it with the recording only.',
+  },
+  consent: 'Consent',
+  consentHint: 'What the speaker agreed to, and when. Only reviewers can read it.',
   onPage: 'Show the spelling on its page',
   onPageHint: {
     on: {

@@ -135,6 +135,15 @@ export function MediaSheet({ stored, placing, kinds, onClose }: Props) {
         label={t('staff.credit')}
         hint={t('staff.media.creditHint')}
       />
+      {isNameRecording(kind) && (
+        <FormText
+          control={control}
+          name="consent"
+          multiline
+          label={t('names.consent')}
+          hint={t('names.consentHint')}
+        />
+      )}
       {kind === 'track' && (
         <>
           <FormNumber

@@ -56,6 +56,7 @@ export function NameStep({ name, sitting, count, ...actions }: Props) {
   const spelled = ruleOf(name.slot).safeParse(typed.text);
   const unkept = state.progress === 'unkept' ? state.take : undefined;
   const goesOnPage = typed.goesOnPage ?? !isRestricted(unkept?.speaker ?? speaker);
+  const onPage = goesOnPage ? 'on' : 'off';
 
   async function keep(id: string, text: string) {
     await takes.keep(id, text ? { text, was: typed.was, goesOnPage } : null);
@@ -103,13 +104,14 @@ export function NameStep({ name, sitting, count, ...actions }: Props) {
       <Section>
         <SpellingField
           value={typed.text}
+          hint={t(`names.spellingHint.${onPage}`)}
           error={spelled.error?.issues[0]?.message}
           hasKeys={name.slot !== 'english'}
           onChange={(text) => change({ text })}
         />
         <ToggleField
           label={t('names.onPage')}
-          hint={t(`names.onPageHint.${goesOnPage ? 'on' : 'off'}.${SLOTS[name.slot].owner}`)}
+          hint={t(`names.onPageHint.${onPage}.${SLOTS[name.slot].owner}`)}
           value={goesOnPage}
           onChange={(value) => change({ goesOnPage: value })}
         />

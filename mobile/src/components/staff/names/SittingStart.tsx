@@ -72,6 +72,10 @@ export function SittingStart({ list, target: firstTarget, onStart, onCancel }: P
   // The speaker agreed to one audience, and to no other.
   useEffect(() => setValue('agrees', false), [audience, setValue]);
 
+  // A take that has just been sent is on neither the device nor the list.
+  const { refetch } = list;
+  useEffect(() => void refetch({ cancelRefetch: false }), [takes.length, refetch]);
+
   const start = handleSubmit(({ target, credit, audience, months = [] }) => {
     const date = localDate(new Date().toISOString(), timeZone);
     const consent = t('names.start.consentGiven', { credit, date, audience });

@@ -44,13 +44,14 @@ function LetterKeys({ onPress }: { onPress: (letter: string) => void }) {
 
 interface Props {
   value: string;
+  hint: string;
   error: string | undefined;
   hasKeys: boolean;
   onChange: (text: string) => void;
 }
 
 /** The keys are above the field, where a phone's keyboard cannot cover them. */
-export function SpellingField({ value, error, hasKeys, onChange }: Props) {
+export function SpellingField({ value, hint, error, hasKeys, onChange }: Props) {
   const { t } = useTranslation();
   const fontFamily = useNativeFont();
   const cursor = useRef<Selection>(null);
@@ -70,7 +71,7 @@ export function SpellingField({ value, error, hasKeys, onChange }: Props) {
       {hasKeys && <LetterKeys onPress={insert} />}
       <TextField
         label={t('names.spelling')}
-        hint={t('names.spellingHint')}
+        hint={hint}
         error={error}
         value={value}
         selection={afterKey}

@@ -25,14 +25,14 @@ export function useNameList() {
     gcTime: 0,
   });
 
-  const copying = { isCopied: copy.data === true, copyError: copy.error };
-  if (fresh) return { names: fresh, source: 'server' as const, ...copying };
+  const common = { isCopied: copy.data === true, copyError: copy.error, refetch: draft.refetch };
+  if (fresh) return { names: fresh, source: 'server' as const, ...common };
   if (stored.data) {
     const source = draft.error ? ('older' as const) : ('server' as const);
-    return { names: stored.data, source, ...copying };
+    return { names: stored.data, source, ...common };
   }
   if (stored.isPending || !draft.error) return undefined;
-  return { names: listNames(published), source: 'publishedOnly' as const, ...copying };
+  return { names: listNames(published), source: 'publishedOnly' as const, ...common };
 }
 
 export type NameList = NonNullable<ReturnType<typeof useNameList>>;
