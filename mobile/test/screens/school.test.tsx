@@ -53,6 +53,28 @@ test('a teacher starts a trip offline, tallies from its bar, and sees the totals
   await see('Beaver × 1');
 });
 
+test('the name quiz has only what the student may hear, and drops a name in mid-round', async () => {
+  const names = ['Mink', 'Elk', 'Otter', 'Coyote', 'Moose', 'Fox'].map((commonName, at) =>
+    world.addMedia({
+      speciesId: world.addSpecies({ commonName }).id,
+      kind: 'nameSalish',
+      audience: at === 0 ? 'draft' : 'confirmed',
+    }),
+  );
+  world.teacher.confirmed = true;
+  const device = await world.phoneOf(world.student);
+  await openApp('/activities');
+  await press(/Do names/);
+  await see(/1 of 5/);
+
+  world.save('media-assets', world.reviewer, { ...names[1], audience: 'draft' });
+  await act(device.sync.now);
+  await see(/1 of 4/);
+  world.teacher.confirmed = false;
+  await act(device.sync.now);
+  await see('Not enough species yet');
+});
+
 test('a student plays the track quiz and keeps scavenger ticks; the rest say what they lack', async () => {
   for (const commonName of ['Mink', 'Elk', 'Otter', 'Coyote']) {
     world.addMedia({

@@ -1,6 +1,6 @@
 import type { QuizKind } from '@field-guide/core';
 import { makeQuiz } from '@field-guide/core/rules/quiz';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,6 +18,7 @@ export interface QuizSubject {
   name: string;
   /** The track to look at, or the name to listen to. */
   clue: ReactNode;
+  clueId: string;
 }
 
 interface Props {
@@ -45,6 +46,14 @@ export function QuizRound({ kind, subjects, onAgain }: Props) {
   useAnnouncement(
     question ? pick && verdict : t('activities.quiz.score', { score: scoreOf(picks), total }),
   );
+
+  // A name may go out of month, or be taken back, while the round still has it to play.
+  const hasLostClue = questions
+    .slice(index)
+    .some(({ answer }) => !subjects.some(({ clueId }) => clueId === answer.clueId));
+  useEffect(() => {
+    if (hasLostClue) onAgain();
+  }, [hasLostClue, onAgain]);
 
   if (!question) {
     return (

@@ -62,7 +62,7 @@ function Quiz({ kind, isClue, clueOf }: QuizProps) {
   const [round, setRound] = useState(0);
   const subjects = species.flatMap(({ id, commonName }) => {
     const media = mediaBySpecies.get(id)?.find(isClue);
-    return media ? [{ name: commonName, clue: clueOf(media) }] : [];
+    return media ? [{ name: commonName, clueId: media.id, clue: clueOf(media) }] : [];
   });
 
   if (new Set(subjects.map(({ name }) => name)).size < LIMITS.quizChoices) {
