@@ -66,6 +66,13 @@ export const RELEASES = [
     backups: ['backup.zip'],
     guides: ['guide-folder.zip'],
   }),
+  load({
+    version: '0.2.0',
+    folder: '0.2.0',
+    backups: ['backup.zip', 'automatic-backup.zip'],
+    guides: ['guide-folder.zip', 'guide-workbook.zip'],
+  }),
 ];
 
 export const FIRST_RELEASE = RELEASES[0]!;
+export const releaseOf = (version: string) => RELEASES.find((each) => each.version === version)!;
