@@ -1,8 +1,12 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { beforeEach, expect, test } from 'vitest';
 
 import type { NameSlot, Speaker } from '~/db/names/take';
 import { noConnection } from '~/lib/api/ApiError';
 
+import { exportGuide } from '../../backend/src/services/imports/guide/exportGuide';
 import { expectOk, makeRecording } from '../../backend/test/harness';
 import type { Tablet } from './tablet';
 import { useTablet } from './useTablet';
@@ -141,7 +145,7 @@ test("a spelling leaves other reviewers' changes, and waits for a choice if it c
   expect(await recordings()).toHaveLength(2);
 });
 
-test('students get neither a spelling that was held back, nor any consent', async () => {
+test('students get neither a spelling that was held back, nor the consent that an export has', async () => {
   const speaker = { ...SPEAKER, audience: 'draft' };
   await keep(await record(beaver.id, 'nameSalish', { speaker }), 'zzqq', false);
   await keep(await record(beaver.id, 'nameKootenai'));
@@ -158,6 +162,10 @@ test('students get neither a spelling that was held back, nor any consent', asyn
   );
   expect(JSON.stringify(answers)).toContain(SPEAKER.credit);
   expect(JSON.stringify(answers)).not.toMatch(/zzqq|Agreed aloud/);
+
+  const folder = join(school.server.dataDir, 'exported');
+  await exportGuide(school.server.context, folder);
+  expect(readFileSync(join(folder, 'media.csv'), 'utf8')).toContain(SPEAKER.consent);
 });
 
 test('a refused take stays with its reason and its sound until it is discarded', async () => {
