@@ -13,17 +13,23 @@ function unwrapped(schema: z.core.$ZodType): z.core.$ZodType {
   return 'innerType' in def ? unwrapped(def.innerType as z.core.$ZodType) : schema;
 }
 
+const isWhole = (value: unknown) =>
+  value === null || (value !== undefined && typeof value !== 'object');
+
 function filled(schema: z.core.$ZodType, value: unknown): unknown {
+  if (isWhole(value)) return value;
   if (value === undefined) return z.safeParse(schema, undefined).data;
-  if (typeof value !== 'object' || value === null) return value;
   const inner = unwrapped(schema);
   if (inner instanceof z.ZodArray && Array.isArray(value)) {
     return value.map((item) => filled(inner.element, item));
   }
   if (!(inner instanceof z.ZodObject) || !isFields(value)) return value;
   const result = { ...value };
-  for (const [name, field] of Object.entries<z.ZodType>(inner.shape)) {
-    const fieldValue = filled(field, value[name]);
+  const { shape } = inner;
+  // A start does this for each queued record, so fields that lack nothing are passed over cheaply.
+  for (const name in shape) {
+    if (isWhole(value[name])) continue;
+    const fieldValue = filled(shape[name], value[name]);
     if (fieldValue !== undefined) result[name] = fieldValue;
   }
   return result;

@@ -27,8 +27,11 @@ export function SpeciesList(props: Props) {
   const { matches, grouped, grid, columns = 1, asked, header, empty, roomBelow, onPress } = props;
   const { t } = useTranslation();
   const list = useRef<FlatList<Line>>(null);
+  const isNew = useRef(true);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    // A new list is at its top, and scrolling would make a browser lay it out once more.
+    if (!isNew.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    isNew.current = false;
   }, [asked, grid]);
 
   function renderLine(line: Line) {
