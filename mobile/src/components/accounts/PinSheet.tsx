@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 
 import { TextField } from '~/components/forms/TextField';
 import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { useDevice } from '~/hooks/device';
@@ -61,9 +62,10 @@ export function PinSheet({ title, onSave, onSet, onClose, children }: Props) {
           value={repeated}
           onChangeText={setRepeated}
           onSubmitEditing={save}
-          error={problem}
+          error={children ? undefined : problem}
           {...PIN_INPUT}
         />
+        {children && problem ? <Notice tone="bad" message={problem} /> : null}
         <Button variant="primary" label={t('accounts.pin.save')} busy={busy} onPress={save} />
       </View>
     </Sheet>

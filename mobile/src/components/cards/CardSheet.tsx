@@ -1,7 +1,7 @@
 import type { Pupil } from '@field-guide/core';
 import type { Card } from '@field-guide/core/api/cards';
 import { nameAmong, personalNumber } from '@field-guide/core/namesakes';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { Sheet } from '~/components/ui/Sheet';
 import { useServer } from '~/hooks/device';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { cardLinkOf, type CardTarget } from '~/lib/cards/link';
-import { printPage } from '~/lib/cards/printPage';
+import { forgetPrintedPage, printPage } from '~/lib/cards/printPage';
 import { sheetPageOf } from '~/lib/cards/sheetPage';
 import { askThen } from '~/stores/questions';
 
@@ -35,6 +35,7 @@ export function CardSheet({ cards, className = '', classmates = [], onClose }: P
   const [target, setTarget] = useState<CardTarget>(IS_WEB ? 'web' : 'phone');
   const [wasOffered, setWasOffered] = useState(false);
   useLeaveGuard(true);
+  useEffect(() => forgetPrintedPage, []);
 
   const everyone = [...classmates, ...cards.map(({ user }) => user)];
   const printed = cards.map(({ user, cardCode }) => ({
