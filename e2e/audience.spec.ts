@@ -29,6 +29,7 @@ test('a name and a note need an audience, and the plan says who gets a loose rec
   await expect(shown(page, 'Choose who may have this.')).toBeVisible();
   await checkAccess(page);
   await choose('Draft');
+  await field(page, 'Caption').fill('zzqq');
   await save();
   await expect(button(page, /^Name in Salish.*Draft: reviewers only · All year/)).toBeVisible();
 
@@ -42,6 +43,9 @@ test('a name and a note need an audience, and the plan says who gets a loose rec
   }
   await save();
   await expect(button(page, /^Kootenai.*Confirmed classes · Dec.+Jan/)).toBeVisible();
+
+  await page.goto(`/app/species/${id}`);
+  await expect(button(page, /^Salish.*zzqq/)).toBeVisible();
 
   await page.goto('/app/staff/import');
   await chooseFile(page, 'Choose guide files', 'Beaver Kootenai.wav', tone(1));

@@ -28,6 +28,10 @@ export function isRestricted(content: object): boolean {
   return audience !== 'everyone' || months.length > 0;
 }
 
+/** A spelling that is not for everyone is its recording's caption, and so has the same audience. */
+export const spellingOf = (written: string, recording: { caption: string } | undefined) =>
+  written || (recording && isRestricted(recording) ? recording.caption : '');
+
 type Standing = Pick<User, 'role' | 'confirmed'>;
 
 const isVouchedFor = ({ role, confirmed }: Standing) =>

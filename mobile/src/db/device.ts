@@ -65,20 +65,24 @@ export function createDevice(ports: Ports) {
   let starting: Promise<void> | undefined;
   let stoppers: (() => void)[] = [];
 
+  const everyonesData = () =>
+    accountList.store.getState().accounts.map(({ key }) => dataByAccount.of(key));
+
+  /** The badge counts everyone's queue, so it is not shown until all are read. */
+  async function loadAccounts() {
+    await accountList.refresh();
+    await Promise.all(everyonesData().map((data) => data.refresh().catch(logAs('storage.read'))));
+  }
+
   async function open() {
     await migrateStore(context);
     await Promise.all([preferences.load(), connection.load()]);
-    await Promise.all([accountList.refresh(), guide.load()]);
+    await Promise.all([loadAccounts(), guide.load()]);
     stoppers = [context.sections.followPeers(), await scheduler.start(), guide.start()];
     startup.setState({ ready: true });
 
-    // The first screen does not wait for other people's queues to be counted.
-    for (const { key } of accountList.store.getState().accounts) {
-      const accountData = dataByAccount.of(key);
-      accountData
-        .refresh()
-        .then(() => mergeTwins(context, accountData))
-        .catch(logAs('storage.read'));
+    for (const accountData of everyonesData()) {
+      mergeTwins(context, accountData).catch(logAs('storage.read'));
     }
     void scheduler.run();
   }

@@ -1,4 +1,4 @@
-import { boundsOf, placeNameClips, type GuideArea } from '@field-guide/core';
+import { boundsOf, placeNameClips, spellingOf, type GuideArea } from '@field-guide/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,13 @@ export function AreaPage({ area }: { area: GuideArea }) {
     language && !otherLanguage ? t(`recordings.languages.${language}`) : t('areas.playName');
   const speakers = new Set(clips.map(({ credit }) => credit).filter(Boolean));
   const seen = species.filter(({ id }) => area.speciesSeen.includes(id));
-  const transcript = [area.nameSalish, area.translation].filter(Boolean).join(' – ');
+  const clipIn = (spoken: typeof language) => clips.find((clip) => clip.language === spoken);
+  const transcript = [
+    spellingOf(area.nameSalish, clipIn('salish')),
+    spellingOf(area.translation, clipIn('english')),
+  ]
+    .filter(Boolean)
+    .join(' – ');
   const about = (
     <Section>
       <View className="flex-row flex-wrap gap-2">

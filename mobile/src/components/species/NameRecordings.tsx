@@ -1,5 +1,6 @@
 import {
   NAME_CLIP_KINDS,
+  spellingOf,
   type GuideMedia,
   type GuideSpecies,
   type Nation,
@@ -23,10 +24,11 @@ export function NameRecordings({ species, nation, media }: Props) {
   const kind = NAME_CLIP_KINDS[nation];
   const language = t(`common.nation.${nation}`);
   const [first, ...others] = media.filter((clip) => clip.kind === kind);
+  const spelling = spellingOf(species[kind], first);
   return (
     <>
       <ClipButton label={language} files={first ? [first.file] : []} className="grow">
-        {species[kind] ? <NativeName size="lg">{species[kind]}</NativeName> : null}
+        {spelling ? <NativeName size="lg">{spelling}</NativeName> : null}
         <SourceLine text={first?.credit} />
       </ClipButton>
       {others.map(({ id, file, credit }, index) => (

@@ -8,7 +8,7 @@ export default {
   switch: 'Switch class or make another',
   yours: 'Your classes',
   show: 'Show',
-  views: { plan: 'Overview', roster: 'Students', feed: 'Sightings', counts: 'Counts' },
+  views: { plan: 'Plan', roster: 'Students', feed: 'Sightings', counts: 'Counts' },
   activities: 'Activities for this class',
   bar: { today: 'Field trip today', at: 'Field trip: {{area}}', tally: 'Tally' },
   code: {

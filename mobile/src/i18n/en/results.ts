@@ -1,6 +1,6 @@
 export default {
   title: 'Results',
-  classHint: 'What this class found: a map, months and years',
+  classHint: 'What this class found',
   filters: {
     title: 'Filters',
     group: 'Group',

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import * as z from 'zod';
 
 import { FormChoice, FormText } from '~/components/forms/bound';
@@ -88,7 +89,12 @@ export function SittingStart({ list, target: firstTarget, onStart, onCancel }: P
     <Screen
       title={t('names.title')}
       back={onCancel}
-      actions={<SyncBadge />}
+      actions={
+        <>
+          <SyncBadge />
+          <View className="w-2" />
+        </>
+      }
       footer={
         <>
           {consentError && <Notice tone="bad" message={consentError} />}
