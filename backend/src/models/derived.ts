@@ -2,7 +2,6 @@ import type {
   AgreedLine,
   Byline,
   ContentKind,
-  DensityGrid,
   Found,
   Group,
   SightingState,
@@ -152,8 +151,9 @@ export const mediaUses = sqliteTable(
 /** A species' records counted both ways, since it can become sensitive at any time. Private. */
 export const occurrenceGrids = sqliteTable('occurrence_grids', {
   speciesId: text('species_id').primaryKey(),
-  ordinary: text('ordinary', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
-  sensitive: text('sensitive', { mode: 'json' }).$type<DensityGrid['cells']>().notNull(),
+  // Cells as JSON, kept as text: as objects, a large import's take many times the memory.
+  ordinary: text('ordinary').notNull(),
+  sensitive: text('sensitive').notNull(),
 });
 
 /** Content as a device holds it. */

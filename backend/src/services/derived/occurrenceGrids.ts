@@ -1,4 +1,4 @@
-import { densityCell, type Box } from '@field-guide/core';
+import { densityCell, type Box, type DensityCell } from '@field-guide/core';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -17,6 +17,8 @@ import { CellCounter } from './cellCounter';
 import { markStale } from './stale';
 
 export type GridRow = typeof occurrenceGrids.$inferSelect;
+
+const NO_CELLS = '[]';
 
 const findGrid = rowFinder(occurrenceGrids, occurrenceGrids.speciesId);
 const writeGrid = rowWriter(occurrenceGrids, [occurrenceGrids.speciesId]);
@@ -66,15 +68,15 @@ export function gridCounter(speciesId: string, serviceBox: Box) {
       }
     },
     row(): GridRow {
-      const [ordinary = [], sensitive = []] = grids.map(({ counter }) => counter.cells());
-      return { speciesId, ordinary, sensitive };
+      const [ordinary, sensitive] = grids.map(({ counter }) => JSON.stringify(counter.cells()));
+      return { speciesId, ordinary: ordinary!, sensitive: sensitive! };
     },
   };
 }
 
 export function saveGrids(db: Db, grids: GridRow[]): void {
   for (const grid of grids) {
-    if (grid.ordinary.length + grid.sensitive.length > 0) writeGrid(db, grid);
+    if (grid.ordinary !== NO_CELLS || grid.sensitive !== NO_CELLS) writeGrid(db, grid);
     else db.delete(occurrenceGrids).where(eq(occurrenceGrids.speciesId, grid.speciesId)).run();
   }
   markStale(
@@ -99,5 +101,6 @@ export function rebuildOccurrenceGrids({ db, settings }: Context): void {
 
 /** A species' imported records as density cells. */
 export function importedCells(db: Db, speciesId: string, sensitive: boolean) {
-  return findGrid(db, speciesId)?.[sensitive ? 'sensitive' : 'ordinary'] ?? [];
+  const cells = findGrid(db, speciesId)?.[sensitive ? 'sensitive' : 'ordinary'] ?? NO_CELLS;
+  return JSON.parse(cells) as DensityCell[];
 }
