@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadBanner } from '~/components/guide/DownloadStatus';
 import { Row } from '~/components/ui/Row';
 import { ListHeading } from '~/components/ui/Section';
 import { useAccounts, type SwitchableStudent } from '~/hooks/device';
@@ -29,6 +30,7 @@ export function SwitchableStudents() {
 
   return (
     <>
+      <DownloadBanner />
       <ListHeading title={t('accounts.switchable.title')} />
       {switchable.map((student) => (
         <Row

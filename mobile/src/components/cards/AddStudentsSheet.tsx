@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { TextField } from '~/components/forms/TextField';
 import { Button } from '~/components/ui/Button';
+import { Notice } from '~/components/ui/Notice';
 import { Sheet } from '~/components/ui/Sheet';
 import { validate } from '~/db/validate';
 import { useDevice } from '~/hooks/device';
@@ -14,7 +15,7 @@ import { askToDiscard } from '~/hooks/useLeaveGuard';
 import { readPastedNames } from '~/lib/cards/pastedNames';
 import { ask } from '~/stores/questions';
 
-const BAD_LINES_NAMED = 10;
+const BAD_LINES_NAMED = 3;
 
 interface Props {
   classId: string;
@@ -63,12 +64,16 @@ export function AddStudentsSheet({ classId, classmates, onMade, onClose }: Props
       title={t('cards.add.title')}
       onClose={close}
       footer={
-        <Button
-          variant="primary"
-          label={t('cards.add.make')}
-          busy={busy}
-          onPress={() => attempt(make)}
-        />
+        <>
+          {/* Here, since a class's list is taller than the screen. */}
+          {problem && <Notice tone="bad" message={problem} />}
+          <Button
+            variant="primary"
+            label={t('cards.add.make')}
+            busy={busy}
+            onPress={() => attempt(make)}
+          />
+        </>
       }
     >
       <View className="p-4">
@@ -82,7 +87,6 @@ export function AddStudentsSheet({ classId, classmates, onMade, onClose }: Props
           hint={t('cards.add.namesHint', { max: LIMITS.namesAtOnce })}
           value={pasted}
           onChangeText={setPasted}
-          error={problem}
         />
       </View>
     </Sheet>
