@@ -13,8 +13,7 @@ import {
   type Drawing,
 } from './drawing';
 
-const { black, blue, brown, dull, grey, orange, red, rust, slate, tan, water, white, yellow } =
-  COLOURS;
+const { black, blue, brown, dull, grey, orange, red, slate, tan, water, white, yellow } = COLOURS;
 
 export const duck = (colour: string) => [
   area(orange, 'M51 19l11 4q0 3-12 2z'),
