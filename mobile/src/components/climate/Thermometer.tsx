@@ -8,6 +8,7 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { Segments } from '~/components/ui/Segments';
 import { Heading, Text } from '~/components/ui/Text';
 import { useGuide } from '~/hooks/device';
+import { useScreenfulFirst } from '~/hooks/useScreenfulFirst';
 
 import { LimitRow } from './LimitRow';
 import { scaleFor, withinScale } from './scale';
@@ -27,6 +28,7 @@ export function Thermometer({ firstMeasure, onOpen }: Props) {
   const comparisons = waterComparisons(useGuide((guide) => guide.species));
   const [chosen, setChosen] = useState(firstMeasure);
   const [slidTo, setSlidTo] = useState(COOL_STREAM_F);
+  const drawn = useScreenfulFirst();
   const comparison = comparisons.find(({ measure }) => measure === chosen) ?? comparisons[0];
   if (!comparison) {
     return (
@@ -78,7 +80,7 @@ export function Thermometer({ firstMeasure, onOpen }: Props) {
           {t('climate.water.bars', { meaning: t(`climate.measures.${measure}.meaning`) })}
         </Text>
       </View>
-      {animals.map((animal) => (
+      {animals.slice(0, drawn).map((animal) => (
         <LimitRow
           key={animal.species.id}
           {...animal}

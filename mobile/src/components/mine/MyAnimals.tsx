@@ -10,6 +10,7 @@ import { Sheet } from '~/components/ui/Sheet';
 import { Heading, Text } from '~/components/ui/Text';
 import { useGuide, useRecords } from '~/hooks/device';
 import { useMyAnimals } from '~/hooks/sightings/useMyAnimals';
+import { useScreenfulFirst } from '~/hooks/useScreenfulFirst';
 import { openSpecies } from '~/lib/navigation';
 
 import { SeenTick } from './SeenTick';
@@ -19,6 +20,7 @@ function GroupShelf({ group, onPress }: { group: Group; onPress: (speciesId: str
   const mine = useMyAnimals();
   const all = useGuide((guide) => guide.species).filter((species) => species.group === group);
   const found = all.filter(({ id }) => mine.has(id));
+  const drawn = useScreenfulFirst();
   if (all.length === 0) return null;
   const title = t(`common.groups.${group}`);
   return (
@@ -32,7 +34,7 @@ function GroupShelf({ group, onPress }: { group: Group; onPress: (speciesId: str
       <ProgressBar label={title} share={found.length / all.length} />
       {found.length > 0 && (
         <View className="-mx-1.5 flex-row flex-wrap">
-          {found.map((species) => (
+          {found.slice(0, drawn).map((species) => (
             <View key={species.id} className="w-1/3">
               <SpeciesTile species={species} onPress={() => onPress(species.id)}>
                 <View className="absolute -top-6 left-1">
