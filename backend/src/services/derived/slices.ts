@@ -13,8 +13,7 @@ import { refreshGuide } from './guideEntries';
 import { markStale } from './stale';
 
 const SLICE_MS = 20;
-/** An answer takes several turns of the event loop, so one turn between slices is too few. */
-const PAUSE_MS = 20;
+const REST_MS = { idle: 10, most: 100 };
 /** Files are removed after the commit, which the slice's clock does not see. */
 const FILES_A_SLICE = 100;
 
@@ -28,9 +27,19 @@ function stepForOneSlice(context: Context, step: Step): boolean {
   return false;
 }
 
+/**
+ * An answer takes several turns of the event loop, and would wait for a slice at each. So a rest
+ * lasts until the loop has had nothing to do.
+ */
+async function rest(): Promise<void> {
+  const [start, end] = [performance.eventLoopUtilization(), performance.now() + REST_MS.most];
+  do await pause(REST_MS.idle / 2);
+  while (performance.eventLoopUtilization(start).idle < REST_MS.idle && performance.now() < end);
+}
+
 async function commitAndRest(context: Context, slice: Step): Promise<boolean> {
   const hasMore = transact(context, slice);
-  if (hasMore) await pause(PAUSE_MS);
+  if (hasMore) await rest();
   return hasMore;
 }
 
@@ -53,7 +62,7 @@ export async function refreshPostponed(context: Context): Promise<void> {
   const { db } = context;
   if (readList(db, 'postponedEntries').length === 0) return;
   // The write that put these off has only just ended.
-  await pause(PAUSE_MS);
+  await rest();
   await commitSlices(context, () => {
     const ids = readList(db, 'postponedEntries');
     const hasMore = stepForOneSlice(context, () => {
