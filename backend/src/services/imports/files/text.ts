@@ -35,6 +35,7 @@ export function decodeText(bytes: Buffer): string {
 
 /** A number as spreadsheets write it, with a decimal point or comma. NaN for anything else. */
 export function parseDecimal(cell: string): number {
+  if (cell === '') return NaN;
   const plain = cell.replace('−', '-').replace(',', '.');
   return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
 }

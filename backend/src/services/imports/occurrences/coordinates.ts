@@ -10,9 +10,10 @@ const plainNumber = (cell: string) =>
     .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2');
 
 export function parseDegrees(written: string): number {
-  const cell = plainNumber(written);
-  const decimal = parseDecimal(cell);
+  const decimal = parseDecimal(written);
   if (!Number.isNaN(decimal)) return decimal;
+  const cell = plainNumber(written);
+  if (cell !== written) return parseDegrees(cell);
   const match = cell.length < 40 ? DEGREES_MINUTES_SECONDS.exec(cell) : null;
   if (!match) return NaN;
   const [, before = '', degrees = '', minutes = '0', seconds = '0', after = ''] = match;

@@ -38,7 +38,7 @@ export const emptyShards = () => Array.from({ length: SHARDS }, () => new BlockB
 type Gathered = Pick<SpeciesFindings, 'formerKeys' | 'copyKeys'> & { shards: BlockBuilder[] };
 
 /** Sorts rows into records and skips. */
-export class Tally {
+export class RowSorter {
   private rows = 0;
   private withCoordinates = 0;
   private inServiceBox = 0;

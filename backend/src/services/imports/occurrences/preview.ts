@@ -3,7 +3,7 @@ import { CHOOSABLE_COLUMNS, type OccurrencePreview } from '@field-guide/core/occ
 
 import { diskFile, type FileAddress } from '../files/sourceFile';
 import { CHOSEN } from './columns';
-import { Tally } from './findings';
+import { RowSorter } from './findings';
 import type { Layout } from './layout';
 import { eachOccurrence, tablesToRead, type Reading } from './read';
 import { withTables } from './tables';
@@ -30,20 +30,20 @@ export async function previewOccurrences(
   return withTables(file, async (tables) => {
     const table = tablesToRead(file, tables, reading.choices)[0]!;
     const { header, layout } = table;
-    const tally = new Tally(reading.species, reading.serviceBox);
+    const sorter = new RowSorter(reading.species, reading.serviceBox);
     const points: Point[] = [];
     let seen = 0;
     await eachOccurrence(file, table, (row, number) => {
       if (++seen > ROWS_PREVIEWED) throw ENOUGH;
-      tally.add(row, number);
+      sorter.add(row, number);
       const point = row.point();
       if (typeof point !== 'string' && !layout.problem) points.push(point);
     }).catch((error: unknown) => {
       if (error !== ENOUGH) throw error;
     });
 
-    const { rows, inServiceBox, skipped } = tally.findings();
-    const problem = layout.problem ?? tally.problem();
+    const { rows, inServiceBox, skipped } = sorter.findings();
+    const problem = layout.problem ?? sorter.problem();
     return {
       headings: [...new Set(header)].filter((heading) => heading.trim()),
       choices: choicesOf(header, layout),

@@ -5,7 +5,7 @@ import type { SpeciesFacts } from '../../sources/content';
 import { parseAs, unreadable } from '../files/refusals';
 import type { SourceFile } from '../files/sourceFile';
 import { isGuideHeader } from '../guide/isGuideHeader';
-import { Tally, type Findings } from './findings';
+import { RowSorter, type Findings } from './findings';
 import { layoutOf, type Layout } from './layout';
 import { OccurrenceRow } from './rows';
 import { columnsLackedBy, withTables, type Table } from './tables';
@@ -46,14 +46,14 @@ export function eachOccurrence(
 
 export function readOccurrences(file: SourceFile, reading: Reading): Promise<Findings> {
   return withTables(file, async (tables) => {
-    const tally = new Tally(reading.species, reading.serviceBox);
+    const sorter = new RowSorter(reading.species, reading.serviceBox);
     for (const table of tablesToRead(file, tables, reading.choices)) {
       if (table.layout.problem) throw unclear(file, table.layout.problem);
-      await eachOccurrence(file, table, (row, number) => tally.add(row, number));
+      await eachOccurrence(file, table, (row, number) => sorter.add(row, number));
     }
-    const problem = tally.problem();
+    const problem = sorter.problem();
     if (problem) throw unclear(file, problem);
-    return tally.findings();
+    return sorter.findings();
   });
 }
 

@@ -24,6 +24,8 @@ const isOnEarth = ({ lat, lng }: Point) =>
 
 /** One row of an occurrence table, read only as far as it is asked about. */
 export class OccurrenceRow {
+  private degrees?: Point;
+
   constructor(
     private readonly cells: string[],
     private readonly layout: Layout,
@@ -32,7 +34,7 @@ export class OccurrenceRow {
   private cellAt = (index = -1) => this.cells[index]?.trim() ?? '';
 
   private filled(column: Column): number | undefined {
-    return this.layout.columns[column].find((index) => !isBlank(this.cellAt(index)));
+    for (const index of this.layout.columns[column]) if (!isBlank(this.cellAt(index))) return index;
   }
 
   private text(column: Column): string {
@@ -65,9 +67,12 @@ export class OccurrenceRow {
   }
 
   private writtenDegrees(): Point {
-    const [lat = NaN, lng = NaN] = (['lat', 'lng'] as const).map((axis) =>
-      joinDegrees(this.text(axis), this.text(`${axis}Minutes`), this.text(`${axis}Seconds`)),
-    );
+    return (this.degrees ??= this.readDegrees());
+  }
+
+  private readDegrees(): Point {
+    const lat = joinDegrees(this.text('lat'), this.text('latMinutes'), this.text('latSeconds'));
+    const lng = joinDegrees(this.text('lng'), this.text('lngMinutes'), this.text('lngSeconds'));
     return { lat, lng: this.layout.west && !this.saysEast() ? -Math.abs(lng) : lng };
   }
 
