@@ -81,7 +81,7 @@ export function createGuide(context: Context, { connection, accountList, prefere
 
   /** Shows the guide for whoever has the device, in the month that its clock gives. */
   function redraw() {
-    const held = restricted.held();
+    const held = restricted.ofEachHolder();
     const own = held.find(({ account }) => account.key === accountList.active()?.key)?.part;
     const month = own && monthAt(context.clock.now(), own.settings.timeZone);
     stopMonthCheck();

@@ -43,14 +43,14 @@ export function createRestrictedParts(
   /** Leaves out the parts of those who have signed out. */
   function save(changes: Record<string, Part | undefined>) {
     return section.change(async () => {
-      const kept: PartsByAccount = {};
+      const remaining: PartsByAccount = {};
       for (const [key, part] of Object.entries({ ...parts, ...changes })) {
-        if (part && isHolder(key)) kept[key] = part;
+        if (part && isHolder(key)) remaining[key] = part;
       }
       // A removal needs no free space.
-      if (Object.keys(kept).length === 0) await context.files.remove(FILE);
-      else await context.storage.writeFile(FILE, kept);
-      parts = kept;
+      if (Object.keys(remaining).length === 0) await context.files.remove(FILE);
+      else await context.storage.writeFile(FILE, remaining);
+      parts = remaining;
       onChange();
     });
   }
@@ -79,7 +79,7 @@ export function createRestrictedParts(
     return true;
   }
 
-  function held(): { account: SignedInAccount; part: GuideText }[] {
+  function ofEachHolder(): { account: SignedInAccount; part: GuideText }[] {
     return holders().flatMap((account) => {
       const part = parts[account.key];
       return part ? { account, part } : [];
@@ -88,8 +88,9 @@ export function createRestrictedParts(
 
   /** Someone whom the server gives this file. */
   const holderOf = (url: string) =>
-    held().find(({ part }) => part.content['media-assets'].some(({ file }) => file.url === url))
-      ?.account;
+    ofEachHolder().find(({ part }) =>
+      part.content['media-assets'].some(({ file }) => file.url === url),
+    )?.account;
 
-  return { load: section.refresh, update, tidy, held, holderOf };
+  return { load: section.refresh, update, tidy, ofEachHolder, holderOf };
 }
