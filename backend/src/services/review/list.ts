@@ -43,6 +43,12 @@ function runsOf(scope: Scope, wanted: Run): Run[] {
     .map((classId) => ({ ...run, classId }));
 }
 
+/** The queue's index holds each of its two sections in order, and not the whole. */
+function bySection(run: Run): Run[] {
+  if (run.state !== 'submitted' || run.sensitive) return [run];
+  return (['false', 'true'] as const).map((sensitive) => ({ ...run, sensitive }));
+}
+
 const ARRIVAL_DIGITS = 16;
 
 /** The keys (`arrival_id` in the queue, otherwise `observedAt_id`) of a run's next sightings, which sort as they do. */
@@ -103,6 +109,7 @@ export function listSightings(
   const found = (filters.state ? [filters.state] : SIGHTING_STATES).flatMap((state) =>
     readableScopes('sightings', viewer, state)
       .flatMap((scope) => runsOf(scope, { ...filters, state }))
+      .flatMap(bySection)
       .flatMap((run) =>
         isQueue ? nextQueueKeys(db, run, after) : nextKeys(db, run, oldestFirst, after),
       ),
