@@ -12,7 +12,8 @@ import {
   test,
 } from './support/fixtures';
 
-const LONGER_THAN_A_DOUBLE_TAP = 600;
+/** Counted from a second tap whose own time may still lie 200 ms ahead. */
+const LONGER_THAN_A_DOUBLE_TAP = 800;
 
 /** Taps where the control is, and again on that spot once `changed` shows. */
 async function tapTwice(page, control, changed) {
