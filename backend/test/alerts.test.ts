@@ -44,6 +44,25 @@ test("alerts head the queue across its pages, a confirmed class's first", async 
   expect(await queue()).toEqual([...ordinary, ...flood, real].map(({ id }) => id));
 });
 
+test('each section of the queue has its own alerts first, and follows its species', async () => {
+  const { student, reviewer } = school;
+  const [bear, beaver] = [await addBear(), await reviewer.addSpecies()];
+  const report = async (species, evidence = ['seen']) =>
+    (await student.addSighting({ speciesId: species.id, evidence })).id;
+  const [beaverSeen, beaverDen] = [await report(beaver), await report(beaver, ['nest'])];
+  const [bearSeen, bearDen] = [await report(bear), await report(bear, ['nest'])];
+  const section = async (sensitive: boolean) =>
+    (await reviewer.listAll(`/sightings?state=submitted&sensitive=${sensitive}`)).map(
+      ({ id }) => id,
+    );
+
+  expect(await section(false)).toEqual([bearSeen, beaverSeen]);
+  expect(await section(true)).toEqual([bearDen, beaverDen]);
+  await reviewer.save('species', { ...beaver, published: false });
+  expect(await section(false)).toEqual([bearSeen]);
+  expect(await section(true)).toEqual([bearDen, beaverSeen, beaverDen]);
+});
+
 test("each alert is mailed once, and a stranger's do not delay a confirmed class's", async () => {
   const { student, server } = school;
   const [stranger, { id: speciesId }] = [await addStranger(), await addBear()];

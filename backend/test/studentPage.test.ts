@@ -93,6 +93,26 @@ describe('the student page', () => {
     },
   );
 
+  test("neither the order nor a typed cursor gives away a newly sensitive line's day", async () => {
+    const trout = await school.reviewer.addSpecies({ commonName: 'Bull trout' });
+    const lines = [];
+    for (let count = 1; count <= 130; count++) {
+      const day = `2027-0${5 + (count % 3)}-${10 + (count % 19)}`;
+      const speciesId = count % 2 ? trout.id : beaver.id;
+      const { id } = await publish({ count, speciesId, observedAt: `${day}T18:00:00Z` });
+      lines.push({ id, count, date: count % 2 ? day.slice(0, 7) : day });
+    }
+    await school.reviewer.save('species', { ...trout, sensitiveLocation: true });
+    const expected = lines
+      .sort((a, b) => b.date.localeCompare(a.date) || (a.id < b.id ? 1 : -1))
+      .map(({ count, date }) => ({ count, date }));
+
+    expect(await school.server.nobody.listAll('/students.json')).toMatchObject(expected);
+    expect((await feed('?after=2027-06-12.0')).items).toMatchObject(
+      expected.filter(({ date }) => date <= '2027-06-12').slice(0, 50),
+    );
+  });
+
   test('it stays newest first when the time zone is changed', async () => {
     // One evening in Montana. Lines of one day are in order of id, which would put these backwards.
     const idFrom = (digit) => `${digit.repeat(8)}-0000-4000-8000-000000000000`;

@@ -79,6 +79,9 @@ export function localDate(instant: Instant, timeZone: string): string {
   return readingAt(instant, timeZone).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** The month (`YYYY-MM`) of a date or a month. */
+export const monthOfDate = (date: string) => date.slice(0, 'YYYY-MM'.length);
+
 /** Spells out a `YYYY-MM-DD` date or a `YYYY-MM` month. */
 export function spellDate(date: string): string {
   return dayjs.utc(date).format(date.length > 'YYYY-MM'.length ? 'MMM D, YYYY' : 'MMMM YYYY');

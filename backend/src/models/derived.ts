@@ -15,7 +15,10 @@ import { resultReports } from './results';
 
 // Only `services/derived` writes these, and it can rebuild them all from the other tables.
 
-/** The live sightings in `records`, by what they are filtered, sorted and published by. */
+/**
+ * The live sightings in `records`, by what they are filtered, sorted and published by. Whether a
+ * species is sensitive is applied as they are read, so that changing it rewrites none of them.
+ */
 export const sightings = sqliteTable(
   'sightings',
   {
@@ -38,9 +41,10 @@ export const sightings = sqliteTable(
     agreedLine: text({ mode: 'json' }).$type<AgreedLine | null>(),
     withdrawnAt: text(),
     offPage: integer({ mode: 'boolean' }).notNull().default(false),
-    sensitive: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Whether it would be reviewed as sensitive even if its species were ordinary. */
+    sensitiveItself: integer({ mode: 'boolean' }).notNull().default(false),
     byline: text({ mode: 'json' }).$type<Byline | null>(),
-    /** The date on its public line (a month for a sensitive species), or null if it has none. */
+    /** The day or month on its public line if its species were ordinary. Null if it has none. */
     pageDate: text(),
     /** In the server's time zone, from 1. It is 0 until the sighting is public. */
     month: integer().notNull().default(0),
@@ -49,12 +53,16 @@ export const sightings = sqliteTable(
   },
   (table) => {
     const inOrder = [table.state, table.observedAt, table.id] as const;
+    const isWaiting = sql`state = 'submitted'`;
     const onPage = sql`page_date is not null`;
     return [
       index('sightings_by_state').on(...inOrder),
       index('sightings_by_arrival')
-        .on(table.sensitive, table.arrival, table.id)
-        .where(sql`state = 'submitted'`),
+        .on(table.sensitiveItself, table.arrival, table.id)
+        .where(isWaiting),
+      index('sightings_waiting_by_species')
+        .on(table.speciesId, table.arrival, table.id, table.sensitiveItself)
+        .where(isWaiting),
       index('sightings_by_user').on(table.userId, ...inOrder),
       index('sightings_by_class').on(table.classId, ...inOrder),
       index('sightings_by_species').on(table.speciesId, ...inOrder),
@@ -63,10 +71,10 @@ export const sightings = sqliteTable(
         .where(sql`taxon_name is not null`),
       index('sightings_by_group').on(table.speciesGroup, ...inOrder),
       index('sightings_by_area').on(table.areaId, ...inOrder),
-      index('sightings_by_sensitivity').on(table.sensitive, ...inOrder),
-      index('sightings_on_page').on(table.pageDate, table.id).where(onPage),
+      index('sightings_by_sensitivity').on(table.sensitiveItself, ...inOrder),
+      index('sightings_on_page').on(table.pageDate, table.id, table.speciesId).where(onPage),
       index('sightings_on_page_by_group')
-        .on(table.speciesGroup, table.pageDate, table.id)
+        .on(table.speciesGroup, table.pageDate, table.id, table.speciesId)
         .where(onPage),
     ];
   },

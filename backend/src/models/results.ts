@@ -16,7 +16,7 @@ export const resultReports = sqliteTable(
     day: text().notNull(),
     west: real().notNull(),
     south: real().notNull(),
-    sensitive: integer({ mode: 'boolean' }).notNull(),
+    sensitiveItself: integer({ mode: 'boolean' }).notNull(),
     waterTempC: real(),
   },
   (table) => [

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './database';
@@ -43,6 +43,10 @@ export function rowWriter<Table extends SQLiteTable>(table: Table, key: SQLiteCo
   });
   return (db: Db, row: Table['$inferSelect']) => void statement(db).run(row);
 }
+
+/** Like `inArray`, but never null, and as quick to prepare for hundreds of values as for one. */
+export const isAmong = (column: SQLWrapper, values: string[]) =>
+  sql`(${column} is not null and ${column} in (select value from json_each(${JSON.stringify(values)})))`;
 
 const BATCH_SIZE = 2000;
 

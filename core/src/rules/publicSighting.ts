@@ -4,7 +4,7 @@ import type { Area, Species } from '../schemas/content';
 import type { ServiceSettings } from '../schemas/guide';
 import type { AgreedLine, Sighting } from '../schemas/records';
 import type { Byline } from '../schemas/review';
-import { localDate } from '../time';
+import { localDate, monthOfDate } from '../time';
 import type { Group } from '../vocabulary';
 import { isBreedingSite, type Found } from './evidence';
 import { firstNameOf } from './firstName';
@@ -149,7 +149,7 @@ export function toPublicSighting(sources: PublicSightingSources): PublicSighting
   const allowed = lineToAgree(sources);
   const shown = sighting.publicConsent ? stillAgreed(allowed, sighting.agreedLine) : allowed;
   const day = localDate(sighting.observedAt, settings.timeZone);
-  const date = shown.day ? day : day.slice(0, 'YYYY-MM'.length);
+  const date = shown.day ? day : monthOfDate(day);
   const area = shown.areaId ? sources.area : null;
   const place = area?.name ?? (shown.point ? roundedPlace(point) : null);
   const line = {

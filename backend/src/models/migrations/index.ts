@@ -15,6 +15,7 @@ import { pageMonths } from './14-pageMonths';
 import { alerts } from './15-alerts';
 import { results } from './16-results';
 import { cards } from './17-cards';
+import { protectionOnRead } from './18-protectionOnRead';
 import type { Step } from './step';
 
 /** A step's place here is its schema number. Add to the end, and never change a released one. */
@@ -36,4 +37,5 @@ export const STEPS: Step[] = [
   alerts,
   results,
   cards,
+  protectionOnRead,
 ];

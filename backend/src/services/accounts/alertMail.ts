@@ -5,8 +5,9 @@ import { users } from '../../models/accounts';
 import { mailedAlerts } from '../../models/alerts';
 import type { Db } from '../../models/database';
 import { sightings } from '../../models/derived';
-import { alertConditions } from '../review/alerts';
-import { findSpeciesFacts } from '../sources/content';
+import { isAmong } from '../../models/statements';
+import { STANDINGS } from '../review/alerts';
+import { findSpeciesFacts, flaggedSpecies } from '../sources/content';
 import { isStaying } from '../sources/departing';
 import { readState, writeState } from '../sources/serverState';
 import { transact } from '../sources/transaction';
@@ -34,11 +35,12 @@ const LANES = [
 
 function unmailedReports(db: Db, isInLane: SQL) {
   const mailed = db.select({ id: mailedAlerts.sightingId }).from(mailedAlerts);
+  const isAlert = isAmong(sightings.speciesId, flaggedSpecies(db).alertIds);
   const isWaiting = and(eq(sightings.state, 'submitted'), isStaying(db, sightings.userId));
   return db
     .select({ id: sightings.id, speciesId: sightings.speciesId })
     .from(sightings)
-    .where(and(isInLane, isWaiting, notInArray(sightings.id, mailed)))
+    .where(and(isAlert, isInLane, isWaiting, notInArray(sightings.id, mailed)))
     .limit(REPORTS_A_MAIL)
     .all();
 }
@@ -83,8 +85,7 @@ export async function mailAlerts(context: Context): Promise<void> {
   for (const { standing, dueKey, pauseMs, subject } of LANES) {
     const now = context.now().getTime();
     if (now < Number(readState(db, dueKey))) continue;
-    const conditions = alertConditions(db);
-    const reports = conditions ? unmailedReports(db, conditions[standing]) : [];
+    const reports = unmailedReports(db, STANDINGS[standing]);
     if (reports.length === 0) continue;
 
     writeState(db, dueKey, String(now + RETRY_MS));

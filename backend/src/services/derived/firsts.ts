@@ -22,7 +22,7 @@ const statements = perDatabase((db) => {
         and(
           eq(sightings.userId, sql.placeholder('userId')),
           countsThisYear,
-          sql`+${sightings.sensitive} = 0`,
+          sql`+${sightings.sensitiveItself} = 0`,
           isNotNull(sql`+${sightings.speciesId}`),
           isNotNull(sql`+${sightings.areaId}`),
         ),

@@ -22,6 +22,8 @@ const degreesOf = (step: number, start: number) =>
 const packSquare = (west: number, south: number, sensitive: boolean) =>
   (stepOf(west, -180) * SQUARES_UP + stepOf(south, -90)) * 2 + Number(sensitive);
 
+export const asSensitive = (packedSquare: number) => packedSquare | 1;
+
 export function unpackSquare(packed: number) {
   const place = Math.floor(packed / 2);
   return {
@@ -55,7 +57,7 @@ function packMonth(db: Db, month: string): void {
     numbers[start + AT.schoolClass] = classAt(row.classId);
     numbers[start + AT.area] = areaAt(row.areaId);
     numbers[start + AT.day] = Number(row.day.slice(-2));
-    numbers[start + AT.square] = packSquare(row.west, row.south, row.sensitive);
+    numbers[start + AT.square] = packSquare(row.west, row.south, row.sensitiveItself);
     numbers[start + AT.water] =
       waterTempC === null ? NO_WATER : Math.round(waterTempC * WATER_STEPS_PER_C);
   });

@@ -3,6 +3,7 @@ import {
   isDeletion,
   isPublic,
   localDate,
+  monthOfDate,
   pointOf,
   type Sighting,
 } from '@field-guide/core';
@@ -32,7 +33,7 @@ export function indexResult({ db, settings }: Context, { id, body }: RecordRow):
   const point = !isDeletion(body) && isPublic(sighting) && pointOf(sighting);
   if (!point) return void statements(db).remove.run({ id });
 
-  const { speciesId, speciesGroup, classId, areaId, sensitive } = findIndexed(db, id)!;
+  const { speciesId, speciesGroup, classId, areaId, sensitiveItself } = findIndexed(db, id)!;
   const day = localDate(sighting.observedAt, settings.timeZone);
   writeReport(db, {
     id,
@@ -41,10 +42,10 @@ export function indexResult({ db, settings }: Context, { id, body }: RecordRow):
     speciesGroup: speciesGroup ?? sighting.group ?? null,
     classId,
     areaId,
-    month: day.slice(0, 'YYYY-MM'.length),
+    month: monthOfDate(day),
     day,
     ...finestCellOf(point),
-    sensitive,
+    sensitiveItself,
     waterTempC: sighting.waterTempC ?? null,
   });
 }
@@ -52,13 +53,11 @@ export function indexResult({ db, settings }: Context, { id, body }: RecordRow):
 /** Areas and species change sightings' rows without their records, and this follows each writer. */
 export function followIndexedSightings(db: Db): void {
   db.$client.exec(`
-    create temp trigger sighting_moved after update of area_id, species_group, sensitive on sightings
-    when (old.area_id, old.species_group, old.sensitive)
-      is not (new.area_id, new.species_group, new.sensitive)
+    create temp trigger sighting_moved after update of area_id, species_group on sightings
+    when (old.area_id, old.species_group) is not (new.area_id, new.species_group)
     begin
       update result_reports
-      set area_id = new.area_id, sensitive = new.sensitive,
-        species_group = coalesce(new.species_group, species_group)
+      set area_id = new.area_id, species_group = coalesce(new.species_group, species_group)
       where id = new.id;
     end`);
   followResultReports(db);

@@ -12,7 +12,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sightings, type SightingRow } from '../../models/derived';
-import { perDatabase, rowFinder, rowsWhere, rowWriter } from '../../models/statements';
+import { perDatabase, rowFinder, rowWriter } from '../../models/statements';
 import { allAreas, findArea, findSpeciesFacts, type SpeciesFacts } from '../sources/content';
 import { findUser } from '../sources/people';
 import type { RecordRow } from '../sources/records';
@@ -28,7 +28,7 @@ const writeSightingRow = rowWriter(sightings, [sightings.id]);
 
 const statements = perDatabase((db) => {
   const isIt = eq(sightings.id, sql.placeholder('id'));
-  const set = (column: 'areaId' | 'pageDate' | 'sensitive' | 'placeWithheld') =>
+  const set = (column: 'areaId' | 'placeWithheld') =>
     db
       .update(sightings)
       .set({ [column]: sql`${sql.placeholder(column)}` })
@@ -37,8 +37,6 @@ const statements = perDatabase((db) => {
   return {
     setArea: set('areaId'),
     setPlaceWithheld: set('placeWithheld'),
-    setPageDate: set('pageDate'),
-    setSensitive: set('sensitive'),
     remove: db.delete(sightings).where(isIt).prepare(),
   };
 });
@@ -56,13 +54,11 @@ export function publicFormOf({ db, settings }: Context, row: SightingFacts) {
   });
 }
 
-const pageDateOf = (context: Context, row: SightingFacts) =>
-  publicFormOf(context, { ...row, byline: null })?.line?.date ?? null;
-
-/** Its species is left out, since that is applied to the totals whenever they are read. */
-function countingOf(context: Context, row: SightingFacts) {
+/** Its species is left out, since that is applied whenever rows and totals are read. */
+function publicFactsOf(context: Context, row: SightingFacts) {
   const shown = publicFormOf(context, { ...row, speciesId: null, byline: null });
   return {
+    pageDate: shown?.line?.date ?? null,
     month: shown ? Number(shown.date.split('-')[1]) : 0,
     placeWithheld: shown?.cell.size === CELL_DEGREES.sensitive,
   };
@@ -74,15 +70,14 @@ export function indexSighting(context: Context, { id, body, approval, arrival }:
   if (isDeletion(body)) return void statements(db).remove.run({ id });
 
   const sighting = body as Sighting;
-  const species = findSpeciesFacts(db, sighting.speciesId);
   const facts = {
     ...sighting,
     arrival,
-    speciesGroup: species?.group ?? null,
-    sensitive: isSensitiveReport({ sighting, species }),
+    speciesGroup: findSpeciesFacts(db, sighting.speciesId)?.group ?? null,
+    sensitiveItself: isSensitiveReport({ sighting, species: null }),
     byline: approval?.byline ?? null,
   };
-  const row = { ...facts, ...countingOf(context, facts), pageDate: pageDateOf(context, facts) };
+  const row = { ...facts, ...publicFactsOf(context, facts) };
   writeSightingRow(db, row);
   addToTotals(db, row, 1);
 }
@@ -90,7 +85,7 @@ export function indexSighting(context: Context, { id, body, approval, arrival }:
 /** Far cheaper than `indexSighting`, for when an area is redrawn around many. */
 export function indexNewArea(context: Context, row: SightingRow, areaId: string | null): void {
   const { db } = context;
-  const { placeWithheld } = countingOf(context, { ...row, areaId });
+  const { placeWithheld } = publicFactsOf(context, { ...row, areaId });
   addToCell(db, row, -1);
   statements(db).setArea.run({ id: row.id, areaId });
   addToCell(db, { ...row, areaId, placeWithheld }, 1);
@@ -99,10 +94,9 @@ export function indexNewArea(context: Context, row: SightingRow, areaId: string 
   markStale(db, [row.speciesId]);
 }
 
-export function followSpecies(context: Context, before: SpeciesFacts, after: SpeciesFacts): void {
-  const { db } = context;
-  const isOfSpecies = eq(sightings.speciesId, after.id);
+export function followSpecies({ db }: Context, before: SpeciesFacts, after: SpeciesFacts): void {
   if (before.group !== after.group) {
+    const isOfSpecies = eq(sightings.speciesId, after.id);
     db.update(sightings).set({ speciesGroup: after.group }).where(isOfSpecies).run();
   }
   if (isSensitive(before) === isSensitive(after)) return;
@@ -110,12 +104,4 @@ export function followSpecies(context: Context, before: SpeciesFacts, after: Spe
     db,
     allAreas(db).map(({ id }) => id),
   );
-  for (const row of rowsWhere(db, sightings, isOfSpecies)) {
-    const sensitive = Number(isSensitiveReport({ sighting: row, species: after }));
-    statements(db).setSensitive.run({ id: row.id, sensitive });
-    // A species gives no sighting a public line, so those without one are skipped.
-    if (row.pageDate === null) continue;
-    const pageDate = pageDateOf(context, row);
-    if (pageDate !== row.pageDate) statements(db).setPageDate.run({ id: row.id, pageDate });
-  }
 }

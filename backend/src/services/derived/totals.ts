@@ -1,4 +1,4 @@
-import { finestCellOf, isPublic, pointOf } from '@field-guide/core';
+import { finestCellOf, isPublic, monthOfDate, pointOf } from '@field-guide/core';
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
@@ -69,7 +69,7 @@ export function addToTotals(db: Db, row: SightingRow | undefined, sign: 1 | -1):
   if (pageDate) {
     const line = { speciesId: speciesId ?? '', sign };
     statements(db).page.run({ ...line, animals: sign * count });
-    statements(db).pageMonth.run({ ...line, month: pageDate.slice(0, 'YYYY-MM'.length) });
+    statements(db).pageMonth.run({ ...line, month: monthOfDate(pageDate) });
   }
   addToCell(db, row, sign);
   markStale(db, [speciesId]);

@@ -1,19 +1,21 @@
-import { GROUPS, type Group, type PublicLine } from '@field-guide/core';
+import { GROUPS, monthOfDate, type Group, type PublicLine } from '@field-guide/core';
 import { FEED_CURSOR, type Feed } from '@field-guide/core/api/studentPage';
-import { and, desc, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, isNotNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { content } from '../../models/content';
 import type { Db } from '../../models/database';
 import { pageTotals, sightings, type SightingRow } from '../../models/derived';
-import { publicFormOf } from '../derived/sightings';
-import { isLiveContent } from '../sources/content';
+import { isAmong } from '../../models/statements';
+import { findSightingRow, publicFormOf } from '../derived/sightings';
+import { flaggedSpecies, isLiveContent } from '../sources/content';
 import { isStaying } from '../sources/departing';
 import { isStudentPagePaused } from '../sources/serverState';
 import { summaryByMonth } from './months';
 import { publicPictureOf, type Picture } from './pictures';
 
 const LINES_A_PAGE = 50;
+const END_OF_TIME = '9999-12';
 
 export type PicturedLine = PublicLine & { picture: Picture | null };
 export type PicturedFeed = Omit<Feed, 'items'> & { items: PicturedLine[] };
@@ -27,31 +29,55 @@ function picturedLines(context: Context, rows: SightingRow[]): PicturedLine[] {
   });
 }
 
-/** Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. */
-function readLines(context: Context, group: Group | undefined, after: string) {
-  const [, date, passed = '0'] = FEED_CURSOR.exec(after) ?? [];
-  const rows = context.db
-    .select()
+/** The month in which a full page is reached, counting only those before `month`. Else ''. */
+function monthThatFillsPage(db: Db, isListed: SQL | undefined, month: string): string {
+  const line = db
+    .select({ date: sightings.pageDate })
     .from(sightings)
-    .where(
-      and(
-        isNotNull(sightings.pageDate),
-        isStaying(context.db, sightings.userId),
-        group && eq(sightings.speciesGroup, group),
-        date ? lte(sightings.pageDate, date) : undefined,
-      ),
-    )
-    .orderBy(desc(sightings.pageDate), desc(sightings.id))
-    .limit(LINES_A_PAGE + 1)
-    .offset(Number(passed))
-    .all();
+    .where(and(isListed, lt(sightings.pageDate, month)))
+    .orderBy(desc(sightings.pageDate))
+    .limit(1)
+    .offset(LINES_A_PAGE)
+    .get();
+  return monthOfDate(line?.date ?? '');
+}
 
-  const shown = rows.slice(0, LINES_A_PAGE);
-  const nextDate = rows[LINES_A_PAGE]?.pageDate;
+/**
+ * Newest first. A sensitive line has only a month, so it sorts apart from its trip's lines. No index
+ * holds that order, but a line never leaves its month, so only the page's months are sorted.
+ */
+function readPlaces(db: Db, group: Group | undefined, until: string, passed: number) {
+  const { id, pageDate, speciesId } = sightings;
+  const isSensitive = isAmong(speciesId, flaggedSpecies(db).sensitiveIds);
+  const date = sql<string>`iif(${isSensitive}, substr(${pageDate}, 1, ${'YYYY-MM'.length}), ${pageDate})`;
+  const isListed = and(
+    isNotNull(pageDate),
+    isStaying(db, sightings.userId),
+    group && eq(sightings.speciesGroup, group),
+  );
+  const lastMonth = monthOfDate(until);
+  const firstMonth = monthThatFillsPage(db, isListed, lastMonth);
+  return db
+    .select({ id, date })
+    .from(sightings)
+    .where(and(isListed, between(pageDate, firstMonth, `${lastMonth}-31`), lte(date, until)))
+    .orderBy(desc(date), desc(id))
+    .limit(LINES_A_PAGE + 1)
+    .offset(passed)
+    .all();
+}
+
+function readLines(context: Context, group: Group | undefined, after: string) {
+  const [, date = END_OF_TIME, passed = '0'] = FEED_CURSOR.exec(after) ?? [];
+  const places = readPlaces(context.db, group, date, Number(passed));
+
+  const shown = places.slice(0, LINES_A_PAGE);
+  const nextDate = places[LINES_A_PAGE]?.date;
   const earlier = nextDate === date ? Number(passed) : 0;
-  const ofNextDate = shown.filter(({ pageDate }) => pageDate === nextDate).length;
+  const ofNextDate = shown.filter((place) => place.date === nextDate).length;
+  const rows = shown.map(({ id }) => findSightingRow(context.db, id)!);
   return {
-    items: picturedLines(context, shown),
+    items: picturedLines(context, rows),
     next: nextDate ? `${nextDate}.${earlier + ofNextDate}` : null,
   };
 }

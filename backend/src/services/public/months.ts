@@ -1,8 +1,10 @@
+import { monthOfDate } from '@field-guide/core';
 import type { Feed } from '@field-guide/core/api/studentPage';
 import { and, desc, gt, gte, sql } from 'drizzle-orm';
 
 import type { Db } from '../../models/database';
 import { pageMonths } from '../../models/derived';
+import { isAmong } from '../../models/statements';
 
 const MONTHS_SHOWN = 12;
 
@@ -10,7 +12,7 @@ function monthsEndingWith(newest: string): string[] {
   return Array.from({ length: MONTHS_SHOWN }, (_, index) => {
     const date = new Date(`${newest}-01`);
     date.setUTCMonth(date.getUTCMonth() + index + 1 - MONTHS_SHOWN);
-    return date.toISOString().slice(0, 'YYYY-MM'.length);
+    return monthOfDate(date.toISOString());
   });
 }
 
@@ -27,8 +29,7 @@ export function summaryByMonth(db: Db, speciesIds: string[]): Feed['months'] {
   if (!newest) return [];
 
   const months = monthsEndingWith(newest.month);
-  const isAmong = (ids: string[]) =>
-    sql`+${pageMonths.speciesId} in (select value from json_each(${JSON.stringify(ids)}))`;
+  const isOfSpecies = isAmong(sql`+${pageMonths.speciesId}`, speciesIds);
   const totals = db
     .select({
       month: pageMonths.month,
@@ -36,7 +37,7 @@ export function summaryByMonth(db: Db, speciesIds: string[]): Feed['months'] {
       species: sql<number>`count(nullif(${pageMonths.speciesId}, ''))`,
     })
     .from(pageMonths)
-    .where(and(hasLines, gte(pageMonths.month, months[0]!), isAmong(speciesIds)))
+    .where(and(hasLines, gte(pageMonths.month, months[0]!), isOfSpecies))
     .groupBy(pageMonths.month)
     .all();
   const summary = months.map(

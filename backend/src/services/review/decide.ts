@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   applyReview,
   firstNameOf,
+  isSensitiveReport,
   Refusal,
   type SightingWithByline,
   type ReviewRequest,
@@ -15,7 +16,6 @@ import type { Context } from '../../context';
 import type { Db } from '../../models/database';
 import { findClass } from '../derived/classes';
 import { indexRecord } from '../derived/follow';
-import { findSightingRow } from '../derived/sightings';
 import { readRecord } from '../records/read';
 import { findSpeciesFacts } from '../sources/content';
 import { presentSpeciesId } from '../sources/merges';
@@ -33,7 +33,8 @@ export function withByline(db: Db, sighting: Sighting): SightingWithByline {
     className: (sighting.classId && findClass(db, sighting.classId)?.name) ?? null,
   };
   const byline = withPermission(names, author);
-  return { ...sighting, byline, sensitive: findSightingRow(db, sighting.id)?.sensitive ?? false };
+  const species = findSpeciesFacts(db, sighting.speciesId);
+  return { ...sighting, byline, sensitive: isSensitiveReport({ sighting, species }) };
 }
 
 function withPresentNames(db: Db, review: ReviewRequest): ReviewRequest {

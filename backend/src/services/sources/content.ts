@@ -1,4 +1,11 @@
-import type { Area, ContentKind, ContentOf, Deletion, Species } from '@field-guide/core';
+import {
+  isSensitive,
+  type Area,
+  type ContentKind,
+  type ContentOf,
+  type Deletion,
+  type Species,
+} from '@field-guide/core';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { content } from '../../models/content';
@@ -64,6 +71,26 @@ export function findSpeciesFacts(db: Db, id: string | null): SpeciesFacts | null
   if (row?.kind === 'species' && !row.deleted) known.set(id, row.body as SpeciesFacts);
   return known.get(id) ?? null;
 }
+
+const flagOf = (name: keyof Species) => sql`${content.body} ->> ${name}`.mapWith(Boolean);
+
+/** The species that queries treat apart. SQLite picks out the flags, as whole bodies are slow. */
+export const flaggedSpecies = cachedUntil('speciesStamp', (db) => {
+  const all = db
+    .select({
+      id: content.id,
+      published: flagOf('published'),
+      sensitiveLocation: flagOf('sensitiveLocation'),
+      alert: flagOf('alert'),
+    })
+    .from(content)
+    .where(isLiveContent('species'))
+    .all();
+  return {
+    sensitiveIds: all.filter(isSensitive).map(({ id }) => id),
+    alertIds: all.filter(({ alert }) => alert).map(({ id }) => id),
+  };
+});
 
 const isChild = eq(content.parentId, sql.placeholder('parentId'));
 const children = perDatabase((db) => db.select().from(content).where(isChild).prepare());

@@ -1,9 +1,11 @@
+import { monthOfDate } from '@field-guide/core';
 import type { TaxonMonth, WaterReadings } from '@field-guide/core/results/counts';
 import { and, gte, lte } from 'drizzle-orm';
 
 import type { Db } from '../../../models/database';
 import { resultMonths } from '../../../models/results';
 import {
+  asSensitive,
   AT,
   NO_WATER,
   NUMBERS_PER_REPORT,
@@ -11,9 +13,9 @@ import {
   unpackSquare,
   WATER_STEPS_PER_C,
 } from '../../derived/resultMonths';
+import { flaggedSpecies } from '../../sources/content';
 import type { Scope } from './scope';
 
-const monthOf = (date: string) => date.slice(0, 'YYYY-MM'.length);
 const dayIn = (month: string, date: string | undefined) =>
   date?.startsWith(month) ? Number(date.slice(-2)) : undefined;
 
@@ -22,7 +24,10 @@ class Counter {
   readonly squares = new Map<number, number>();
   readonly water = new Map<string | null, WaterReadings>();
 
-  constructor(private readonly scope: Scope) {}
+  constructor(
+    private readonly scope: Scope,
+    private readonly sensitiveIds: Set<string | null>,
+  ) {}
 
   addMonth({ month, lists, numbers: bytes }: typeof resultMonths.$inferSelect): void {
     const { speciesId, group, areaId, classIds, from, to } = this.scope;
@@ -30,6 +35,7 @@ class Counter {
     const hasTaxon = taxa.map(
       (taxon) => (!speciesId || taxon.speciesId === speciesId) && (!group || taxon.group === group),
     );
+    const isSensitive = taxa.map((taxon) => this.sensitiveIds.has(taxon.speciesId));
     const hasClass = lists!.classIds.map((id) => !classIds || classIds.includes(id ?? ''));
     const hasArea = areaIds.map((id) => !areaId || id === areaId);
     const [firstDay = 1, lastDay = 31] = [dayIn(month, from), dayIn(month, to)];
@@ -43,7 +49,8 @@ class Counter {
       if (!hasTaxon[taxon] || !hasArea[area] || day < firstDay || day > lastDay) continue;
       if (!hasClass[numbers[start + AT.schoolClass]!]) continue;
       byTaxon[taxon]! += 1;
-      const square = numbers[start + AT.square]!;
+      const stored = numbers[start + AT.square]!;
+      const square = isSensitive[taxon] ? asSensitive(stored) : stored;
       this.squares.set(square, (this.squares.get(square) ?? 0) + 1);
       const water = numbers[start + AT.water]!;
       if (water !== NO_WATER) this.addReading(areaIds[area] ?? null, water / WATER_STEPS_PER_C);
@@ -76,15 +83,15 @@ class Counter {
 export function countReports(db: Db, scope: Scope) {
   const { from, to } = scope;
   const isInDates = and(
-    from ? gte(resultMonths.month, monthOf(from)) : undefined,
-    to ? lte(resultMonths.month, monthOf(to)) : undefined,
+    from ? gte(resultMonths.month, monthOfDate(from)) : undefined,
+    to ? lte(resultMonths.month, monthOfDate(to)) : undefined,
   );
   // One transaction, so that no other process can empty a month between the two steps.
   const months = db.$client.transaction(() => {
     refreshResultMonths(db);
     return db.select().from(resultMonths).where(isInDates).all();
   })();
-  const counter = new Counter(scope);
+  const counter = new Counter(scope, new Set(flaggedSpecies(db).sensitiveIds));
   for (const month of months) counter.addMonth(month);
   return {
     taxonMonths: counter.taxonMonths,
