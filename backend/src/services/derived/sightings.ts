@@ -5,6 +5,7 @@ import {
   isSensitiveReport,
   toPublicSighting,
   type Byline,
+  type PublicSightingSources,
   type Sighting,
 } from '@field-guide/core';
 import { withPermission } from '@field-guide/core/rules/cardHolders';
@@ -41,7 +42,8 @@ const statements = perDatabase((db) => {
   };
 });
 
-type SightingFacts = Omit<SightingRow, 'pageDate' | 'month' | 'placeWithheld'>;
+type SightingFacts = PublicSightingSources['sighting'] &
+  Pick<SightingRow, 'userId' | 'speciesId' | 'areaId'> & { byline?: Byline | null };
 
 /** The public form of a sighting, by its species and area as they are now. */
 export function publicFormOf({ db, settings }: Context, row: SightingFacts) {

@@ -2,11 +2,9 @@ import { localDate, localTime, ROUNDING_DEGREES, type Sighting } from '@field-gu
 import type { ExportRequest } from '@field-guide/core/schemas/exports';
 
 import type { Context } from '../../context';
-import type { SightingRow } from '../../models/derived';
 import { publicFormOf } from '../derived/sightings';
 import { sha256 } from '../hash';
 import { findArea, findSpeciesFacts } from '../sources/content';
-import { findRecordRow } from '../sources/records';
 import { findingTerms, listOf, taxonTerms } from './facts';
 
 /** Darwin Core terms, in the order of the columns. `habitat` is empty, and keeps its place. */
@@ -72,27 +70,27 @@ function howPlaced({ accuracyM, pinUncertaintyM, placeFromPhoto }: Sighting): st
 const uncertaintyOf = ({ accuracyM, pinUncertaintyM }: Sighting) =>
   Math.ceil(accuracyM ?? pinUncertaintyM ?? 0) || null;
 
-function exact({ settings }: Context, row: SightingRow, sighting: Sighting): Particulars {
+function exact({ settings }: Context, sighting: Sighting): Particulars {
   return {
-    recordNumber: row.id,
+    recordNumber: sighting.id,
     occurrenceRemarks: listOf([
-      row.withdrawnAt && TAKEN_DOWN,
+      sighting.withdrawnAt && TAKEN_DOWN,
       sighting.note && `Note: ${sighting.note}`,
     ]),
-    eventDate: localDate(row.observedAt, settings.timeZone),
-    eventTime: localTime(row.observedAt, settings.timeZone),
-    decimalLatitude: row.lat,
-    decimalLongitude: row.lng,
+    eventDate: localDate(sighting.observedAt, settings.timeZone),
+    eventTime: localTime(sighting.observedAt, settings.timeZone),
+    decimalLatitude: sighting.lat,
+    decimalLongitude: sighting.lng,
     coordinateUncertaintyInMeters: uncertaintyOf(sighting),
     georeferenceRemarks: howPlaced(sighting),
     ...findingTerms(sighting),
-    areaId: row.areaId,
+    areaId: sighting.areaId,
   };
 }
 
 /** No finer than the range maps show it, and it withholds what its line does. Null for a sighting that was taken down. */
-function generalised(context: Context, row: SightingRow, sighting: Sighting): Particulars | null {
-  const shown = publicFormOf(context, row);
+function generalised(context: Context, sighting: Sighting): Particulars | null {
+  const shown = publicFormOf(context, sighting);
   if (!shown) return null;
   const { west, south, size } = shown.cell;
   // The square is that of the rounded point, so the true one may lie just outside it.
@@ -114,11 +112,10 @@ function generalised(context: Context, row: SightingRow, sighting: Sighting): Pa
 /** Null when the filters leave it out. They see only what is exported, so they reveal no more. */
 export function toOccurrence(
   context: Context,
-  row: SightingRow,
+  sighting: Sighting,
   request: ExportRequest,
 ): Occurrence | null {
-  const sighting = findRecordRow(context.db, row.id)!.body as Sighting;
-  const found = (request.precision === 'exact' ? exact : generalised)(context, row, sighting);
+  const found = (request.precision === 'exact' ? exact : generalised)(context, sighting);
   if (!found) return null;
   const { areaId, ...particulars } = found;
   const { eventDate } = particulars;
@@ -126,13 +123,13 @@ export function toOccurrence(
   if ((from && eventDate < from) || (to && eventDate > to)) return null;
   if (request.areaId && areaId !== request.areaId) return null;
 
-  const species = findSpeciesFacts(context.db, row.speciesId);
+  const species = findSpeciesFacts(context.db, sighting.speciesId);
   return {
-    occurrenceID: occurrenceIdOf(row.id),
+    occurrenceID: occurrenceIdOf(sighting.id),
     basisOfRecord: 'HumanObservation',
     occurrenceStatus: 'present',
     ...taxonTerms(species, sighting),
-    individualCount: row.count,
+    individualCount: sighting.count,
     geodeticDatum: 'WGS84',
     locality: findArea(context.db, areaId)?.name,
     ...particulars,

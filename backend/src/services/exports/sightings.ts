@@ -1,17 +1,19 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
+import type { Sighting } from '@field-guide/core';
 import type { ExportRequest } from '@field-guide/core/schemas/exports';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { sightings, type SightingRow } from '../../models/derived';
+import { sightings } from '../../models/derived';
+import { records } from '../../models/records';
 import { isStaying } from '../sources/departing';
 import { BYTE_ORDER_MARK, csvRows } from './csv';
 import { TERMS, toOccurrence, type Occurrence } from './occurrences';
 
 const BATCH_SIZE = 500;
 
-function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, last?: SightingRow) {
+function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, last?: Sighting) {
   const { id, observedAt, state } = sightings;
   // In order of time, a sensitive sighting's neighbours would give away its day and place.
   const inTimeOrder = precision === 'exact';
@@ -20,8 +22,9 @@ function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, las
     : sql`+${state} = 'approved' and ${id} > ${last?.id ?? ''}`;
   const speciesColumn = inTimeOrder ? sql`${sightings.speciesId}` : sql`+${sightings.speciesId}`;
   return db
-    .select()
+    .select({ body: records.body })
     .from(sightings)
+    .innerJoin(records, eq(records.id, id))
     .where(
       and(
         isNext,
@@ -31,16 +34,21 @@ function readBatch({ db }: Context, { precision, speciesId }: ExportRequest, las
     )
     .orderBy(...(inTimeOrder ? [observedAt, id] : [id]))
     .limit(BATCH_SIZE)
-    .all();
+    .all()
+    .map(({ body }) => body as Sighting);
 }
 
 export async function* batches(
   context: Context,
   request: ExportRequest,
 ): AsyncGenerator<Occurrence[]> {
+  // Outside a transaction, each look-up of a species or an area would lock the file afresh.
+  const convert = context.db.$client.transaction((batch: Sighting[]) =>
+    batch.flatMap((sighting) => toOccurrence(context, sighting, request) ?? []),
+  );
   let rows = readBatch(context, request);
   while (rows.length > 0) {
-    const found = rows.flatMap((row) => toOccurrence(context, row, request) ?? []);
+    const found = convert(rows);
     if (found.length > 0) yield found;
     await letOthersRun();
     rows = readBatch(context, request, rows.at(-1));
