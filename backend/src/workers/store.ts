@@ -13,6 +13,7 @@ export type StoreAddress = Pick<Context, 'settings' | 'mediaDir' | 'demo'> & { t
 const LEFT_OUT_OF_COPY = [
   ...['records', 'sightings', 'sighting_cells', 'page_totals', 'usage', 'usage_totals'],
   ...['tokens', 'sign_in_codes', 'attempts', 'guide_entries', 'page_months'],
+  ...['result_reports', 'result_months'],
 ];
 
 export function addressOf({ settings, mediaDir, demo, now }: Context): StoreAddress {
