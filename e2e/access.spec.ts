@@ -70,7 +70,7 @@ const WALKS: Record<string, (string | RegExp | typeof nameSpeaker)[][]> = {
     ],
     ['/staff/import'],
     ['/staff/export'],
-    ['/staff/people', /^Teacher/],
+    ['/staff/people', /^Teacher/, 'Undo confirmation'],
     ['/../students'],
   ],
 };

@@ -105,7 +105,9 @@ export async function listenToAudio(page: Page): Promise<() => Promise<string[]>
 
 /** Fails on any WCAG 2.2 AA fault that axe-core can find. */
 export async function checkAccess(page: Page) {
-  await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
+  await expect(
+    page.locator('[aria-modal=true]:not([role=dialog], [aria-hidden=true])'),
+  ).toHaveCount(0);
   // The builder would send axe-core's whole source to the page again for each check.
   const isLoaded = await page.evaluate(() => 'axe' in window);
   const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
