@@ -157,3 +157,26 @@ test('"What did I see?" leads to a report offline, for each group, a track and a
     await expect(shown(desk, words)).toBeVisible();
   }
 });
+
+test('a question whose answers overflow a small phone says that there are more', async ({
+  newDevice,
+}) => {
+  const page = await newDevice({ viewport: { width: 360, height: 640 } });
+  const tap = fingerOn(page);
+  await page.goto('/app/');
+  await button(page, 'Try as a student').click();
+  await tap(button(page, /^What did I see/));
+  const bird = page.getByRole('radio', { name: /^Bird\./ });
+  await expect(bird).toBeVisible();
+  await expect(button(page, 'More answers')).toHaveCount(0);
+
+  await tap(bird);
+  const last = page
+    .getByRole('radiogroup', { name: /Which shape/ })
+    .getByRole('radio')
+    .last();
+  await expect(last).not.toBeInViewport();
+  await tap(button(page, 'More answers'));
+  await expect(last).toBeInViewport();
+  await expect(button(page, 'More answers')).toHaveCount(0);
+});

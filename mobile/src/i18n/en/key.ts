@@ -340,6 +340,7 @@ export default {
     trackLength: 'From heel to toe.',
     several: 'Tap one or more, then Next.',
   },
+  moreAnswers: 'More answers',
   notSure: 'Not sure',
   next: 'Next',
   previous: 'Last question',
