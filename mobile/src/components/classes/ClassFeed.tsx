@@ -1,4 +1,4 @@
-import type { SightingWithByline } from '@field-guide/core';
+import { spellObserver, type SightingWithByline } from '@field-guide/core';
 import { sightingsApi } from '@field-guide/core/api/sightings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useUnlistedSighting } from '~/components/review/useUnlistedSighting';
 import { SightingFacts } from '~/components/sightings/SightingFacts';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PagedRows } from '~/components/ui/PagedRows';
+import { Row } from '~/components/ui/Row';
 import { Sheet } from '~/components/ui/Sheet';
 import { usePages } from '~/hooks/useServerData';
 import { useSpeciesName } from '~/hooks/useSpeciesName';
@@ -40,7 +41,14 @@ export function ClassFeed({ classId }: { classId: string }) {
         )}
       </PagedRows>
       {open && (
-        <Sheet title={open.taxonName ?? nameOf(open.speciesId)} onClose={() => setOpen(null)}>
+        <Sheet
+          title={t('sightings.heading', {
+            name: open.taxonName ?? nameOf(open.speciesId),
+            n: open.count,
+          })}
+          onClose={() => setOpen(null)}
+        >
+          <Row icon="person-outline" title={spellObserver(open.byline)} />
           <SightingFacts sighting={open} />
         </Sheet>
       )}

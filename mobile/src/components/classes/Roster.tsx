@@ -47,7 +47,7 @@ export function Roster({ schoolClass }: { schoolClass: SchoolClass }) {
                 <EmptyState
                   icon="people-outline"
                   title={t('classes.roster.none')}
-                  hint={t('classes.code.hint')}
+                  hint={t('classes.roster.noneHint')}
                 />
               }
             >

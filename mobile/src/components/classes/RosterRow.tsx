@@ -1,6 +1,7 @@
 import { cardsApi, type Card, type CardHolder } from '@field-guide/core/api/cards';
 import { classesApi } from '@field-guide/core/api/classes';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCardReplacement } from '~/components/cards/useCardReplacement';
 import { ToggleField } from '~/components/forms/ToggleField';
@@ -48,36 +49,40 @@ export function RosterRow({ classId, userId, name, holder, onMade }: Props) {
       .then(refresh, toastError);
 
   return (
-    <Row
-      icon={holder ? undefined : 'person-outline'}
-      title={name}
-      detail={holder?.cardWorks === false ? t('cards.replace.ended') : undefined}
-      actions={
-        <>
-          {holder && (
+    <View className="border-b border-line bg-surface">
+      <Row
+        className="border-b-0"
+        icon="person-outline"
+        title={name}
+        detail={holder?.cardWorks === false ? t('cards.replace.ended') : undefined}
+        actions={
+          <>
+            {holder && (
+              <IconButton
+                icon="id-card-outline"
+                label={newCard}
+                onPress={() => replace(newCard, [userId])}
+              />
+            )}
             <IconButton
-              icon="id-card-outline"
-              label={newCard}
-              onPress={() => replace(newCard, [userId])}
+              icon="person-remove-outline"
+              color="muted"
+              label={t('common.remove', { name })}
+              onPress={remove}
             />
-          )}
-          <IconButton
-            icon="person-remove-outline"
-            color="muted"
-            label={t('common.remove', { name })}
-            onPress={remove}
-          />
-        </>
-      }
-    >
+          </>
+        }
+      />
       {holder && (
-        <ToggleField
-          role="checkbox"
-          label={t('cards.permission', { name })}
-          value={holder.nameAllowed}
-          onChange={allow}
-        />
+        <View className="px-4 pb-2">
+          <ToggleField
+            role="checkbox"
+            label={t('cards.permission', { name })}
+            value={holder.nameAllowed}
+            onChange={allow}
+          />
+        </View>
       )}
-    </Row>
+    </View>
   );
 }

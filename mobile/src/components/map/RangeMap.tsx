@@ -71,7 +71,10 @@ export function RangeMap({ species, ranges }: { species: GuideSpecies; ranges?: 
       );
   const sources = inSentences(
     species.rangeNote,
-    spellSources(parts.filter(({ kind }) => kind !== 'future')),
+    spellSources(
+      parts.filter(({ kind }) => kind !== 'future'),
+      species.rangeNote,
+    ),
   );
 
   const range = shown.range ? picture : null;

@@ -13,9 +13,9 @@ export function MonthStrip({ species: { months, abundance } }: { species: GuideS
   const { t } = useTranslation();
   const now = useThisMonth();
   const month = spellMonth(now, 'MMMM');
-  const inWords = months.includes(now)
-    ? t('speciesPage.months.here', { month })
-    : t('speciesPage.months.away', { month });
+  const isAway = months.length > 0 && !months.includes(now);
+  const inWords = t(isAway ? 'speciesPage.months.away' : 'speciesPage.months.here', { month });
+  const howCommon = isAway ? 'abundanceInSeason' : 'abundance';
   return (
     <Section title={t('speciesPage.months.title')}>
       {months.length > 0 && (
@@ -42,7 +42,7 @@ export function MonthStrip({ species: { months, abundance } }: { species: GuideS
       )}
       <Text color="body">
         {months.length > 0 ? inWords : t('speciesPage.months.none')}
-        {abundance && ` ${t(`speciesPage.abundance.${abundance}`)}`}
+        {abundance && ` ${t(`speciesPage.${howCommon}.${abundance}`)}`}
       </Text>
     </Section>
   );

@@ -13,7 +13,7 @@ export default {
   bar: { today: 'Field trip today', at: 'Field trip: {{area}}', tally: 'Tally' },
   code: {
     title: 'Join code',
-    hint: 'Students type the join code when they first sign in.',
+    hint: 'Students who sign in by e-mail type the join code. For those with no address, make cards under Students.',
     renew: 'New code',
     renewTitle: 'Make a new join code?',
     renewMessage: 'The old code stops working. Students who have joined stay in the class.',
@@ -59,6 +59,7 @@ export default {
   },
   roster: {
     none: 'No students yet',
+    noneHint: 'Add them with cards, or give them the join code from Plan.',
     remove: 'Remove',
     removeTitle: 'Remove {{name}} from the class?',
     removeMessage: 'They keep their sightings and journal, and can join again with the code.',

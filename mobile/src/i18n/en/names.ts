@@ -68,9 +68,10 @@ export default {
   },
   end: {
     title: '{{kept}} of {{total}} kept',
-    hint: 'Kept takes stay on this device until the server has them. The Sync badge counts them.',
-    unkept_one: '1 take has not been kept. It stays on this device, and is not sent.',
-    unkept_other: '{{count}} takes have not been kept. They stay on this device, and are not sent.',
+    hint: 'A kept take stays on this device until the server has it.',
+    unkept_one: '1 take has not been kept. It is not sent, and waits on this device as Pending.',
+    unkept_other:
+      '{{count}} takes have not been kept. They are not sent, and wait on this device as Pending.',
     finish: 'End the sitting',
   },
   letters: {

@@ -61,7 +61,7 @@ export default {
   withdrawMessage: 'It leaves the student page, the maps and the export for sharing.',
   takenDown: 'Taken down',
   keys: 'Single keys',
-  keysHint: 'A approve, R reject, S species, J next, K previous',
+  keysHint: 'A approve, R reject, S species, J\u00a0next, K\u00a0previous',
   paused: {
     page: {
       message: 'The student page is paused. Take down whatever needs it, then reopen it.',

@@ -28,6 +28,11 @@ export default {
     uncommon: 'It is not common here.',
     rare: 'It is rare here.',
   },
+  abundanceInSeason: {
+    common: 'In its months, it is common here.',
+    uncommon: 'Even in its months, it is not common here.',
+    rare: 'Even in its months, it is rare here.',
+  },
   origin: {
     label: 'Origin',
     native: 'Native',

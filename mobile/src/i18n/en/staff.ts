@@ -26,7 +26,7 @@ export default {
   firstDay: {
     title: 'First day',
     species: 'Add species',
-    publish: 'Check and publish them',
+    publish: 'Publish them',
     areas: 'Add and publish the mitigation areas',
     boundary: "Add the reservation's boundary to the map",
     streams: 'Add the streams to the map',

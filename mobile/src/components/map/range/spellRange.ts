@@ -40,7 +40,9 @@ export function spellFuture(label: string, { ground, lines }: RangePicture): str
   return isAlone ? `${title} ${t('ranges.notCompared')}` : title;
 }
 
-export function spellSources(parts: RangePart[]): string {
-  const credits = new Set(parts.map(({ credit }) => credit).filter(Boolean));
+export function spellSources(parts: RangePart[], alreadySaid = ''): string {
+  const credits = new Set(
+    parts.map(({ credit }) => credit).filter((credit) => credit && !alreadySaid.includes(credit)),
+  );
   return credits.size > 0 ? t('ranges.source', { credit: [...credits].join('; ') }) : '';
 }
