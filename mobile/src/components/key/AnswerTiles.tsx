@@ -1,9 +1,7 @@
 import { GROUPS } from '@field-guide/core';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { Pressable } from '~/components/ui/Pressable';
 import { Text } from '~/components/ui/Text';
@@ -11,14 +9,13 @@ import { useSize } from '~/hooks/useSize';
 import { pressOnSpace } from '~/lib/spaceKey';
 import { useIsWide, useTheme } from '~/theme/theme';
 
+import { ScrollWithHint } from './ScrollWithHint';
 import { TILE_GAP, tileLayout } from './tileLayout';
 import { TraitPicture } from './TraitPicture';
 import { spellChoice, type Choice } from './words';
 
 /** Before the room has been measured. */
 const SMALL_PHONE = { width: 336, height: 300 };
-/** No more than this may lie out of sight without the child being told: a line of a label. */
-const UNSEEN_SLACK = 16;
 
 /** Not every child knows what an amphibian is. */
 function examplesOf(choice: Choice): string {
@@ -44,12 +41,6 @@ export function AnswerTiles({ label, choices, chosen, several, onPress }: Props)
     room ?? SMALL_PHONE,
     textScale * (wide ? 1.25 : 1),
   );
-  const scroller = useRef<ScrollView>(null);
-  const [tilesHeight, setTilesHeight] = useState(0);
-  const [scrolled, setScrolled] = useState(0);
-  // The last row in sight can end just at the edge, and then nothing hints at more.
-  const hasMoreBelow = room && tilesHeight - scrolled - room.height > UNSEEN_SLACK;
-  const showMore = () => scroller.current?.scrollTo({ y: scrolled + (room?.height ?? 0) * 0.7 });
 
   function renderTile(choice: Choice) {
     const isChosen = chosen.includes(choice);
@@ -88,13 +79,7 @@ export function AnswerTiles({ label, choices, chosen, several, onPress }: Props)
 
   return (
     <View ref={ref} onLayout={onLayout} className="mx-3 flex-1">
-      <ScrollView
-        ref={scroller}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y)}
-        onContentSizeChange={(_, height) => setTilesHeight(height)}
-        contentContainerClassName={wide ? '' : 'grow justify-center'}
-      >
+      <ScrollWithHint height={room?.height} hint={t('key.moreAnswers')} centred={!wide}>
         <View
           role={several ? 'group' : 'radiogroup'}
           aria-label={label}
@@ -103,16 +88,7 @@ export function AnswerTiles({ label, choices, chosen, several, onPress }: Props)
         >
           {choices.map(renderTile)}
         </View>
-      </ScrollView>
-      {hasMoreBelow && (
-        <Button
-          pill
-          variant="plain"
-          icon="chevron-down"
-          label={t('key.moreAnswers')}
-          onPress={showMore}
-        />
-      )}
+      </ScrollWithHint>
     </View>
   );
 }
